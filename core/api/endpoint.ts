@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+/**
+ * One route of the API. The server's router, the app's queries and the OpenAPI
+ * document are all made from these.
+ */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  /** Under `/api`. Every `:parameter` is a record's id. */
+  path: string;
+  summary: string;
+  /** `member`, `staff` and `owner` are places in the salon of `:salonId`. */
+  access: 'public' | 'user' | 'member' | 'staff' | 'owner';
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** Without one, the answer is 204. */
+  response?: z.ZodType;
+  /** Answers 201. */
+  creates?: true;
+  /** Takes an `Idempotency-Key` header. */
+  idempotent?: true;
+  /** Held for up to `LONG_POLL_SECONDS`, until there is news. */
+  longPoll?: true;
+}
+
+export type Endpoints = Record<string, Endpoint>;
+
+export const LONG_POLL_SECONDS = 25;
+
+/** Every answer carries the server's clock, so a device's wrong one does no harm. */
+export const SERVER_TIME_HEADER = 'x-server-time';
+
+export const listOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), next: z.string().optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  next?: string;
+}
+
+type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
+  ? Name | ParamNames<Rest>
+  : Path extends `${string}:${infer Name}`
+    ? Name
+    : never;
+
+export type ParamsOf<E extends Endpoint> = Record<
+  ParamNames<E['path']>,
+  string
+>;
+
+/** After validation, as a handler gets it. */
+export type QueryOf<E extends Endpoint> = E extends { query: z.ZodType }
+  ? z.output<E['query']>
+  : undefined;
+export type BodyOf<E extends Endpoint> = E extends { body: z.ZodType }
+  ? z.output<E['body']>
+  : undefined;
+export type ResponseOf<E extends Endpoint> = E extends { response: z.ZodType }
+  ? z.output<E['response']>
+  : void;
+
+/** As a caller writes it: the path's ids, with `query` and `body` beside them. */
+export type RequestOf<E extends Endpoint> = ParamsOf<E> &
+  (E extends { query: z.ZodType } ? { query?: z.input<E['query']> } : unknown) &
+  (E extends { body: z.ZodType } ? { body: z.input<E['body']> } : unknown) &
+  (E extends { idempotent: true } ? { idempotencyKey: string } : unknown);

@@ -1,0 +1,163 @@
+import { z } from 'zod';
+import { LIMITS } from '../../rules/limits';
+import { listOf, type Endpoints } from '../endpoint';
+import { errorCode } from '../errors';
+import * as field from '../fields';
+import { appointment } from '../records';
+import {
+  appointmentDetail,
+  listedAppointment,
+  ownAppointment,
+  strandedAppointment,
+} from '../views';
+import { clientInput } from './clients';
+
+export const bookingInput = z.object({
+  salonId: field.id,
+  serviceId: field.id,
+  staffId: z.union([field.id, z.literal('any')]),
+  startAt: field.slotStart,
+  membershipId: field.id.nullish(),
+  clientProfileId: field.id.optional(),
+  newClient: clientInput.pick({ name: true, phone: true }).optional(),
+});
+
+const versioned = z.object({ version: z.int32().min(0).optional() });
+
+const reschedule = versioned.extend({
+  action: z.literal('reschedule'),
+  startAt: field.slotStart,
+  staffId: field.id.optional(),
+  payInSalon: z.boolean().optional(),
+});
+
+/** The salon must give a reason; a client may. */
+const cancel = versioned.extend({
+  action: z.literal('cancel'),
+  reason: field.reason.optional(),
+});
+
+export const appointmentChange = z.discriminatedUnion('action', [
+  versioned.extend({
+    action: z.enum(['confirm', 'complete', 'no-show', 'undo', 'return-visit']),
+  }),
+  reschedule,
+  cancel,
+  versioned.extend({
+    action: z.literal('edit'),
+    serviceId: field.id.optional(),
+    /** Null switches to paying in the salon. */
+    membershipId: field.id.nullish(),
+  }),
+]);
+
+const strandedChange = z.discriminatedUnion('action', [
+  reschedule.extend({ id: field.id }),
+  cancel.extend({ id: field.id, reason: field.reason }),
+]);
+
+const batch = z.object({
+  ids: field.ids(LIMITS.batch),
+  /** By id. A booking that has changed since is skipped as `stale`. */
+  versions: z.record(field.id, z.int32().min(0)).optional(),
+});
+
+const skipped = z.array(z.object({ id: z.string(), code: errorCode }));
+
+export type BookingInput = z.output<typeof bookingInput>;
+export type AppointmentChange = z.output<typeof appointmentChange>;
+export type StrandedChange = z.output<typeof strandedChange>;
+export type Skipped = z.infer<typeof skipped>;
+
+/** Staff get the detail, and a client gets their own view. */
+const appointmentForCaller = z.union([appointmentDetail, ownAppointment]);
+
+export const appointmentEndpoints = {
+  createAppointment: {
+    method: 'POST',
+    path: '/appointments',
+    summary: 'Books: pending for a client, confirmed for staff',
+    access: 'user',
+    body: bookingInput,
+    response: appointment,
+    creates: true,
+    idempotent: true,
+  },
+  getAppointment: {
+    method: 'GET',
+    path: '/appointments/:appointmentId',
+    summary: 'Reads an appointment',
+    access: 'user',
+    response: appointmentForCaller,
+  },
+  changeAppointment: {
+    method: 'PATCH',
+    path: '/appointments/:appointmentId',
+    summary: 'Takes an action on an appointment',
+    access: 'user',
+    body: appointmentChange,
+    response: appointmentForCaller,
+  },
+  listMyAppointments: {
+    method: 'GET',
+    path: '/me/appointments',
+    summary:
+      "Lists a client's appointments: upcoming ones soonest first, others latest first",
+    access: 'user',
+    query: field.paging.extend({
+      when: z.enum(['upcoming', 'past']).optional(),
+      salonId: field.id.optional(),
+    }),
+    response: listOf(ownAppointment),
+  },
+  listRequests: {
+    method: 'GET',
+    path: '/salons/:salonId/requests',
+    summary: 'Lists pending appointments, soonest first',
+    access: 'staff',
+    query: field.paging,
+    response: listOf(listedAppointment),
+  },
+  confirmRequests: {
+    method: 'POST',
+    path: '/salons/:salonId/requests/confirm',
+    summary: 'Confirms several requests, and says which it skipped',
+    access: 'staff',
+    body: batch,
+    response: z.object({ confirmed: z.array(z.string()), skipped }),
+  },
+  listUnsettled: {
+    method: 'GET',
+    path: '/salons/:salonId/unsettled',
+    summary: 'Lists confirmed appointments that have ended, oldest first',
+    access: 'staff',
+    query: field.paging,
+    response: listOf(listedAppointment),
+  },
+  settleAppointments: {
+    method: 'POST',
+    path: '/salons/:salonId/unsettled/settle',
+    summary: 'Marks several appointments completed or no-show',
+    access: 'staff',
+    body: batch.extend({ action: z.enum(['complete', 'no-show']) }),
+    response: z.object({ settled: z.array(z.string()), skipped }),
+  },
+  listStranded: {
+    method: 'GET',
+    path: '/salons/:salonId/stranded',
+    summary:
+      'Lists the soonest bookings that need attention, each with a proposed place',
+    access: 'staff',
+    response: listOf(strandedAppointment),
+  },
+  resolveStranded: {
+    method: 'POST',
+    path: '/salons/:salonId/stranded/resolve',
+    summary: 'Moves or cancels several bookings: all of them, or none',
+    access: 'staff',
+    body: z.object({
+      changes: z.array(strandedChange).min(1).max(LIMITS.batch),
+    }),
+    response: listOf(listedAppointment),
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { listOf, type Endpoints } from '../endpoint';
+import * as field from '../fields';
+import { clientProfile } from '../records';
+import { clientCard, namedAppointment, savedClient } from '../views';
+import { dataExport } from './accounts';
+
+export const clientInput = z.object({
+  name: field.name,
+  phone: field.optionalPhone.optional(),
+  email: field.optionalEmail.optional(),
+  notes: field.notes.optional(),
+});
+
+export const clientEndpoints = {
+  listClients: {
+    method: 'GET',
+    path: '/salons/:salonId/clients',
+    summary:
+      'Lists clients by name; `q` finds names, e-mail addresses and phones',
+    access: 'staff',
+    query: field.paging.extend({ q: field.searchText.optional() }),
+    response: listOf(clientProfile),
+  },
+  createClient: {
+    method: 'POST',
+    path: '/salons/:salonId/clients',
+    summary: 'Adds a client who has no account',
+    access: 'staff',
+    body: clientInput,
+    response: savedClient,
+    creates: true,
+  },
+  getClient: {
+    method: 'GET',
+    path: '/salons/:salonId/clients/:itemId',
+    summary: "Reads a client's card",
+    access: 'staff',
+    response: clientCard,
+  },
+  listClientAppointments: {
+    method: 'GET',
+    path: '/salons/:salonId/clients/:itemId/appointments',
+    summary: "Pages through a client's appointments, latest first",
+    access: 'staff',
+    query: field.paging,
+    response: listOf(namedAppointment),
+  },
+  updateClient: {
+    method: 'PATCH',
+    path: '/salons/:salonId/clients/:itemId',
+    summary: "Changes a client's details or notes",
+    access: 'staff',
+    body: clientInput.partial(),
+    response: savedClient,
+  },
+  eraseClient: {
+    method: 'DELETE',
+    path: '/salons/:salonId/clients/:itemId',
+    summary:
+      "Erases a client's personal data and cancels their future bookings",
+    access: 'owner',
+  },
+  exportClient: {
+    method: 'GET',
+    path: '/salons/:salonId/clients/:itemId/export',
+    summary: 'Exports everything the salon keeps about a client',
+    access: 'owner',
+    response: dataExport,
+  },
+} as const satisfies Endpoints;

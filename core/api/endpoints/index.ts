@@ -1,0 +1,26 @@
+import { accountEndpoints } from './accounts';
+import { appointmentEndpoints } from './appointments';
+import { calendarEndpoints } from './calendar';
+import { clientEndpoints } from './clients';
+import { membershipEndpoints } from './memberships';
+import { notificationEndpoints } from './notifications';
+import { salonEndpoints } from './salons';
+
+export * from './accounts';
+export * from './appointments';
+export * from './calendar';
+export * from './clients';
+export * from './memberships';
+export * from './salons';
+
+export const endpoints = {
+  ...accountEndpoints,
+  ...salonEndpoints,
+  ...clientEndpoints,
+  ...calendarEndpoints,
+  ...appointmentEndpoints,
+  ...membershipEndpoints,
+  ...notificationEndpoints,
+};
+
+export type Api = typeof endpoints;

@@ -1,0 +1,116 @@
+import { z } from 'zod';
+import { problem } from '../../messages';
+import { LIMITS } from '../../rules/limits';
+import { listOf, type Endpoints } from '../endpoint';
+import * as field from '../fields';
+import { membership, plan } from '../records';
+import { paidMembership } from '../views';
+
+export const planInput = z.object({
+  name: field.name,
+  serviceIds: field
+    .ids(LIMITS.servicesPerSalon)
+    .min(1, problem('services_needed')),
+  visits: field.wholeNumber(1, 50, 'visits_range'),
+  validityDays: field.wholeNumber(7, 365, 'validity_range'),
+  priceMinor: field.priceMinor,
+  active: z.boolean().optional(),
+});
+
+export const refundInput = z.object({
+  amountMinor: z.int().min(0).max(LIMITS.priceMinor).optional(),
+});
+
+export const membershipEndpoints = {
+  listPlans: {
+    method: 'GET',
+    path: '/salons/:salonId/plans',
+    summary: 'Lists plans; a client gets those on sale',
+    access: 'member',
+    response: listOf(plan),
+  },
+  createPlan: {
+    method: 'POST',
+    path: '/salons/:salonId/plans',
+    summary: 'Adds a plan',
+    access: 'owner',
+    body: planInput,
+    response: plan,
+    creates: true,
+  },
+  updatePlan: {
+    method: 'PATCH',
+    path: '/salons/:salonId/plans/:itemId',
+    summary: 'Changes a plan; memberships already sold keep their terms',
+    access: 'owner',
+    body: planInput.partial(),
+    response: plan,
+  },
+  deletePlan: {
+    method: 'DELETE',
+    path: '/salons/:salonId/plans/:itemId',
+    summary: 'Removes a plan that has no sales',
+    access: 'owner',
+  },
+  connectPayouts: {
+    method: 'POST',
+    path: '/salons/:salonId/payouts',
+    summary: "Gives the address of the processor's onboarding page",
+    access: 'owner',
+    response: z.object({ url: z.string() }),
+  },
+  listSalonMemberships: {
+    method: 'GET',
+    path: '/salons/:salonId/memberships',
+    summary: "Lists the salon's active memberships",
+    access: 'owner',
+    query: field.paging,
+    response: listOf(membership.extend({ clientName: z.string() })),
+  },
+  sellAtDesk: {
+    method: 'POST',
+    path: '/salons/:salonId/clients/:itemId/memberships',
+    summary: 'Records a plan as paid at the desk',
+    access: 'owner',
+    body: z.object({ planId: field.id }),
+    response: paidMembership,
+    creates: true,
+    idempotent: true,
+  },
+  buyMembership: {
+    method: 'POST',
+    path: '/memberships',
+    summary: 'Starts a card purchase',
+    access: 'user',
+    body: z.object({ salonId: field.id, planId: field.id }),
+    response: z.object({
+      membership: paidMembership,
+      clientSecret: z.string(),
+    }),
+    creates: true,
+    idempotent: true,
+  },
+  getMembership: {
+    method: 'GET',
+    path: '/memberships/:membershipId',
+    summary: 'Reads a membership and its payment',
+    access: 'user',
+    response: paidMembership,
+  },
+  refundMembership: {
+    method: 'POST',
+    path: '/memberships/:membershipId/refund',
+    summary: 'Refunds a membership and cancels its future bookings; owner only',
+    access: 'user',
+    body: refundInput,
+    response: paidMembership,
+  },
+  listMyMemberships: {
+    method: 'GET',
+    path: '/me/memberships',
+    summary: "Lists a client's memberships, newest first",
+    access: 'user',
+    query: field.paging.extend({ salonId: field.id.optional() }),
+    response: listOf(paidMembership),
+  },
+} as const satisfies Endpoints;

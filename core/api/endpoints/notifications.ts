@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { listOf, type Endpoints } from '../endpoint';
+import * as field from '../fields';
+import { notification } from '../records';
+
+export const notificationEndpoints = {
+  listNotifications: {
+    method: 'GET',
+    path: '/me/notifications',
+    summary: "Lists the caller's notifications, newest first",
+    access: 'user',
+    query: field.paging,
+    response: listOf(notification),
+  },
+  waitForPushes: {
+    method: 'GET',
+    path: '/me/pushes',
+    summary:
+      'Waits for pushes sent after `since`; without it, answers at once with the current position',
+    access: 'user',
+    query: z.object({
+      since: z.coerce.number<number>().int().min(0).optional(),
+    }),
+    response: z.object({ position: z.int(), items: z.array(notification) }),
+    longPoll: true,
+  },
+  registerPushToken: {
+    method: 'POST',
+    path: '/me/push-tokens',
+    summary: "Registers a device's push token",
+    access: 'user',
+    body: z.object({ token: field.opaqueText(512) }),
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,148 @@
+import { z } from 'zod';
+import { problem } from '../../messages';
+import { LIMITS } from '../../rules/limits';
+import { listOf, type Endpoints } from '../endpoint';
+import * as field from '../fields';
+import { clientProfile, service, staffMember } from '../records';
+import { foundSalon, joinedSalon } from '../views';
+
+export const salonInput = z.object({
+  name: field.name,
+  city: field.name,
+  timeZone: field.timeZone,
+  openingHours: field.weeklyHours,
+  currency: field.currency.optional(),
+  country: field.country.optional(),
+  cancelCutoffHours: z.int().min(0).max(168).optional(),
+  reminderHoursBefore: z.int().min(1).max(168).optional(),
+});
+
+export const joinInput = z
+  .object({
+    inviteCode: field.inviteCode.optional(),
+    salonId: field.id.optional(),
+  })
+  .refine(({ inviteCode, salonId }) => inviteCode ?? salonId, {
+    ...problem('required'),
+    path: ['inviteCode'],
+  });
+
+export const serviceInput = z.object({
+  name: field.name,
+  durationMin: field
+    .wholeNumber(15, 240, 'duration_range')
+    .multipleOf(5, problem('duration_range')),
+  priceMinor: field.priceMinor,
+  active: z.boolean().optional(),
+  staffIds: field.ids(LIMITS.staffPerSalon).optional(),
+});
+
+export const staffInput = z.object({
+  name: field.name,
+  serviceIds: field.ids(LIMITS.servicesPerSalon),
+  workingHours: field.weeklyHours,
+  email: field.optionalEmail.optional(),
+  active: z.boolean().optional(),
+});
+
+export const salonEndpoints = {
+  listSalons: {
+    method: 'GET',
+    path: '/salons',
+    summary: "Lists the caller's salons or, with `q`, searches by name or city",
+    access: 'user',
+    query: field.paging.extend({ q: field.searchText.optional() }),
+    response: listOf(z.union([joinedSalon, foundSalon])),
+  },
+  createSalon: {
+    method: 'POST',
+    path: '/salons',
+    summary: 'Creates a salon, with its owner on the team',
+    access: 'user',
+    body: salonInput,
+    response: joinedSalon,
+    creates: true,
+  },
+  joinSalon: {
+    method: 'POST',
+    path: '/salons/join',
+    summary: 'Joins a salon as a client',
+    access: 'user',
+    body: joinInput,
+    response: z.object({
+      salon: joinedSalon,
+      clientProfile: clientProfile.omit({ notes: true }),
+    }),
+    creates: true,
+  },
+  getSalon: {
+    method: 'GET',
+    path: '/salons/:salonId',
+    summary: 'Reads a salon',
+    access: 'member',
+    response: joinedSalon,
+  },
+  updateSalon: {
+    method: 'PATCH',
+    path: '/salons/:salonId',
+    summary: 'Changes a salon',
+    access: 'owner',
+    body: salonInput.partial(),
+    response: joinedSalon,
+  },
+  closeSalon: {
+    method: 'POST',
+    path: '/salons/:salonId/close',
+    summary: 'Stops new sales, ahead of deleting the account',
+    access: 'owner',
+    response: joinedSalon,
+  },
+  listServices: {
+    method: 'GET',
+    path: '/salons/:salonId/services',
+    summary: 'Lists services',
+    access: 'member',
+    response: listOf(service),
+  },
+  createService: {
+    method: 'POST',
+    path: '/salons/:salonId/services',
+    summary: 'Adds a service; without `staffIds`, all active staff perform it',
+    access: 'owner',
+    body: serviceInput,
+    response: service,
+    creates: true,
+  },
+  updateService: {
+    method: 'PATCH',
+    path: '/salons/:salonId/services/:itemId',
+    summary: 'Changes a service',
+    access: 'owner',
+    body: serviceInput.partial(),
+    response: service,
+  },
+  listStaff: {
+    method: 'GET',
+    path: '/salons/:salonId/staff',
+    summary: 'Lists the team in the order they joined',
+    access: 'member',
+    response: listOf(staffMember),
+  },
+  createStaff: {
+    method: 'POST',
+    path: '/salons/:salonId/staff',
+    summary: 'Adds a barber; `email` sends an invitation',
+    access: 'owner',
+    body: staffInput,
+    response: staffMember,
+    creates: true,
+  },
+  updateStaff: {
+    method: 'PATCH',
+    path: '/salons/:salonId/staff/:itemId',
+    summary: 'Changes or deactivates a barber',
+    access: 'owner',
+    body: staffInput.partial(),
+    response: staffMember,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,183 @@
+/** Input rules that several requests and forms share. */
+import { z } from 'zod';
+import { LOCALES, problem, type FieldProblem } from '../messages';
+import { LIMITS } from '../rules/limits';
+import { SLOT_STEP } from '../rules/slot-check';
+import { toIso } from '../time/dates';
+import { isTimeZone } from '../time/zone';
+
+// PostgreSQL cannot store NUL or half of a surrogate pair.
+const isStorable = (character: string) => {
+  const code = character.codePointAt(0) ?? 0;
+  if (code >= 0xd800 && code <= 0xdfff) return false;
+  return code >= 0x20 || '\t\n\r'.includes(character);
+};
+
+const text = () =>
+  z
+    .string()
+    .normalize('NFC')
+    .trim()
+    .refine(
+      (value) => [...value].every(isStorable),
+      problem('control_characters'),
+    );
+
+/** Counts characters as people do, so that an emoji is one and not two. */
+const withLength = (schema: z.ZodString, max: number, name: FieldProblem) =>
+  schema
+    .refine((value) => value !== '' && [...value].length <= max, problem(name))
+    .meta({ minLength: 1, maxLength: max });
+
+const withoutSpaces = () =>
+  z.string().overwrite((value) => value.replace(/[\s-]/g, ''));
+
+/** Forms send an empty text for a field that was cleared. */
+const clearable = (schema: z.ZodString) =>
+  schema.transform((value) => value || null).nullable();
+
+export const id = z.guid().toLowerCase();
+
+export const ids = (max: number) =>
+  z
+    .array(id)
+    .max(max)
+    .overwrite((list) => [...new Set(list)]);
+
+export const name = withLength(
+  text().overwrite((value) => value.replace(/\s+/g, ' ')),
+  LIMITS.nameLength,
+  'name_length',
+);
+
+export const reason = withLength(text(), LIMITS.reasonLength, 'reason_length');
+export const notes = text().max(LIMITS.notesLength);
+export const blockNote = clearable(text().max(LIMITS.reasonLength));
+export const searchText = text().max(LIMITS.nameLength);
+export const opaqueText = (max: number) => text().min(1).max(max);
+
+const address = z.string().trim().toLowerCase().max(254);
+
+export const email = address.regex(z.regexes.email, problem('email_format'));
+
+export const optionalEmail = clearable(
+  address.refine(
+    (value) => value === '' || z.regexes.email.test(value),
+    problem('email_format'),
+  ),
+);
+
+/** As typed. The server turns it into E.164 for the salon's country. */
+export const optionalPhone = clearable(text().max(40, problem('phone_format')));
+
+const utf8Length = (value: string) =>
+  [...value].reduce((bytes, character) => {
+    const code = character.codePointAt(0) ?? 0;
+    return (
+      bytes + 1 + [0x7f, 0x7ff, 0xffff].filter((last) => code > last).length
+    );
+  }, 0);
+
+/** Normalised, because keyboards encode the same accent in different ways. */
+export const password = z
+  .string()
+  .normalize('NFC')
+  .min(1, problem('required'))
+  .refine(
+    (value) => utf8Length(value) <= LIMITS.passwordMaxBytes,
+    problem('password_long'),
+  );
+
+export const newPassword = password.min(
+  LIMITS.passwordMinLength,
+  problem('password_short'),
+);
+
+export const mailedCode = withoutSpaces().regex(
+  /^\d{6}$/,
+  problem('code_format'),
+);
+
+export const inviteCode = withoutSpaces()
+  .toUpperCase()
+  .regex(/^[A-Z0-9]{6}$/, problem('invite_code_format'));
+
+export const locale = z.enum(LOCALES);
+
+export const timeZone = z
+  .string()
+  .trim()
+  .refine(isTimeZone, problem('time_zone_unknown'));
+
+export const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, problem('currency_format'));
+
+export const country = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{2}$/, problem('country_format'));
+
+export const priceMinor = z
+  .int(problem('price_format'))
+  .positive(problem('price_positive'))
+  .max(LIMITS.priceMinor, problem('price_format'));
+
+export const wholeNumber = (min: number, max: number, name: FieldProblem) =>
+  z.int(problem(name)).min(min, problem(name)).max(max, problem(name));
+
+const THIS_CENTURY = /^20\d\d-/;
+
+export const date = z.iso
+  .date(problem('date_format'))
+  .regex(THIS_CENTURY, problem('date_format'));
+
+export const instant = z.iso
+  .datetime({ offset: true, abort: true, ...problem('instant_format') })
+  .regex(THIS_CENTURY, problem('instant_format'))
+  .overwrite((value) =>
+    Number.isNaN(Date.parse(value)) ? value : toIso(Date.parse(value)),
+  );
+
+export const slotStart = instant.refine(
+  (value) => Date.parse(value) % SLOT_STEP === 0,
+  problem('quarter_hour'),
+);
+
+const clock = z
+  .string()
+  .trim()
+  .overwrite((value) => value.replace('.', ':').padStart(5, '0'))
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, problem('clock_format'));
+
+const hoursRange = z
+  .object({ weekday: z.int().min(1).max(7), open: clock, close: clock })
+  .refine(({ open, close }) => open < close, {
+    ...problem('close_before_open'),
+    path: ['close'],
+  });
+
+export const weeklyHours = z
+  .array(hoursRange)
+  .max(LIMITS.hoursRanges, { abort: true })
+  .superRefine((ranges, context) => {
+    ranges.forEach((range, index) => {
+      const clashes = ranges
+        .slice(0, index)
+        .some(
+          (other) =>
+            other.weekday === range.weekday &&
+            other.open < range.close &&
+            range.open < other.close,
+        );
+      if (clashes) {
+        const message: FieldProblem = 'hours_overlap';
+        context.addIssue({ code: 'custom', message, path: [index, 'open'] });
+      }
+    });
+  });
+
+export const paging = z.object({ cursor: opaqueText(1000).optional() });

@@ -1,0 +1,245 @@
+/** The stored records, as the API answers with them. */
+import { z } from 'zod';
+import { LOCALES } from '../messages';
+
+const id = z.string();
+/** ISO 8601 in UTC. */
+const instant = z.string();
+
+export const hoursRange = z.object({
+  weekday: z.int(),
+  open: z.string(),
+  close: z.string(),
+});
+
+export const USER_ROLES = ['owner', 'staff', 'client'] as const;
+
+export const notificationSettings = z.object({
+  bookingUpdates: z.boolean(),
+  reminders: z.boolean(),
+  memberships: z.boolean(),
+  /** Also send whatever is switched on above by e-mail. */
+  email: z.boolean(),
+});
+
+export const user = z.object({
+  id,
+  authSubject: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  phone: z.string().nullable(),
+  role: z.enum(USER_ROLES),
+  locale: z.enum(LOCALES),
+  pushTokens: z.array(z.string()),
+  notifications: notificationSettings,
+  consentAt: instant,
+  createdAt: instant,
+});
+
+export const PAYOUT_STATUSES = ['none', 'pending', 'active'] as const;
+
+export const salon = z.object({
+  id,
+  name: z.string(),
+  city: z.string(),
+  country: z.string(),
+  timeZone: z.string(),
+  currency: z.string(),
+  inviteCode: z.string(),
+  openingHours: z.array(hoursRange),
+  cancelCutoffHours: z.int(),
+  reminderHoursBefore: z.int(),
+  /** Null for everyone but the owner. */
+  payoutAccountId: z.string().nullable(),
+  payoutStatus: z.enum(PAYOUT_STATUSES),
+  closedAt: instant.nullable(),
+  createdAt: instant,
+});
+
+export const STAFF_ROLES = ['owner', 'barber'] as const;
+
+export const staffMember = z.object({
+  id,
+  salonId: id,
+  userId: id.nullable(),
+  role: z.enum(STAFF_ROLES),
+  name: z.string(),
+  /** The invited address. Only the owner gets it. */
+  email: z.string().nullable().optional(),
+  serviceIds: z.array(id),
+  workingHours: z.array(hoursRange),
+  active: z.boolean(),
+});
+
+export const service = z.object({
+  id,
+  salonId: id,
+  name: z.string(),
+  durationMin: z.int(),
+  priceMinor: z.int(),
+  active: z.boolean(),
+});
+
+export const plan = z.object({
+  id,
+  salonId: id,
+  name: z.string(),
+  serviceIds: z.array(id),
+  visits: z.int(),
+  validityDays: z.int(),
+  priceMinor: z.int(),
+  active: z.boolean(),
+  soldCount: z.int(),
+});
+
+export const clientProfile = z.object({
+  id,
+  salonId: id,
+  userId: id.nullable(),
+  name: z.string(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  notes: z.string(),
+  erasedAt: instant.nullable(),
+  createdAt: instant,
+});
+
+export const MEMBERSHIP_STATUSES = [
+  'pending_payment',
+  'active',
+  'exhausted',
+  'expired',
+  'refunded',
+] as const;
+
+export const membership = z.object({
+  id,
+  salonId: id,
+  clientProfileId: id,
+  planId: id,
+  planSnapshot: plan.pick({
+    name: true,
+    serviceIds: true,
+    visits: true,
+    validityDays: true,
+    priceMinor: true,
+  }),
+  visitsTotal: z.int(),
+  visitsUsed: z.int(),
+  visitsReserved: z.int(),
+  visitsLeft: z.int(),
+  /** Null, like `expiresAt`, until it is paid for. */
+  startsAt: instant.nullable(),
+  expiresAt: instant.nullable(),
+  status: z.enum(MEMBERSHIP_STATUSES),
+  paymentId: id.nullable(),
+  createdAt: instant,
+});
+
+export const PAYMENT_STATUSES = [
+  'requires_payment',
+  'succeeded',
+  'failed',
+  'refunded',
+] as const;
+export const PAYMENT_METHODS = ['card', 'desk'] as const;
+
+export const payment = z.object({
+  id,
+  salonId: id,
+  clientProfileId: id,
+  membershipId: id.nullable(),
+  method: z.enum(PAYMENT_METHODS),
+  processorIntentId: z.string().nullable(),
+  /** The staff member who took a payment at the desk. */
+  recordedBy: id.nullable(),
+  amountMinor: z.int(),
+  refundedMinor: z.int(),
+  currency: z.string(),
+  status: z.enum(PAYMENT_STATUSES),
+  createdAt: instant,
+});
+
+export const APPOINTMENT_STATUSES = [
+  'pending',
+  'confirmed',
+  'completed',
+  'cancelled',
+  'no_show',
+] as const;
+
+/** `returned` is a used visit that the owner gave back. */
+export const VISIT_STATES = [
+  'reserved',
+  'used',
+  'released',
+  'returned',
+] as const;
+
+export const appointment = z.object({
+  id,
+  salonId: id,
+  clientProfileId: id,
+  staffId: id,
+  serviceId: id,
+  startAt: instant,
+  endAt: instant,
+  priceMinor: z.int(),
+  status: z.enum(APPOINTMENT_STATUSES),
+  membershipId: id.nullable(),
+  /** Null when the client pays in the salon. */
+  visitState: z.enum(VISIT_STATES).nullable(),
+  cancelledBy: z.enum(['client', 'salon']).nullable(),
+  cancelReason: z.string().nullable(),
+  source: z.enum(['client', 'staff']),
+  version: z.int(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+export const block = z.object({
+  id,
+  salonId: id,
+  /** Null for the whole salon. */
+  staffId: id.nullable(),
+  startAt: instant,
+  endAt: instant,
+  note: z.string().nullable(),
+});
+
+export const NOTIFICATION_KINDS = [
+  'booking_update',
+  'reminder',
+  'membership_expiring',
+  'membership_exhausted',
+] as const;
+
+export const notification = z.object({
+  id,
+  userId: id,
+  salonId: id,
+  kind: z.enum(NOTIFICATION_KINDS),
+  /** An appointment or a membership, by `kind`. */
+  refId: id,
+  title: z.string(),
+  body: z.string(),
+  sendAt: instant,
+  sentAt: instant.nullable(),
+});
+
+export type HoursRange = z.infer<typeof hoursRange>;
+export type NotificationSettings = z.infer<typeof notificationSettings>;
+export type User = z.infer<typeof user>;
+export type Salon = z.infer<typeof salon>;
+export type StaffMember = z.infer<typeof staffMember>;
+export type Service = z.infer<typeof service>;
+export type Plan = z.infer<typeof plan>;
+export type ClientProfile = z.infer<typeof clientProfile>;
+export type Membership = z.infer<typeof membership>;
+export type MembershipStatus = Membership['status'];
+export type Payment = z.infer<typeof payment>;
+export type Appointment = z.infer<typeof appointment>;
+export type AppointmentStatus = Appointment['status'];
+export type VisitState = (typeof VISIT_STATES)[number];
+export type Block = z.infer<typeof block>;
+export type Notification = z.infer<typeof notification>;

@@ -1,0 +1,31 @@
+export * from './api/endpoint';
+export * from './api/endpoints';
+export * from './api/errors';
+export * as field from './api/fields';
+export {
+  APPOINTMENT_STATUSES,
+  MEMBERSHIP_STATUSES,
+  NOTIFICATION_KINDS,
+  PAYMENT_METHODS,
+  PAYMENT_STATUSES,
+  PAYOUT_STATUSES,
+  STAFF_ROLES,
+  USER_ROLES,
+  VISIT_STATES,
+} from './api/records';
+export type * from './api/records';
+export { APPOINTMENT_ACTIONS } from './api/views';
+export type * from './api/views';
+export * from './input/money';
+export * from './messages';
+export * from './rules/appointment';
+export * from './rules/hours';
+export * from './rules/limits';
+export * from './rules/membership';
+export * from './rules/schedule';
+export * from './rules/slot-check';
+export * from './rules/slot-search';
+export * from './time/dates';
+export * from './time/format';
+export * from './time/ranges';
+export * from './time/zone';

@@ -1,0 +1,45 @@
+import type { Locale } from '../messages';
+
+const NUMBER_LOCALES = { en: 'en-GB', pl: 'pl-PL' };
+
+const currencyFormat = (currency: string, locale: Locale) =>
+  new Intl.NumberFormat(NUMBER_LOCALES[locale], {
+    style: 'currency',
+    currency,
+  });
+
+const minorDigits = (currency: string) =>
+  currencyFormat(currency, 'en').resolvedOptions().maximumFractionDigits ?? 2;
+
+export const formatPrice = (minor: number, currency: string, locale: Locale) =>
+  currencyFormat(currency, locale).format(minor / 10 ** minorDigits(currency));
+
+/** The text that a price field starts with. `parsePrice` reads it back. */
+export function priceText(minor: number, currency: string): string {
+  const digits = minorDigits(currency);
+  return (minor / 10 ** digits).toFixed(digits);
+}
+
+const UNGROUPED = /^(\d+)(?:([.,])(\d*))?$/;
+const GROUPED = /^(\d{1,3}([.,])\d{3}(?:\2\d{3})*)(?!\2)[.,](\d+)$/;
+
+/** Reads "90", "90,5", "1 200.00" or "1.200,00" as minor units. */
+export function parsePrice(
+  text: string,
+  currency: string,
+): { minor: number } | { problem: 'price_format' | 'price_ambiguous' } {
+  const digits = minorDigits(currency);
+  const compact = text.replace(/\s/g, '');
+  const [, whole, , fraction = ''] =
+    UNGROUPED.exec(compact) ?? GROUPED.exec(compact) ?? [];
+  if (whole === undefined) return { problem: 'price_format' };
+  if (fraction.length > digits) {
+    // "1,200" is twelve hundred to some people and just over one to others.
+    return {
+      problem: fraction.length === 3 ? 'price_ambiguous' : 'price_format',
+    };
+  }
+  return {
+    minor: Number(whole.replace(/\D/g, '') + fraction.padEnd(digits, '0')),
+  };
+}

@@ -1,0 +1,91 @@
+import type {
+  Appointment,
+  AppointmentStatus,
+  VisitState,
+} from '../api/records';
+import { HOUR } from '../time/dates';
+
+/** Only pending and confirmed appointments hold time, and a reserved visit. */
+export const isOpen = ({ status }: { status: AppointmentStatus }) =>
+  status === 'pending' || status === 'confirmed';
+
+export const isOverdue = (
+  appointment: Pick<Appointment, 'status' | 'startAt'>,
+  now: number,
+) => appointment.status === 'pending' && Date.parse(appointment.startAt) < now;
+
+/** Exactly at the cutoff is still in time. */
+export const isPastCutoff = (
+  startAt: string,
+  cutoffHours: number,
+  now: number,
+) => now > Date.parse(startAt) - cutoffHours * HOUR;
+
+export const STATUS_AFTER = {
+  confirm: 'confirmed',
+  cancel: 'cancelled',
+  complete: 'completed',
+  'no-show': 'no_show',
+} as const satisfies Record<string, AppointmentStatus>;
+
+export type StatusAction = keyof typeof STATUS_AFTER;
+
+export type ActorRole = 'owner' | 'barber' | 'client';
+
+/** Undo is left out: it depends on the history, which only the server has. */
+export type GuardedAction =
+  StatusAction | 'reschedule' | 'edit' | 'return-visit';
+
+type Subject = Pick<Appointment, 'status' | 'startAt' | 'visitState'>;
+
+/** Why `role` cannot take `action` now, or null when they can. */
+export function checkAction(
+  appointment: Subject,
+  action: GuardedAction,
+  role: ActorRole,
+  now: number,
+): 'forbidden' | 'invalid_transition' | null {
+  if (!mayTake(action, role)) return 'forbidden';
+  return isPossible(appointment, action, role, now)
+    ? null
+    : 'invalid_transition';
+}
+
+export function mayTake(action: GuardedAction | 'undo', role: ActorRole) {
+  if (role === 'client') return action === 'cancel';
+  return action !== 'return-visit' || role === 'owner';
+}
+
+function isPossible(
+  appointment: Subject,
+  action: GuardedAction,
+  role: ActorRole,
+  now: number,
+) {
+  const hasStarted = now >= Date.parse(appointment.startAt);
+  switch (action) {
+    case 'confirm':
+      return appointment.status === 'pending';
+    case 'cancel':
+      return isOpen(appointment) && !(role === 'client' && hasStarted);
+    case 'complete':
+    case 'no-show':
+      return appointment.status === 'confirmed' && hasStarted;
+    case 'reschedule':
+    case 'edit':
+      return isOpen(appointment);
+    case 'return-visit':
+      return (
+        appointment.visitState === 'used' && appointment.status !== 'completed'
+      );
+  }
+}
+
+/** Where a membership visit stands once `action` has been taken. */
+export function visitStateAfter(
+  action: StatusAction,
+  { isLateClientCancel }: { isLateClientCancel: boolean },
+): VisitState {
+  if (action === 'confirm') return 'reserved';
+  return action === 'cancel' && !isLateClientCancel ? 'released' : 'used';
+}

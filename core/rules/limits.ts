@@ -1,0 +1,25 @@
+export const LIMITS = {
+  slotStepMin: 15,
+  clientLeadHours: 1,
+  bookingWindowDays: 60,
+  uncoveredPendingPerClient: 5,
+  undoMinutes: 10,
+  calendarDays: 31,
+  blockDays: 366,
+  /** Bookings in one bulk request, and in one page of a list that feeds one. */
+  batch: 200,
+  pageSize: 50,
+  nameLength: 80,
+  reasonLength: 500,
+  notesLength: 2000,
+  passwordMinLength: 8,
+  /** bcrypt ignores everything past this. */
+  passwordMaxBytes: 72,
+  priceMinor: 100_000_000,
+  hoursRanges: 42,
+  servicesPerSalon: 200,
+  staffPerSalon: 100,
+  plansPerSalon: 200,
+  expiryReminderDays: 7,
+  unpaidMembershipHours: 24,
+} as const;

@@ -1,0 +1,115 @@
+import { DAY, HOUR, MINUTE } from '../time/dates';
+import { contains, overlaps, type Range } from '../time/ranges';
+import { dateAt, instantAt } from '../time/zone';
+import { LIMITS } from './limits';
+import type { BarberDay } from './schedule';
+
+export const SLOT_STEP = LIMITS.slotStepMin * MINUTE;
+
+// Every zone's offset is a whole number of quarter hours, so the salon's
+// quarter hours are also UTC's.
+export const floorToStep = (instant: number) =>
+  Math.floor(instant / SLOT_STEP) * SLOT_STEP;
+
+export const ceilToStep = (instant: number) =>
+  Math.ceil(instant / SLOT_STEP) * SLOT_STEP;
+
+/** The starts that may be booked, both ends included. */
+export interface BookingWindow {
+  earliest: number;
+  latest: number;
+}
+
+const windowFrom = (earliest: number, now: number): BookingWindow => ({
+  earliest,
+  latest: now + LIMITS.bookingWindowDays * DAY,
+});
+
+export const clientWindow = (now: number) =>
+  windowFrom(now + LIMITS.clientLeadHours * HOUR, now);
+
+/** Staff have no lead time: they start at the quarter hour now running. */
+export const staffWindow = (now: number) => windowFrom(floorToStep(now), now);
+
+/** A walk-in can also be entered after the fact, for earlier today. */
+export const walkInWindow = (now: number, zone: string) =>
+  windowFrom(instantAt(dateAt(now, zone), 0, zone), now);
+
+/** For a booking that keeps its start, such as one changing its service. */
+export const ANY_TIME: BookingWindow = {
+  earliest: -Infinity,
+  latest: Infinity,
+};
+
+/** What is looking for a place. */
+export interface Visit {
+  serviceId: string;
+  durationMin: number;
+  window: BookingWindow;
+  /** Set for a booking that exists, so that it does not collide with itself. */
+  appointmentId?: string;
+}
+
+export const SLOT_REFUSALS = [
+  'staff_unavailable',
+  'outside_window',
+  'outside_hours',
+  'slot_taken',
+] as const;
+
+export type SlotRefusal = (typeof SLOT_REFUSALS)[number];
+
+/**
+ * Why `visit` cannot start at `start`, or null when it can. Slot lists, the
+ * drag preview, booking and moving all decide here.
+ */
+export function checkSlot(
+  day: BarberDay | undefined,
+  visit: Visit,
+  start: number,
+): SlotRefusal | null {
+  if (!day?.barber.active || !day.barber.serviceIds.includes(visit.serviceId)) {
+    return 'staff_unavailable';
+  }
+  if (start < visit.window.earliest || start > visit.window.latest) {
+    return 'outside_window';
+  }
+  const range = { start, end: start + visit.durationMin * MINUTE };
+  if (!isWorking(day, range)) return 'outside_hours';
+  for (const hold of day.holds) {
+    if (overlaps(hold, range) && hold.id !== visit.appointmentId)
+      return 'slot_taken';
+  }
+  return null;
+}
+
+function isWorking(day: BarberDay, range: Range): boolean {
+  for (const shift of day.working) if (contains(shift, range)) return true;
+  return false;
+}
+
+/** True when a block, new hours or a deactivated barber undercut a booking. */
+export function isStranded(
+  day: BarberDay | undefined,
+  booking: Range,
+): boolean {
+  return (
+    !day?.barber.active ||
+    !isWorking(day, booking) ||
+    day.holds.some((hold) => hold.kind === 'block' && overlaps(hold, booking))
+  );
+}
+
+/** The visit that an existing booking makes when it moves. */
+export function visitOfBooking(
+  booking: { id: string; serviceId: string; startAt: string; endAt: string },
+  window: BookingWindow,
+): Visit {
+  return {
+    appointmentId: booking.id,
+    serviceId: booking.serviceId,
+    durationMin:
+      (Date.parse(booking.endAt) - Date.parse(booking.startAt)) / MINUTE,
+    window,
+  };
+}

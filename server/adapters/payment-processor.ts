@@ -1,0 +1,3 @@
+export interface PaymentProcessor {
+  cancelIntent(intentId: string): Promise<void>;
+}

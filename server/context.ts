@@ -1,0 +1,28 @@
+import type { KeyObject } from 'node:crypto';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Logger } from 'pino';
+import type { Clock } from './adapters/clock';
+import type { MailTransport } from './adapters/mail';
+import type { PaymentProcessor } from './adapters/payment-processor';
+import type { PushTransport } from './adapters/push';
+import type { Signals } from './adapters/signals';
+
+/** The database or a transaction on it, with either driver. */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+/** Everything that a service reaches the outside world through. */
+export interface Context {
+  db: Db;
+  clock: Clock;
+  signals: Signals;
+  mail: MailTransport;
+  push: PushTransport;
+  /** Null in live mode, which has no test processor. */
+  processor: PaymentProcessor | null;
+  /** Whether the sample salon may be signed in to. */
+  demo: boolean;
+  /** Off only in the stand-in. */
+  rateLimits: boolean;
+  signingKey: KeyObject;
+  log: Logger;
+}

@@ -1,0 +1,52 @@
+import type {
+  BodyOf,
+  Endpoint,
+  ParamsOf,
+  QueryOf,
+  ResponseOf,
+} from '@barbershop/core';
+import type { Context } from '../context';
+import type { Caller, Place, StaffPlace } from '../services/access';
+
+interface Access {
+  public: unknown;
+  user: { caller: Caller };
+  member: { caller: Caller; place: Place };
+  staff: { caller: Caller; place: StaffPlace };
+  owner: { caller: Caller; place: StaffPlace };
+}
+
+/** A request that has passed its endpoint's access check and validation. */
+export type Call<E extends Endpoint> = Access[E['access']] & {
+  context: Context;
+  params: ParamsOf<E>;
+  query: QueryOf<E>;
+  body: BodyOf<E>;
+  /** The `Idempotency-Key` header, made unique to the caller. */
+  requestKey: string | null;
+  /** The language of `Accept-Language`. */
+  locale: Caller['locale'];
+  /** The caller's network address, for rate limits. */
+  address: string;
+  /** The scheme and host by which the caller reached this server. */
+  origin: string;
+  /** Aborts when the caller leaves, the server stops or a long poll's time is up. */
+  signal: AbortSignal;
+};
+
+/** JSON that the database has already written, sent on without parsing. */
+export class JsonText {
+  constructor(readonly text: string) {}
+}
+
+export interface Route {
+  endpoint: Endpoint;
+  handle(call: never): unknown;
+}
+
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<E>) => Promise<ResponseOf<E> | JsonText> | ResponseOf<E>,
+): Route {
+  return { endpoint, handle };
+}

@@ -1,0 +1,65 @@
+import {
+  LOCALES,
+  USER_ROLES,
+  type NotificationSettings,
+} from '@barbershop/core';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, primaryId } from './columns';
+
+export const users = pgTable('users', {
+  id: primaryId(),
+  authSubject: uuid().notNull().defaultRandom(),
+  email: text().notNull().unique(),
+  /** Null for the sample salon's accounts, and after deletion. */
+  passwordHash: text(),
+  displayName: text().notNull(),
+  phone: text(),
+  role: text({ enum: USER_ROLES }).notNull(),
+  locale: text({ enum: LOCALES }).notNull(),
+  pushTokens: text().array().notNull().default([]),
+  notifications: jsonb()
+    .$type<NotificationSettings>()
+    .notNull()
+    .default({
+      bookingUpdates: true,
+      reminders: true,
+      memberships: true,
+      email: true,
+    }),
+  consentAt: instant().notNull(),
+  createdAt: instant().notNull(),
+  deletedAt: instant(),
+});
+
+/** A token is good only while its row is here. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: primaryId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const mailedCodes = pgTable('mailed_codes', {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  guesses: integer().notNull().default(0),
+  expiresAt: instant().notNull(),
+});
+
+/** Keys that the server makes for itself on its first start. */
+export const secrets = pgTable('secrets', {
+  name: text().primaryKey(),
+  value: text().notNull(),
+});

@@ -1,0 +1,99 @@
+import {
+  APPOINTMENT_ACTIONS,
+  APPOINTMENT_STATUSES,
+  VISIT_STATES,
+  type HistoryEntry,
+} from '@barbershop/core';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, primaryId } from './columns';
+import { memberships } from './memberships';
+import { clientProfiles, salonId, services, staffMembers } from './salons';
+
+/** A hand-written migration adds the exclusion constraint against overlap. */
+export const appointments = pgTable(
+  'appointments',
+  {
+    id: primaryId(),
+    salonId: salonId(),
+    clientProfileId: uuid()
+      .notNull()
+      .references(() => clientProfiles.id),
+    staffId: uuid()
+      .notNull()
+      .references(() => staffMembers.id),
+    serviceId: uuid()
+      .notNull()
+      .references(() => services.id),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    priceMinor: integer().notNull(),
+    status: text({ enum: APPOINTMENT_STATUSES }).notNull(),
+    membershipId: uuid().references(() => memberships.id),
+    visitState: text({ enum: VISIT_STATES }),
+    cancelledBy: text({ enum: ['client', 'salon'] }),
+    cancelReason: text(),
+    source: text({ enum: ['client', 'staff'] }).notNull(),
+    /** Stored, so that counting stranded bookings does not replay the schedule. */
+    stranded: boolean().notNull().default(false),
+    /** When it was last made, confirmed or moved. Inside the reminder window, no reminder follows. */
+    announcedAt: instant().notNull(),
+    requestKey: text().unique(),
+    version: integer().notNull().default(1),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.salonId, table.startAt),
+    index().on(table.clientProfileId, table.startAt),
+    check('ends_after_start', sql`end_at > start_at`),
+  ],
+);
+
+/** Holds ids and never names, so that erasing a person leaves nothing here. */
+export const appointmentEvents = pgTable(
+  'appointment_events',
+  {
+    appointmentId: uuid()
+      .notNull()
+      .references(() => appointments.id),
+    version: integer().notNull(),
+    action: text({ enum: APPOINTMENT_ACTIONS }).notNull(),
+    by: text({ enum: ['client', 'staff', 'system'] }).notNull(),
+    actorStaffId: uuid().references(() => staffMembers.id),
+    before: jsonb().$type<HistoryEntry['before']>(),
+    salonRevision: bigint({ mode: 'number' }).notNull(),
+    at: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.appointmentId, table.version] })],
+);
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    id: primaryId(),
+    salonId: salonId(),
+    staffId: uuid().references(() => staffMembers.id),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    note: text(),
+    /** Tells undo whether the block came before or after the change it undoes. */
+    salonRevision: bigint({ mode: 'number' }).notNull(),
+    requestKey: text().unique(),
+  },
+  (table) => [
+    index().on(table.salonId, table.endAt),
+    check('block_ends_after_start', sql`end_at > start_at`),
+  ],
+);

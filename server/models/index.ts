@@ -1,0 +1,5 @@
+export * from './accounts';
+export * from './appointments';
+export * from './memberships';
+export * from './notifications';
+export * from './salons';

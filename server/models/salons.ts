@@ -1,0 +1,101 @@
+import {
+  PAYOUT_STATUSES,
+  STAFF_ROLES,
+  type HoursRange,
+} from '@barbershop/core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from './accounts';
+import { insertionOrder, instant, primaryId } from './columns';
+
+export const salons = pgTable('salons', {
+  id: primaryId(),
+  name: text().notNull(),
+  city: text().notNull(),
+  /** Name and city, folded. */
+  searchText: text().notNull(),
+  country: text().notNull().default('PL'),
+  timeZone: text().notNull(),
+  currency: text().notNull().default('PLN'),
+  inviteCode: text().notNull().unique(),
+  openingHours: jsonb().$type<HoursRange[]>().notNull(),
+  cancelCutoffHours: integer().notNull().default(12),
+  reminderHoursBefore: integer().notNull().default(24),
+  payoutAccountId: text(),
+  payoutStatus: text({ enum: PAYOUT_STATUSES }).notNull().default('none'),
+  /** Rises with every change; open calendars wait on it. */
+  revision: bigint({ mode: 'number' }).notNull().default(0),
+  isSample: boolean().notNull().default(false),
+  closedAt: instant(),
+  createdAt: instant().notNull(),
+});
+
+export const salonId = () =>
+  uuid()
+    .notNull()
+    .references(() => salons.id);
+
+export const staffMembers = pgTable(
+  'staff_members',
+  {
+    id: primaryId(),
+    salonId: salonId(),
+    userId: uuid().references(() => users.id),
+    role: text({ enum: STAFF_ROLES }).notNull().default('barber'),
+    name: text().notNull(),
+    email: text(),
+    serviceIds: uuid().array().notNull(),
+    workingHours: jsonb().$type<HoursRange[]>().notNull(),
+    active: boolean().notNull().default(true),
+    position: insertionOrder(),
+  },
+  (table) => [
+    index().on(table.salonId, table.position),
+    unique().on(table.userId, table.salonId),
+    index().on(table.email),
+  ],
+);
+
+export const services = pgTable(
+  'services',
+  {
+    id: primaryId(),
+    salonId: salonId(),
+    name: text().notNull(),
+    durationMin: integer().notNull(),
+    priceMinor: integer().notNull(),
+    active: boolean().notNull().default(true),
+    position: insertionOrder(),
+  },
+  (table) => [index().on(table.salonId, table.position)],
+);
+
+export const clientProfiles = pgTable(
+  'client_profiles',
+  {
+    id: primaryId(),
+    salonId: salonId(),
+    userId: uuid().references(() => users.id),
+    name: text().notNull(),
+    /** The name, folded, for searching and sorting. */
+    searchName: text().notNull(),
+    phone: text(),
+    email: text(),
+    notes: text().notNull().default(''),
+    erasedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    unique().on(table.userId, table.salonId),
+    index().on(table.salonId, table.searchName, table.id),
+  ],
+);
