@@ -20,6 +20,7 @@ export const LIMITS = {
   servicesPerSalon: 200,
   staffPerSalon: 100,
   plansPerSalon: 200,
+  salonsPerUser: 50,
   expiryReminderDays: 7,
   unpaidMembershipHours: 24,
 } as const;

@@ -24,15 +24,12 @@ export const users = pgTable('users', {
   role: text({ enum: USER_ROLES }).notNull(),
   locale: text({ enum: LOCALES }).notNull(),
   pushTokens: text().array().notNull().default([]),
-  notifications: jsonb()
-    .$type<NotificationSettings>()
-    .notNull()
-    .default({
-      bookingUpdates: true,
-      reminders: true,
-      memberships: true,
-      email: true,
-    }),
+  notifications: jsonb().$type<NotificationSettings>().notNull().default({
+    bookingUpdates: true,
+    reminders: true,
+    memberships: true,
+    email: true,
+  }),
   consentAt: instant().notNull(),
   createdAt: instant().notNull(),
   deletedAt: instant(),
@@ -46,6 +43,8 @@ export const sessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    /** The device's, so that signing out also stops its pushes. */
+    pushToken: text(),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.userId)],
@@ -55,6 +54,14 @@ export const mailedCodes = pgTable('mailed_codes', {
   email: text().primaryKey(),
   codeHash: text().notNull(),
   guesses: integer().notNull().default(0),
+  expiresAt: instant().notNull(),
+});
+
+/** Rate-limit counters. They are here so that every process shares them. */
+export const attempts = pgTable('attempts', {
+  /** A keyed hash of the limit's name and the address that it counts. */
+  key: text().primaryKey(),
+  count: integer().notNull(),
   expiresAt: instant().notNull(),
 });
 

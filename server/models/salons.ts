@@ -17,13 +17,15 @@ import {
 import { users } from './accounts';
 import { insertionOrder, instant, primaryId } from './columns';
 
+export const DEFAULT_COUNTRY = 'PL';
+
 export const salons = pgTable('salons', {
   id: primaryId(),
   name: text().notNull(),
   city: text().notNull(),
   /** Name and city, folded. */
   searchText: text().notNull(),
-  country: text().notNull().default('PL'),
+  country: text().notNull().default(DEFAULT_COUNTRY),
   timeZone: text().notNull(),
   currency: text().notNull().default('PLN'),
   inviteCode: text().notNull().unique(),
@@ -53,6 +55,8 @@ export const staffMembers = pgTable(
     role: text({ enum: STAFF_ROLES }).notNull().default('barber'),
     name: text().notNull(),
     email: text(),
+    /** Set until the mail server has taken the invitation. */
+    invitationDueAt: instant(),
     serviceIds: uuid().array().notNull(),
     workingHours: jsonb().$type<HoursRange[]>().notNull(),
     active: boolean().notNull().default(true),

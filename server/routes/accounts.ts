@@ -1,3 +1,40 @@
-import type { Route } from '../http/route';
+import { endpoints } from '@barbershop/core';
+import { sql } from 'drizzle-orm';
+import { route, type Route } from '../http/route';
+import { getProfile, updateProfile } from '../services/account/profile';
+import { offersDemo, signInToDemo } from '../services/auth/demo';
+import { sendCode } from '../services/auth/mailed-codes';
+import { signOut } from '../services/auth/sessions';
+import { resetPassword, signIn } from '../services/auth/sign-in';
+import { signUp } from '../services/auth/sign-up';
 
-export const accountRoutes: Route[] = [];
+export const accountRoutes: Route[] = [
+  route(endpoints.health, async ({ context }) => {
+    await context.db.execute(sql`select 1`);
+    return { status: 'ok' as const };
+  }),
+  route(endpoints.getFeatures, async ({ context }) => ({
+    demo: await offersDemo(context),
+    cardPayments: context.processor !== null,
+  })),
+  route(endpoints.sendCode, (call) =>
+    sendCode(call.context, call, call.body.email),
+  ),
+  route(endpoints.signUp, (call) => signUp(call.context, call, call.body)),
+  route(endpoints.signIn, (call) => signIn(call.context, call, call.body)),
+  route(endpoints.resetPassword, (call) =>
+    resetPassword(call.context, call, call.body),
+  ),
+  route(endpoints.signOut, ({ context, caller }) =>
+    signOut(context.db, caller),
+  ),
+  route(endpoints.signInToDemo, ({ context, body }) =>
+    signInToDemo(context, body.role),
+  ),
+  route(endpoints.getMe, ({ context, caller }) =>
+    getProfile(context.db, caller),
+  ),
+  route(endpoints.updateMe, ({ context, caller, body }) =>
+    updateProfile(context, caller, body),
+  ),
+];

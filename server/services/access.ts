@@ -39,3 +39,11 @@ export const asOwner = (place: Place) => asRole(place, ['owner']);
 /** The one column that a barber is limited to; undefined for the owner. */
 export const ownColumn = (place: StaffPlace) =>
   place.role === 'barber' ? place.staffId : undefined;
+
+export const salonIdsOf = (caller: Caller) =>
+  caller.places.map((place) => place.salonId);
+
+/** For what an account's role decides, outside any one salon. */
+export function requireRole(caller: Caller, role: Caller['role']): void {
+  if (caller.role !== role) throw new Refusal('forbidden');
+}

@@ -36,6 +36,11 @@ export const profileInput = z
   })
   .partial();
 
+export type SignUpInput = z.output<typeof signUpInput>;
+export type SignInInput = z.output<typeof signInInput>;
+export type ResetInput = z.output<typeof resetInput>;
+export type ProfileInput = z.output<typeof profileInput>;
+
 const session = z.object({ token: z.string(), user });
 export type Session = z.infer<typeof session>;
 

@@ -12,6 +12,8 @@ export const clientInput = z.object({
   notes: field.notes.optional(),
 });
 
+export type ClientInput = z.output<typeof clientInput>;
+
 export const clientEndpoints = {
   listClients: {
     method: 'GET',

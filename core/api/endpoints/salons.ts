@@ -45,6 +45,11 @@ export const staffInput = z.object({
   active: z.boolean().optional(),
 });
 
+export type SalonInput = z.output<typeof salonInput>;
+export type JoinInput = z.output<typeof joinInput>;
+export type ServiceInput = z.output<typeof serviceInput>;
+export type StaffInput = z.output<typeof staffInput>;
+
 export const salonEndpoints = {
   listSalons: {
     method: 'GET',

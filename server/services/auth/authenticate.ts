@@ -1,0 +1,44 @@
+import { eq, sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit/function';
+import type { Context, Db } from '../../context';
+import { Refusal } from '../../errors';
+import { sessions, users } from '../../models';
+import type { Caller, Place } from '../access';
+import { sessionIdOf } from './sessions';
+
+const places = sql<Place[]>`to_json(case when ${users.role} = 'client'
+  then array(
+    select json_build_object('salonId', salon_id, 'role', 'client', 'clientProfileId', id)
+    from client_profiles where user_id = ${users.id})
+  else array(
+    select json_build_object('salonId', salon_id, 'role', role, 'staffId', id)
+    from staff_members where user_id = ${users.id} and active)
+  end)`;
+
+const prepareCallerQuery = (db: Db) =>
+  db
+    .select({
+      id: users.id,
+      role: users.role,
+      locale: users.locale,
+      sessionId: sessions.id,
+      places,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('authenticate');
+
+const callerQuery = memoize(prepareCallerQuery);
+
+/** Nothing is cached, so a revoked token or a deactivation counts at once. */
+export async function authenticate(
+  context: Context,
+  token: string,
+): Promise<Caller> {
+  const sessionId = sessionIdOf(context, token);
+  if (!sessionId) throw new Refusal('unauthenticated');
+  const [caller] = await callerQuery(context.db).execute({ sessionId });
+  if (!caller) throw new Refusal('unauthenticated');
+  return caller;
+}

@@ -1,0 +1,56 @@
+import type { ClientProfile } from '@barbershop/core';
+import { toE164 } from '@barbershop/core/phone';
+import { foldForSearch } from '@barbershop/core/search';
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '../../context';
+import { found, invalidField } from '../../errors';
+import { clientProfiles } from '../../models';
+
+export type ClientRow = typeof clientProfiles.$inferSelect;
+
+/** A client as a route's path names them. */
+export interface ClientRef {
+  salonId: string;
+  itemId: string;
+}
+
+export function toClientProfile(row: ClientRow): ClientProfile {
+  const { searchName, ...profile } = row;
+  return profile;
+}
+
+export const nameColumns = (name: string) => ({
+  name,
+  searchName: foldForSearch(name),
+});
+
+/** In E.164. A phone that is cleared or left out stays so. */
+export function storedPhone(
+  typed: string | null | undefined,
+  country: string,
+  path = 'phone',
+) {
+  if (!typed) return typed;
+  const phone = toE164(typed, country);
+  if (!phone) throw invalidField(path, 'phone_format');
+  return phone;
+}
+
+export async function findClient(db: Db, { salonId, itemId }: ClientRef) {
+  return found(
+    await db
+      .select()
+      .from(clientProfiles)
+      .where(
+        and(eq(clientProfiles.id, itemId), eq(clientProfiles.salonId, salonId)),
+      ),
+  );
+}
+
+/** In the order in which their salons must be locked. */
+export const profilesOfUser = (db: Db, userId: string) =>
+  db
+    .select()
+    .from(clientProfiles)
+    .where(eq(clientProfiles.userId, userId))
+    .orderBy(clientProfiles.salonId);

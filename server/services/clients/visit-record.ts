@@ -1,0 +1,36 @@
+import type { VisitRecord } from '@barbershop/core';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import type { Db } from '../../context';
+import { appointments, services, staffMembers } from '../../models';
+
+const countOf = (status: 'completed' | 'no_show') =>
+  sql<number>`(count(*) filter (where ${eq(appointments.status, status)}) over ())::int`;
+
+export async function visitRecordOf(
+  db: Db,
+  clientProfileId: string,
+): Promise<VisitRecord> {
+  const isVisit = eq(appointments.status, 'completed');
+  const [latest] = await db
+    .select({
+      visits: countOf('completed'),
+      noShows: countOf('no_show'),
+      startAt: appointments.startAt,
+      serviceName: services.name,
+      staffName: staffMembers.name,
+    })
+    .from(appointments)
+    .innerJoin(services, eq(services.id, appointments.serviceId))
+    .innerJoin(staffMembers, eq(staffMembers.id, appointments.staffId))
+    .where(
+      and(
+        eq(appointments.clientProfileId, clientProfileId),
+        inArray(appointments.status, ['completed', 'no_show']),
+      ),
+    )
+    .orderBy(desc(isVisit), desc(appointments.startAt))
+    .limit(1);
+  if (!latest) return { visits: 0, noShows: 0, lastVisit: null };
+  const { visits, noShows, ...lastVisit } = latest;
+  return { visits, noShows, lastVisit: visits > 0 ? lastVisit : null };
+}

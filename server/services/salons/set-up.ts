@@ -1,0 +1,136 @@
+import {
+  LIMITS,
+  minutesOn,
+  toIso,
+  type HoursRange,
+  type JoinedSalon,
+  type SalonInput,
+} from '@barbershop/core';
+import { isCountry } from '@barbershop/core/phone';
+import { foldForSearch } from '@barbershop/core/search';
+import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit/predicate';
+import type { Context, Db } from '../../context';
+import { Refusal, found, invalidField } from '../../errors';
+import { payments, salons, staffMembers } from '../../models';
+import { requireRole, type Caller, type StaffPlace } from '../access';
+import { lockUser } from '../account/transaction';
+import { changeSalon, type SalonChange, type SalonRow } from '../salon-change';
+import { flagStranded } from '../stranded/flag-stranded';
+import { newInviteCode } from './invite-code';
+import { toJoinedSalon } from './salon-record';
+
+const searchTextOf = ({ name, city }: Pick<SalonRow, 'name' | 'city'>) =>
+  foldForSearch(`${name} ${city}`);
+
+function checkCountry({ country }: Partial<SalonInput>) {
+  if (country && !isCountry(country)) {
+    throw invalidField('country', 'country_format');
+  }
+}
+
+export function createSalon(
+  { db, clock }: Context,
+  caller: Caller,
+  input: SalonInput,
+): Promise<JoinedSalon> {
+  requireRole(caller, 'owner');
+  checkCountry(input);
+  return db.transaction(async (tx) => {
+    const user = await lockUser(tx, caller.id);
+    const owned = await tx.$count(
+      staffMembers,
+      eq(staffMembers.userId, user.id),
+    );
+    if (owned >= LIMITS.salonsPerUser) throw new Refusal('limit_reached');
+    const salon = await insertSalon(tx, input, clock.now());
+    const { staffId } = found(
+      await tx
+        .insert(staffMembers)
+        .values({
+          salonId: salon.id,
+          userId: user.id,
+          role: 'owner',
+          name: user.displayName,
+          email: user.email,
+          serviceIds: [],
+          workingHours: salon.openingHours,
+        })
+        .returning({ staffId: staffMembers.id }),
+    );
+    return toJoinedSalon(salon, { salonId: salon.id, role: 'owner', staffId });
+  });
+}
+
+/** Draws again when the invite code is taken. */
+async function insertSalon(
+  tx: Db,
+  input: SalonInput,
+  now: number,
+): Promise<SalonRow> {
+  const [salon] = await tx
+    .insert(salons)
+    .values({
+      ...input,
+      searchText: searchTextOf(input),
+      inviteCode: newInviteCode(),
+      createdAt: toIso(now),
+    })
+    .onConflictDoNothing({ target: salons.inviteCode })
+    .returning();
+  return salon ?? insertSalon(tx, input, now);
+}
+
+export function updateSalon(
+  context: Context,
+  owner: StaffPlace,
+  input: Partial<SalonInput>,
+): Promise<JoinedSalon> {
+  checkCountry(input);
+  return changeSalon(context, owner.salonId, async (change) => {
+    const { tx, salon: before } = change;
+    if (input.currency && input.currency !== before.currency) {
+      await requireNoSales(change);
+    }
+    const salon = found(
+      await tx
+        .update(salons)
+        .set({ ...input, searchText: searchTextOf({ ...before, ...input }) })
+        .where(eq(salons.id, before.id))
+        .returning(),
+    );
+    if (input.openingHours) {
+      await carryOwnerHours(change, owner.staffId, input.openingHours);
+    }
+    if (input.openingHours || input.timeZone) await flagStranded(change);
+    return toJoinedSalon(salon, owner);
+  });
+}
+
+/** An unpaid purchase counts for as long as it can still be paid. */
+async function requireNoSales({ tx, salon }: SalonChange) {
+  const sales = await tx.$count(
+    payments,
+    and(
+      eq(payments.salonId, salon.id),
+      or(ne(payments.status, 'failed'), isNotNull(payments.membershipId)),
+    ),
+  );
+  if (sales > 0) throw new Refusal('currency_locked');
+}
+
+const weekOf = (hours: HoursRange[]) =>
+  [1, 2, 3, 4, 5, 6, 7].map((weekday) => minutesOn(hours, weekday));
+
+/** An owner who has not set hours of their own works whenever the salon is open. */
+async function carryOwnerHours(
+  { tx, salon }: SalonChange,
+  staffId: string,
+  workingHours: HoursRange[],
+) {
+  const isOwner = eq(staffMembers.id, staffId);
+  const owner = found(await tx.select().from(staffMembers).where(isOwner));
+  if (isEqual(weekOf(owner.workingHours), weekOf(salon.openingHours))) {
+    await tx.update(staffMembers).set({ workingHours }).where(isOwner);
+  }
+}

@@ -1,0 +1,144 @@
+import {
+  LIMITS,
+  toIso,
+  type Page,
+  type StaffInput,
+  type StaffMember,
+} from '@barbershop/core';
+import { and, eq } from 'drizzle-orm';
+import type { Context, Db } from '../../context';
+import { Refusal, found, invalidField } from '../../errors';
+import { services, staffMembers } from '../../models';
+import type { Caller, Place } from '../access';
+import { countAttempt } from '../auth/rate-limits';
+import { changeSalon, type SalonChange } from '../salon-change';
+import { requireOwnIds, requireRoom } from '../salons/guards';
+import { flagStranded } from '../stranded/flag-stranded';
+import { linkInvitations, sendInvitations } from './invitations';
+import {
+  toStaffMember,
+  toStaffMemberForOwner,
+  type StaffRow,
+} from './staff-record';
+
+export async function listStaff(
+  db: Db,
+  place: Place,
+): Promise<Page<StaffMember>> {
+  const rows = await db
+    .select()
+    .from(staffMembers)
+    .where(
+      and(
+        eq(staffMembers.salonId, place.salonId),
+        place.role === 'client' ? eq(staffMembers.active, true) : undefined,
+      ),
+    )
+    .orderBy(staffMembers.position);
+  const toRecord =
+    place.role === 'owner' ? toStaffMemberForOwner : toStaffMember;
+  return { items: rows.map(toRecord) };
+}
+
+export async function createStaff(
+  context: Context,
+  owner: Caller,
+  salonId: string,
+  input: StaffInput,
+): Promise<StaffMember> {
+  const member = await changeSalon(context, salonId, async (change) => {
+    await requireRoom(change, staffMembers, LIMITS.staffPerSalon);
+    await requireOwnIds(change, services, input.serviceIds, 'serviceIds');
+    if (input.email) await requireNewAddress(change, input.email);
+    const invitation =
+      input.email && (await queueInvitation(context, change, owner));
+    return found(
+      await change.tx
+        .insert(staffMembers)
+        .values({ ...input, ...invitation, salonId })
+        .returning(),
+    );
+  });
+  return afterSaving(context, member);
+}
+
+export async function updateStaff(
+  context: Context,
+  owner: Caller,
+  { salonId, itemId }: { salonId: string; itemId: string },
+  input: Partial<StaffInput>,
+): Promise<StaffMember> {
+  const isMember = and(
+    eq(staffMembers.id, itemId),
+    eq(staffMembers.salonId, salonId),
+  );
+  const member = await changeSalon(context, salonId, async (change) => {
+    const { tx } = change;
+    const before = found(await tx.select().from(staffMembers).where(isMember));
+    const after = { ...before, ...input };
+    await checkChange(change, before, after);
+    const invitation =
+      needsInvitation(before, after) &&
+      (await queueInvitation(context, change, owner));
+    const saved = found(
+      await tx
+        .update(staffMembers)
+        .set({ ...input, ...invitation, salonId })
+        .where(isMember)
+        .returning(),
+    );
+    await flagStranded(change);
+    return saved;
+  });
+  return afterSaving(context, member);
+}
+
+async function checkChange(
+  change: SalonChange,
+  before: StaffRow,
+  after: StaffRow,
+) {
+  if (after.role === 'owner' && !after.active) {
+    throw new Refusal('owner_stays_active');
+  }
+  await requireOwnIds(change, services, after.serviceIds, 'serviceIds');
+  if (after.email === before.email) return;
+  if (before.userId) throw invalidField('email', 'email_linked');
+  if (after.email) await requireNewAddress(change, after.email);
+}
+
+const needsInvitation = (before: StaffRow, after: StaffRow) =>
+  after.email !== null &&
+  after.userId === null &&
+  (after.email !== before.email || (after.active && !before.active));
+
+async function requireNewAddress({ tx, salon }: SalonChange, email: string) {
+  const holders = await tx.$count(
+    staffMembers,
+    and(eq(staffMembers.salonId, salon.id), eq(staffMembers.email, email)),
+  );
+  if (holders > 0) throw invalidField('email', 'email_on_team');
+}
+
+async function queueInvitation(
+  context: Context,
+  { tx, now }: SalonChange,
+  owner: Caller,
+) {
+  await countAttempt(
+    { ...context, db: tx },
+    { dailyInvitationsByOwner: owner.id },
+  );
+  return { invitationDueAt: toIso(now) };
+}
+
+async function afterSaving(context: Context, member: StaffRow) {
+  if (!member.email || !member.invitationDueAt) {
+    return toStaffMemberForOwner(member);
+  }
+  const linked = await linkInvitations(context, member.email);
+  await sendInvitations(context, member.id);
+  return toStaffMemberForOwner(
+    linked.find(({ id }) => id === member.id) ?? member,
+  );
+}
