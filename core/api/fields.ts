@@ -1,10 +1,13 @@
 /** Input rules that several requests and forms share. */
 import { z } from 'zod';
+import { withoutInvisible } from '../input/invisible';
 import { LOCALES, problem, type FieldProblem } from '../messages';
 import { LIMITS } from '../rules/limits';
 import { SLOT_STEP } from '../rules/slot-check';
 import { toIso } from '../time/dates';
 import { isTimeZone } from '../time/zone';
+
+const EMAIL_LENGTH = 254;
 
 // PostgreSQL cannot store NUL or half of a surrogate pair.
 const isStorable = (character: string) => {
@@ -29,8 +32,14 @@ const withLength = (schema: z.ZodString, max: number, name: FieldProblem) =>
     .refine((value) => value !== '' && [...value].length <= max, problem(name))
     .meta({ minLength: 1, maxLength: max });
 
+/** One line: what was pasted around and between the words is tidied away. */
+const line = () =>
+  text().overwrite((value) =>
+    withoutInvisible(value).replace(/\s+/g, ' ').trim(),
+  );
+
 const withoutSpaces = () =>
-  z.string().overwrite((value) => value.replace(/[\s-]/g, ''));
+  line().overwrite((value) => value.replace(/[\s-]/g, ''));
 
 /** Forms send an empty text for a field that was cleared. */
 const clearable = (schema: z.ZodString) =>
@@ -44,19 +53,15 @@ export const ids = (max: number) =>
     .max(max)
     .overwrite((list) => [...new Set(list)]);
 
-export const name = withLength(
-  text().overwrite((value) => value.replace(/\s+/g, ' ')),
-  LIMITS.nameLength,
-  'name_length',
-);
+export const name = withLength(line(), LIMITS.nameLength, 'name_length');
 
 export const reason = withLength(text(), LIMITS.reasonLength, 'reason_length');
 export const notes = text().max(LIMITS.notesLength);
 export const blockNote = clearable(text().max(LIMITS.reasonLength));
-export const searchText = text().max(LIMITS.nameLength);
+export const searchText = line().max(EMAIL_LENGTH);
 export const opaqueText = (max: number) => text().min(1).max(max);
 
-const address = z.string().trim().toLowerCase().max(254);
+const address = line().toLowerCase().max(EMAIL_LENGTH);
 
 export const email = address.regex(z.regexes.email, problem('email_format'));
 
@@ -68,7 +73,7 @@ export const optionalEmail = clearable(
 );
 
 /** As typed. The server turns it into E.164 for the salon's country. */
-export const optionalPhone = clearable(text().max(40, problem('phone_format')));
+export const optionalPhone = clearable(line().max(40, problem('phone_format')));
 
 const utf8Length = (value: string) =>
   [...value].reduce((bytes, character) => {

@@ -20,16 +20,16 @@ export function priceText(minor: number, currency: string): string {
   return (minor / 10 ** digits).toFixed(digits);
 }
 
-const UNGROUPED = /^(\d+)(?:([.,])(\d*))?$/;
+const UNGROUPED = /^(?=[.,]?\d)(\d*)(?:([.,])(\d*))?$/;
 const GROUPED = /^(\d{1,3}([.,])\d{3}(?:\2\d{3})*)(?!\2)[.,](\d+)$/;
 
-/** Reads "90", "90,5", "1 200.00" or "1.200,00" as minor units. */
+/** Reads "90", "90,5", "90,-", "1 200.00" or "1.200,00" as minor units. */
 export function parsePrice(
   text: string,
   currency: string,
 ): { minor: number } | { problem: 'price_format' | 'price_ambiguous' } {
   const digits = minorDigits(currency);
-  const compact = text.replace(/\s/g, '');
+  const compact = text.replace(/[\s'’]|[.,]-\s*$/g, '');
   const [, whole, , fraction = ''] =
     UNGROUPED.exec(compact) ?? GROUPED.exec(compact) ?? [];
   if (whole === undefined) return { problem: 'price_format' };

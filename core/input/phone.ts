@@ -1,18 +1,34 @@
 // Exported apart from the rest of core: its metadata is too heavy for the app's first load.
 import {
+  getCountryCallingCode,
   isSupportedCountry,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
+import { withoutInvisible } from './invisible';
 
 export const isCountry = (country: string): boolean =>
   isSupportedCountry(country);
 
-/** A phone as people type it, in E.164; null when it is no phone number. */
+/**
+ * A phone as people type it, in E.164; null when it is no phone number. A
+ * foreign one need only have a possible length: numbering plans change.
+ */
 export function toE164(text: string, country: string): string | null {
-  const international = text.trim().replace(/^\(?(00|\+)/, '+');
-  const phone = parsePhoneNumberFromString(international, {
-    defaultCountry: isSupportedCountry(country) ? country : undefined,
+  const defaultCountry = isSupportedCountry(country) ? country : undefined;
+  const typed = withoutInvisible(text)
+    .trim()
+    .replace(/^\(?(00|\+)/, '+')
+    .replace(/^(\+\d+\)?\s*)\(0\)/, '$1');
+  const phone = parsePhoneNumberFromString(typed, {
+    defaultCountry,
     extract: false,
   });
-  return phone?.isValid() ? phone.number : null;
+  // E.164 has no room for an extension, which is also how a second number parses.
+  if (!phone || phone.ext) return null;
+  const isForeign =
+    !defaultCountry ||
+    phone.countryCallingCode !== getCountryCallingCode(defaultCountry);
+  return (isForeign ? phone.isPossible() : phone.isValid())
+    ? phone.number
+    : null;
 }

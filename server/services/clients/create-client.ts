@@ -7,7 +7,7 @@ import { nameColumns, storedPhone, type ClientRow } from './client-record';
 /** `fieldPrefix`, such as `newClient.`, goes before the name of a refused field. */
 export async function insertClient(
   { tx, salon, now }: SalonChange,
-  input: ClientInput & { userId?: string },
+  input: ClientInput,
   fieldPrefix = '',
 ): Promise<ClientRow> {
   return found(

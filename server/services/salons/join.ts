@@ -1,13 +1,16 @@
-import { LIMITS, type JoinInput } from '@barbershop/core';
+import { LIMITS, toIso, type JoinInput } from '@barbershop/core';
 import { eq } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
-import { Refusal } from '../../errors';
-import { salons } from '../../models';
+import { Refusal, found } from '../../errors';
+import { clientProfiles, salons } from '../../models';
 import { requireRole, type Caller } from '../access';
 import { inOneTransaction, lockUser } from '../account/transaction';
 import type { UserRow } from '../account/user-record';
-import { profilesOfUser, toClientProfile } from '../clients/client-record';
-import { insertClient } from '../clients/create-client';
+import {
+  nameColumns,
+  profilesOfUser,
+  toClientProfile,
+} from '../clients/client-record';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { toJoinedSalon } from './salon-record';
 
@@ -45,8 +48,7 @@ async function salonWithCode(db: Db, { inviteCode = '' }: JoinInput) {
 }
 
 /** Never adopts an offline record with the same details: relatives share them. */
-async function profileOf(change: SalonChange, user: UserRow) {
-  const { tx, salon } = change;
+async function profileOf({ tx, salon, now }: SalonChange, user: UserRow) {
   const profiles = await profilesOfUser(tx, user.id);
   const existing = profiles.find(({ salonId }) => salonId === salon.id);
   if (existing) return existing;
@@ -54,6 +56,17 @@ async function profileOf(change: SalonChange, user: UserRow) {
   if (profiles.length >= LIMITS.salonsPerUser) {
     throw new Refusal('limit_reached');
   }
-  const { id: userId, displayName: name, phone, email } = user;
-  return insertClient(change, { userId, name, phone, email });
+  return found(
+    await tx
+      .insert(clientProfiles)
+      .values({
+        ...nameColumns(user.displayName),
+        salonId: salon.id,
+        userId: user.id,
+        phone: user.phone,
+        email: user.email,
+        createdAt: toIso(now),
+      })
+      .returning(),
+  );
 }
