@@ -18,6 +18,7 @@ export const ERROR_STATUS = {
   key_reused: 422,
   payouts_inactive: 422,
   card_payments_off: 422,
+  payment_cancelled: 422,
   plan_unavailable: 422,
   plan_has_sales: 422,
   currency_locked: 422,

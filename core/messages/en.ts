@@ -20,6 +20,7 @@ export const en = {
     key_reused: 'This idempotency key belongs to a different request',
     payouts_inactive: 'This salon does not take card payments yet',
     card_payments_off: 'Card sales are not set up on this server',
+    payment_cancelled: 'This payment has been cancelled. Start a new purchase',
     plan_unavailable: 'This plan is no longer on sale',
     plan_has_sales: 'A plan that has been sold can only be deactivated',
     currency_locked: 'The currency cannot change after the first sale',
@@ -67,6 +68,7 @@ export const en = {
     price_ambiguous:
       'That could mean thousands or decimals. Write 1200 or 1.20',
     refund_too_large: 'A refund cannot be more than the price paid',
+    test_cards_only: 'This processor takes test cards only',
     duration_range: 'Choose 15 to 240 minutes, in steps of 5',
     visits_range: 'Enter 1 to 50 visits',
     validity_range: 'Enter 7 to 365 days',

@@ -2,4 +2,5 @@ export * from './accounts';
 export * from './appointments';
 export * from './memberships';
 export * from './notifications';
+export * from './processor';
 export * from './salons';

@@ -61,6 +61,8 @@ export const memberships = pgTable(
   (table) => [
     index().on(table.clientProfileId),
     index().on(table.status, table.expiresAt),
+    index().on(table.salonId, table.expiresAt),
+    index().on(table.planId),
     check(
       'visits_add_up',
       sql`visits_used >= 0 and visits_reserved >= 0 and visits_used + visits_reserved <= visits_total`,
@@ -84,6 +86,8 @@ export const payments = pgTable(
     recordedBy: uuid().references(() => staffMembers.id),
     amountMinor: integer().notNull(),
     refundedMinor: integer().notNull().default(0),
+    /** Set from a card refund's commit until the processor has taken it. */
+    refundOwed: boolean().notNull().default(false),
     currency: text().notNull(),
     status: text({ enum: PAYMENT_STATUSES }).notNull(),
     createdAt: instant().notNull(),
@@ -92,5 +96,8 @@ export const payments = pgTable(
     index().on(table.membershipId),
     index().on(table.clientProfileId),
     index().on(table.salonId),
+    index('payments_refund_owed_index')
+      .on(table.id)
+      .where(sql`refund_owed`),
   ],
 );

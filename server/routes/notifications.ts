@@ -1,3 +1,19 @@
-import type { Route } from '../http/route';
+import { endpoints } from '@barbershop/core';
+import { route, type Route } from '../http/route';
+import {
+  listNotifications,
+  waitForPushes,
+} from '../services/notifications/inbox';
+import { registerPushToken } from '../services/notifications/push-tokens';
 
-export const notificationRoutes: Route[] = [];
+export const notificationRoutes: Route[] = [
+  route(endpoints.listNotifications, ({ context, caller, query }) =>
+    listNotifications(context, caller.id, query.cursor),
+  ),
+  route(endpoints.waitForPushes, ({ context, caller, query, signal }) =>
+    waitForPushes(context, caller.id, query.since, signal),
+  ),
+  route(endpoints.registerPushToken, ({ context, caller, body }) =>
+    registerPushToken(context, caller, body.token),
+  ),
+];

@@ -1,11 +1,16 @@
 import {
   membershipStatusAt,
+  toIso,
   visitsLeft,
   type Membership,
+  type PaidMembership,
+  type Payment,
 } from '@barbershop/core';
-import type { memberships } from '../models';
+import { and, gt, inArray, lt } from 'drizzle-orm';
+import { memberships, type payments } from '../models';
 
 export type MembershipRow = typeof memberships.$inferSelect;
+export type PaymentRow = typeof payments.$inferSelect;
 
 export function toMembership(row: MembershipRow, now: number): Membership {
   const { requestKey, position, ...record } = row;
@@ -15,3 +20,29 @@ export function toMembership(row: MembershipRow, now: number): Membership {
     visitsLeft: visitsLeft(row),
   };
 }
+
+export function toPayment(row: PaymentRow): Payment {
+  const { refundOwed, ...record } = row;
+  return record;
+}
+
+export interface Sale {
+  membership: MembershipRow;
+  payment: PaymentRow | null;
+}
+
+export const toPaidMembership = (
+  { membership, payment }: Sale,
+  now: number,
+): PaidMembership => ({
+  ...toMembership(membership, now),
+  payment: payment && toPayment(payment),
+});
+
+/** The memberships that `membershipStatusAt` calls active, as a condition. */
+export const isRunning = (now: number) =>
+  and(
+    inArray(memberships.status, ['active', 'expired']),
+    gt(memberships.expiresAt, toIso(now)),
+    lt(memberships.visitsUsed, memberships.visitsTotal),
+  );

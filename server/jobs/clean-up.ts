@@ -1,0 +1,48 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { DAY, HOUR, LIMITS, toIso } from '@barbershop/core';
+import { and, eq, inArray, lt, lte } from 'drizzle-orm';
+import type { Context } from '../context';
+import { memberships, notifications } from '../models';
+import { discardUnpaid } from '../services/memberships/unpaid';
+import { changeSalon } from '../services/salon-change';
+
+export const NOTIFICATIONS_KEPT_DAYS = 180;
+/** Each run takes one bite, so that a backlog never holds the database for long. */
+const PRUNED_PER_RUN = 2000;
+
+export async function expireMemberships(context: Context) {
+  const hasLapsed = and(
+    eq(memberships.status, 'active'),
+    lte(memberships.expiresAt, toIso(context.clock.now())),
+  );
+  const salons = await context.db
+    .selectDistinct({ id: memberships.salonId })
+    .from(memberships)
+    .where(hasLapsed);
+  for (const { id } of salons) {
+    await changeSalon(context, id, ({ tx }) =>
+      tx
+        .update(memberships)
+        .set({ status: 'expired' })
+        .where(and(eq(memberships.salonId, id), hasLapsed)),
+    );
+    await yieldToRequests();
+  }
+}
+
+export function removeUnpaidMemberships(context: Context) {
+  const limit = context.clock.now() - LIMITS.unpaidMembershipHours * HOUR;
+  return discardUnpaid(context, lte(memberships.createdAt, toIso(limit)));
+}
+
+export async function pruneNotifications({ db, clock }: Context) {
+  const limit = clock.now() - NOTIFICATIONS_KEPT_DAYS * DAY;
+  const old = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(lt(notifications.sendAt, toIso(limit)))
+    .orderBy(notifications.sendAt)
+    .limit(PRUNED_PER_RUN)
+    .for('update', { skipLocked: true });
+  await db.delete(notifications).where(inArray(notifications.id, old));
+}

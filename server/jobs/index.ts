@@ -1,0 +1,96 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { MINUTE } from '@barbershop/core';
+import type { Context } from '../context';
+import { CHANNELS } from '../models';
+import { deleteExpiredCredentials } from '../services/auth/expired-credentials';
+import { deliver } from '../services/notifications/deliver';
+import { FIRST_RETRY } from '../services/notifications/outbox';
+import { settleOwedRefunds } from '../services/payments/refunds';
+import { OUTBOX_TOPIC } from '../services/salon-change';
+import { sendInvitations } from '../services/team/invitations';
+import {
+  expireMemberships,
+  pruneNotifications,
+  removeUnpaidMemberships,
+} from './clean-up';
+import { queueAppointmentReminders, queueExpiryReminders } from './reminders';
+import { Worker } from './worker';
+
+/** Lets the screens that a change wakes read first, and a run of changes share a batch. */
+const OUTBOX_DELAY_MS = 250;
+const TIMED_JOBS_EVERY_MS = MINUTE / 2;
+
+type Job = (context: Context) => Promise<unknown>;
+
+/** Lanes run side by side, so that a dead mail server or processor delays only its own. */
+const LANES: Job[][] = [
+  [
+    async ({ processor }) => processor?.resendEvents(),
+    removeUnpaidMemberships,
+    settleOwedRefunds,
+  ],
+  [
+    expireMemberships,
+    queueAppointmentReminders,
+    queueExpiryReminders,
+    pruneNotifications,
+    deleteExpiredCredentials,
+  ],
+  [sendInvitations],
+];
+
+/** One job's failure does not keep the rest from running. */
+async function runLane(context: Context, jobs: Job[], stopping: AbortSignal) {
+  const failures: unknown[] = [];
+  for (const job of jobs) {
+    if (stopping.aborted) break;
+    await job(context).catch((error) => failures.push(error));
+    await yieldToRequests();
+  }
+  if (failures.length > 0) throw failures[0];
+}
+
+function createWorkers(context: Context) {
+  const report = (err: unknown) => context.log.error({ err }, 'A job failed');
+  return {
+    timed: LANES.map(
+      (jobs) =>
+        new Worker((stopping) => runLane(context, jobs, stopping), report),
+    ),
+    outbox: CHANNELS.map(
+      (channel) =>
+        new Worker((stopping) => deliver(context, channel, stopping), report),
+    ),
+  };
+}
+
+/** Shared, so that a run on request waits for a send that is under way. */
+const started = new WeakMap<Context, ReturnType<typeof createWorkers>>();
+
+/** Runs every job that is due, then delivers what is queued. */
+export async function runDueJobs(context: Context): Promise<void> {
+  const { timed, outbox } = started.get(context) ?? createWorkers(context);
+  for (const worker of [...timed, ...outbox]) await worker.run();
+}
+
+/** Delivers after each change and, when `scheduled`, runs the timed jobs and retries. */
+export function startJobs(
+  context: Context,
+  { scheduled }: { scheduled: boolean },
+): () => Promise<void> {
+  const workers = createWorkers(context);
+  const { timed, outbox } = workers;
+  started.set(context, workers);
+  const unsubscribe = context.signals.subscribe(OUTBOX_TOPIC, () =>
+    outbox.forEach((worker) => worker.wake(OUTBOX_DELAY_MS)),
+  );
+  if (scheduled) {
+    timed.forEach((worker) => worker.repeat(TIMED_JOBS_EVERY_MS));
+    outbox.forEach((worker) => worker.repeat(FIRST_RETRY));
+  }
+  return async () => {
+    unsubscribe();
+    started.delete(context);
+    await Promise.all([...timed, ...outbox].map((worker) => worker.stop()));
+  };
+}

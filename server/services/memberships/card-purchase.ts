@@ -1,0 +1,71 @@
+import { and, eq, isNotNull } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { found, Refusal } from '../../errors';
+import { payments } from '../../models';
+import type { Place } from '../access';
+import { toPaidMembership } from '../membership-record';
+import { requireProcessor } from '../payments/require-processor';
+import { changeSalon, type SalonChange } from '../salon-change';
+import { openSale, planOnSale, repeatedSale, type SaleRequest } from './sale';
+
+async function openCardSale(change: SalonChange, request: SaleRequest) {
+  const repeated = await repeatedSale(change.tx, request);
+  if (repeated) return repeated;
+  const plan = await planOnSale(change, request);
+  if (change.salon.payoutStatus !== 'active')
+    throw new Refusal('payouts_inactive');
+  return openSale(change, plan, request, { method: 'card', recordedBy: null });
+}
+
+/** Refuses if the membership went meanwhile, so that nobody learns its secret. */
+async function attachIntent(
+  { tx }: SalonChange,
+  paymentId: string,
+  processorIntentId: string,
+) {
+  return found(
+    await tx
+      .update(payments)
+      .set({ processorIntentId })
+      .where(and(eq(payments.id, paymentId), isNotNull(payments.membershipId)))
+      .returning(),
+  );
+}
+
+/**
+ * The processor is called between two transactions. A repeat takes the same
+ * path, and so finishes a purchase that was cut off between them.
+ */
+export async function buyMembership(
+  context: Context,
+  buyer: Place,
+  request: Omit<SaleRequest, 'clientProfileId'>,
+) {
+  if (buyer.role !== 'client') throw new Refusal('forbidden');
+  const { salonId, clientProfileId } = buyer;
+  const processor = requireProcessor(context);
+  const { sale, accountId } = await changeSalon(
+    context,
+    salonId,
+    async (change) => {
+      const sale = await openCardSale(change, { ...request, clientProfileId });
+      const accountId = change.salon.payoutAccountId;
+      if (accountId === null) throw new Refusal('payouts_inactive');
+      return { sale, accountId };
+    },
+  );
+  const { id: paymentId, amountMinor, currency } = sale.payment;
+  const { intentId, clientSecret } = await processor.createIntent({
+    paymentId,
+    accountId,
+    amountMinor,
+    currency,
+  });
+  const payment = await changeSalon(context, salonId, (change) =>
+    attachIntent(change, paymentId, intentId),
+  );
+  return {
+    membership: toPaidMembership({ ...sale, payment }, context.clock.now()),
+    clientSecret,
+  };
+}

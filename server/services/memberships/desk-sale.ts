@@ -1,0 +1,35 @@
+import type { PaidMembership } from '@barbershop/core';
+import type { Context } from '../../context';
+import type { StaffPlace } from '../access';
+import { toPaidMembership } from '../membership-record';
+import { changeSalon, type SalonChange } from '../salon-change';
+import {
+  activateSale,
+  openSale,
+  planOnSale,
+  repeatedSale,
+  type SaleRequest,
+} from './sale';
+
+export async function recordDeskSale(
+  change: SalonChange,
+  request: SaleRequest & { recordedBy: string },
+): Promise<PaidMembership> {
+  const repeated = await repeatedSale(change.tx, request);
+  if (repeated) return toPaidMembership(repeated, change.now);
+  const plan = await planOnSale(change, request);
+  const sale = await openSale(change, plan, request, {
+    method: 'desk',
+    recordedBy: request.recordedBy,
+  });
+  return toPaidMembership(await activateSale(change, sale), change.now);
+}
+
+export const sellAtDesk = (
+  context: Context,
+  owner: StaffPlace,
+  request: SaleRequest,
+) =>
+  changeSalon(context, owner.salonId, (change) =>
+    recordDeskSale(change, { ...request, recordedBy: owner.staffId }),
+  );

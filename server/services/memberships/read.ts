@@ -1,0 +1,105 @@
+import { field, LIMITS, type Api, type QueryOf } from '@barbershop/core';
+import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { found, Refusal } from '../../errors';
+import { clientProfiles, memberships } from '../../models';
+import { placeIn, type Caller } from '../access';
+import {
+  isRunning,
+  toMembership,
+  toPaidMembership,
+} from '../membership-record';
+import { decodeCursor, pageOf } from '../paging';
+import { selectSales } from './sale';
+
+const POSITION = z.tuple([z.int()]);
+const EXPIRY_AND_ID = z.tuple([z.iso.datetime().regex(/^2/), field.id]);
+
+/** Staff see any membership of their salon, and a client only their own. */
+export async function findVisibleSale(
+  { db }: Context,
+  caller: Caller,
+  membershipId: string,
+) {
+  const sale = found(
+    await selectSales(db).where(eq(memberships.id, membershipId)),
+  );
+  const { salonId, clientProfileId } = sale.membership;
+  const place = placeIn(caller, salonId);
+  if (place.role === 'client' && place.clientProfileId !== clientProfileId)
+    throw new Refusal('not_found');
+  return { sale, place };
+}
+
+export async function getMembership(
+  context: Context,
+  caller: Caller,
+  membershipId: string,
+) {
+  const { sale } = await findVisibleSale(context, caller, membershipId);
+  return toPaidMembership(sale, context.clock.now());
+}
+
+export async function listMyMemberships(
+  { db, clock }: Context,
+  caller: Caller,
+  { salonId, cursor }: QueryOf<Api['listMyMemberships']>,
+) {
+  const places = salonId ? [placeIn(caller, salonId)] : caller.places;
+  const profileIds = places.flatMap((place) =>
+    place.role === 'client' ? [place.clientProfileId] : [],
+  );
+  const before = decodeCursor(cursor, POSITION);
+  const rows = await selectSales(db)
+    .where(
+      and(
+        inArray(memberships.clientProfileId, profileIds),
+        before && lt(memberships.position, before[0]),
+      ),
+    )
+    .orderBy(desc(memberships.position))
+    .limit(LIMITS.pageSize + 1);
+  const page = pageOf(rows, LIMITS.pageSize, ({ membership }) => [
+    membership.position,
+  ]);
+  return {
+    ...page,
+    items: page.items.map((sale) => toPaidMembership(sale, clock.now())),
+  };
+}
+
+/** Those that expire first come first. */
+export async function listSalonMemberships(
+  { db, clock }: Context,
+  salonId: string,
+  cursor: string | undefined,
+) {
+  const now = clock.now();
+  const { expiresAt, id } = memberships;
+  const after = decodeCursor(cursor, EXPIRY_AND_ID);
+  const rows = await db
+    .select({ membership: memberships, clientName: clientProfiles.name })
+    .from(memberships)
+    .innerJoin(
+      clientProfiles,
+      eq(clientProfiles.id, memberships.clientProfileId),
+    )
+    .where(
+      and(
+        eq(memberships.salonId, salonId),
+        isRunning(now),
+        after && sql`(${expiresAt}, ${id}) > (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(expiresAt, id)
+    .limit(LIMITS.pageSize + 1);
+  return pageOf(
+    rows.map(({ membership, clientName }) => ({
+      ...toMembership(membership, now),
+      clientName,
+    })),
+    LIMITS.pageSize,
+    (item) => [item.expiresAt, item.id],
+  );
+}

@@ -1,0 +1,65 @@
+import { toIso, unusedShare, type PaidMembership } from '@barbershop/core';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { found, invalidField, Refusal } from '../../errors';
+import { appointments, memberships } from '../../models';
+import { asOwner, type Caller } from '../access';
+import { cancelBookings } from '../appointments/cancel-bookings';
+import { toPaidMembership } from '../membership-record';
+import { markRefunded, settleRefund } from '../payments/refunds';
+import { requireProcessor } from '../payments/require-processor';
+import { changeSalon, type SalonChange } from '../salon-change';
+import { findVisibleSale } from './read';
+import { selectSales, type RecordedSale } from './sale';
+
+async function endMembership(
+  change: SalonChange,
+  { id, clientProfileId }: RecordedSale['membership'],
+  actorStaffId: string,
+) {
+  // A booking that has started keeps its visit until staff settle it.
+  await cancelBookings(
+    change,
+    sql`${appointments.clientProfileId} = ${clientProfileId}
+      and ${appointments.membershipId} = ${id}
+      and ${appointments.startAt} > ${toIso(change.now)}`,
+    { cancelledBy: 'salon', actorStaffId, notify: true },
+  );
+  return found(
+    await change.tx
+      .update(memberships)
+      .set({ status: 'refunded' })
+      .where(eq(memberships.id, id))
+      .returning(),
+  );
+}
+
+/** A repeat changes nothing, whatever amount it names. */
+export async function refundMembership(
+  context: Context,
+  caller: Caller,
+  membershipId: string,
+  amountMinor: number | undefined,
+): Promise<PaidMembership> {
+  const { place } = await findVisibleSale(context, caller, membershipId);
+  const owner = asOwner(place);
+  const refunded = await changeSalon(context, owner.salonId, async (change) => {
+    const sale = found(
+      await selectSales(change.tx).where(eq(memberships.id, membershipId)),
+    );
+    const { membership, payment } = sale;
+    if (membership.status === 'refunded') return sale;
+    if (membership.status === 'pending_payment')
+      throw new Refusal('invalid_transition');
+    const amount = amountMinor ?? unusedShare(membership);
+    if (amount > payment.amountMinor)
+      throw invalidField('amountMinor', 'refund_too_large');
+    if (payment.method === 'card' && amount > 0) requireProcessor(context);
+    return {
+      membership: await endMembership(change, membership, owner.staffId),
+      payment: await markRefunded(change, payment, amount),
+    };
+  });
+  await settleRefund(context, refunded.payment);
+  return toPaidMembership(refunded, context.clock.now());
+}

@@ -1,0 +1,142 @@
+/** The steps that a card purchase and a desk sale share. */
+import { randomUUID } from 'node:crypto';
+import { membershipExpiry, toIso } from '@barbershop/core';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Db } from '../../context';
+import { found, Refusal } from '../../errors';
+import { clientProfiles, memberships, payments, plans } from '../../models';
+import type { MembershipRow, PaymentRow } from '../membership-record';
+import { findPlan } from '../plans/find-plan';
+import { insertedOnce } from '../request-key';
+import type { SalonChange } from '../salon-change';
+
+export interface SaleRequest {
+  clientProfileId: string;
+  planId: string;
+  requestKey: string | null;
+}
+
+export interface RecordedSale {
+  membership: MembershipRow;
+  payment: PaymentRow;
+}
+
+export const selectSales = (db: Db) =>
+  db
+    .select({ membership: memberships, payment: payments })
+    .from(memberships)
+    .innerJoin(payments, eq(payments.id, memberships.paymentId));
+
+/** The sale that this idempotency key has made already, if any. */
+export async function repeatedSale(
+  db: Db,
+  { requestKey, planId, clientProfileId }: SaleRequest,
+): Promise<RecordedSale | undefined> {
+  if (requestKey === null) return undefined;
+  const [sale] = await selectSales(db).where(
+    eq(memberships.requestKey, requestKey),
+  );
+  if (!sale) return undefined;
+  const { membership } = sale;
+  if (
+    membership.planId !== planId ||
+    membership.clientProfileId !== clientProfileId
+  )
+    throw new Refusal('key_reused');
+  return sale;
+}
+
+/** Gives the plan, once the salon, the client and the plan all allow a sale. */
+export async function planOnSale(change: SalonChange, request: SaleRequest) {
+  const plan = await findPlan(change.tx, change.salon.id, request.planId);
+  if (!(await hasClient(change, request.clientProfileId)))
+    throw new Refusal('not_found');
+  if (change.salon.closedAt) throw new Refusal('salon_closed');
+  if (!plan.active) throw new Refusal('plan_unavailable');
+  return plan;
+}
+
+/** An erased client does not count. */
+export async function hasClient({ tx, salon }: SalonChange, id: string) {
+  const [client] = await tx
+    .select({ erasedAt: clientProfiles.erasedAt })
+    .from(clientProfiles)
+    .where(
+      and(eq(clientProfiles.id, id), eq(clientProfiles.salonId, salon.id)),
+    );
+  return client?.erasedAt === null;
+}
+
+/** Records an unpaid membership on the plan's present terms, and its payment. */
+export async function openSale(
+  { tx, salon, now }: SalonChange,
+  plan: typeof plans.$inferSelect,
+  { clientProfileId, requestKey }: SaleRequest,
+  tender: Pick<PaymentRow, 'method' | 'recordedBy'>,
+): Promise<RecordedSale> {
+  const { name, serviceIds, visits, validityDays, priceMinor } = plan;
+  const common = { salonId: salon.id, clientProfileId, createdAt: toIso(now) };
+  const paymentId = randomUUID();
+  const membership = insertedOnce(
+    await tx
+      .insert(memberships)
+      .values({
+        ...common,
+        planId: plan.id,
+        planSnapshot: { name, serviceIds, visits, validityDays, priceMinor },
+        visitsTotal: visits,
+        status: 'pending_payment',
+        paymentId,
+        requestKey,
+      })
+      .onConflictDoNothing()
+      .returning(),
+  );
+  const payment = found(
+    await tx
+      .insert(payments)
+      .values({
+        ...common,
+        ...tender,
+        id: paymentId,
+        membershipId: membership.id,
+        amountMinor: priceMinor,
+        currency: salon.currency,
+        status: 'requires_payment',
+      })
+      .returning(),
+  );
+  return { membership, payment };
+}
+
+/** Starts a paid membership now, and counts it as sold. */
+export async function activateSale(
+  { tx, salon, now }: SalonChange,
+  sale: RecordedSale,
+): Promise<RecordedSale> {
+  const { id, planId, planSnapshot } = sale.membership;
+  const expiry = membershipExpiry(
+    now,
+    planSnapshot.validityDays,
+    salon.timeZone,
+  );
+  const membership = found(
+    await tx
+      .update(memberships)
+      .set({ status: 'active', startsAt: toIso(now), expiresAt: toIso(expiry) })
+      .where(eq(memberships.id, id))
+      .returning(),
+  );
+  const payment = found(
+    await tx
+      .update(payments)
+      .set({ status: 'succeeded' })
+      .where(eq(payments.id, sale.payment.id))
+      .returning(),
+  );
+  await tx
+    .update(plans)
+    .set({ soldCount: sql`${plans.soldCount} + 1` })
+    .where(eq(plans.id, planId));
+  return { membership, payment };
+}

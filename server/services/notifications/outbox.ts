@@ -1,0 +1,143 @@
+/** The state of deliveries. It is all in the database, so a restart loses none. */
+import { MINUTE, toIso } from '@barbershop/core';
+import {
+  and,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNull,
+  lte,
+  notInArray,
+  or,
+  sql,
+} from 'drizzle-orm';
+import type { Context, Db } from '../../context';
+import {
+  deliveries,
+  notifications,
+  pushPositions,
+  type Channel,
+} from '../../models';
+import { anyOf } from '../appointments/queries';
+
+/** How long a process that has died while sending keeps others from its claim. */
+export const LEASE = 5 * MINUTE;
+export const FIRST_RETRY = 5000;
+const LONGEST_RETRY = 10 * MINUTE;
+/** About two days. */
+export const MOST_ATTEMPTS = 300;
+
+const among = (channel: Channel, ids: readonly string[]) =>
+  and(eq(deliveries.channel, channel), anyOf(deliveries.notificationId, ids));
+
+/**
+ * Leases the oldest deliveries that are due. One that is leased or awaits a
+ * retry holds back its user's others, or "confirmed" could follow "cancelled".
+ */
+export async function claim(
+  { db, clock }: Context,
+  channel: Channel,
+  size: number,
+): Promise<string[]> {
+  const now = clock.now();
+  const isOfChannel = eq(deliveries.channel, channel);
+  const heldBack = db
+    .select({ userId: deliveries.userId })
+    .from(deliveries)
+    .where(and(isOfChannel, gt(deliveries.retryAt, toIso(now))));
+  const due = db
+    .select({ id: deliveries.notificationId })
+    .from(deliveries)
+    .where(
+      and(
+        isOfChannel,
+        // Unlike the subquery, this is checked again on a row just leased elsewhere.
+        or(isNull(deliveries.retryAt), lte(deliveries.retryAt, toIso(now))),
+        notInArray(deliveries.userId, heldBack),
+      ),
+    )
+    .orderBy(deliveries.position)
+    .limit(size)
+    .for('update', { skipLocked: true });
+  const claimed = await db
+    .update(deliveries)
+    .set({
+      retryAt: toIso(now + LEASE),
+      attempts: sql`${deliveries.attempts} + 1`,
+    })
+    .where(
+      and(isOfChannel, sql`${deliveries.notificationId} = any(array${due})`),
+    )
+    .returning({ id: deliveries.notificationId });
+  return claimed.map(({ id }) => id);
+}
+
+export interface Outcome {
+  claimed: string[];
+  sent: string[];
+  failed: string[];
+  /** No longer true. They leave the in-app list too, unless a channel has sent them. */
+  stale: string[];
+}
+
+/** A crash part of the way through costs at most a repeat of this batch. */
+export async function settle(
+  context: Context,
+  channel: Channel,
+  { claimed, sent, failed, stale }: Outcome,
+) {
+  const { db, clock } = context;
+  if (sent.length > 0) {
+    await db
+      .update(notifications)
+      .set({
+        sentAt: sql`coalesce(${notifications.sentAt}, ${toIso(clock.now())})`,
+        pushPosition:
+          channel === 'push'
+            ? sql`nextval(${pushPositions.seqName})`
+            : undefined,
+      })
+      .where(lockedInOrder(db, sent));
+  }
+  const finished = claimed.filter((id) => !failed.includes(id));
+  await db.delete(deliveries).where(among(channel, finished));
+  if (stale.length > 0) {
+    await db
+      .delete(notifications)
+      .where(and(lockedInOrder(db, stale), isNull(notifications.sentAt)));
+  }
+  if (failed.length > 0) await backOff(context, channel, failed);
+}
+
+/** Both channels write to the same rows at once, and must not deadlock. */
+const lockedInOrder = (db: Db, ids: readonly string[]) =>
+  inArray(
+    notifications.id,
+    db
+      .select({ id: notifications.id })
+      .from(notifications)
+      .where(anyOf(notifications.id, ids))
+      .orderBy(notifications.id)
+      .for('no key update'),
+  );
+
+async function backOff(
+  { db, clock, log }: Context,
+  channel: Channel,
+  ids: string[],
+) {
+  const delay = sql`least(${FIRST_RETRY} * power(2, ${deliveries.attempts} - 1), ${LONGEST_RETRY})`;
+  await db
+    .update(deliveries)
+    .set({
+      retryAt: sql`${toIso(clock.now())}::timestamptz + ${delay} * interval '1 millisecond'`,
+    })
+    .where(among(channel, ids));
+  const abandoned = await db
+    .delete(deliveries)
+    .where(and(among(channel, ids), gte(deliveries.attempts, MOST_ATTEMPTS)))
+    .returning({ id: deliveries.notificationId });
+  for (const { id } of abandoned)
+    log.error({ channel, notificationId: id }, 'Gave up on a notification');
+}

@@ -1,0 +1,86 @@
+import { LIMITS, type Api, type BodyOf, type Plan } from '@barbershop/core';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { found, Refusal } from '../../errors';
+import { memberships, plans, salons, services } from '../../models';
+import type { Place } from '../access';
+import { discardUnpaid } from '../memberships/unpaid';
+import { changeSalon, type SalonChange } from '../salon-change';
+import { findPlan } from './find-plan';
+
+function toPlan(row: typeof plans.$inferSelect): Plan {
+  const { position, ...record } = row;
+  return record;
+}
+
+async function checkServices({ tx, salon }: SalonChange, ids: string[]) {
+  const known = await tx.$count(
+    services,
+    and(eq(services.salonId, salon.id), inArray(services.id, ids)),
+  );
+  if (known < ids.length) throw new Refusal('not_found');
+}
+
+export async function listPlans({ db }: Context, { salonId, role }: Place) {
+  const isOnSale = and(eq(plans.active, true), isNull(salons.closedAt));
+  const rows = await db
+    .select({ plan: plans })
+    .from(plans)
+    .innerJoin(salons, eq(salons.id, plans.salonId))
+    .where(
+      and(eq(plans.salonId, salonId), role === 'client' ? isOnSale : undefined),
+    )
+    .orderBy(plans.position);
+  return { items: rows.map(({ plan }) => toPlan(plan)) };
+}
+
+export const createPlan = (
+  context: Context,
+  salonId: string,
+  input: BodyOf<Api['createPlan']>,
+) =>
+  changeSalon(context, salonId, async (change) => {
+    await checkServices(change, input.serviceIds);
+    const count = await change.tx.$count(plans, eq(plans.salonId, salonId));
+    if (count >= LIMITS.plansPerSalon) throw new Refusal('limit_reached');
+    const rows = await change.tx
+      .insert(plans)
+      .values({ ...input, salonId })
+      .returning();
+    return toPlan(found(rows));
+  });
+
+export const updatePlan = (
+  context: Context,
+  salonId: string,
+  planId: string,
+  input: BodyOf<Api['updatePlan']>,
+) =>
+  changeSalon(context, salonId, async (change) => {
+    const { name } = await findPlan(change.tx, salonId, planId);
+    if (input.serviceIds) await checkServices(change, input.serviceIds);
+    const rows = await change.tx
+      .update(plans)
+      // The name keeps an empty change from being an empty statement.
+      .set({ name, ...input })
+      .where(eq(plans.id, planId))
+      .returning();
+    return toPlan(found(rows));
+  });
+
+/** A declined or abandoned purchase is not a sale, and goes with the plan. */
+export async function deletePlan(
+  context: Context,
+  salonId: string,
+  planId: string,
+): Promise<void> {
+  const isOfPlan = eq(memberships.planId, planId);
+  const { soldCount } = await findPlan(context.db, salonId, planId);
+  if (soldCount > 0) throw new Refusal('plan_has_sales');
+  await discardUnpaid(context, isOfPlan);
+  await changeSalon(context, salonId, async ({ tx }) => {
+    if ((await tx.$count(memberships, isOfPlan)) > 0)
+      throw new Refusal('plan_has_sales');
+    await tx.delete(plans).where(eq(plans.id, planId));
+  });
+}
