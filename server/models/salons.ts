@@ -3,6 +3,7 @@ import {
   STAFF_ROLES,
   type HoursRange,
 } from '@barbershop/core';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -13,33 +14,47 @@ import {
   text,
   unique,
   uuid,
+  type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { insertionOrder, instant, primaryId } from './columns';
 
 export const DEFAULT_COUNTRY = 'PL';
 
-export const salons = pgTable('salons', {
-  id: primaryId(),
-  name: text().notNull(),
-  city: text().notNull(),
-  /** Name and city, folded. */
-  searchText: text().notNull(),
-  country: text().notNull().default(DEFAULT_COUNTRY),
-  timeZone: text().notNull(),
-  currency: text().notNull().default('PLN'),
-  inviteCode: text().notNull().unique(),
-  openingHours: jsonb().$type<HoursRange[]>().notNull(),
-  cancelCutoffHours: integer().notNull().default(12),
-  reminderHoursBefore: integer().notNull().default(24),
-  payoutAccountId: text(),
-  payoutStatus: text({ enum: PAYOUT_STATUSES }).notNull().default('none'),
-  /** Rises with every change; open calendars wait on it. */
-  revision: bigint({ mode: 'number' }).notNull().default(0),
-  isSample: boolean().notNull().default(false),
-  closedAt: instant(),
-  createdAt: instant().notNull(),
-});
+// With `fastupdate`, every search would also read the rows added since the last vacuum.
+const trigramIndex = (name: string, column: ExtraConfigColumn) =>
+  index(name)
+    .using('gin', column.op('gin_trgm_ops'))
+    .with({ fastupdate: false });
+
+export const salons = pgTable(
+  'salons',
+  {
+    id: primaryId(),
+    name: text().notNull(),
+    city: text().notNull(),
+    /** Name and city, folded. */
+    searchText: text().notNull(),
+    country: text().notNull().default(DEFAULT_COUNTRY),
+    timeZone: text().notNull(),
+    currency: text().notNull().default('PLN'),
+    inviteCode: text().notNull().unique(),
+    openingHours: jsonb().$type<HoursRange[]>().notNull(),
+    cancelCutoffHours: integer().notNull().default(12),
+    reminderHoursBefore: integer().notNull().default(24),
+    payoutAccountId: text(),
+    payoutStatus: text({ enum: PAYOUT_STATUSES }).notNull().default('none'),
+    /** Rises with every change; open calendars wait on it. */
+    revision: bigint({ mode: 'number' }).notNull().default(0),
+    isSample: boolean().notNull().default(false),
+    closedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.searchText, table.id),
+    trigramIndex('salons_search', table.searchText),
+  ],
+);
 
 export const salonId = () =>
   uuid()
@@ -66,6 +81,9 @@ export const staffMembers = pgTable(
     index().on(table.salonId, table.position),
     unique().on(table.userId, table.salonId),
     index().on(table.email),
+    index()
+      .on(table.invitationDueAt)
+      .where(sql`invitation_due_at is not null`),
   ],
 );
 
@@ -94,6 +112,12 @@ export const clientProfiles = pgTable(
     searchName: text().notNull(),
     phone: text(),
     email: text(),
+    /** Everything that a search looks at, so that one index serves it. */
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`search_name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '')`,
+      ),
     notes: text().notNull().default(''),
     erasedAt: instant(),
     createdAt: instant().notNull(),
@@ -101,5 +125,8 @@ export const clientProfiles = pgTable(
   (table) => [
     unique().on(table.userId, table.salonId),
     index().on(table.salonId, table.searchName, table.id),
+    trigramIndex('client_profiles_search', table.searchText),
+    index().on(table.salonId, table.phone),
+    index().on(table.salonId, table.email),
   ],
 );

@@ -7,6 +7,8 @@ import { sendCode } from '../services/auth/mailed-codes';
 import { signOut } from '../services/auth/sessions';
 import { resetPassword, signIn } from '../services/auth/sign-in';
 import { signUp } from '../services/auth/sign-up';
+import { deleteAccount } from '../services/privacy/delete-account';
+import { exportAccount } from '../services/privacy/export';
 
 export const accountRoutes: Route[] = [
   route(endpoints.health, async ({ context }) => {
@@ -36,5 +38,11 @@ export const accountRoutes: Route[] = [
   ),
   route(endpoints.updateMe, ({ context, caller, body }) =>
     updateProfile(context, caller, body),
+  ),
+  route(endpoints.deleteMe, ({ context, caller }) =>
+    deleteAccount(context, caller),
+  ),
+  route(endpoints.exportMe, ({ context, caller }) =>
+    exportAccount(context, caller),
   ),
 ];

@@ -5,19 +5,36 @@ import {
   listServices,
   updateService,
 } from '../services/catalog/services';
+import { closeSalon } from '../services/salons/close';
+import {
+  getSalon,
+  listOwnSalons,
+  searchSalons,
+} from '../services/salons/find-salons';
 import { joinSalon } from '../services/salons/join';
 import { createSalon, updateSalon } from '../services/salons/set-up';
 import { createStaff, listStaff, updateStaff } from '../services/team/staff';
 
 export const salonRoutes: Route[] = [
+  route(endpoints.listSalons, ({ context, caller, query }) =>
+    query.q === undefined
+      ? listOwnSalons(context.db, caller)
+      : searchSalons(context.db, query.q, query.cursor),
+  ),
   route(endpoints.createSalon, ({ context, caller, body }) =>
     createSalon(context, caller, body),
   ),
   route(endpoints.joinSalon, ({ context, caller, body }) =>
     joinSalon(context, caller, body),
   ),
+  route(endpoints.getSalon, ({ context, place }) =>
+    getSalon(context.db, place),
+  ),
   route(endpoints.updateSalon, ({ context, place, body }) =>
     updateSalon(context, place, body),
+  ),
+  route(endpoints.closeSalon, ({ context, place }) =>
+    closeSalon(context, place),
   ),
   route(endpoints.listServices, ({ context, place }) =>
     listServices(context.db, place.salonId),

@@ -15,7 +15,7 @@ export interface ClientRef {
 }
 
 export function toClientProfile(row: ClientRow): ClientProfile {
-  const { searchName, ...profile } = row;
+  const { searchName, searchText, ...profile } = row;
   return profile;
 }
 

@@ -1,5 +1,7 @@
 import type { StaffMember } from '@barbershop/core';
-import type { staffMembers } from '../../models';
+import { eq } from 'drizzle-orm';
+import type { Db } from '../../context';
+import { staffMembers } from '../../models';
 
 export type StaffRow = typeof staffMembers.$inferSelect;
 
@@ -13,3 +15,11 @@ export const toStaffMemberForOwner = (row: StaffRow): StaffMember => ({
   ...toStaffMember(row),
   email: row.email,
 });
+
+/** Deactivated ones too, in the order in which their salons must be locked. */
+export const staffRecordsOfUser = (db: Db, userId: string) =>
+  db
+    .select()
+    .from(staffMembers)
+    .where(eq(staffMembers.userId, userId))
+    .orderBy(staffMembers.salonId);

@@ -1,0 +1,65 @@
+import { LIMITS, type ClientProfile, type Page } from '@barbershop/core';
+import { and, eq, isNull, like, or, sql } from 'drizzle-orm';
+import type { Db } from '../../context';
+import { clientProfiles } from '../../models';
+import { pageOf } from '../paging';
+import { containing, pastCursor, wordsOf } from '../search';
+import { toClientProfile } from './client-record';
+
+const { id, searchName, searchText, erasedAt } = clientProfiles;
+
+const LOOKS_LIKE_PHONE = /^[\d+().-]*\d[\d+().-]*$/;
+
+/** The ways in which what was typed can occur in an E.164 number. */
+function digitRuns(typed: string): string[] {
+  const digits = typed.replace(/\D/g, '');
+  if (/^00[1-9]/.test(digits)) return [digits, `+${digits.slice(2)}`];
+  // A whole national number starts with a 0 in many countries.
+  if (/^0[1-9]\d{7}/.test(digits)) return [digits.slice(1)];
+  return [digits];
+}
+
+const has = (text: string) => like(searchText, containing(text));
+
+/** Only a word with `@` or `.` looks at the mail domain, or "ma" would find all of gmail.com. */
+const hasWord = (word: string) =>
+  and(
+    has(word),
+    /[@.]/.test(word)
+      ? undefined
+      : sql`(${like(searchName, containing(word))} or split_part(${searchText}, '@', 1) like ${containing(word)})`,
+  );
+
+function matching(words: string[]) {
+  if (words.length === 0) return undefined;
+  const typed = words.join('');
+  const phones = LOOKS_LIKE_PHONE.test(typed) ? digitRuns(typed) : [];
+  return and(
+    isNull(erasedAt),
+    or(
+      and(...words.map(hasWord)),
+      ...phones.filter((run) => run !== words[0] || words.length > 1).map(has),
+    ),
+  );
+}
+
+export async function searchClients(
+  db: Db,
+  salonId: string,
+  { q = '', cursor }: { q?: string; cursor?: string },
+): Promise<Page<ClientProfile>> {
+  const rows = await db
+    .select()
+    .from(clientProfiles)
+    .where(
+      and(
+        eq(clientProfiles.salonId, salonId),
+        pastCursor(searchName, id, cursor),
+        matching(wordsOf(q)),
+      ),
+    )
+    .orderBy(searchName, id)
+    .limit(LIMITS.pageSize + 1);
+  const page = pageOf(rows, LIMITS.pageSize, (row) => [row.searchName, row.id]);
+  return { ...page, items: page.items.map(toClientProfile) };
+}

@@ -1,0 +1,102 @@
+import { toIso } from '@barbershop/core';
+import {
+  and,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  or,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
+import {
+  appointments,
+  blocks,
+  clientProfiles,
+  memberships,
+  staffMembers,
+} from '../../models';
+import { nameColumns } from '../clients/client-record';
+import type { SalonChange } from '../salon-change';
+
+const DELETED_CLIENT = 'Deleted client';
+const FORMER_BARBER = 'Former barber';
+
+/** Anonymises the salon's clients that match, or all of them. Their payments stay. */
+export async function anonymiseClients(
+  { tx, salon, now }: SalonChange,
+  where?: SQL,
+): Promise<void> {
+  const isChosen = and(
+    eq(clientProfiles.salonId, salon.id),
+    isNull(clientProfiles.erasedAt),
+    where,
+  );
+  const ids = tx
+    .select({ id: clientProfiles.id })
+    .from(clientProfiles)
+    .where(isChosen);
+  // An idempotency key holds the id of the account that sent it.
+  await tx
+    .update(appointments)
+    .set({ cancelReason: null, requestKey: null, requestFingerprint: null })
+    .where(
+      and(
+        inArray(appointments.clientProfileId, ids),
+        or(
+          isNotNull(appointments.cancelReason),
+          isNotNull(appointments.requestKey),
+        ),
+      ),
+    );
+  await tx
+    .update(memberships)
+    .set({ requestKey: null })
+    .where(inArray(memberships.clientProfileId, ids));
+  await tx
+    .update(clientProfiles)
+    .set({
+      ...nameColumns(DELETED_CLIENT),
+      userId: null,
+      phone: null,
+      email: null,
+      notes: '',
+      erasedAt: toIso(now),
+    })
+    .where(isChosen);
+}
+
+/** Anonymises one staff member, or the whole team, and the free text in their columns. */
+export async function anonymiseStaff(
+  { tx, salon }: SalonChange,
+  staffId?: string,
+): Promise<void> {
+  const isChosen = (salonColumn: Column, staffColumn: Column) =>
+    and(
+      eq(salonColumn, salon.id),
+      staffId ? eq(staffColumn, staffId) : undefined,
+    );
+  await tx
+    .update(staffMembers)
+    .set({
+      name: FORMER_BARBER,
+      userId: null,
+      email: null,
+      invitationDueAt: null,
+      active: false,
+    })
+    .where(isChosen(staffMembers.salonId, staffMembers.id));
+  await tx
+    .update(blocks)
+    .set({ note: null })
+    .where(isChosen(blocks.salonId, blocks.staffId));
+  await tx
+    .update(appointments)
+    .set({ cancelReason: null })
+    .where(
+      and(
+        isChosen(appointments.salonId, appointments.staffId),
+        isNotNull(appointments.cancelReason),
+      ),
+    );
+}

@@ -1,0 +1,98 @@
+import { toIso } from '@barbershop/core';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { Refusal } from '../../errors';
+import { mailedCodes, memberships, notifications, users } from '../../models';
+import type { Caller } from '../access';
+import { inOneTransaction, lockUser } from '../account/transaction';
+import type { UserRow } from '../account/user-record';
+import { cancelBookings } from '../appointments/cancel-bookings';
+import { forgetAttempts } from '../auth/rate-limits';
+import { endSessions } from '../auth/sessions';
+import { profilesOfUser } from '../clients/client-record';
+import { isRunning } from '../membership-record';
+import { changeSalon, type SalonChange } from '../salon-change';
+import { flagStranded } from '../stranded/flag-stranded';
+import { staffRecordsOfUser, type StaffRow } from '../team/staff-record';
+import { anonymiseClients, anonymiseStaff } from './anonymise';
+import { isAhead, leaveAsClient } from './erase-client';
+import { removeMentions } from './mentions';
+
+/** All or nothing, however many salons the account belongs to. */
+export function deleteAccount(outer: Context, caller: Caller): Promise<void> {
+  return inOneTransaction(outer, async (context) => {
+    const user = await lockUser(context.db, caller.id);
+    for (const client of await profilesOfUser(context.db, user.id)) {
+      await changeSalon(context, client.salonId, (change) =>
+        leaveAsClient(change, client, user),
+      );
+    }
+    for (const member of await staffRecordsOfUser(context.db, user.id)) {
+      await changeSalon(context, member.salonId, (change) =>
+        member.role === 'owner'
+          ? windUpSalon(change, member)
+          : leaveAsBarber(change, member, user),
+      );
+    }
+    await forgetUser(context, user);
+  });
+}
+
+/** Their bookings stay on the calendar, flagged for the owner to move. */
+async function leaveAsBarber(
+  change: SalonChange,
+  member: StaffRow,
+  user: UserRow,
+) {
+  await anonymiseStaff(change, member.id);
+  await removeMentions(change, {
+    names: [member.name, user.displayName],
+    phones: [user.phone],
+    emails: [user.email],
+  });
+  await flagStranded(change);
+}
+
+async function windUpSalon(change: SalonChange, owner: StaffRow) {
+  const { tx, salon, now } = change;
+  if (!salon.closedAt) throw new Refusal('salon_still_open');
+  const running = await tx.$count(
+    memberships,
+    and(eq(memberships.salonId, salon.id), isRunning(now)),
+  );
+  if (running > 0) throw new Refusal('memberships_running');
+  await tx.delete(notifications).where(eq(notifications.salonId, salon.id));
+  // While the clients are still linked, so that they hear of it.
+  await cancelBookings(change, isAhead(now), {
+    cancelledBy: 'salon',
+    actorStaffId: owner.id,
+    notify: true,
+  });
+  await anonymiseClients(change);
+  await anonymiseStaff(change);
+}
+
+async function forgetUser(context: Context, { id, email }: UserRow) {
+  const { db, clock } = context;
+  await db.delete(notifications).where(eq(notifications.userId, id));
+  await db.delete(mailedCodes).where(eq(mailedCodes.email, email));
+  await endSessions(db, id);
+  await forgetAttempts(context, {
+    wrongPasswordsByEmail: email,
+    codesByEmail: email,
+    dailyCodesByEmail: email,
+    dailyInvitationsByOwner: id,
+  });
+  await db
+    .update(users)
+    .set({
+      // Unique, as the column demands, and no address that anyone could enter.
+      email: id,
+      displayName: '',
+      phone: null,
+      passwordHash: null,
+      pushTokens: [],
+      deletedAt: toIso(clock.now()),
+    })
+    .where(eq(users.id, id));
+}

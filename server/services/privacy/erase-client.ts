@@ -1,0 +1,68 @@
+import { toIso } from '@barbershop/core';
+import { and, eq, gt } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { appointments, clientProfiles, notifications } from '../../models';
+import type { StaffPlace } from '../access';
+import type { UserRow } from '../account/user-record';
+import { cancelBookings } from '../appointments/cancel-bookings';
+import { findClient, type ClientRow } from '../clients/client-record';
+import { NoChange, changeSalon, type SalonChange } from '../salon-change';
+import { anonymiseClients } from './anonymise';
+import { removeMentions } from './mentions';
+
+export const isAhead = (now: number) => gt(appointments.startAt, toIso(now));
+
+/** The owner does it on request. A client's account stays, and can join again. */
+export function eraseClient(
+  context: Context,
+  { salonId, staffId }: StaffPlace,
+  itemId: string,
+): Promise<void> {
+  return changeSalon(context, salonId, async (change) => {
+    const client = await findClient(change.tx, { salonId, itemId });
+    if (client.erasedAt) return new NoChange(undefined);
+    await cancelBookings(change, bookingsAhead(change, client), {
+      cancelledBy: 'salon',
+      actorStaffId: staffId,
+      notify: false,
+    });
+    await forgetClient(change, client);
+  });
+}
+
+/** A client's part of deleting their account, in one salon. */
+export async function leaveAsClient(
+  change: SalonChange,
+  client: ClientRow,
+  account: UserRow,
+): Promise<void> {
+  await cancelBookings(change, bookingsAhead(change, client), {
+    cancelledBy: 'client',
+    actorStaffId: null,
+    notify: true,
+  });
+  await forgetClient(change, client, account);
+}
+
+const bookingsAhead = ({ now }: SalonChange, client: ClientRow) =>
+  and(eq(appointments.clientProfileId, client.id), isAhead(now));
+
+async function forgetClient(
+  change: SalonChange,
+  client: ClientRow,
+  account?: UserRow,
+) {
+  const { id, userId, salonId } = client;
+  await anonymiseClients(change, eq(clientProfiles.id, id));
+  await removeMentions(change, {
+    names: [client.name, account?.displayName],
+    phones: [client.phone, account?.phone],
+    emails: [client.email, account?.email],
+  });
+  if (!userId) return;
+  await change.tx
+    .delete(notifications)
+    .where(
+      and(eq(notifications.userId, userId), eq(notifications.salonId, salonId)),
+    );
+}

@@ -1,0 +1,61 @@
+import {
+  LIMITS,
+  type FoundSalon,
+  type JoinedSalon,
+  type Page,
+} from '@barbershop/core';
+import { and, eq, inArray, isNull, like } from 'drizzle-orm';
+import type { Db } from '../../context';
+import { found } from '../../errors';
+import { salons } from '../../models';
+import { placeIn, salonIdsOf, type Caller, type Place } from '../access';
+import { pageOf } from '../paging';
+import { containing, pastCursor, wordsOf } from '../search';
+import { toJoinedSalon } from './salon-record';
+
+export async function getSalon(db: Db, place: Place): Promise<JoinedSalon> {
+  const rows = await db
+    .select()
+    .from(salons)
+    .where(eq(salons.id, place.salonId));
+  return toJoinedSalon(found(rows), place);
+}
+
+export async function listOwnSalons(
+  db: Db,
+  caller: Caller,
+): Promise<Page<JoinedSalon>> {
+  const rows = await db
+    .select()
+    .from(salons)
+    .where(inArray(salons.id, salonIdsOf(caller)))
+    .orderBy(salons.searchText, salons.id);
+  return {
+    items: rows.map((row) => toJoinedSalon(row, placeIn(caller, row.id))),
+  };
+}
+
+export async function searchSalons(
+  db: Db,
+  query: string,
+  cursor?: string,
+): Promise<Page<FoundSalon>> {
+  const { id, name, city, searchText, closedAt } = salons;
+  const rows = await db
+    .select({ id, name, city, searchText })
+    .from(salons)
+    .where(
+      and(
+        isNull(closedAt),
+        pastCursor(searchText, id, cursor),
+        ...wordsOf(query).map((word) => like(searchText, containing(word))),
+      ),
+    )
+    .orderBy(searchText, id)
+    .limit(LIMITS.pageSize + 1);
+  const page = pageOf(rows, LIMITS.pageSize, (row) => [row.searchText, row.id]);
+  return {
+    ...page,
+    items: page.items.map(({ searchText, ...salon }) => salon),
+  };
+}
