@@ -7,8 +7,17 @@ import type { PaymentProcessor } from './adapters/payment-processor';
 import type { PushTransport } from './adapters/push';
 import type { Signals } from './adapters/signals';
 
+/** What `execute` gives with both drivers. */
+interface Result<Row> {
+  rows: Row[];
+}
+
+interface Rows extends PgQueryResultHKT {
+  type: Result<this['row']>;
+}
+
 /** The database or a transaction on it, with either driver. */
-export type Db = PgDatabase<PgQueryResultHKT>;
+export type Db = PgDatabase<Rows>;
 
 /** Everything that a service reaches the outside world through. */
 export interface Context {

@@ -30,7 +30,7 @@ export type Call<E extends Endpoint> = Access[E['access']] & {
   address: string;
   /** The scheme and host by which the caller reached this server. */
   origin: string;
-  /** Aborts when the caller leaves, the server stops or a long poll's time is up. */
+  /** Aborts when the server stops; for a long poll, also when the caller leaves or its time is up. */
   signal: AbortSignal;
 };
 

@@ -282,6 +282,7 @@ ALTER TABLE "services" ADD CONSTRAINT "services_salon_id_salons_id_fk" FOREIGN K
 ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_salon_id_salons_id_fk" FOREIGN KEY ("salon_id") REFERENCES "public"."salons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_members" ADD CONSTRAINT "staff_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_push_tokens_index" ON "users" USING gin ("push_tokens");--> statement-breakpoint
 CREATE INDEX "appointments_salon_id_start_at_index" ON "appointments" USING btree ("salon_id","start_at");--> statement-breakpoint
 CREATE INDEX "appointments_client_profile_id_start_at_status_index" ON "appointments" USING btree ("client_profile_id","start_at","status");--> statement-breakpoint
 CREATE INDEX "appointments_open" ON "appointments" USING btree ("salon_id","start_at") WHERE status in ('pending', 'confirmed');--> statement-breakpoint

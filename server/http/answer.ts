@@ -1,0 +1,26 @@
+import { LOCALES, SERVER_TIME_HEADER, toIso } from '@barbershop/core';
+import type { Request, Response } from 'express';
+import type { Clock } from '../adapters/clock';
+import { JsonText } from './route';
+
+export function localeOf(request: Request) {
+  const best = request.acceptsLanguages(...LOCALES);
+  return LOCALES.find((locale) => locale === best) ?? 'en';
+}
+
+/** Past `response.json`, whose ETag and charset work is wasted on answers that are never cached. */
+export function answer(
+  response: Response,
+  clock: Clock,
+  status: number,
+  value?: unknown,
+): void {
+  response.statusCode = status;
+  response.setHeader('Cache-Control', 'no-store');
+  response.setHeader(SERVER_TIME_HEADER, toIso(clock.now()));
+  if (status === 204) return void response.end();
+  const text = value instanceof JsonText ? value.text : JSON.stringify(value);
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.setHeader('Content-Length', Buffer.byteLength(text));
+  response.end(text);
+}

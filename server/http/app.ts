@@ -1,0 +1,64 @@
+import compression from 'compression';
+import express, { type RequestHandler } from 'express';
+import type { Context } from '../context';
+import { Refusal } from '../errors';
+import { routes } from '../routes';
+import { paymentWebhook } from '../routes/payment-webhook';
+import { allowOrigins, floodLimit, securityHeaders } from './guards';
+import { answerErrors } from './refusals';
+import { logRequests } from './request-log';
+import { createRouter } from './router';
+import { webApp } from './web-app';
+
+export interface AppOptions {
+  /** Web apps on other origins that may call the API. */
+  origins: (string | RegExp)[];
+  /** A count of proxies, or their addresses. Without it, forwarded headers are ignored. */
+  trustProxy?: number | string;
+  sentryDsn?: string;
+  webFolder?: string;
+  /** The stand-in's controls, which come before everything that they can break. */
+  controls?: RequestHandler;
+  processor?: RequestHandler;
+}
+
+const LOOPBACK = /^(::ffff:)?127\.|^::1$/;
+
+/** Over loopback, compressing costs more time than it saves. */
+function compressForNetwork(): RequestHandler {
+  const compress = compression({ level: 1 });
+  return (request, response, next) =>
+    LOOPBACK.test(request.ip ?? '')
+      ? next()
+      : compress(request, response, next);
+}
+
+const notFound: RequestHandler = (_request, _response, next) =>
+  next(new Refusal('not_found'));
+
+export function createApp(
+  context: Context,
+  stopping: AbortSignal,
+  options: AppOptions,
+) {
+  const app = express();
+  app.disable('x-powered-by');
+  app.set('trust proxy', options.trustProxy ?? false);
+  if (context.log.isLevelEnabled('info')) app.use(logRequests(context.log));
+  app.use(securityHeaders(options.sentryDsn), allowOrigins(options.origins));
+  if (options.controls) app.use(options.controls);
+  // Ahead of the limit: a processor's events are signed, and come in bursts.
+  app.use(paymentWebhook(context));
+  if (context.rateLimits) app.use(floodLimit());
+  app.use(
+    '/api',
+    compressForNetwork(),
+    createRouter(routes, context, stopping),
+    notFound,
+  );
+  if (options.processor) app.use(options.processor);
+  app.use('/processor', notFound);
+  if (options.webFolder) app.use(webApp(options.webFolder));
+  app.use(notFound, answerErrors(context));
+  return app;
+}

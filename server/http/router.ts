@@ -1,0 +1,98 @@
+import { LONG_POLL_SECONDS, type Endpoint } from '@barbershop/core';
+import { Router, type Request, type Response } from 'express';
+import type { Context } from '../context';
+import { Refusal } from '../errors';
+import { asOwner, asStaff, placeIn, type Caller } from '../services/access';
+import { authenticate } from '../services/auth/authenticate';
+import { answer, localeOf } from './answer';
+import { readBody, readIdempotencyKey, readIds, validate } from './input';
+import type { Route } from './route';
+
+const VERBS = {
+  GET: 'get',
+  POST: 'post',
+  PATCH: 'patch',
+  DELETE: 'delete',
+} as const;
+
+function tokenOf(request: Request): string {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '');
+  if (!token?.[1]) throw new Refusal('unauthenticated');
+  return token[1];
+}
+
+function placeFor({ access }: Endpoint, caller?: Caller, salonId?: string) {
+  if (!caller || !salonId || access === 'user') return undefined;
+  const place = placeIn(caller, salonId);
+  if (access === 'owner') return asOwner(place);
+  return access === 'staff' ? asStaff(place) : place;
+}
+
+function longPollSignal(response: Response, stopping: AbortSignal) {
+  if (stopping.aborted || response.closed) return AbortSignal.abort();
+  const poll = new AbortController();
+  const end = () => {
+    clearTimeout(timer);
+    stopping.removeEventListener('abort', end);
+    poll.abort();
+  };
+  const timer = setTimeout(end, LONG_POLL_SECONDS * 1000);
+  stopping.addEventListener('abort', end);
+  response.once('close', end);
+  return poll.signal;
+}
+
+function successStatus({ response, creates }: Endpoint) {
+  if (!response) return 204;
+  return creates ? 201 : 200;
+}
+
+/** Each request is authenticated, then checked for access, then validated. */
+export function createRouter(
+  routes: Route[],
+  context: Context,
+  stopping: AbortSignal,
+): Router {
+  async function serve(route: Route, request: Request, response: Response) {
+    const { endpoint } = route;
+    const caller =
+      endpoint.access === 'public'
+        ? undefined
+        : await authenticate(context, tokenOf(request));
+    const params = readIds(request);
+    const place = placeFor(endpoint, caller, params.salonId);
+    const key = endpoint.idempotent && readIdempotencyKey(request);
+    const call = {
+      context,
+      caller,
+      place,
+      params,
+      query: endpoint.query && validate(endpoint.query, request.query),
+      body: endpoint.body && (await readBody(endpoint.body, request, response)),
+      requestKey: key && caller ? `${caller.id}:${key}` : null,
+      signal: endpoint.longPoll ? longPollSignal(response, stopping) : stopping,
+      // Few routes read these three, so they are worked out on demand.
+      get locale() {
+        return localeOf(request);
+      },
+      get address() {
+        return request.ip ?? '';
+      },
+      get origin() {
+        return `${request.protocol}://${request.host}`;
+      },
+    };
+    // `route` has checked the handler against the endpoint that shaped this call.
+    const result = await route.handle(call as never);
+    answer(response, context.clock, successStatus(endpoint), result);
+  }
+
+  const router = Router();
+  for (const route of routes) {
+    const { method, path } = route.endpoint;
+    router[VERBS[method]](path, (request, response) =>
+      serve(route, request, response),
+    );
+  }
+  return router;
+}

@@ -1,0 +1,30 @@
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { Router } from 'express';
+import staticGzip from 'express-static-gzip';
+
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\./;
+
+/** Serves the web build, precompressed. Every path without a file is a screen of the app. */
+export function webApp(folder: string): Router {
+  const router = Router();
+  if (!existsSync(join(folder, 'index.html'))) return router;
+  const files = staticGzip(resolve(folder), {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: {
+      redirect: false,
+      setHeaders: (response, path) =>
+        response.setHeader(
+          'Cache-Control',
+          HASHED_NAME.test(path)
+            ? 'public, max-age=31536000, immutable'
+            : 'no-cache',
+        ),
+    },
+  });
+  return router.use(files).get(/^[^.]*$/, (request, response, next) => {
+    request.url = '/index.html';
+    files(request, response, next);
+  });
+}
