@@ -1,0 +1,3 @@
+export function CustomerNavigator() {
+  return null;
+}

@@ -1,0 +1,92 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '@/components/icon';
+import { useWide } from '@/hooks/use-wide';
+import { useTone } from '@/theme/accent';
+import { colors, fonts, size, space } from '@/theme/tokens';
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    background: colors.ground,
+    border: colors.hairline,
+  },
+};
+
+interface Props<Routes extends object> {
+  /** Each screen's address on the web, which is what survives a reload. */
+  paths: LinkingOptions<Routes>['config'];
+  children: ReactNode;
+}
+
+export function Navigation<Routes extends object>({
+  paths,
+  children,
+}: Props<Routes>) {
+  const { t } = useTranslation();
+  return (
+    <NavigationContainer<Routes>
+      theme={theme}
+      linking={{ prefixes: ['barbershop://'], config: paths }}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}
+
+export const stackOptions = { headerShown: false };
+
+const TAB_BAR_HEIGHT = 64;
+
+/** A bar at the bottom of a phone, and a rail on a wide screen. */
+export function useTabOptions(): BottomTabNavigationOptions {
+  const wide = useWide();
+  const insets = useSafeAreaInsets();
+  const { strong, tint } = useTone();
+  return {
+    headerShown: false,
+    tabBarPosition: wide ? 'left' : 'bottom',
+    tabBarVariant: wide ? 'material' : 'uikit',
+    tabBarLabelPosition: 'below-icon',
+    tabBarActiveTintColor: strong,
+    tabBarInactiveTintColor: colors.secondary,
+    tabBarActiveBackgroundColor: wide ? tint : undefined,
+    tabBarLabelStyle: {
+      fontFamily: fonts.medium,
+      fontSize: 12,
+      lineHeight: 16,
+    },
+    tabBarBadgeStyle: {
+      fontFamily: fonts.bold,
+      fontSize: 11,
+      color: colors.title,
+      backgroundColor: colors.badge,
+    },
+    tabBarStyle: wide
+      ? {
+          width: size.rail + insets.left,
+          minWidth: 0,
+          paddingStart: insets.left + space.xs,
+          paddingEnd: space.xs,
+        }
+      : { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: space.xs },
+  };
+}
+
+export const tab = (
+  title: string,
+  icon: IconName,
+): BottomTabNavigationOptions => ({
+  title,
+  tabBarAccessibilityLabel: title,
+  tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} />,
+});

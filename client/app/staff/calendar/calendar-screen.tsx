@@ -1,0 +1,5 @@
+import { Screen } from '@/components/screen';
+
+export function CalendarScreen() {
+  return <Screen title="CalendarScreen">{null}</Screen>;
+}

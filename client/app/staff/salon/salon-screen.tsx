@@ -1,0 +1,5 @@
+import { Screen } from '@/components/screen';
+
+export function SalonScreen() {
+  return <Screen title="SalonScreen">{null}</Screen>;
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTone } from '@/theme/accent';
+import { colors, fonts, radius, size, space } from '@/theme/tokens';
+import { Icon, type IconName } from './icon';
+import { Row, Stack } from './layout';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface Props extends Pick<
+  TouchableProps,
+  'onPress' | 'disabled' | 'aria-label'
+> {
+  label: string;
+  icon?: IconName;
+  /** Left out for a chip that acts like a button. */
+  selected?: boolean;
+  /** Several of its group can be on at once. */
+  multiple?: boolean;
+}
+
+export function Chip({ label, icon, selected, multiple, ...props }: Props) {
+  const { strong } = useTone();
+  const color = selected ? colors.onAccent : colors.body;
+  const choiceRole = multiple ? 'checkbox' : 'radio';
+  const shownIcon = multiple && selected ? 'check' : icon;
+  return (
+    <Touchable
+      {...props}
+      role={selected === undefined ? 'button' : choiceRole}
+      aria-checked={selected}
+      style={styles.hitArea}
+    >
+      <View style={[styles.chip, selected && { backgroundColor: strong }]}>
+        {shownIcon && <Icon name={shownIcon} size={14} color={color} />}
+        <Text color={color} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function ChipGroup({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}) {
+  return (
+    <Stack gap="xs">
+      <Text variant="label">{label}</Text>
+      <Row wrap role="group" aria-label={label} gap="none" style={styles.group}>
+        {children}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { columnGap: 6 },
+  hitArea: {
+    minHeight: size.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+    borderRadius: radius.lg,
+    backgroundColor: colors.well,
+  },
+  label: {
+    flexShrink: 1,
+    fontFamily: fonts.medium,
+    fontVariant: ['tabular-nums'],
+  },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTone } from '@/theme/accent';
+import { Card } from './card';
+import { Icon, type IconName } from './icon';
+import { Row, Stack } from './layout';
+import { Text } from './text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Not a control: the whole row is one. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, icon, trailing, onPress }: Props) {
+  const { strong } = useTone();
+  return (
+    <Card onPress={onPress}>
+      <Row gap="md" style={styles.row}>
+        {icon && <Icon name={icon} color={strong} size={20} />}
+        <Stack gap="none" grow>
+          <Text variant="name">{title}</Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </Stack>
+        {trailing}
+        {onPress && <Icon name="chevron-right" />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ row: { minHeight: 32 } });

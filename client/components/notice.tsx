@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTone, type ToneName } from '@/theme/accent';
+import { Card } from './card';
+import { Icon, type IconName } from './icon';
+import { Row, Stack } from './layout';
+import { Text } from './text';
+
+interface Props {
+  /** Without one there is no notice, so an error can be passed as it is. */
+  message: string | undefined;
+  detail?: string;
+  tone?: ToneName;
+  icon?: IconName;
+  children?: ReactNode;
+}
+
+export function Notice({
+  message,
+  detail,
+  tone = 'danger',
+  icon = 'alert-circle',
+  children,
+}: Props) {
+  const { strong } = useTone(tone);
+  if (!message) return null;
+  return (
+    <Card tone={tone}>
+      <Row role="alert">
+        <Icon name={icon} color={strong} />
+        <Stack gap="none" grow>
+          <Text variant="label" color={strong}>
+            {message}
+          </Text>
+          {detail ? <Text color={strong}>{detail}</Text> : null}
+        </Stack>
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colors, size, space } from '@/theme/tokens';
+import { Row, Stack } from './layout';
+import { OfflineNotice } from './offline-notice';
+import { RoundButton } from './round-button';
+import { Text } from './text';
+
+interface Props {
+  title: string;
+  /** A screen pushed over the tabs: it has a Back button and keeps clear of the home bar. */
+  pushed?: boolean;
+  /** For steps within one screen. */
+  onBack?: () => void;
+  /** Round buttons beside the title. */
+  actions?: ReactNode;
+  /** Stays in view under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls by itself. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  pushed,
+  onBack,
+  actions,
+  footer,
+  scrolls = true,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack =
+    onBack ??
+    (pushed && navigation.canGoBack() ? navigation.goBack : undefined);
+  return (
+    <SafeAreaView
+      role="main"
+      edges={pushed ? undefined : ['top']}
+      style={styles.ground}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Stack gap="sm" style={[styles.column, styles.header]}>
+          <Row>
+            {goBack && (
+              <RoundButton
+                icon="arrow-left"
+                label={t('actions.back')}
+                onPress={goBack}
+              />
+            )}
+            <Text variant="title" style={styles.fill}>
+              {title}
+            </Text>
+            {actions}
+          </Row>
+          <OfflineNotice />
+        </Stack>
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerStyle={[styles.column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.list]}>{children}</View>
+        )}
+        {footer && (
+          <Stack gap="sm" style={[styles.column, styles.footer]}>
+            {footer}
+          </Stack>
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  column: {
+    width: '100%',
+    maxWidth: size.content,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+  header: {
+    minHeight: size.touch + 2 * space.md,
+    justifyContent: 'center',
+    paddingVertical: space.md,
+  },
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.xl,
+  },
+  list: { flex: 1, gap: space.md },
+  footer: { paddingVertical: space.md },
+});

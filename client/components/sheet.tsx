@@ -1,0 +1,173 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePanelKeyboard } from '@/hooks/use-panel-keyboard';
+import { useWide } from '@/hooks/use-wide';
+import { space } from '@/theme/tokens';
+import { Button } from './button';
+import { Row, Stack } from './layout';
+import { OfflineNotice } from './offline-notice';
+import { RoundButton } from './round-button';
+import { styles } from './sheet-styles';
+import { Text } from './text';
+import { ToastOutlet } from './toast';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Shows a Back button, for a second page of the same sheet. */
+  onBack?: () => void;
+  /** Beside the title, such as a status. */
+  accessory?: ReactNode;
+  /** The main buttons. They stay in view while the content scrolls. */
+  footer?: ReactNode;
+  /** Something has been typed, so closing asks first. */
+  dirty?: boolean;
+  /** On a wide screen it is a panel beside its siblings, not a dialog over them. */
+  docks?: boolean;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. On iOS, a second sheet must be rendered inside the first. */
+export function Sheet({
+  title,
+  onClose,
+  onBack,
+  accessory,
+  footer,
+  dirty,
+  docks,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const wide = useWide();
+  const insets = useSafeAreaInsets();
+  const [asking, setAsking] = useState(false);
+  const docked = Boolean(docks && wide);
+  const requestClose = () => (dirty ? setAsking(true) : onClose());
+  const panel = usePanelKeyboard(docked, requestClose);
+
+  const discardQuestion = (
+    <>
+      <Text variant="name" role="alert">
+        {t('discard.question')}
+      </Text>
+      <Row wrap>
+        <Button
+          label={t('discard.keep')}
+          kind="outlined"
+          grow
+          onPress={() => setAsking(false)}
+        />
+        <Button
+          label={t('discard.confirm')}
+          kind="tinted"
+          tone="danger"
+          grow
+          onPress={onClose}
+        />
+      </Row>
+    </>
+  );
+  const buttons = asking && dirty ? discardQuestion : footer;
+
+  const content = (
+    <>
+      <Row gap="xs" style={styles.header}>
+        {onBack && (
+          <RoundButton
+            icon="arrow-left"
+            kind="plain"
+            tone="neutral"
+            label={t('actions.back')}
+            onPress={onBack}
+          />
+        )}
+        <Text variant="sheetTitle" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {accessory}
+        <RoundButton
+          icon="x"
+          kind="plain"
+          tone="neutral"
+          label={t('actions.close')}
+          onPress={requestClose}
+        />
+      </Row>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
+        {!docked && <OfflineNotice />}
+        {children}
+      </ScrollView>
+      {buttons ? (
+        <Stack gap="sm" style={styles.footer}>
+          {buttons}
+        </Stack>
+      ) : null}
+    </>
+  );
+
+  if (docked) {
+    return (
+      <View
+        ref={panel}
+        role="dialog"
+        aria-label={title}
+        style={[
+          styles.panel,
+          { paddingTop: insets.top, paddingBottom: insets.bottom + space.sm },
+        ]}
+      >
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={requestClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          wide && styles.scrimWide,
+          { paddingTop: insets.top + space.xl },
+        ]}
+      >
+        <View
+          style={[
+            styles.sheet,
+            wide && styles.dialog,
+            { paddingBottom: (wide ? 0 : insets.bottom) + space.sm },
+          ]}
+        >
+          {content}
+        </View>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={requestClose}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+      </KeyboardAvoidingView>
+      <ToastOutlet position="top" />
+    </Modal>
+  );
+}

@@ -1,0 +1,9 @@
+import { Linking } from 'react-native';
+import { useToast } from '@/components/toast';
+
+/** Dials a number. A tablet that cannot call shows it instead. */
+export function useCall() {
+  const toast = useToast();
+  return (phone: string) =>
+    void Linking.openURL(`tel:${phone}`).catch(() => toast({ text: phone }));
+}

@@ -1,0 +1,4 @@
+import { useAppSelector } from '@/store';
+
+export const useOnline = () =>
+  useAppSelector((state) => state.connection.online);

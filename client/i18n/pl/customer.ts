@@ -1,0 +1,4 @@
+import type { customer as english } from '../en/customer';
+import type { Polish } from '../translation';
+
+export const customer: Polish<typeof english> = {};

@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <meta name="theme-color" content="#F9FAFB" />
+    <title>Barbershop</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f9fafb;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 3px solid #2563eb !important;
+        outline-offset: 1px;
+      }
+      /* A field's frame shows its focus. */
+      input:focus-visible:not([type='checkbox']),
+      select:focus-visible,
+      textarea:focus-visible {
+        outline: none !important;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,70 @@
+import {
+  LONG_POLL_SECONDS,
+  SERVER_TIME_HEADER,
+  errorBody,
+  type Endpoint,
+  type ErrorBody,
+} from '@barbershop/core';
+import { create, isAxiosError } from 'axios';
+import { currentLocale, i18n } from '@/i18n';
+import { serverAddress } from './server-address';
+
+const TIMEOUT_MS = 8000;
+
+export const http = create({ baseURL: serverAddress, timeout: TIMEOUT_MS });
+
+/** A refusal by the server, or `offline` when it could not be reached. */
+export interface ApiError extends Omit<ErrorBody['error'], 'code'> {
+  code: ErrorBody['error']['code'] | 'offline';
+}
+
+export const offlineError = (): ApiError => ({
+  code: 'offline',
+  message: i18n.t('offline.title'),
+});
+
+/** Anything that a request can fail with, in one shape and the user's language. */
+export function asApiError(failure: unknown): ApiError {
+  if (isAxiosError(failure)) {
+    // A proxy or a captive portal answering in the server's place counts as offline.
+    return (
+      errorBody.safeParse(failure.response?.data).data?.error ?? offlineError()
+    );
+  }
+  const known = failure as Partial<ApiError> | undefined;
+  if (known?.code && known.message) return known as ApiError;
+  return { code: 'internal', message: i18n.t('states.failed') };
+}
+
+export interface ApiCall {
+  endpoint: Endpoint;
+  /** The path's ids, with `query`, `body` and `idempotencyKey` beside them. */
+  request: Record<string, unknown>;
+}
+
+export async function send(
+  { endpoint, request }: ApiCall,
+  token: string | undefined,
+  signal?: AbortSignal,
+) {
+  const response = await http.request<unknown>({
+    method: endpoint.method,
+    url: `/api${endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(request[name])))}`,
+    params: request.query,
+    data: request.body,
+    headers: {
+      'Accept-Language': currentLocale(),
+      Authorization: token && `Bearer ${token}`,
+      'Idempotency-Key': request.idempotencyKey as string | undefined,
+    },
+    timeout: TIMEOUT_MS + (endpoint.longPoll ? LONG_POLL_SECONDS * 1000 : 0),
+    signal,
+  });
+  const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
+  return {
+    data: response.data || null,
+    /** Missing when something other than the server answered. */
+    serverTime:
+      typeof serverTime === 'string' ? Date.parse(serverTime) : undefined,
+  };
+}

@@ -1,0 +1,122 @@
+import type { Endpoint, Page, RequestOf, ResponseOf } from '@barbershop/core';
+import { createAction } from '@reduxjs/toolkit';
+import {
+  createApi,
+  type BaseQueryFn,
+  type CombinedState,
+  type EndpointBuilder,
+  type EndpointDefinitions,
+} from '@reduxjs/toolkit/query/react';
+import {
+  asApiError,
+  offlineError,
+  send,
+  type ApiCall,
+  type ApiError,
+} from '@/services/http';
+import { serverClock } from '@/services/server-clock';
+import { serverLost, serverReached } from '../connection';
+import { sessionClosed, type sessionSlice } from '../session';
+
+const tokenIn = (state: unknown) =>
+  (state as { session: ReturnType<typeof sessionSlice.reducer> }).session
+    .credentials?.token;
+
+const baseQuery: BaseQueryFn<ApiCall, unknown, ApiError> = async (
+  call,
+  { dispatch, getState, signal },
+) => {
+  const token = tokenIn(getState());
+  const fail = (error: ApiError) => {
+    if (error.code === 'offline' && !signal.aborted) dispatch(serverLost());
+    const isThisSession =
+      call.endpoint.access !== 'public' &&
+      token &&
+      token === tokenIn(getState());
+    if (error.code === 'unauthenticated' && isThisSession)
+      dispatch(sessionClosed({ expired: true }));
+    return { error };
+  };
+  try {
+    const { data, serverTime } = await send(call, token, signal);
+    if (serverTime === undefined) return fail(offlineError());
+    serverClock.sync(serverTime);
+    dispatch(serverReached(serverTime));
+    return { data };
+  } catch (failure) {
+    return fail(asApiError(failure));
+  }
+};
+
+/** What a write can put out of date. Each query names one. */
+export const TAGS = [
+  'Me',
+  'Salon',
+  'Bookings',
+  'Clients',
+  'Memberships',
+  'Notifications',
+] as const;
+type Tag = (typeof TAGS)[number];
+
+export type CacheState = CombinedState<EndpointDefinitions, Tag, 'api'>;
+export const cacheRestored = createAction<CacheState>('cache/restored');
+
+export const api = createApi({
+  baseQuery,
+  tagTypes: TAGS,
+  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: 30,
+  keepUnusedDataFor: 600,
+  extractRehydrationInfo: (action): CacheState | undefined =>
+    cacheRestored.match(action) ? action.payload : undefined,
+  endpoints: () => ({}),
+});
+
+type Builder = EndpointBuilder<typeof baseQuery, Tag, 'api'>;
+
+/** A request with nothing required in it can be left out. */
+type Arg<E extends Endpoint> =
+  object extends RequestOf<E> ? RequestOf<E> | void : RequestOf<E>;
+
+const callOf = (endpoint: Endpoint, request: unknown): ApiCall => ({
+  endpoint,
+  request: { ...(request ?? {}) },
+});
+
+/** Makes RTK Query endpoints from core's table. `Answer` narrows an answer that depends on the caller. */
+export function from<E extends Endpoint>(build: Builder, endpoint: E) {
+  const query = (request: unknown) => callOf(endpoint, request);
+  return {
+    read: <Answer = ResponseOf<E>>(...providesTags: Tag[]) =>
+      build.query<NoInfer<Answer>, Arg<E>>({ query, providesTags }),
+
+    /** Invalidates after a refusal too, which often means that the data has changed. */
+    write: <Answer = ResponseOf<E>>(...tags: Tag[]) =>
+      build.mutation<NoInfer<Answer>, Arg<E>>({
+        query,
+        invalidatesTags: (_, error) => (error?.code === 'offline' ? [] : tags),
+      }),
+
+    pages: <Answer extends Page<unknown> = ResponseOf<E> & Page<unknown>>(
+      ...providesTags: Tag[]
+    ) =>
+      build.infiniteQuery<NoInfer<Answer>, Arg<E>, string | null>({
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: (page) => page.next,
+        },
+        query: ({ queryArg, pageParam }) => {
+          const { request } = query(queryArg);
+          return callOf(endpoint, {
+            ...request,
+            query: { ...(request.query ?? {}), cursor: pageParam },
+          });
+        },
+        providesTags,
+      }),
+  };
+}
+
+export const itemsOf = <Item>(data: { pages: Page<Item>[] } | undefined) =>
+  data?.pages.flatMap((page) => page.items) ?? [];

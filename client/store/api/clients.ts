@@ -1,0 +1,26 @@
+import { endpoints } from '@barbershop/core';
+import { api, from } from './base';
+
+export const clientsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listClients: from(build, endpoints.listClients).pages('Clients'),
+    getClient: from(build, endpoints.getClient).read(
+      'Clients',
+      'Bookings',
+      'Memberships',
+    ),
+    listClientAppointments: from(build, endpoints.listClientAppointments).pages(
+      'Bookings',
+    ),
+    createClient: from(build, endpoints.createClient).write('Clients'),
+    updateClient: from(build, endpoints.updateClient).write(
+      'Clients',
+      'Bookings',
+    ),
+    eraseClient: from(build, endpoints.eraseClient).write(
+      'Clients',
+      'Bookings',
+    ),
+    exportClient: from(build, endpoints.exportClient).write(),
+  }),
+});

@@ -1,0 +1,55 @@
+import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { accountsApi } from './api/accounts';
+import { api } from './api/base';
+import { serverLost, serverReached } from './connection';
+import type { AppDispatch, RootState } from './index';
+import { saveCache } from './offline-cache';
+import { preferencesChanged } from './preferences';
+import { sessionClosed } from './session';
+import { forgetSession } from './session-actions';
+
+const RETRY_MS = 1500;
+const SAVE_DELAY_MS = 300;
+
+export function createEffects() {
+  const effects = createListenerMiddleware();
+  const listen = effects.startListening.withTypes<RootState, AppDispatch>();
+
+  listen({
+    actionCreator: sessionClosed,
+    effect: async (_, { dispatch }) => {
+      dispatch(api.util.resetApiState());
+      await forgetSession();
+    },
+  });
+
+  listen({
+    actionCreator: serverLost,
+    effect: async (
+      _,
+      { dispatch, getState, delay, unsubscribe, subscribe },
+    ) => {
+      unsubscribe();
+      while (!getState().connection.online) {
+        await delay(RETRY_MS);
+        await dispatch(
+          accountsApi.endpoints.health.initiate(undefined, { track: false }),
+        );
+      }
+      subscribe();
+      dispatch(api.internalActions.onOnline());
+    },
+  });
+
+  listen({
+    matcher: isAnyOf(serverReached, preferencesChanged),
+    effect: async (_, { getState, delay, unsubscribe, subscribe }) => {
+      unsubscribe();
+      await delay(SAVE_DELAY_MS);
+      subscribe();
+      await saveCache(getState());
+    },
+  });
+
+  return effects;
+}

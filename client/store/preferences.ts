@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { sessionClosed } from './session';
+
+/** One account's choices on this device. */
+export interface Preferences {
+  salonId: string | null;
+  hiddenStaffIds: string[];
+}
+
+const initialState: Preferences = { salonId: null, hiddenStaffIds: [] };
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged: (
+      state,
+      { payload }: PayloadAction<Partial<Preferences>>,
+    ) => ({ ...state, ...payload }),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(sessionClosed, () => initialState),
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;
