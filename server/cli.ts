@@ -1,25 +1,86 @@
 import { fileURLToPath } from 'node:url';
-import { Command, Option } from 'commander';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import dotenv from 'dotenv';
+import { version } from '../package.json';
 import { createLog } from './adapters/log';
-import { serveUntilSignal, withDatabase } from './modes/run';
-import { startStandIn } from './modes/stand-in';
+import { backUp, restore } from './backup/commands';
+import { runLive } from './modes/live';
+import { runStandIn } from './modes/stand-in';
+import { runTrial } from './modes/trial';
+import { port } from './settings';
+import { SetupError } from './setup-error';
 
 const WEB_FOLDER = fileURLToPath(new URL('../client/dist', import.meta.url));
-const program = new Command('barbershop');
+
+const SETTINGS_HELP = `
+Settings, from the environment or a .env file in the current folder:
+  HOST, PORT    where to listen (127.0.0.1, 3000)
+  DATA_DIR      the folder of the embedded database (./data)
+  LOG_LEVEL     debug, info, warn, error or silent
+  SENTRY_DSN    lets the web app send crash reports there
+For live mode:
+  SMTP_URL      required: smtps://user:password@mail.example.com
+  MAIL_FROM     the sender (the SMTP user)
+  DATABASE_URL  PostgreSQL, in place of the embedded database
+  TRUST_PROXY   how many proxies stand in front, or their addresses (none)
+  CORS_ORIGINS  web apps on other origins that may call the API (none)`;
+
+function parsePort(text: string): number {
+  const { data } = port.safeParse(text);
+  if (data === undefined) throw new InvalidArgumentError('Use 0 to 65535.');
+  return data;
+}
+
+function exitWith(err: unknown): never {
+  if (err instanceof SetupError) console.error(err.message);
+  // Node's own report would print a failed query's parameters.
+  else createLog('fatal').fatal({ err }, 'The server cannot go on');
+  process.exit(1);
+}
+
+const program = new Command('barbershop')
+  .description('A team calendar, bookings and memberships for barbershops')
+  .version(version)
+  .addHelpText('after', SETTINGS_HELP)
+  .showHelpAfterError('Run barbershop --help for the commands.');
+
+program
+  .command('trial', { isDefault: true })
+  .description('run with a sample salon, printed mail and test cards (default)')
+  .action(() => runTrial(WEB_FOLDER));
+
+program
+  .command('serve')
+  .description('run for a real salon')
+  .action(() => runLive(WEB_FOLDER));
+
+program
+  .command('backup [file]')
+  .description('save all data to a file, also while the server runs')
+  .option('--trial', "save trial mode's data")
+  .action(backUp);
+
+program
+  .command('restore <file>')
+  .description('load a backup into an empty database')
+  .option('--trial', 'load it for trial mode')
+  .action(restore);
+
 program
   .command('stand-in')
-  .option('--port <number>', 'the port', Number, 3000)
-  .option('--database <folder-or-url>')
-  .addOption(new Option('--sample <size>').choices(['small', 'large']))
-  .option('--rate-limits')
-  .option('--web <folder>', 'a web build', WEB_FOLDER)
-  .action(({ database: location, web, ...options }) => {
-    const log = createLog('warn');
-    return withDatabase(location, log, async (database) =>
-      serveUntilSignal(
-        await startStandIn(database, { ...options, log, webFolder: web }),
-        'The stand-in',
-      ),
-    );
-  });
-await program.parseAsync();
+  .description('run for tests: on loopback, in memory, with /api/_test')
+  .option('--port <number>', 'the port; 0 takes a free one', parsePort, 3000)
+  .option('--database <folder-or-url>', 'keep the data there')
+  .addOption(
+    new Option('--sample <size>', 'load a sample salon').choices([
+      'small',
+      'large',
+    ]),
+  )
+  .option('--rate-limits', 'turn the rate limits on')
+  .option('--web <folder>', 'the web build to serve', WEB_FOLDER)
+  .action(runStandIn);
+
+dotenv.config({ quiet: true });
+process.on('uncaughtException', exitWith);
+await program.parseAsync().catch(exitWith);

@@ -1,4 +1,4 @@
-import { resolve, sep } from 'node:path';
+import { join, resolve, sep } from 'node:path';
 import { z } from 'zod';
 import { SetupError } from './setup-error';
 
@@ -92,3 +92,9 @@ export function readSettings<Schema extends z.ZodType>(
   );
   throw new SetupError([...new Set(problems)].join('\n'));
 }
+
+/** Trial mode has a folder of its own, and never touches a live database. */
+export const locationOf = (
+  mode: 'trial' | 'live',
+  { DATA_DIR, DATABASE_URL }: z.output<typeof storageSettings>,
+) => (mode === 'live' && DATABASE_URL) || join(DATA_DIR, mode);

@@ -5,6 +5,7 @@ import { Refusal } from '../errors';
 import { routes } from '../routes';
 import { paymentWebhook } from '../routes/payment-webhook';
 import { allowOrigins, floodLimit, securityHeaders } from './guards';
+import { openApiRouter } from './openapi';
 import { answerErrors } from './refusals';
 import { logRequests } from './request-log';
 import { createRouter } from './router';
@@ -54,6 +55,7 @@ export function createApp(
     '/api',
     compressForNetwork(),
     createRouter(routes, context, stopping),
+    openApiRouter(context),
     notFound,
   );
   if (options.processor) app.use(options.processor);

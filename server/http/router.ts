@@ -8,7 +8,7 @@ import { answer, localeOf } from './answer';
 import { readBody, readIdempotencyKey, readIds, validate } from './input';
 import type { Route } from './route';
 
-const VERBS = {
+export const VERBS = {
   GET: 'get',
   POST: 'post',
   PATCH: 'patch',
@@ -42,7 +42,7 @@ function longPollSignal(response: Response, stopping: AbortSignal) {
   return poll.signal;
 }
 
-function successStatus({ response, creates }: Endpoint) {
+export function successStatus({ response, creates }: Endpoint) {
   if (!response) return 204;
   return creates ? 201 : 200;
 }

@@ -1,12 +1,16 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
-import { SetupError } from '../../setup-error';
+import { FolderInUse, SetupError } from '../../setup-error';
+import { codeOf } from './failures';
 
-export class FolderInUse extends SetupError {
-  constructor(folder: string) {
-    super(
-      `Another barbershop process is using ${folder}. Stop it, choose another DATA_DIR, or use PostgreSQL for several processes.`,
+function openLockFile(folder: string) {
+  try {
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
+    return openSync(join(folder, 'lock'), 'a');
+  } catch (error) {
+    throw new SetupError(
+      `Cannot write to ${folder} (${codeOf(error)}). Check DATA_DIR.`,
     );
   }
 }
@@ -16,8 +20,7 @@ export class FolderInUse extends SetupError {
  * one loses it at once. Gives the function that releases it.
  */
 export function lockFolder(folder: string): () => void {
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const file = openSync(join(folder, 'lock'), 'a');
+  const file = openLockFile(folder);
   if (tryLock(file)) return () => closeSync(file);
   closeSync(file);
   throw new FolderInUse(folder);

@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database } from '.';
+import { SetupError } from '../../setup-error';
 import { PostgresSignals } from './postgres-signals';
 
 const CASING = 'snake_case';
@@ -37,7 +38,11 @@ export async function openPostgres(
   };
 
   const signals = new PostgresSignals(connection, log);
-  await signals.connect();
+  await signals.connect().catch((error) => {
+    throw new SetupError(
+      `Cannot connect to PostgreSQL (${error.message || error.code}). Check DATABASE_URL.`,
+    );
+  });
   return {
     db,
     signals,

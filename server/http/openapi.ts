@@ -1,0 +1,77 @@
+import {
+  OpenAPIRegistry,
+  OpenApiGeneratorV31,
+  type RouteConfig,
+} from '@asteasolutions/zod-to-openapi';
+import { endpoints, errorBody, field, type Endpoint } from '@barbershop/core';
+import { Router } from 'express';
+import { z } from 'zod';
+import { version } from '../../package.json';
+import type { Context } from '../context';
+import { answer } from './answer';
+import { JsonText } from './route';
+import { VERBS, successStatus } from './router';
+
+const PARAMETER = /:(\w+)/g;
+
+const ACCESS = {
+  public: 'Needs no token.',
+  user: 'For any signed-in user.',
+  member: "For the salon's staff and clients.",
+  staff: "For the salon's staff.",
+  owner: "For the salon's owner.",
+};
+
+const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
+
+const error = errorBody.meta({ id: 'Error' });
+const keyHeader = z.object({ 'Idempotency-Key': z.string().optional() });
+
+function describe(operationId: string, endpoint: Endpoint): RouteConfig {
+  const { path, summary, access, query, body, response } = endpoint;
+  const ids = [...path.matchAll(PARAMETER)].map(([, name]) => [name, field.id]);
+  return {
+    operationId,
+    method: VERBS[endpoint.method],
+    path: path.replace(PARAMETER, '{$1}'),
+    summary,
+    description: ACCESS[access],
+    security: access === 'public' ? [] : [{ token: [] }],
+    request: {
+      params: z.object(Object.fromEntries(ids)),
+      query,
+      headers: endpoint.idempotent && keyHeader,
+      body: body && { required: true, content: json(body) },
+    },
+    responses: {
+      [successStatus(endpoint)]: {
+        description: 'Done',
+        content: response && json(response),
+      },
+      default: { description: 'Refused or failed', content: json(error) },
+    },
+  };
+}
+
+function openApiDocument() {
+  const registry = new OpenAPIRegistry();
+  registry.registerComponent('securitySchemes', 'token', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  for (const [name, endpoint] of Object.entries<Endpoint>(endpoints))
+    registry.registerPath(describe(name, endpoint));
+  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+    openapi: '3.1.0',
+    info: { title: 'Barbershop API', version },
+    servers: [{ url: '/api' }],
+  });
+}
+
+export function openApiRouter({ clock }: Context): Router {
+  let document: JsonText | undefined;
+  return Router().get('/openapi.json', (_request, response) => {
+    document ??= new JsonText(JSON.stringify(openApiDocument()));
+    answer(response, clock, 200, document);
+  });
+}
