@@ -1,3 +1,4 @@
+import type { AppointmentChange } from '../api/endpoints/appointments';
 import type {
   Appointment,
   AppointmentStatus,
@@ -78,6 +79,35 @@ function isPossible(
       return (
         appointment.visitState === 'used' && appointment.status !== 'completed'
       );
+  }
+}
+
+/** True when what `request` asks for is already so. Undo needs the history. */
+export function isAlreadyDone(
+  appointment: Appointment,
+  request: AppointmentChange,
+): boolean {
+  const keeps = <Value>(asked: Value | undefined, current: Value) =>
+    asked === undefined || asked === current;
+  switch (request.action) {
+    case 'reschedule':
+      return (
+        isOpen(appointment) &&
+        request.startAt === appointment.startAt &&
+        keeps(request.staffId, appointment.staffId)
+      );
+    case 'edit':
+      return (
+        isOpen(appointment) &&
+        keeps(request.serviceId, appointment.serviceId) &&
+        keeps(request.membershipId, appointment.membershipId)
+      );
+    case 'return-visit':
+      return appointment.visitState === 'returned';
+    case 'undo':
+      return false;
+    default:
+      return appointment.status === STATUS_AFTER[request.action];
   }
 }
 

@@ -15,6 +15,8 @@ export interface Hold extends Range {
   /** Null for a block on the whole salon. */
   staffId: string | null;
   kind: 'appointment' | 'block';
+  /** The salon's revision when a block got its time. Only undo asks. */
+  revision?: number;
 }
 
 /** All that a slot check needs to know about one barber on one salon day. */

@@ -41,6 +41,15 @@ export const ANY_TIME: BookingWindow = {
   latest: Infinity,
 };
 
+/** A membership pays only for visits that start before it expires. */
+export const windowUntil = (
+  window: BookingWindow,
+  expiresAt: string | null | undefined,
+): BookingWindow =>
+  expiresAt
+    ? { ...window, latest: Math.min(window.latest, Date.parse(expiresAt) - 1) }
+    : window;
+
 /** What is looking for a place. */
 export interface Visit {
   serviceId: string;
@@ -50,6 +59,7 @@ export interface Visit {
   appointmentId?: string;
 }
 
+/** In the order in which they are checked. */
 export const SLOT_REFUSALS = [
   'staff_unavailable',
   'outside_window',
@@ -81,6 +91,24 @@ export function checkSlot(
       return 'slot_taken';
   }
   return null;
+}
+
+/**
+ * The barbers among `days` who are free. With none, the refusal is that of the
+ * one who came closest.
+ */
+export function checkAnyBarber(
+  days: readonly BarberDay[],
+  visit: Visit,
+  start: number,
+): { free: string[]; refusal: SlotRefusal | null } {
+  const refusals = days.map((day) => checkSlot(day, visit, start));
+  const free = days
+    .filter((_, index) => !refusals[index])
+    .map(({ barber }) => barber.id);
+  if (free.length > 0) return { free, refusal: null };
+  const closest = SLOT_REFUSALS.filter((code) => refusals.includes(code)).pop();
+  return { free, refusal: closest ?? 'staff_unavailable' };
 }
 
 function isWorking(day: BarberDay, range: Range): boolean {

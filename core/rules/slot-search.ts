@@ -89,6 +89,12 @@ export function nearestPlaces(
     );
 }
 
+/** The first place at each start, so that one time is not offered twice. */
+export function distinctTimes(places: readonly Place[]): Place[] {
+  const seen = new Set<number>();
+  return places.filter(({ start }) => !seen.has(start) && seen.add(start));
+}
+
 /**
  * "Any" barber: the free one with the fewest appointments that day. `free` is
  * in team order, so a tie goes to whoever joined first.

@@ -21,6 +21,12 @@ import { instant, primaryId } from './columns';
 import { memberships } from './memberships';
 import { clientProfiles, salonId, services, staffMembers } from './salons';
 
+const idempotency = () => ({
+  requestKey: text().unique(),
+  /** Tells a repeat from another request with the same key. */
+  requestFingerprint: text(),
+});
+
 /** A hand-written migration adds the exclusion constraint against overlap. */
 export const appointments = pgTable(
   'appointments',
@@ -49,14 +55,27 @@ export const appointments = pgTable(
     stranded: boolean().notNull().default(false),
     /** When it was last made, confirmed or moved. Inside the reminder window, no reminder follows. */
     announcedAt: instant().notNull(),
-    requestKey: text().unique(),
+    ...idempotency(),
     version: integer().notNull().default(1),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
   (table) => [
     index().on(table.salonId, table.startAt),
-    index().on(table.clientProfileId, table.startAt),
+    index().on(table.clientProfileId, table.startAt, table.status),
+    // These hold only work in hand, so they do not grow with the history.
+    index('appointments_open')
+      .on(table.salonId, table.startAt)
+      .where(sql`status in ('pending', 'confirmed')`),
+    index('appointments_pending')
+      .on(table.salonId, table.startAt)
+      .where(sql`status = 'pending'`),
+    index('appointments_stranded')
+      .on(table.salonId, table.startAt)
+      .where(sql`stranded`),
+    index('appointments_on_membership')
+      .on(table.membershipId)
+      .where(sql`membership_id is not null`),
     check('ends_after_start', sql`end_at > start_at`),
   ],
 );
@@ -90,10 +109,10 @@ export const blocks = pgTable(
     note: text(),
     /** Tells undo whether the block came before or after the change it undoes. */
     salonRevision: bigint({ mode: 'number' }).notNull(),
-    requestKey: text().unique(),
+    ...idempotency(),
   },
   (table) => [
-    index().on(table.salonId, table.endAt),
+    index().on(table.salonId, table.endAt, table.startAt),
     check('block_ends_after_start', sql`end_at > start_at`),
   ],
 );

@@ -20,25 +20,44 @@ export const salonTopic = (salonId: string) => `salon:${salonId}`;
 export const OUTBOX_TOPIC = 'outbox';
 
 /**
+ * What the work returns when it finds nothing to do, as on a repeated request.
+ * The transaction is rolled back, so the revision stays and nobody is woken.
+ */
+export class NoChange<Result> {
+  constructor(readonly result: Result) {}
+}
+
+/**
  * Every write to a salon goes through here. Raising the revision takes the
  * salon's row lock, so its changes run one at a time and cannot deadlock.
  */
 export async function changeSalon<Result>(
   context: Context,
   salonId: string,
-  work: (change: SalonChange) => Promise<Result>,
+  work: (change: SalonChange) => Promise<Result | NoChange<Result>>,
 ): Promise<Result> {
-  const result = await context.db.transaction(async (tx) => {
-    const salon = found(
-      await tx
-        .update(salons)
-        .set({ revision: sql`${salons.revision} + 1` })
-        .where(eq(salons.id, salonId))
-        .returning(),
-    );
-    return work({ tx, salon, now: context.clock.now() });
-  });
-  context.signals.publish(salonTopic(salonId));
-  context.signals.publish(OUTBOX_TOPIC);
-  return result;
+  try {
+    const result = await context.db.transaction(async (tx) => {
+      const salon = await lockSalon(tx, salonId);
+      const outcome = await work({ tx, salon, now: context.clock.now() });
+      if (outcome instanceof NoChange) throw outcome;
+      return outcome;
+    });
+    context.signals.publish(salonTopic(salonId));
+    context.signals.publish(OUTBOX_TOPIC);
+    return result;
+  } catch (thrown) {
+    if (thrown instanceof NoChange) return thrown.result;
+    throw thrown;
+  }
+}
+
+async function lockSalon(tx: Db, salonId: string) {
+  return found(
+    await tx
+      .update(salons)
+      .set({ revision: sql`${salons.revision} + 1` })
+      .where(eq(salons.id, salonId))
+      .returning(),
+  );
 }

@@ -66,6 +66,8 @@ const skipped = z.array(z.object({ id: z.string(), code: errorCode }));
 
 export type BookingInput = z.output<typeof bookingInput>;
 export type AppointmentChange = z.output<typeof appointmentChange>;
+export type ChangeOf<Action> = Extract<AppointmentChange, { action: Action }>;
+export type Batch = z.output<typeof batch>;
 export type StrandedChange = z.output<typeof strandedChange>;
 export type Skipped = z.infer<typeof skipped>;
 

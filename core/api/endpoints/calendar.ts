@@ -29,6 +29,9 @@ const blockFields = z.object({
   note: field.blockNote.optional(),
 });
 
+export type VisitQuery = z.output<typeof visitQuery>;
+export type BlockInput = z.output<typeof blockFields>;
+
 /** Apart from the schema, since a change may send one end and keep the other. */
 export function checkBlockLength(times: {
   startAt: string;

@@ -1,0 +1,87 @@
+/** New places for bookings that a block, new hours or a leaver has stranded. */
+import { MINUTE, daysBetween } from '../time/dates';
+import { dateAt } from '../time/zone';
+import type { Schedule } from './schedule';
+import {
+  checkAnyBarber,
+  visitOfBooking,
+  windowUntil,
+  type BookingWindow,
+  type Visit,
+} from './slot-check';
+import {
+  datesInWindow,
+  leastBusy,
+  nearestPlaces,
+  type Place,
+} from './slot-search';
+
+export interface StrandedBooking {
+  id: string;
+  staffId: string;
+  serviceId: string;
+  startAt: string;
+  endAt: string;
+  membershipExpiresAt: string | null;
+}
+
+type Search = (
+  schedule: Schedule,
+  visit: Visit,
+  wanted: Place,
+) => Place | undefined;
+
+const colleagueAtSameTime: Search = (schedule, visit, { start }) => {
+  const days = schedule.on(dateAt(start, schedule.timeZone));
+  const load = new Map(days.map((day) => [day.barber.id, day.holds.length]));
+  const staffId = leastBusy(checkAnyBarber(days, visit, start).free, load);
+  return staffId === undefined ? undefined : { start, staffId };
+};
+
+const nearestFreeTime: Search = (schedule, visit, wanted) => {
+  const wantedDate = dateAt(wanted.start, schedule.timeZone);
+  const daysAway = (date: string) => Math.abs(daysBetween(wantedDate, date));
+  const dates = datesInWindow(visit.window, schedule.timeZone);
+  const nearestOpen = dates
+    .sort((a, b) => daysAway(a) - daysAway(b))
+    .find((date) => nearestPlaces(schedule, visit, wanted, [date]).length > 0);
+  if (!nearestOpen) return undefined;
+  // The morning of a date further off can be nearer than this date's evening.
+  const rivals = dates.filter(
+    (date) => Math.abs(daysAway(date) - daysAway(nearestOpen)) <= 1,
+  );
+  return nearestPlaces(schedule, visit, wanted, rivals)[0];
+};
+
+/**
+ * A place for each booking that has one, by id. Every booking that can keep its
+ * time gets its colleague before any other is moved in time. Each place is added
+ * to `schedule`, and the old ones stay held, so any of the proposals can be
+ * applied, in any order.
+ */
+export function proposePlaces(
+  schedule: Schedule,
+  bookings: readonly StrandedBooking[],
+  window: BookingWindow,
+): Map<string, Place> {
+  const proposals = new Map<string, Place>();
+  for (const search of [colleagueAtSameTime, nearestFreeTime]) {
+    for (const booking of bookings) {
+      const { id, staffId, startAt, membershipExpiresAt } = booking;
+      if (proposals.has(id)) continue;
+      const visit = visitOfBooking(
+        booking,
+        windowUntil(window, membershipExpiresAt),
+      );
+      const place = search(schedule, visit, {
+        start: Date.parse(startAt),
+        staffId,
+      });
+      if (!place) continue;
+      proposals.set(id, place);
+      const end = place.start + visit.durationMin * MINUTE;
+      schedule.add({ ...place, end, id, kind: 'appointment' });
+    }
+  }
+  return proposals;
+}

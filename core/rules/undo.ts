@@ -1,0 +1,54 @@
+import type { Membership, VisitState } from '../api/records';
+import type { HistoryEntry } from '../api/views';
+import { MINUTE } from '../time/dates';
+import { overlaps } from '../time/ranges';
+import { LIMITS } from './limits';
+import { visitsLeft } from './membership';
+import type { Hold } from './schedule';
+
+const UNDOABLE: readonly HistoryEntry['action'][] = [
+  'reschedule',
+  'cancel',
+  'complete',
+  'no-show',
+];
+
+/** The last moment at which a booking's latest change can be undone, or null. */
+export function undoDeadline(
+  latest: Pick<HistoryEntry, 'action' | 'by' | 'at'>,
+  now: number,
+): number | null {
+  if (latest.by !== 'staff' || !UNDOABLE.includes(latest.action)) return null;
+  const deadline = Date.parse(latest.at) + LIMITS.undoMinutes * MINUTE;
+  return now <= deadline ? deadline : null;
+}
+
+/**
+ * True when the place that an undo goes back to has been taken meanwhile. A
+ * block from before the undone change does not count: the booking sat under it.
+ */
+export function isPlaceLost(
+  holds: readonly Hold[],
+  place: Hold,
+  undoneRevision: number,
+): boolean {
+  return holds.some(
+    (hold) =>
+      hold.id !== place.id &&
+      (hold.staffId === null || hold.staffId === place.staffId) &&
+      overlaps(hold, place) &&
+      (hold.revision ?? Infinity) > undoneRevision,
+  );
+}
+
+/** Whether an undo can reserve a visit again. Expiry is no bar: it was booked in time. */
+export function canReserveAgain(
+  membership: Pick<
+    Membership,
+    'status' | 'visitsTotal' | 'visitsUsed' | 'visitsReserved'
+  >,
+  visitState: VisitState | null,
+): boolean {
+  if (visitState === 'reserved' || visitState === 'used') return true;
+  return membership.status !== 'refunded' && visitsLeft(membership) >= 1;
+}

@@ -1,0 +1,124 @@
+/** Decides who comes when, by the real slot check. Nothing here writes a booking. */
+import { randomUUID } from 'node:crypto';
+import {
+  ANY_TIME,
+  DAY,
+  HOUR,
+  MINUTE,
+  SLOT_STEP,
+  Schedule,
+  ceilToStep,
+  checkSlot,
+  holdOf,
+  toIso,
+  type BarberDay,
+  type Range,
+} from '@barbershop/core';
+import { blocks } from '../models';
+import { MENU } from './content';
+import type { SampleClient, SampleSalon } from './found-salon';
+import { insertMany } from './insert-many';
+import { cycle, type Random } from './random';
+
+export interface Entry extends Range {
+  staffId: string;
+  service: SampleSalon['menu'][number];
+  client: SampleClient;
+}
+
+/** Each service as often as its share. */
+const DEMAND = MENU.flatMap(({ share }, index) =>
+  new Array<number>(share).fill(index),
+);
+
+export const usualService = (shop: SampleSalon, clientIndex: number) =>
+  cycle(shop.menu, cycle(DEMAND, clientIndex));
+
+/** Blocks half an hour in every long shift, and gives the schedule with them. */
+export async function blockLunches(shop: SampleSalon, dates: string[]) {
+  const { tx, salon, staff } = shop;
+  const empty = new Schedule({ salon, staff, holds: [] });
+  const lunches = dates.flatMap((date) =>
+    empty.on(date).flatMap(({ barber, working }, index) =>
+      working
+        .filter(({ start, end }) => end - start >= 7 * HOUR)
+        .map(({ start }) => start + 3.5 * HOUR + (index % 3) * 30 * MINUTE)
+        .map((start) => ({
+          id: randomUUID(),
+          salonId: salon.id,
+          staffId: barber.id,
+          startAt: toIso(start),
+          endAt: toIso(start + 30 * MINUTE),
+          note: 'Lunch',
+          salonRevision: 0,
+        })),
+    ),
+  );
+  await insertMany(tx, blocks, lunches);
+  const holds = lunches.map((lunch) => holdOf(lunch, 'block'));
+  return new Schedule({ salon, staff, holds });
+}
+
+/**
+ * Gives the function that fills one day: it packs every chair, and keeps as many
+ * of the entries as `keep` says. Clients take turns, the first left out.
+ */
+export function diaryOf(shop: SampleSalon, schedule: Schedule, random: Random) {
+  const turns = shop.menu.map((service) => ({
+    service,
+    next: 0,
+    regulars: random.shuffle(
+      shop.clients.filter(
+        (_, index) => index > 0 && usualService(shop, index) === service,
+      ),
+    ),
+  }));
+
+  function pack(day: BarberDay) {
+    const packed = [];
+    for (const shift of day.working) {
+      for (let start = shift.start; start < shift.end;) {
+        const turn = cycle(turns, random.pick(DEMAND));
+        const { id: serviceId, durationMin } = turn.service;
+        const visit = { serviceId, durationMin, window: ANY_TIME };
+        const end = start + durationMin * MINUTE;
+        const fits = !checkSlot(day, visit, start);
+        if (fits) packed.push({ start, end, staffId: day.barber.id, turn });
+        start = fits ? ceilToStep(end) : start + SLOT_STEP;
+      }
+    }
+    return packed;
+  }
+
+  return (date: string, keep: (packed: number) => number): Entry[] => {
+    const packed = random.shuffle(schedule.on(date).flatMap(pack));
+    return packed
+      .slice(0, keep(packed.length))
+      .sort((a, b) => a.start - b.start)
+      .map(({ turn, ...entry }) => ({
+        ...entry,
+        service: turn.service,
+        client: cycle(turn.regulars, turn.next++),
+      }));
+  };
+}
+
+/**
+ * When an entry was booked: at least two hours ahead, and before now. One in the
+ * coming day was booked inside the reminder window, so no reminder is overdue.
+ */
+export function bookedAt({ start }: Entry, now: number, random: Random) {
+  const latest = Math.min(start - 2 * HOUR, now - MINUTE);
+  const isInWindow = start > now && start - DAY <= now;
+  const earliest = isInWindow ? start - DAY + 1 : latest - 8 * DAY;
+  return random.between(earliest, Math.max(earliest, latest));
+}
+
+/** Staff are about an hour behind with marking visits. */
+export const isSettled = ({ end }: Entry, now: number) => end + HOUR <= now;
+
+export function drawOutcome(entry: Entry, now: number, random: Random) {
+  if (random.chance(0.04)) return 'cancel';
+  if (!isSettled(entry, now)) return undefined;
+  return random.chance(0.05) ? 'no-show' : 'complete';
+}

@@ -1,0 +1,168 @@
+import {
+  LIMITS,
+  MINUTE,
+  clientWindow,
+  covers,
+  staffWindow,
+  toIso,
+  walkInWindow,
+  windowUntil,
+  type Appointment,
+  type BookingInput,
+} from '@barbershop/core';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { Refusal, invalidField } from '../../errors';
+import { appointments } from '../../models';
+import { placeIn, type Caller, type Place } from '../access';
+import { insertClient } from '../clients/create-client';
+import type { MembershipRow } from '../membership-record';
+import { earlierResult, fingerprintOf, insertedOnce } from '../request-key';
+import { NoChange, changeSalon, type SalonChange } from '../salon-change';
+import { claimSlot } from './claim-slot';
+import {
+  findMembership,
+  findService,
+  isErased,
+  type ServiceRow,
+} from './look-ups';
+import { hasStatus, toAppointment } from './queries';
+import { actorOf, followUp } from './write';
+
+export function createAppointment(
+  context: Context,
+  caller: Caller,
+  input: BookingInput,
+  requestKey: string | null,
+): Promise<Appointment> {
+  const place = placeIn(caller, input.salonId);
+  return changeSalon(context, place.salonId, async (change) => {
+    const earlier = await findEarlier(change, requestKey, input);
+    if (earlier) return new NoChange(toAppointment(earlier));
+    return toAppointment(await book(change, place, input, requestKey));
+  });
+}
+
+async function findEarlier(
+  { tx }: SalonChange,
+  requestKey: string | null,
+  input: BookingInput,
+) {
+  if (!requestKey) return undefined;
+  const sameKey = eq(appointments.requestKey, requestKey);
+  return earlierResult(
+    await tx.select().from(appointments).where(sameKey),
+    input,
+  );
+}
+
+export async function book(
+  change: SalonChange,
+  place: Place,
+  input: BookingInput,
+  requestKey: string | null = null,
+) {
+  const { tx, salon, now } = change;
+  const isClient = place.role === 'client';
+  const start = Date.parse(input.startAt);
+  const clientProfileId = await clientFor(change, place, input);
+  const service = await findService(change, input.serviceId);
+  const membership = await findMembership(change, input.membershipId);
+
+  const listed = isClient ? clientWindow(now) : staffWindow(now);
+  const staffId = await claimSlot(change, {
+    place,
+    start,
+    staffId: input.staffId,
+    visit: {
+      serviceId: service.id,
+      durationMin: service.durationMin,
+      window: isClient ? listed : walkInWindow(now, salon.timeZone),
+    },
+    alternativesIn: windowUntil(listed, membership?.expiresAt),
+  });
+  checkTerms(change, { clientProfileId, service, membership, start });
+  if (isClient && !membership) await checkPending(change, clientProfileId);
+
+  const booking = insertedOnce(
+    await tx
+      .insert(appointments)
+      .values({
+        salonId: salon.id,
+        clientProfileId,
+        staffId,
+        serviceId: service.id,
+        startAt: input.startAt,
+        endAt: toIso(start + service.durationMin * MINUTE),
+        priceMinor: service.priceMinor,
+        status: isClient ? 'pending' : 'confirmed',
+        membershipId: membership?.id ?? null,
+        visitState: membership ? 'reserved' : null,
+        source: isClient ? 'client' : 'staff',
+        requestKey,
+        requestFingerprint: requestKey && fingerprintOf(input),
+        announcedAt: toIso(now),
+        createdAt: toIso(now),
+        updatedAt: toIso(now),
+      })
+      .onConflictDoNothing({ target: appointments.requestKey })
+      .returning(),
+  );
+  await followUp(change, [{ before: undefined, after: booking }], {
+    ...actorOf(place),
+    action: 'create',
+  });
+  return booking;
+}
+
+/** A client added here is rolled back with the booking, should that be refused. */
+async function clientFor(
+  change: SalonChange,
+  place: Place,
+  { clientProfileId, newClient }: BookingInput,
+): Promise<string> {
+  const own = place.role === 'client' ? place.clientProfileId : undefined;
+  const id = clientProfileId ?? own;
+  if (own && (newClient || id !== own)) throw new Refusal('forbidden');
+  if (newClient && !id) {
+    return (await insertClient(change, newClient, 'newClient.')).id;
+  }
+  if (newClient || !id) throw invalidField('clientProfileId', 'client_needed');
+  if (await isErased(change, id)) throw new Refusal('not_found');
+  return id;
+}
+
+interface Terms {
+  clientProfileId: string;
+  service: ServiceRow;
+  membership: MembershipRow | null;
+  start: number;
+}
+
+/** A sold membership is honoured even by a closed salon, and for a retired service. */
+function checkTerms({ salon, now }: SalonChange, terms: Terms) {
+  const { clientProfileId, service, membership, start } = terms;
+  if (!membership) {
+    if (salon.closedAt) throw new Refusal('salon_closed');
+    if (!service.active) throw new Refusal('service_unavailable');
+  } else if (
+    membership.clientProfileId !== clientProfileId ||
+    !covers(membership, { serviceId: service.id, start }, now)
+  ) {
+    throw new Refusal('membership_not_valid');
+  }
+}
+
+async function checkPending({ tx }: SalonChange, clientProfileId: string) {
+  const waiting = await tx.$count(
+    appointments,
+    and(
+      eq(appointments.clientProfileId, clientProfileId),
+      hasStatus('pending'),
+      isNull(appointments.membershipId),
+    ),
+  );
+  if (waiting >= LIMITS.uncoveredPendingPerClient) {
+    throw new Refusal('too_many_pending');
+  }
+}

@@ -1,0 +1,127 @@
+import {
+  LIMITS,
+  field,
+  toIso,
+  type ListedAppointment,
+  type OwnAppointment,
+  type Page,
+} from '@barbershop/core';
+import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import type { Context, Db } from '../../context';
+import {
+  appointments,
+  clientProfiles,
+  memberships,
+  services,
+  staffMembers,
+} from '../../models';
+import type { Caller, StaffPlace } from '../access';
+import { decodeCursor, pageOf } from '../paging';
+import { visibleTo } from './access';
+import {
+  IS_OPEN,
+  ITS_BARBER,
+  ITS_CLIENT,
+  ITS_MEMBERSHIP,
+  ITS_SERVICE,
+  anyOf,
+  calendarColumns,
+  endsAfter,
+  hasStatus,
+  isUnsettled,
+} from './queries';
+import { ownAppointments } from './read';
+
+const SOONEST_FIRST = [appointments.startAt, appointments.id];
+
+const keyOf = (row: { startAt: string; id: string }) => [row.startAt, row.id];
+
+function beyond(cursor: string | undefined, direction: '<' | '>') {
+  const key = decodeCursor(cursor, z.tuple([field.instant, field.id]));
+  return (
+    key &&
+    sql`(${appointments.startAt}, ${appointments.id}) ${sql.raw(direction)} (${key[0]}, ${key[1]})`
+  );
+}
+
+/** Soonest first, with what staff need to decide without opening each one. */
+export function listForStaff(
+  db: Db,
+  where: SQL | undefined,
+  { now, limit }: { now: number; limit: number },
+): Promise<ListedAppointment[]> {
+  const past = alias(appointments, 'past');
+  const countOf = (status: 'completed' | 'no_show') =>
+    sql<number>`(count(*) filter (where ${eq(past.status, status)}))::int`;
+  const record = db
+    .select({
+      visits: countOf('completed').as('visits'),
+      noShows: countOf('no_show').as('no_shows'),
+    })
+    .from(past)
+    .where(eq(past.clientProfileId, appointments.clientProfileId))
+    .as('record');
+  return db
+    .select({
+      ...calendarColumns(toIso(now)),
+      staffName: staffMembers.name,
+      clientPhone: clientProfiles.phone,
+      clientHasAccount: sql<boolean>`${clientProfiles.userId} is not null`,
+      clientVisits: record.visits,
+      clientNoShows: record.noShows,
+      membershipName: sql<
+        string | null
+      >`${memberships.planSnapshot} ->> 'name'`,
+      membershipExpiresAt: memberships.expiresAt,
+    })
+    .from(appointments)
+    .innerJoin(clientProfiles, ITS_CLIENT)
+    .innerJoin(services, ITS_SERVICE)
+    .innerJoin(staffMembers, ITS_BARBER)
+    .leftJoin(memberships, ITS_MEMBERSHIP)
+    .crossJoinLateral(record)
+    .where(where)
+    .orderBy(...SOONEST_FIRST)
+    .limit(limit);
+}
+
+const staffList =
+  (matching: (now: number) => SQL) =>
+  async ({ db, clock }: Context, place: StaffPlace, cursor?: string) => {
+    const now = clock.now();
+    const where = and(visibleTo(place), matching(now), beyond(cursor, '>'));
+    const limit = LIMITS.batch + 1;
+    const rows = await listForStaff(db, where, { now, limit });
+    return pageOf(rows, LIMITS.batch, keyOf);
+  };
+
+export const listRequests = staffList(() => hasStatus('pending'));
+export const listUnsettled = staffList(isUnsettled);
+
+export async function listMyAppointments(
+  { db, clock }: Context,
+  caller: Caller,
+  query: { when?: 'upcoming' | 'past'; salonId?: string; cursor?: string },
+): Promise<Page<OwnAppointment>> {
+  const { when, salonId, cursor } = query;
+  const profileIds = caller.places.flatMap((place) =>
+    place.role === 'client' && (!salonId || place.salonId === salonId)
+      ? [place.clientProfileId]
+      : [],
+  );
+  const upcoming = sql`(${IS_OPEN} and ${endsAfter(toIso(clock.now()))})`;
+  const isForward = when === 'upcoming';
+  const rows = await ownAppointments(db)
+    .where(
+      and(
+        anyOf(appointments.clientProfileId, profileIds),
+        when && (isForward ? upcoming : not(upcoming)),
+        beyond(cursor, isForward ? '>' : '<'),
+      ),
+    )
+    .orderBy(...(isForward ? SOONEST_FIRST : SOONEST_FIRST.map(desc)))
+    .limit(LIMITS.pageSize + 1);
+  return pageOf(rows, LIMITS.pageSize, keyOf);
+}

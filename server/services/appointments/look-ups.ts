@@ -1,0 +1,57 @@
+/** The records that a request names. Those of another salon are not found. */
+import { eq } from 'drizzle-orm';
+import type { Db } from '../../context';
+import { found } from '../../errors';
+import {
+  appointments,
+  clientProfiles,
+  memberships,
+  services,
+} from '../../models';
+import { placeIn, type Caller } from '../access';
+import type { SalonChange } from '../salon-change';
+import { ofSalon } from './access';
+
+export type ServiceRow = typeof services.$inferSelect;
+
+export const findService = async ({ tx, salon }: SalonChange, id: string) =>
+  found(
+    await tx
+      .select()
+      .from(services)
+      .where(ofSalon(services, salon.id, id)),
+  );
+
+export const findMembership = async (
+  { tx, salon }: SalonChange,
+  id: string | null | undefined,
+) =>
+  id
+    ? found(
+        await tx
+          .select()
+          .from(memberships)
+          .where(ofSalon(memberships, salon.id, id)),
+      )
+    : null;
+
+export async function isErased({ tx, salon }: SalonChange, clientId: string) {
+  const { erasedAt } = found(
+    await tx
+      .select({ erasedAt: clientProfiles.erasedAt })
+      .from(clientProfiles)
+      .where(ofSalon(clientProfiles, salon.id, clientId)),
+  );
+  return erasedAt !== null;
+}
+
+/** The caller's place in the salon of an appointment. */
+export async function placeAt(db: Db, caller: Caller, appointmentId: string) {
+  const { salonId } = found(
+    await db
+      .select({ salonId: appointments.salonId })
+      .from(appointments)
+      .where(eq(appointments.id, appointmentId)),
+  );
+  return placeIn(caller, salonId);
+}

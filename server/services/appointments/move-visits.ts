@@ -1,0 +1,66 @@
+import { moveVisit, type VisitState } from '@barbershop/core';
+import { and, eq } from 'drizzle-orm';
+import { clientProfiles, memberships, notifications } from '../../models';
+import type { MembershipRow } from '../membership-record';
+import { queueNotifications } from '../notifications/queue';
+import type { SalonChange } from '../salon-change';
+import { anyOf, type AppointmentRow } from './queries';
+import type { Step } from './write';
+
+const stateOn = (
+  membershipId: string,
+  booking: AppointmentRow | undefined,
+): VisitState | null =>
+  booking?.membershipId === membershipId ? booking.visitState : null;
+
+const membershipsMovedBy = ({ before, after }: Step) =>
+  [before?.membershipId, after.membershipId].flatMap((id) =>
+    id && stateOn(id, before) !== stateOn(id, after) ? [id] : [],
+  );
+
+/** Brings the counts of memberships in line with their changed bookings. */
+export async function moveVisits(change: SalonChange, steps: readonly Step[]) {
+  const ids = steps.flatMap(membershipsMovedBy);
+  if (ids.length === 0) return;
+  const rows = await change.tx
+    .select()
+    .from(memberships)
+    .where(anyOf(memberships.id, ids));
+  for (const row of rows) {
+    const { visitsUsed, visitsReserved, status } = steps.reduce(
+      (membership, { before, after }) =>
+        moveVisit(
+          membership,
+          stateOn(row.id, before),
+          stateOn(row.id, after),
+          change.now,
+        ),
+      row,
+    );
+    await change.tx
+      .update(memberships)
+      .set({ visitsUsed, visitsReserved, status })
+      .where(eq(memberships.id, row.id));
+    if (status === 'exhausted') await announceExhausted(change, row);
+  }
+}
+
+/** Once only, however often an undo brings the last visit back. */
+async function announceExhausted(
+  change: SalonChange,
+  { id, clientProfileId }: MembershipRow,
+) {
+  const topic = 'membership_exhausted';
+  const [holder] = await change.tx
+    .select({ userId: clientProfiles.userId, told: notifications.id })
+    .from(clientProfiles)
+    .leftJoin(
+      notifications,
+      and(eq(notifications.refId, id), eq(notifications.topic, topic)),
+    )
+    .where(eq(clientProfiles.id, clientProfileId));
+  if (!holder?.userId || holder.told) return;
+  await queueNotifications(change, [
+    { userId: holder.userId, topic, refId: id },
+  ]);
+}

@@ -1,0 +1,74 @@
+import { and, eq, or } from 'drizzle-orm';
+import { clientProfiles, staffMembers } from '../../models';
+import { queueNotifications } from '../notifications/queue';
+import type { SalonChange } from '../salon-change';
+import { anyOf, type AppointmentRow } from './queries';
+import type { Deed } from './write';
+
+const CLIENT_TOPICS = {
+  create: 'booked',
+  confirm: 'confirmed',
+  reschedule: 'moved',
+  cancel: 'cancelled',
+  complete: 'completed',
+  'no-show': 'no_show',
+  edit: 'edited',
+  undo: 'restored',
+  'return-visit': 'visit_returned',
+} as const satisfies Record<Deed['action'], string>;
+
+/** Gives the accounts to tell about one booking. */
+type Audience = (booking: AppointmentRow) => (string | null | undefined)[];
+
+/** Tells the other side: staff of what a client did, and a client of the rest. */
+export async function announce(
+  change: SalonChange,
+  bookings: readonly AppointmentRow[],
+  { action, by }: Deed,
+): Promise<void> {
+  const staffTopic = action === 'create' ? 'requested' : 'client_cancelled';
+  const topic = by === 'client' ? staffTopic : CLIENT_TOPICS[action];
+  const findAudience = by === 'client' ? barberAndOwner : theClient;
+  const audience = await findAudience(change, bookings);
+  await queueNotifications(
+    change,
+    bookings.flatMap((booking) =>
+      audience(booking).flatMap((userId) =>
+        userId
+          ? [{ userId, topic, refId: booking.id, startAt: booking.startAt }]
+          : [],
+      ),
+    ),
+  );
+}
+
+async function theClient(
+  { tx }: SalonChange,
+  bookings: readonly AppointmentRow[],
+): Promise<Audience> {
+  const ids = bookings.map(({ clientProfileId }) => clientProfileId);
+  const clients = await tx
+    .select({ id: clientProfiles.id, userId: clientProfiles.userId })
+    .from(clientProfiles)
+    .where(anyOf(clientProfiles.id, ids));
+  const accounts = new Map(clients.map(({ id, userId }) => [id, userId]));
+  return (booking) => [accounts.get(booking.clientProfileId)];
+}
+
+async function barberAndOwner(
+  { tx, salon }: SalonChange,
+  bookings: readonly AppointmentRow[],
+): Promise<Audience> {
+  const { id, role, userId, active, salonId } = staffMembers;
+  const ids = bookings.map(({ staffId }) => staffId);
+  const team = await tx
+    .select({ id, role, userId })
+    .from(staffMembers)
+    .where(
+      and(eq(salonId, salon.id), active, or(eq(role, 'owner'), anyOf(id, ids))),
+    );
+  return (booking) =>
+    team
+      .filter((one) => one.role === 'owner' || one.id === booking.staffId)
+      .map((one) => one.userId);
+}

@@ -1,0 +1,91 @@
+/** The pieces of SQL that every reader of appointments shares. */
+import {
+  HOUR,
+  toIso,
+  type Appointment,
+  type AppointmentStatus,
+} from '@barbershop/core';
+import {
+  eq,
+  getTableColumns,
+  sql,
+  type Column,
+  type Placeholder,
+} from 'drizzle-orm';
+import type { Db } from '../../context';
+import {
+  appointments,
+  clientProfiles,
+  memberships,
+  services,
+  staffMembers,
+} from '../../models';
+
+export type AppointmentRow = typeof appointments.$inferSelect;
+
+function withoutPrivateFields<
+  Row extends Record<keyof AppointmentRow, unknown>,
+>(row: Row) {
+  const { stranded, announcedAt, requestKey, requestFingerprint, ...rest } =
+    row;
+  return rest;
+}
+
+export const toAppointment: (row: AppointmentRow) => Appointment =
+  withoutPrivateFields;
+
+export const appointmentColumns = withoutPrivateFields(
+  getTableColumns(appointments),
+);
+
+// Statuses are literals: a kept plan cannot match a parameter to a partial index.
+export const IS_OPEN = sql`${appointments.status} in ('pending', 'confirmed')`;
+
+export const hasStatus = (status: AppointmentStatus) =>
+  sql`${appointments.status} = ${sql.raw(`'${status}'`)}`;
+
+/** Unlike `inArray`, one statement for any number of ids. */
+export const anyOf = (column: Column, ids: readonly string[]) =>
+  sql`${column} = any(${sql.param(ids)}::uuid[])`;
+
+export type Instant = string | Placeholder;
+
+/** No service is longer, which lets an index on the start find what ends after a time. */
+const LONGEST_BOOKING = sql.raw(`interval '${4 * HOUR} milliseconds'`);
+
+export const endsAfter = (instant: Instant) =>
+  sql`${appointments.endAt} > ${instant} and ${appointments.startAt} > ${instant}::timestamptz - ${LONGEST_BOOKING}`;
+
+export const overlapping = (start: Instant, end: Instant) =>
+  sql`${endsAfter(start)} and ${appointments.startAt} < ${end}`;
+
+export const needsAttention = (now: Instant) =>
+  sql<boolean>`(${appointments.stranded} and ${IS_OPEN} and ${endsAfter(now)})`;
+
+export const isUnsettled = (now: number) =>
+  sql`${hasStatus('confirmed')} and ${appointments.startAt} < ${toIso(now)} and ${appointments.endAt} <= ${toIso(now)}`;
+
+export const namedColumns = {
+  ...appointmentColumns,
+  serviceName: services.name,
+  staffName: staffMembers.name,
+};
+
+export const calendarColumns = (now: Instant) => ({
+  ...appointmentColumns,
+  clientName: clientProfiles.name,
+  serviceName: services.name,
+  needsAttention: needsAttention(now),
+});
+
+export const ITS_CLIENT = eq(clientProfiles.id, appointments.clientProfileId);
+export const ITS_MEMBERSHIP = eq(memberships.id, appointments.membershipId);
+export const ITS_SERVICE = eq(services.id, appointments.serviceId);
+export const ITS_BARBER = eq(staffMembers.id, appointments.staffId);
+
+export const namedAppointments = (db: Db) =>
+  db
+    .select(namedColumns)
+    .from(appointments)
+    .innerJoin(services, ITS_SERVICE)
+    .innerJoin(staffMembers, ITS_BARBER);

@@ -1,0 +1,46 @@
+import {
+  MINUTE,
+  outlasts,
+  staffWindow,
+  toIso,
+  visitOfBooking,
+  windowUntil,
+  type ChangeOf,
+} from '@barbershop/core';
+import { Refusal } from '../../errors';
+import type { Place } from '../access';
+import type { SalonChange } from '../salon-change';
+import { claimSlot } from './claim-slot';
+import { findMembership } from './look-ups';
+import type { AppointmentRow } from './queries';
+import type { Patch } from './write';
+
+export async function planMove(
+  change: SalonChange,
+  place: Place,
+  booking: AppointmentRow,
+  { startAt, staffId = booking.staffId, payInSalon }: ChangeOf<'reschedule'>,
+): Promise<Patch> {
+  const start = Date.parse(startAt);
+  const membership = payInSalon
+    ? null
+    : await findMembership(change, booking.membershipId);
+  const visit = visitOfBooking(booking, staffWindow(change.now));
+  await claimSlot(change, {
+    place,
+    visit,
+    start,
+    staffId,
+    alternativesIn: windowUntil(visit.window, membership?.expiresAt),
+  });
+  if (membership && !outlasts(membership, start)) {
+    throw new Refusal('membership_not_valid');
+  }
+  return {
+    staffId,
+    startAt,
+    endAt: toIso(start + visit.durationMin * MINUTE),
+    stranded: false,
+    ...(payInSalon && { membershipId: null, visitState: null }),
+  };
+}

@@ -1,0 +1,105 @@
+/** The one way to change appointments, so that visits, history and notices always follow. */
+import { toIso, type HistoryEntry } from '@barbershop/core';
+import { sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { appointmentEvents, appointments } from '../../models';
+import type { Place } from '../access';
+import type { SalonChange } from '../salon-change';
+import { moveVisits } from './move-visits';
+import { announce } from './notices';
+import { anyOf, type AppointmentRow } from './queries';
+
+export interface Actor {
+  by: HistoryEntry['by'];
+  actorStaffId: string | null;
+}
+
+export interface Deed extends Actor {
+  action: HistoryEntry['action'];
+  /** Tells nobody. */
+  silent?: boolean;
+}
+
+export interface Step {
+  /** Undefined for a new booking. */
+  before: AppointmentRow | undefined;
+  after: AppointmentRow;
+}
+
+export type Patch = PgUpdateSetSource<typeof appointments>;
+
+export const actorOf = (place: Place): Actor =>
+  place.role === 'client'
+    ? { by: 'client', actorStaffId: null }
+    : { by: 'staff', actorStaffId: place.staffId };
+
+/** After these, a booking inside the reminder window gets no reminder. */
+const ANNOUNCING: readonly Deed['action'][] = ['confirm', 'reschedule', 'undo'];
+
+export async function updateBookings(
+  change: SalonChange,
+  bookings: readonly AppointmentRow[],
+  deed: Deed,
+  patch: Patch,
+): Promise<AppointmentRow[]> {
+  if (bookings.length === 0) return [];
+  const now = toIso(change.now);
+  const before = new Map(bookings.map((booking) => [booking.id, booking]));
+  const updated = await change.tx
+    .update(appointments)
+    .set({
+      ...patch,
+      version: sql`${appointments.version} + 1`,
+      updatedAt: now,
+      announcedAt: ANNOUNCING.includes(deed.action) ? now : undefined,
+    })
+    .where(anyOf(appointments.id, [...before.keys()]))
+    .returning();
+  const steps = updated.map((after) => ({
+    before: before.get(after.id),
+    after,
+  }));
+  await followUp(change, steps, deed);
+  return updated;
+}
+
+/** Does everything that goes with appointments having been written. */
+export async function followUp(
+  change: SalonChange,
+  steps: readonly Step[],
+  deed: Deed,
+): Promise<void> {
+  await recordHistory(change, steps, deed);
+  if (!deed.silent) {
+    await announce(
+      change,
+      steps.map(({ after }) => after),
+      deed,
+    );
+  }
+  await moveVisits(change, steps);
+}
+
+async function recordHistory(
+  { tx, salon, now }: SalonChange,
+  steps: readonly Step[],
+  { action, by, actorStaffId }: Deed,
+) {
+  await tx.insert(appointmentEvents).values(
+    steps.map(({ before, after }) => ({
+      appointmentId: after.id,
+      version: after.version,
+      action,
+      by,
+      actorStaffId,
+      before: before ? snapshotOf(before) : null,
+      salonRevision: salon.revision,
+      at: toIso(now),
+    })),
+  );
+}
+
+export function snapshotOf(booking: AppointmentRow): HistoryEntry['before'] {
+  const { startAt, staffId, serviceId, status, membershipId } = booking;
+  return { startAt, staffId, serviceId, status, membershipId };
+}

@@ -1,0 +1,17 @@
+import { sql } from 'drizzle-orm';
+import { blocks } from '../../models';
+import { inColumn } from '../calendar/json-rows';
+
+export function publicBlockFields<
+  Row extends Record<keyof typeof blocks.$inferSelect, unknown>,
+>(row: Row) {
+  const { salonRevision, requestKey, requestFingerprint, ...rest } = row;
+  return rest;
+}
+
+/** For `jsonRows`: the blocks that one column, or all, meets in a stretch of time. */
+export const BLOCKS_IN_RANGE = sql`${blocks}
+  where ${blocks.salonId} = ${sql.placeholder('salonId')}
+    and ${blocks.endAt} > ${sql.placeholder('start')}
+    and ${blocks.startAt} < ${sql.placeholder('end')}
+    and (${blocks.staffId} is null or ${inColumn(blocks.staffId)})`;

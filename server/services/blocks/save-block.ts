@@ -1,0 +1,119 @@
+import {
+  checkBlockLength,
+  rangeOf,
+  type Block,
+  type BlockInput,
+} from '@barbershop/core';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { Refusal, found, invalidField } from '../../errors';
+import { blocks, staffMembers } from '../../models';
+import type { StaffPlace } from '../access';
+import { ofSalon } from '../appointments/access';
+import { earlierResult, fingerprintOf, insertedOnce } from '../request-key';
+import { NoChange, changeSalon, type SalonChange } from '../salon-change';
+import { flagStranded } from '../stranded/flag-stranded';
+import { publicBlockFields } from './queries';
+
+export function createBlock(
+  context: Context,
+  place: StaffPlace,
+  input: BlockInput,
+  requestKey: string | null,
+): Promise<Block> {
+  return changeSalon(context, place.salonId, async (change) => {
+    const { tx, salon } = change;
+    const sameKey = requestKey
+      ? await tx.select().from(blocks).where(eq(blocks.requestKey, requestKey))
+      : [];
+    const earlier = earlierResult(sameKey, input);
+    if (earlier) return new NoChange(publicBlockFields(earlier));
+
+    await checkBlock(change, place, input);
+    const block = insertedOnce(
+      await tx
+        .insert(blocks)
+        .values({
+          ...input,
+          salonId: salon.id,
+          salonRevision: salon.revision,
+          requestKey,
+          requestFingerprint: requestKey && fingerprintOf(input),
+        })
+        .onConflictDoNothing({ target: blocks.requestKey })
+        .returning(),
+    );
+    await flagStranded(change, rangeOf(block));
+    return publicBlockFields(block);
+  });
+}
+
+export function updateBlock(
+  context: Context,
+  place: StaffPlace,
+  id: string,
+  input: Partial<BlockInput>,
+): Promise<Block> {
+  return changeSalon(context, place.salonId, async (change) => {
+    const before = await findOwnBlock(change, place, id);
+    const after = { ...before, ...input };
+    await checkBlock(change, place, after);
+    const hasMoved = (['staffId', 'startAt', 'endAt'] as const).some(
+      (name) => before[name] !== after[name],
+    );
+    const salonRevision = hasMoved
+      ? change.salon.revision
+      : before.salonRevision;
+    await change.tx
+      .update(blocks)
+      .set({ ...input, salonRevision })
+      .where(eq(blocks.id, id));
+    if (hasMoved) {
+      await flagStranded(change, rangeOf(before));
+      await flagStranded(change, rangeOf(after));
+    }
+    return publicBlockFields(after);
+  });
+}
+
+export function deleteBlock(context: Context, place: StaffPlace, id: string) {
+  return changeSalon(context, place.salonId, async (change) => {
+    const block = await findOwnBlock(change, place, id);
+    await change.tx.delete(blocks).where(eq(blocks.id, id));
+    await flagStranded(change, rangeOf(block));
+  });
+}
+
+function checkMayManage(place: StaffPlace, { staffId }: BlockInput) {
+  if (place.role === 'barber' && staffId !== place.staffId) {
+    throw new Refusal('forbidden');
+  }
+}
+
+async function findOwnBlock(
+  { tx }: SalonChange,
+  place: StaffPlace,
+  id: string,
+) {
+  const block = found(
+    await tx
+      .select()
+      .from(blocks)
+      .where(ofSalon(blocks, place.salonId, id)),
+  );
+  checkMayManage(place, block);
+  return block;
+}
+
+async function checkBlock(
+  { tx }: SalonChange,
+  place: StaffPlace,
+  block: BlockInput,
+) {
+  checkMayManage(place, block);
+  const problem = checkBlockLength(block);
+  if (problem) throw invalidField('endAt', problem);
+  if (block.staffId === null) return;
+  const barber = ofSalon(staffMembers, place.salonId, block.staffId);
+  if (!(await tx.$count(staffMembers, barber))) throw new Refusal('not_found');
+}

@@ -1,0 +1,106 @@
+import {
+  Schedule,
+  dateAt,
+  rangeOfDates,
+  toIso,
+  type Barber,
+  type BookingWindow,
+  type Hold,
+  type Salon,
+} from '@barbershop/core';
+import { eq, sql } from 'drizzle-orm';
+import type { Db } from '../../context';
+import { found } from '../../errors';
+import { appointments, blocks, salons, staffMembers } from '../../models';
+import { IS_OPEN, overlapping } from '../appointments/queries';
+import { BLOCKS_IN_RANGE } from '../blocks/queries';
+import { prepared } from '../prepared';
+import { inColumn, jsonRows, millisOf } from './json-rows';
+
+export type SalonHours = Pick<Salon, 'id' | 'timeZone' | 'openingHours'>;
+
+export interface Scope {
+  from: string;
+  to: string;
+  /** One barber's column; all of them without it. */
+  staffId?: string;
+}
+
+const salonId = sql.placeholder('salonId');
+
+/** For `jsonRows`: one barber or all, in team order. */
+export const TEAM = sql`${staffMembers}
+  where ${staffMembers.salonId} = ${salonId} and ${inColumn(staffMembers.id)}
+  order by ${staffMembers.position}`;
+
+/** For `jsonRows`: the appointments of one column, or all, in a stretch of time. */
+export const BOOKED_IN_RANGE = sql`${appointments.salonId} = ${salonId}
+  and ${overlapping(sql.placeholder('start'), sql.placeholder('end'))}
+  and ${inColumn(appointments.staffId)}`;
+
+const holdFields = (
+  table: typeof appointments | typeof blocks,
+  kind: Hold['kind'],
+) => ({
+  id: table.id,
+  staffId: table.staffId,
+  start: millisOf(table.startAt),
+  end: millisOf(table.endAt),
+  kind: sql.raw(`'${kind}'`),
+});
+
+const scheduleQuery = prepared((db) => {
+  const { id, active, serviceIds, workingHours } = staffMembers;
+  return db
+    .select({
+      staff: jsonRows({ id, active, serviceIds, workingHours }, TEAM),
+      booked: jsonRows(
+        holdFields(appointments, 'appointment'),
+        sql`${appointments} where ${BOOKED_IN_RANGE} and ${IS_OPEN}`,
+      ),
+      blocked: jsonRows(
+        { ...holdFields(blocks, 'block'), revision: blocks.salonRevision },
+        BLOCKS_IN_RANGE,
+      ),
+    })
+    .from(salons)
+    .where(eq(salons.id, salonId))
+    .prepare('schedule');
+});
+
+/** The values of the placeholders that the lists above share. */
+export function valuesOf(
+  salon: Pick<Salon, 'id' | 'timeZone'>,
+  { from, to, staffId }: Scope,
+) {
+  const { start, end } = rangeOfDates(from, to, salon.timeZone);
+  return {
+    salonId: salon.id,
+    start: toIso(start),
+    end: toIso(end),
+    staffId: staffId ?? null,
+  };
+}
+
+export async function loadScheduleSource(
+  db: Db,
+  salon: SalonHours,
+  scope: Scope,
+) {
+  const lists = found(await scheduleQuery(db).execute(valuesOf(salon, scope)));
+  const staff: Barber[] = JSON.parse(lists.staff);
+  const booked: Hold[] = JSON.parse(lists.booked);
+  const blocked: Hold[] = JSON.parse(lists.blocked);
+  // A barber who is not on this team belongs to another salon, or to none.
+  if (scope.staffId) found(staff);
+  return { salon, staff, holds: [...blocked, ...booked] };
+}
+
+export async function loadSchedule(db: Db, salon: SalonHours, scope: Scope) {
+  return new Schedule(await loadScheduleSource(db, salon, scope));
+}
+
+export const datesOf = (window: BookingWindow, { timeZone }: SalonHours) => ({
+  from: dateAt(window.earliest, timeZone),
+  to: dateAt(window.latest, timeZone),
+});
