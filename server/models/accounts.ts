@@ -13,27 +13,31 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from './columns';
 
-export const users = pgTable('users', {
-  id: primaryId(),
-  authSubject: uuid().notNull().defaultRandom(),
-  email: text().notNull().unique(),
-  /** Null for the sample salon's accounts, and after deletion. */
-  passwordHash: text(),
-  displayName: text().notNull(),
-  phone: text(),
-  role: text({ enum: USER_ROLES }).notNull(),
-  locale: text({ enum: LOCALES }).notNull(),
-  pushTokens: text().array().notNull().default([]),
-  notifications: jsonb().$type<NotificationSettings>().notNull().default({
-    bookingUpdates: true,
-    reminders: true,
-    memberships: true,
-    email: true,
-  }),
-  consentAt: instant().notNull(),
-  createdAt: instant().notNull(),
-  deletedAt: instant(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    authSubject: uuid().notNull().defaultRandom(),
+    email: text().notNull().unique(),
+    /** Null for the sample salon's accounts, and after deletion. */
+    passwordHash: text(),
+    displayName: text().notNull(),
+    phone: text(),
+    role: text({ enum: USER_ROLES }).notNull(),
+    locale: text({ enum: LOCALES }).notNull(),
+    pushTokens: text().array().notNull().default([]),
+    notifications: jsonb().$type<NotificationSettings>().notNull().default({
+      bookingUpdates: true,
+      reminders: true,
+      memberships: true,
+      email: true,
+    }),
+    consentAt: instant().notNull(),
+    createdAt: instant().notNull(),
+    deletedAt: instant(),
+  },
+  (table) => [index().using('gin', table.pushTokens)],
+);
 
 /** A token is good only while its row is here. */
 export const sessions = pgTable(

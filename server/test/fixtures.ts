@@ -135,3 +135,37 @@ export async function grantMembership(
     ),
   );
 }
+
+/** A well-formed code that is not `code`. */
+export const otherCode = (code) => (code === '000000' ? '000001' : '000000');
+
+/** A Cut with barber A, unless `overrides` say otherwise. */
+export const book = (account, { salon, a, cut }, startAt, overrides = {}) =>
+  succeeds(
+    account.api.post('/appointments', {
+      salonId: salon.id,
+      serviceId: cut.id,
+      staffId: a.id,
+      startAt,
+      ...overrides,
+    }),
+  );
+
+/** A client who has no account. */
+export const addClient = ({ salon, owner }, input = {}) =>
+  succeeds(
+    owner.api.post(`/salons/${salon.id}/clients`, {
+      name: 'Walter Walkin',
+      ...input,
+    }),
+  );
+
+/** The items of every page of a list. */
+export async function allPages(api, path, cursor = '') {
+  const separator = path.includes('?') ? '&' : '?';
+  const page = await succeeds(
+    api.get(cursor ? `${path}${separator}cursor=${cursor}` : path),
+  );
+  const rest = page.next ? await allPages(api, path, page.next) : [];
+  return [...page.items, ...rest];
+}

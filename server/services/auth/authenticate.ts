@@ -1,9 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
-import { memoize } from 'es-toolkit/function';
-import type { Context, Db } from '../../context';
+import type { Context } from '../../context';
 import { Refusal } from '../../errors';
 import { sessions, users } from '../../models';
 import type { Caller, Place } from '../access';
+import { prepared } from '../prepared';
 import { sessionIdOf } from './sessions';
 
 const places = sql<Place[]>`to_json(case when ${users.role} = 'client'
@@ -15,7 +15,7 @@ const places = sql<Place[]>`to_json(case when ${users.role} = 'client'
     from staff_members where user_id = ${users.id} and active)
   end)`;
 
-const prepareCallerQuery = (db: Db) =>
+const callerQuery = prepared((db) =>
   db
     .select({
       id: users.id,
@@ -27,9 +27,8 @@ const prepareCallerQuery = (db: Db) =>
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('authenticate');
-
-const callerQuery = memoize(prepareCallerQuery);
+    .prepare('authenticate'),
+);
 
 /** Nothing is cached, so a revoked token or a deactivation counts at once. */
 export async function authenticate(

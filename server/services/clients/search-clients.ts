@@ -1,5 +1,6 @@
 import { LIMITS, type ClientProfile, type Page } from '@barbershop/core';
 import { and, eq, isNull, like, or, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit/array';
 import type { Db } from '../../context';
 import { clientProfiles } from '../../models';
 import { pageOf } from '../paging';
@@ -33,14 +34,10 @@ const hasWord = (word: string) =>
 function matching(words: string[]) {
   if (words.length === 0) return undefined;
   const typed = words.join('');
-  const phones = LOOKS_LIKE_PHONE.test(typed) ? digitRuns(typed) : [];
-  return and(
-    isNull(erasedAt),
-    or(
-      and(...words.map(hasWord)),
-      ...phones.filter((run) => run !== words[0] || words.length > 1).map(has),
-    ),
-  );
+  const matches = LOOKS_LIKE_PHONE.test(typed)
+    ? or(...uniq([words.join(' '), ...digitRuns(typed)]).map(has))
+    : and(...words.map(hasWord));
+  return and(isNull(erasedAt), matches);
 }
 
 export async function searchClients(

@@ -1,5 +1,5 @@
 import { toIso } from '@barbershop/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { Refusal } from '../../errors';
 import { mailedCodes, memberships, notifications, users } from '../../models';
@@ -11,6 +11,7 @@ import { forgetAttempts } from '../auth/rate-limits';
 import { endSessions } from '../auth/sessions';
 import { profilesOfUser } from '../clients/client-record';
 import { isRunning } from '../membership-record';
+import { discardUnpaid } from '../memberships/unpaid';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { flagStranded } from '../stranded/flag-stranded';
 import { staffRecordsOfUser, type StaffRow } from '../team/staff-record';
@@ -19,23 +20,37 @@ import { isAhead, leaveAsClient } from './erase-client';
 import { removeMentions } from './mentions';
 
 /** All or nothing, however many salons the account belongs to. */
-export function deleteAccount(outer: Context, caller: Caller): Promise<void> {
-  return inOneTransaction(outer, async (context) => {
-    const user = await lockUser(context.db, caller.id);
-    for (const client of await profilesOfUser(context.db, user.id)) {
-      await changeSalon(context, client.salonId, (change) =>
-        leaveAsClient(change, client, user),
-      );
-    }
-    for (const member of await staffRecordsOfUser(context.db, user.id)) {
-      await changeSalon(context, member.salonId, (change) =>
-        member.role === 'owner'
-          ? windUpSalon(change, member)
-          : leaveAsBarber(change, member, user),
-      );
-    }
-    await forgetUser(context, user);
-  });
+export async function deleteAccount(
+  context: Context,
+  caller: Caller,
+): Promise<void> {
+  const profileIds = await inOneTransaction(context, (inner) =>
+    leaveEverything(inner, caller.id),
+  );
+  await discardUnpaid(
+    context,
+    inArray(memberships.clientProfileId, profileIds),
+  );
+}
+
+/** Gives the ids of the client profiles that the account had. */
+async function leaveEverything(context: Context, userId: string) {
+  const user = await lockUser(context.db, userId);
+  const profiles = await profilesOfUser(context.db, userId);
+  for (const client of profiles) {
+    await changeSalon(context, client.salonId, (change) =>
+      leaveAsClient(change, client, user),
+    );
+  }
+  for (const member of await staffRecordsOfUser(context.db, userId)) {
+    await changeSalon(context, member.salonId, (change) =>
+      member.role === 'owner'
+        ? windUpSalon(change, member)
+        : leaveAsBarber(change, member, user),
+    );
+  }
+  await forgetUser(context, user);
+  return profiles.map(({ id }) => id);
 }
 
 /** Their bookings stay on the calendar, flagged for the owner to move. */

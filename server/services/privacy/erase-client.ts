@@ -1,11 +1,17 @@
 import { toIso } from '@barbershop/core';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { appointments, clientProfiles, notifications } from '../../models';
+import {
+  appointments,
+  clientProfiles,
+  memberships,
+  notifications,
+} from '../../models';
 import type { StaffPlace } from '../access';
 import type { UserRow } from '../account/user-record';
 import { cancelBookings } from '../appointments/cancel-bookings';
 import { findClient, type ClientRow } from '../clients/client-record';
+import { discardUnpaid } from '../memberships/unpaid';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 import { anonymiseClients } from './anonymise';
 import { removeMentions } from './mentions';
@@ -13,12 +19,12 @@ import { removeMentions } from './mentions';
 export const isAhead = (now: number) => gt(appointments.startAt, toIso(now));
 
 /** The owner does it on request. A client's account stays, and can join again. */
-export function eraseClient(
+export async function eraseClient(
   context: Context,
   { salonId, staffId }: StaffPlace,
   itemId: string,
 ): Promise<void> {
-  return changeSalon(context, salonId, async (change) => {
+  await changeSalon(context, salonId, async (change) => {
     const client = await findClient(change.tx, { salonId, itemId });
     if (client.erasedAt) return new NoChange(undefined);
     await cancelBookings(change, bookingsAhead(change, client), {
@@ -28,6 +34,7 @@ export function eraseClient(
     });
     await forgetClient(change, client);
   });
+  await discardUnpaid(context, eq(memberships.clientProfileId, itemId));
 }
 
 /** A client's part of deleting their account, in one salon. */

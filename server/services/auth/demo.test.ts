@@ -1,0 +1,62 @@
+import { expect, it } from 'vitest';
+import { joinAsClient, succeeds } from '../../test/fixtures';
+import { useStandIn } from '../../test/stand-in';
+
+const standIn = useStandIn({ sample: 'small' });
+
+const demo = (role) => standIn.api.post('/auth/demo', { role });
+
+async function enterAs(role) {
+  const { token, user } = await succeeds(demo(role));
+  const api = standIn.api.as(token);
+  const { items } = await succeeds(api.get('/salons'));
+  return { api, user, salon: items[0] };
+}
+
+it('opens the sample salon in each role, without a password', async () => {
+  expect((await standIn.api.get('/features')).body.demo).toBe(true);
+  for (const [role, myRole] of [
+    ['owner', 'owner'],
+    ['staff', 'barber'],
+    ['client', 'client'],
+  ]) {
+    const { user, salon } = await enterAs(role);
+    expect(salon.myRole).toBe(myRole);
+    const signIn = await standIn.api.post('/auth/login', {
+      email: user.email,
+      password: 'anything',
+    });
+    expect(signIn.status).toBe(401);
+  }
+});
+
+it('never hands out a real person who joined the sample salon', async () => {
+  const { salon, user } = await enterAs('client');
+  await joinAsClient(standIn.api, salon, { email: '0@example.com' });
+  expect((await enterAs('client')).user.id).toBe(user.id);
+});
+
+it('moves on to the next account when one is deleted', async () => {
+  for (const role of ['client', 'staff']) {
+    const { api, user } = await enterAs(role);
+    await succeeds(api.delete('/me'));
+    expect((await enterAs(role)).user.id).not.toBe(user.id);
+  }
+});
+
+it('is gone once its owner has deleted their account', async () => {
+  const { api, salon } = await enterAs('owner');
+  await succeeds(api.post(`/salons/${salon.id}/close`));
+  await api.setClock('2029-01-01T00:00:00Z');
+  await succeeds(api.delete('/me'));
+  expect((await standIn.api.get('/features')).body.demo).toBe(false);
+  for (const role of ['owner', 'staff', 'client']) {
+    expect((await demo(role)).status).toBe(404);
+  }
+});
+
+it('is off where the server does not allow it, sample or not', async () => {
+  standIn.context.demo = false;
+  expect((await standIn.api.get('/features')).body.demo).toBe(false);
+  expect((await demo('owner')).status).toBe(404);
+});

@@ -1,0 +1,181 @@
+import { LIMITS } from '@barbershop/core';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { staffMembers } from '../../models';
+import {
+  book,
+  everyDay,
+  joinAsClient,
+  openSalon,
+  signUp,
+  succeeds,
+} from '../../test/fixtures';
+import { useStandIn } from '../../test/stand-in';
+
+const standIn = useStandIn();
+const email = 'cezary@example.com';
+let shop;
+let team;
+
+beforeEach(async () => {
+  shop = await openSalon(standIn.api);
+  team = `/salons/${shop.salon.id}/staff`;
+});
+
+const add = (overrides = {}) =>
+  shop.owner.api.post(team, {
+    name: 'C',
+    email,
+    serviceIds: [shop.cut.id],
+    workingHours: everyDay(),
+    ...overrides,
+  });
+const change = (id, input) => shop.owner.api.patch(`${team}/${id}`, input);
+const signUpAsBarber = (address = email) =>
+  signUp(standIn.api, 'staff', { email: address });
+const subjects = async (to = email) =>
+  (await standIn.api.mail(to)).map(({ subject }) => subject);
+
+describe('an invitation', () => {
+  it('leads the barber to their own column, which is bookable meanwhile', async () => {
+    const member = await succeeds(add({ email: ' Cezary@Example.com' }));
+    expect(await subjects()).toEqual(['Join the team at Sharp Corner']);
+    const booking = await book(shop.owner, shop, '2027-02-09T09:00:00Z', {
+      staffId: member.id,
+      newClient: { name: 'Jan' },
+    });
+    const barber = await signUpAsBarber();
+    const { body } = await barber.api.get(
+      `/salons/${shop.salon.id}/calendar?from=2027-02-09&to=2027-02-09`,
+    );
+    expect(body).toMatchObject({
+      staff: [{ id: member.id, userId: barber.user.id }],
+      appointments: [{ id: booking.id }],
+    });
+  });
+
+  it('links a barber who has an account, and writes in their language', async () => {
+    const { a } = await openSalon(standIn.api);
+    await a.account.api.patch('/me', { locale: 'pl' });
+    expect((await add({ email: a.email })).body.userId).toBe(a.userId);
+    expect((await a.account.api.get('/salons')).body.items).toHaveLength(2);
+    expect((await subjects(a.email)).at(-1)).toBe(
+      'Dołącz do zespołu: Sharp Corner',
+    );
+  });
+
+  it("gives nothing to a client's account at that address", async () => {
+    const client = await signUp(standIn.api, 'client', { email });
+    expect((await add()).body.userId).toBeNull();
+    expect((await client.api.get('/salons')).body.items).toEqual([]);
+  });
+
+  it('is kept while the mail server is down, and sent once when it is back', async () => {
+    const send = vi
+      .spyOn(standIn.context.mail, 'send')
+      .mockRejectedValue(new Error('down'));
+    expect((await add()).status).toBe(201);
+    await standIn.api.runJobs();
+    send.mockRestore();
+    await standIn.api.setClock('2027-02-01T10:00:00Z');
+    await standIn.api.runJobs();
+    await standIn.api.runJobs();
+    expect(await subjects()).toHaveLength(1);
+  });
+
+  it('moves to a corrected address, and is not repeated by other changes', async () => {
+    const { id } = await succeeds(add({ email: 'typo@example.com' }));
+    await succeeds(change(id, { email }));
+    await succeeds(change(id, { email, name: 'Cezary' }));
+    expect(await subjects()).toHaveLength(1);
+    await expect(signUpAsBarber('typo@example.com')).rejects.toThrow(
+      'invitation_needed',
+    );
+    await signUpAsBarber();
+  });
+
+  it('is withdrawn by deactivation, and sent again on reactivation', async () => {
+    const { id } = await succeeds(add());
+    await succeeds(change(id, { active: false }));
+    await expect(signUpAsBarber()).rejects.toThrow('invitation_needed');
+    await succeeds(change(id, { active: true }));
+    expect((await subjects()).at(-1)).toBe('Join the team at Sharp Corner');
+    await signUpAsBarber();
+  });
+
+  it('cannot go to an address on the team, or replace one that has signed up', async () => {
+    for (const refused of [
+      await add({ email: shop.a.email.toUpperCase() }),
+      await add({ email: shop.owner.email }),
+      await change(shop.a.id, { email }),
+    ]) {
+      expect([refused.status, Object.keys(refused.body.error.fields)]).toEqual([
+        400,
+        ['email'],
+      ]);
+    }
+    expect((await change(shop.a.id, { email: shop.a.email })).status).toBe(200);
+  });
+});
+
+describe('the team', () => {
+  it('is listed in joining order, with addresses only for the owner', async () => {
+    const client = await joinAsClient(standIn.api, shop.salon);
+    await succeeds(change(shop.b.id, { active: false }));
+    await succeeds(change(shop.a.id, {}));
+    const list = async ({ api }) =>
+      (await api.get(team)).body.items.map((m) => [m.name, m.email]);
+    expect(await list(shop.owner)).toEqual([
+      ['Olga Owner', shop.owner.email],
+      ['A', shop.a.email],
+      ['B', shop.b.email],
+    ]);
+    expect(await list(shop.a.account)).toEqual([
+      ['Olga Owner', undefined],
+      ['A', undefined],
+      ['B', undefined],
+    ]);
+    expect(await list(client)).toEqual([
+      ['Olga Owner', undefined],
+      ['A', undefined],
+    ]);
+  });
+
+  it('shuts a deactivated barber out at once, and flags their bookings', async () => {
+    const { id } = await book(shop.owner, shop, '2027-02-09T09:00:00Z', {
+      newClient: { name: 'Jan' },
+    });
+    const read = ({ api }) => api.get(`/appointments/${id}`);
+    await succeeds(change(shop.a.id, { active: false }));
+    expect((await read(shop.a.account)).status).toBe(404);
+    expect((await read(shop.owner)).body).toMatchObject({
+      staffName: 'A',
+      needsAttention: true,
+    });
+    await succeeds(change(shop.a.id, { active: true }));
+    expect((await read(shop.a.account)).body.needsAttention).toBe(false);
+  });
+
+  it('keeps its owner', async () => {
+    const { body } = await change(shop.salon.myStaffId, { active: false });
+    expect(body.error.code).toBe('owner_stays_active');
+  });
+
+  it('takes no role or account from the request', async () => {
+    const { body } = await add({ role: 'owner', userId: shop.b.userId });
+    expect(body).toMatchObject({ role: 'barber', userId: null });
+  });
+
+  it('does not grow past its limit', async () => {
+    const filler = {
+      salonId: shop.salon.id,
+      name: 'X',
+      serviceIds: [],
+      workingHours: [],
+    };
+    await standIn.context.db
+      .insert(staffMembers)
+      .values(Array(LIMITS.staffPerSalon - 4).fill(filler));
+    expect((await add({ email: '' })).status).toBe(201);
+    expect((await add()).body.error.code).toBe('limit_reached');
+  });
+});
