@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -54,6 +55,13 @@ export function Sheet({
   const docked = Boolean(docks && wide);
   const requestClose = () => (dirty ? setAsking(true) : onClose());
   const panel = usePanelKeyboard(docked, requestClose);
+
+  // iOS refuses to present a modal while the one that it replaces is leaving.
+  const [presented, setPresented] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(() => setPresented(true), 50);
+    return () => clearTimeout(timer);
+  }, []);
 
   const discardQuestion = (
     <>
@@ -136,6 +144,7 @@ export function Sheet({
   }
   return (
     <Modal
+      visible={presented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,27 +1,37 @@
+import type { Endpoint, RequestOf, ResponseOf } from '@barbershop/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useStore } from 'react-redux';
 import { onWake } from '@/services/wake-events';
+import { baseQuery } from '@/store/api/base';
 import { useOnline } from './use-online';
 
 const RETRY_MS = 2000;
 
-interface Poll<Answer> {
-  unwrap(): Promise<Answer>;
-  abort(): void;
-}
-
 /**
- * Holds one request open at a time while the app is online. `ask` gets the
- * previous answer, which outlives a lost connection so that nothing is missed.
+ * Holds one request open at a time while the app is online. `requestAfter` gets
+ * the previous answer, which outlives a lost connection so that nothing is missed.
+ * It goes around RTK Query, which delays invalidation while any request is open.
  */
-export function useLongPoll<Answer>(
-  ask: (previous: Answer | undefined) => Poll<Answer>,
-  onAnswer: (answer: Answer, previous: Answer | undefined) => void,
+export function useLongPoll<E extends Endpoint>(
+  endpoint: E,
+  requestAfter: (previous: ResponseOf<E> | undefined) => RequestOf<E>,
+  onAnswer: (
+    answer: ResponseOf<E>,
+    previous: ResponseOf<E> | undefined,
+  ) => void,
 ) {
+  const store = useStore();
   const online = useOnline();
-  const last = useRef<Answer>(undefined);
+  const last = useRef<ResponseOf<E>>(undefined);
   const [wakes, setWakes] = useState(0);
-  const start = useEffectEvent(() => ask(last.current));
-  const receive = useEffectEvent((answer: Answer) => {
+
+  const ask = useEffectEvent((signal: AbortSignal) =>
+    baseQuery(
+      { endpoint, request: requestAfter(last.current) },
+      { ...store, signal },
+    ),
+  );
+  const receive = useEffectEvent((answer: ResponseOf<E>) => {
     onAnswer(answer, last.current);
     last.current = answer;
   });
@@ -31,27 +41,22 @@ export function useLongPoll<Answer>(
 
   useEffect(() => {
     if (!online) return;
-    let stopped = false;
-    let poll: Poll<Answer>;
+    const stop = new AbortController();
     let retry: ReturnType<typeof setTimeout> | undefined;
-    const next = () => {
-      poll = start();
-      poll.unwrap().then(
-        (answer) => {
-          if (stopped) return;
-          receive(answer);
-          next();
-        },
-        () => {
-          if (!stopped) retry = setTimeout(next, RETRY_MS);
-        },
-      );
-    };
-    next();
+    async function poll() {
+      const result = await ask(stop.signal);
+      if (stop.signal.aborted) return;
+      if ('error' in result) {
+        retry = setTimeout(poll, RETRY_MS);
+        return;
+      }
+      receive(result.data as ResponseOf<E>);
+      void poll();
+    }
+    void poll();
     return () => {
-      stopped = true;
+      stop.abort();
       clearTimeout(retry);
-      poll.abort();
     };
   }, [online, wakes]);
 }

@@ -2,7 +2,7 @@ import type { Endpoint, Page, RequestOf, ResponseOf } from '@barbershop/core';
 import { createAction } from '@reduxjs/toolkit';
 import {
   createApi,
-  type BaseQueryFn,
+  type BaseQueryApi,
   type CombinedState,
   type EndpointBuilder,
   type EndpointDefinitions,
@@ -22,10 +22,13 @@ const tokenIn = (state: unknown) =>
   (state as { session: ReturnType<typeof sessionSlice.reducer> }).session
     .credentials?.token;
 
-const baseQuery: BaseQueryFn<ApiCall, unknown, ApiError> = async (
-  call,
-  { dispatch, getState, signal },
-) => {
+type Caller = Pick<BaseQueryApi, 'dispatch' | 'getState' | 'signal'>;
+
+/** Sends a request, and keeps the session and the connection in step with its answer. */
+export async function baseQuery(
+  call: ApiCall,
+  { dispatch, getState, signal }: Caller,
+): Promise<{ data: unknown } | { error: ApiError }> {
   const token = tokenIn(getState());
   const fail = (error: ApiError) => {
     if (error.code === 'offline' && !signal.aborted) dispatch(serverLost());
@@ -46,7 +49,7 @@ const baseQuery: BaseQueryFn<ApiCall, unknown, ApiError> = async (
   } catch (failure) {
     return fail(asApiError(failure));
   }
-};
+}
 
 /** What a write can put out of date. Each query names one. */
 export const TAGS = [
