@@ -1,5 +1,6 @@
 import { shiftDate } from '@barbershop/core';
 import { beforeEach, expect, it } from 'vitest';
+import { act } from '../../test/commerce';
 import {
   addClient,
   allPages,
@@ -26,10 +27,6 @@ const bookOn = (date, overrides = {}) =>
     clientProfileId: client.id,
     ...overrides,
   });
-const act = ({ id }, action) =>
-  succeeds(
-    shop.owner.api.patch(`/appointments/${id}`, { action, reason: 'Ill' }),
-  );
 
 it('is empty for a new client', async () => {
   expect((await shop.owner.api.get(card)).body).toMatchObject({
@@ -56,7 +53,8 @@ it('sums up visits, no-shows, the usual service and memberships', async () => {
     [await bookOn('2027-02-05'), 'cancel'],
   ];
   await standIn.api.setClock('2027-02-06T09:00:00Z');
-  for (const [booking, action] of bookings) await act(booking, action);
+  for (const [booking, action] of bookings)
+    await act(shop.owner, booking, action, { reason: 'Ill' });
   expect((await shop.owner.api.get(card)).body).toMatchObject({
     visits: 2,
     noShows: 1,
@@ -78,7 +76,7 @@ it('sums up visits, no-shows, the usual service and memberships', async () => {
 it('has no last visit when the client never came', async () => {
   const booking = await bookOn('2027-02-02');
   await standIn.api.setClock(booking.endAt);
-  await act(booking, 'no-show');
+  await act(shop.owner, booking, 'no-show');
   expect((await shop.owner.api.get(card)).body).toMatchObject({
     noShows: 1,
     lastVisit: null,
