@@ -31,5 +31,8 @@ export default defineConfig(
     ['node:*', 'react*', '**/server/**', '**/client/**'],
   ),
   forbidImports(['server/**'], ['@barbershop/client', '../**/client/**']),
-  forbidImports(['client/**'], ['@barbershop/server', '../**/server/**']),
+  {
+    ...forbidImports(['client/**'], ['@barbershop/server', '../**/server/**']),
+    ignores: ['client/test/**'],
+  },
 );

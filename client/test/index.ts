@@ -1,0 +1,4 @@
+export * from '../../server/test/fixtures';
+export { keychain } from './keychain';
+export { renderApp } from './render-app';
+export { NOW, api } from './stand-in';

@@ -1,0 +1,3 @@
+export default function stopStandIns() {
+  return Promise.all(globalThis.standIns.map((standIn) => standIn.kill()));
+}
