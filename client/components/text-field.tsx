@@ -47,7 +47,7 @@ export function TextField({
   );
 }
 
-interface FormFieldProps<
+export interface FormFieldProps<
   Values extends FieldValues,
   Output,
 > extends TextFieldProps {

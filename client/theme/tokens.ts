@@ -16,6 +16,9 @@ export const colors = {
   badge: '#F59E0B',
   now: '#B91C1C',
   scrim: 'rgba(17, 24, 39, 0.45)',
+  /** Panels and outlines on the welcome gradient. */
+  glass: 'rgba(17, 24, 39, 0.25)',
+  glassEdge: 'rgba(255, 255, 255, 0.55)',
   toast: '#111827',
   toastAction: '#6EE7B7',
 } as const;

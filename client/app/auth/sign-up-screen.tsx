@@ -1,0 +1,90 @@
+import { signUpInput } from '@barbershop/core';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { SubmitButton } from '@/components/form-sheet';
+import { inputKinds } from '@/components/input-kinds';
+import { FormField } from '@/components/text-field';
+import { useApiForm } from '@/hooks/use-api-form';
+import { useLocale } from '@/i18n';
+import { useAppDispatch } from '@/store';
+import { accountsApi } from '@/store/api/accounts';
+import { openSession } from '@/store/session-actions';
+import { AccentContext } from '@/theme/accent';
+import { tones } from '@/theme/tokens';
+import { Consent } from './consent';
+import { CodeField, MailedCodeScreen } from './mailed-code-screen';
+import { PasswordField } from './password-field';
+import type { AuthScreenProps } from './routes';
+
+const signUpForm = signUpInput
+  .pick({ code: true, displayName: true, password: true })
+  .extend({ consent: z.boolean().pipe(signUpInput.shape.consent) });
+
+export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
+  const { role } = route.params;
+  const { t } = useTranslation('auth');
+  const dispatch = useAppDispatch();
+  const locale = useLocale();
+  const [signUp] = accountsApi.useSignUpMutation();
+  const form = useApiForm(signUpForm, {
+    code: '',
+    displayName: '',
+    password: '',
+    consent: false,
+  });
+  const submitFor = (email: string) =>
+    form.submit(async (values) => {
+      const body = { ...values, email, role, locale };
+      await dispatch(openSession(await signUp({ body }).unwrap()));
+    });
+
+  return (
+    <AccentContext value={role === 'client' ? tones.client : tones.staff}>
+      <MailedCodeScreen title={t('signUp.title')} intro={t(`signUp.${role}`)}>
+        {(email) => (
+          <>
+            <CodeField
+              control={form.control}
+              name="code"
+              onSubmitEditing={() => form.setFocus('displayName')}
+            />
+            <FormField
+              {...inputKinds.name}
+              control={form.control}
+              name="displayName"
+              label={t('fields.name')}
+              autoComplete="name"
+              enterKeyHint="next"
+              onSubmitEditing={() => form.setFocus('password')}
+            />
+            <PasswordField
+              control={form.control}
+              name="password"
+              label={t('fields.password')}
+              isNew
+              onSubmitEditing={submitFor(email)}
+            />
+            <Controller
+              control={form.control}
+              name="consent"
+              render={({ field, fieldState }) => (
+                <Consent
+                  role={role}
+                  given={field.value}
+                  onChange={field.onChange}
+                  error={fieldState.error?.message}
+                />
+              )}
+            />
+            <SubmitButton
+              form={form}
+              submitLabel={t('signUp.submit')}
+              onSubmit={submitFor(email)}
+            />
+          </>
+        )}
+      </MailedCodeScreen>
+    </AccentContext>
+  );
+}

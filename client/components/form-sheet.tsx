@@ -1,0 +1,57 @@
+import { errorMessage } from '@barbershop/core';
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '@/i18n';
+import { Button } from './button';
+import { Notice } from './notice';
+import { Sheet, type SheetProps } from './sheet';
+
+/** What these parts read of a `useApiForm` form. */
+interface FormStatus {
+  formError: string | undefined;
+  formState: { isDirty: boolean; isSubmitting: boolean; errors: object };
+}
+
+interface SubmitProps {
+  form: FormStatus;
+  /** "Save", unless told. */
+  submitLabel?: string;
+  onSubmit: () => void;
+}
+
+/** A form's main button, under the refusal that no field shows. */
+export function SubmitButton({ form, submitLabel, onSubmit }: SubmitProps) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { errors, isSubmitting } = form.formState;
+  // A text field in error takes the focus, but a row of a list may be out of view.
+  const hasBadRow = Object.values(errors).some(Array.isArray);
+  return (
+    <>
+      <Notice
+        message={hasBadRow ? errorMessage('invalid', locale) : form.formError}
+      />
+      <Button
+        label={submitLabel ?? t('actions.save')}
+        busy={isSubmitting}
+        needsConnection
+        onPress={onSubmit}
+      />
+    </>
+  );
+}
+
+/** A sheet that saves one form, and asks before it drops what was typed. */
+export function FormSheet({
+  form,
+  submitLabel,
+  onSubmit,
+  ...sheet
+}: SubmitProps & Omit<SheetProps, 'footer' | 'dirty'>) {
+  return (
+    <Sheet
+      {...sheet}
+      dirty={form.formState.isDirty}
+      footer={<SubmitButton {...{ form, submitLabel, onSubmit }} />}
+    />
+  );
+}
