@@ -4,7 +4,7 @@ import { found, Refusal } from '../../errors';
 import { payments } from '../../models';
 import type { Place } from '../access';
 import { toPaidMembership } from '../membership-record';
-import { requireProcessor } from '../payments/require-processor';
+import { asOutage, requireProcessor } from '../payments/require-processor';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { openSale, planOnSale, repeatedSale, type SaleRequest } from './sale';
 
@@ -55,12 +55,14 @@ export async function buyMembership(
     },
   );
   const { id: paymentId, amountMinor, currency } = sale.payment;
-  const { intentId, clientSecret } = await processor.createIntent({
-    paymentId,
-    accountId,
-    amountMinor,
-    currency,
-  });
+  const { intentId, clientSecret } = await processor
+    .createIntent({
+      paymentId,
+      accountId,
+      amountMinor,
+      currency,
+    })
+    .catch(asOutage(context));
   const payment = await changeSalon(context, salonId, (change) =>
     attachIntent(change, paymentId, intentId),
   );

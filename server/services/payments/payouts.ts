@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { found, Refusal } from '../../errors';
 import { salons } from '../../models';
 import { changeSalon } from '../salon-change';
-import { requireProcessor } from './require-processor';
+import { asOutage, requireProcessor } from './require-processor';
 
 export async function connectPayouts(
   context: Context,
@@ -14,10 +14,12 @@ export async function connectPayouts(
   const isSalon = eq(salons.id, request.salonId);
   const salon = found(await context.db.select().from(salons).where(isSalon));
   if (salon.closedAt) throw new Refusal('salon_closed');
-  const { accountId, url } = await processor.startOnboarding({
-    ...request,
-    accountId: salon.payoutAccountId,
-  });
+  const { accountId, url } = await processor
+    .startOnboarding({
+      ...request,
+      accountId: salon.payoutAccountId,
+    })
+    .catch(asOutage(context));
   await changeSalon(context, salon.id, ({ tx }) =>
     tx
       .update(salons)
