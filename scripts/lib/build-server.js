@@ -25,8 +25,12 @@ async function bundle(outdir) {
   const manifest = JSON.parse(readFileSync(inRoot('package.json'), 'utf8'));
   const { metafile } = await build({
     absWorkingDir: ROOT,
-    // The code finds the worker and the migrations beside itself.
-    entryPoints: ['server/cli.ts', 'server/services/auth/password-worker.js'],
+    // The code finds the other two, and the migrations, beside itself.
+    entryPoints: [
+      'server/cli.ts',
+      'server/services/auth/password-worker.js',
+      'server/adapters/database/initdb.js',
+    ],
     entryNames: '[name]',
     outdir,
     bundle: true,

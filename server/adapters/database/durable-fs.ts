@@ -6,7 +6,7 @@ interface NodeFsInternals {
   tryFSOperation(operation: () => void): void;
 }
 
-function syncFile({ nfd }: { nfd?: number }): void {
+export function syncFile({ nfd }: { nfd?: number }): void {
   // Windows cannot sync a folder.
   if (nfd === undefined) return;
   if (process.platform !== 'win32' || fstatSync(nfd).isFile()) fsyncSync(nfd);

@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Database } from '.';
 import { SetupError } from '../../setup-error';
 import { PostgresSignals } from './postgres-signals';
+import { STALL_MS } from './stall-guard';
 
 const CASING = 'snake_case';
 
@@ -18,7 +19,11 @@ export async function openPostgres(
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
-  const pool = new pg.Pool({ ...connection, max: 10 });
+  const pool = new pg.Pool({
+    ...connection,
+    max: 10,
+    idle_in_transaction_session_timeout: STALL_MS,
+  });
   pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
   // Unheard, this ends the process. The query under way rejects with it anyway.
   pool.on('connect', (client) => client.on('error', () => {}));
