@@ -110,7 +110,7 @@ export function diaryOf(shop: SampleSalon, schedule: Schedule, random: Random) {
 export function bookedAt({ start }: Entry, now: number, random: Random) {
   const latest = Math.min(start - 2 * HOUR, now - MINUTE);
   const isInWindow = start > now && start - DAY <= now;
-  const earliest = isInWindow ? start - DAY + 1 : latest - 8 * DAY;
+  const earliest = isInWindow ? start - DAY : latest - 8 * DAY;
   return random.between(earliest, Math.max(earliest, latest));
 }
 

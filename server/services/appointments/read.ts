@@ -1,4 +1,5 @@
 import {
+  canReserveAgain,
   toIso,
   undoDeadline,
   type AppointmentDetail,
@@ -94,6 +95,7 @@ async function readDetail(
   const mayUndo =
     latest?.before &&
     !client.erasedAt &&
+    (!membership || canReserveAgain(membership, booking.visitState)) &&
     !checkReach(place, { ...booking, ...latest.before });
   const deadline = mayUndo ? undoDeadline(latest, now) : null;
   return {

@@ -33,7 +33,11 @@ export async function planMove(
     staffId,
     alternativesIn: windowUntil(visit.window, membership?.expiresAt),
   });
-  if (membership && !outlasts(membership, start)) {
+  // A refund leaves past bookings open, and moving one ahead would revive its visit.
+  if (
+    membership &&
+    (membership.status === 'refunded' || !outlasts(membership, start))
+  ) {
     throw new Refusal('membership_not_valid');
   }
   return {

@@ -1,9 +1,8 @@
 import {
-  DAY,
-  LIMITS,
   Schedule,
   dateAt,
   isStranded,
+  staffWindow,
   type Range,
 } from '@barbershop/core';
 import { and, eq, sql } from 'drizzle-orm';
@@ -24,17 +23,17 @@ export async function flagStranded(
   { tx, salon: { id: salonId }, now }: SalonChange,
   within = ALWAYS,
 ): Promise<void> {
-  const start = Math.max(within.start, now);
-  const end = Math.min(within.end, now + LIMITS.bookingWindowDays * DAY);
-  if (start > end) return;
-
   const salon = found(
     await tx.select().from(salons).where(eq(salons.id, salonId)),
   );
-  const source = await loadScheduleSource(tx, salon, {
-    from: dateAt(start, salon.timeZone),
-    to: dateAt(end, salon.timeZone),
-  });
+  const from = dateAt(Math.max(within.start, now), salon.timeZone);
+  const to = dateAt(
+    Math.min(within.end, staffWindow(now).latest),
+    salon.timeZone,
+  );
+  if (from > to) return;
+
+  const source = await loadScheduleSource(tx, salon, { from, to });
   const schedule = new Schedule(source);
   const bookings = source.holds.filter(({ kind }) => kind === 'appointment');
   const stranded = bookings.filter(
