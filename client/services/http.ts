@@ -36,6 +36,10 @@ export function asApiError(failure: unknown): ApiError {
   return { code: 'internal', message: i18n.t('states.failed') };
 }
 
+/** What to show for a query's or a mutation's `error`, if it has one. */
+export const errorText = (failure: unknown) =>
+  failure ? asApiError(failure).message : undefined;
+
 export interface ApiCall {
   endpoint: Endpoint;
   /** The path's ids, with `query`, `body` and `idempotencyKey` beside them. */

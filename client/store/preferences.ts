@@ -5,6 +5,8 @@ import { sessionClosed } from './session';
 export interface Preferences {
   salonId: string | null;
   hiddenStaffIds: string[];
+  /** The last membership paid for by card, which is "Processing" until the server confirms it. */
+  paidMembershipId?: string;
 }
 
 const initialState: Preferences = { salonId: null, hiddenStaffIds: [] };

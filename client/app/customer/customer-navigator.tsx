@@ -1,3 +1,55 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { use } from 'react';
+import { SalonContext } from '@/hooks/use-account';
+import { Navigation, stackOptions } from '../navigation';
+import { NotificationList } from '../notifications/notification-list';
+import { BookScreen } from './book/book-screen';
+import { BuyScreen } from './buy/buy-screen';
+import { CustomerTabs } from './customer-tabs';
+import { FindSalonScreen } from './find-salon/find-salon-screen';
+import { useOpenNotification, type CustomerRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<CustomerRoutes>();
+
+const JoinAnotherScreen = () => <FindSalonScreen pushed />;
+
+function NotificationsScreen() {
+  return <NotificationList onOpen={useOpenNotification()} />;
+}
+
 export function CustomerNavigator() {
-  return null;
+  const hasSalon = use(SalonContext) !== null;
+  return (
+    <Navigation<CustomerRoutes>
+      paths={{
+        initialRouteName: 'Tabs',
+        screens: {
+          Tabs: {
+            screens: {
+              Home: '',
+              Appointments: 'appointments',
+              Memberships: 'memberships',
+              Settings: 'settings',
+            },
+          },
+          FindSalon: 'salons',
+          Book: 'book',
+          Buy: 'buy',
+          Notifications: 'notifications',
+        },
+      }}
+    >
+      <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Screen name="Tabs" component={CustomerTabs} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        {hasSalon && (
+          <>
+            <Stack.Screen name="FindSalon" component={JoinAnotherScreen} />
+            <Stack.Screen name="Book" component={BookScreen} />
+            <Stack.Screen name="Buy" component={BuyScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </Navigation>
+  );
 }

@@ -3,6 +3,8 @@ export { auth } from './auth';
 export { calendar } from './calendar';
 export { clients } from './clients';
 export { common } from './common';
+export { crash } from './crash';
 export { customer } from './customer';
 export { memberships } from './memberships';
+export { notifications } from './notifications';
 export { salon } from './salon';

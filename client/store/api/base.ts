@@ -101,7 +101,9 @@ export function from<E extends Endpoint>(build: Builder, endpoint: E) {
         invalidatesTags: (_, error) => (error?.code === 'offline' ? [] : tags),
       }),
 
-    pages: <Answer extends Page<unknown> = ResponseOf<E> & Page<unknown>>(
+    pages: <
+      Answer extends Page<unknown> = Extract<ResponseOf<E>, Page<unknown>>,
+    >(
       ...providesTags: Tag[]
     ) =>
       build.infiniteQuery<NoInfer<Answer>, Arg<E>, string | null>({

@@ -1,0 +1,126 @@
+import { checkAction, type OwnAppointment } from '@barbershop/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { IconLine } from '@/components/icon-line';
+import { MembershipCard } from '@/components/membership-card';
+import { Notice } from '@/components/notice';
+import { NoData } from '@/components/query-state';
+import { Sheet } from '@/components/sheet';
+import { useFormat } from '@/hooks/use-format';
+import { useNow } from '@/hooks/use-now';
+import { itemsOf } from '@/store/api/base';
+import { customerApi } from '@/store/api/customer';
+import { useMyAppointments, useMyMemberships } from '../use-my-records';
+import { AppointmentCard } from './appointment-card';
+import { CancelButtons, CancelConsequence } from './cancellation';
+
+function Details({ appointment }: { appointment: OwnAppointment }) {
+  const { t } = useTranslation(['customer', 'common']);
+  const { salon, status, visitState, cancelledBy, cancelReason } = appointment;
+  const format = useFormat(salon);
+  const membership = itemsOf(useMyMemberships().currentData).find(
+    ({ id }) => id === appointment.membershipId,
+  );
+  return (
+    <>
+      {cancelledBy && (
+        <Notice
+          tone="neutral"
+          icon="x-circle"
+          message={t(`appointments.cancelledBy.${cancelledBy}`)}
+          detail={
+            cancelReason
+              ? t('appointments.reason', { reason: cancelReason })
+              : undefined
+          }
+        />
+      )}
+      {membership && <MembershipCard membership={membership} salon={salon} />}
+      {visitState && (
+        <IconLine icon="award" text={t(`appointments.visit.${visitState}`)} />
+      )}
+      {!visitState && status !== 'cancelled' && (
+        <IconLine
+          icon="credit-card"
+          text={`${t('common:payInSalon')} · ${format.price(appointment.priceMinor)}`}
+        />
+      )}
+      {status === 'pending' && (
+        <IconLine icon="clock" text={t('appointments.waiting')} />
+      )}
+    </>
+  );
+}
+
+interface LoadedProps {
+  appointment: OwnAppointment;
+  onClose: () => void;
+}
+
+function LoadedSheet({ appointment, onClose }: LoadedProps) {
+  const { t } = useTranslation('customer');
+  const canCancel = !checkAction(appointment, 'cancel', 'client', useNow());
+  const [asked, setAsked] = useState(false);
+  const isAsking = asked && canCancel;
+  const answers = (
+    <CancelButtons
+      appointment={appointment}
+      onKeep={() => setAsked(false)}
+      onCancelled={onClose}
+    />
+  );
+  const cancelButton = canCancel && (
+    <Button
+      label={t('cancel.action')}
+      icon="x-circle"
+      kind="tinted"
+      tone="danger"
+      needsConnection
+      onPress={() => setAsked(true)}
+    />
+  );
+
+  return (
+    <Sheet
+      title={t(isAsking ? 'cancel.question' : 'appointments.one')}
+      onClose={onClose}
+      footer={isAsking ? answers : cancelButton}
+    >
+      <AppointmentCard appointment={appointment} />
+      {isAsking ? (
+        <CancelConsequence appointment={appointment} />
+      ) : (
+        <Details appointment={appointment} />
+      )}
+    </Sheet>
+  );
+}
+
+/** Shows the list's copy at once, and offline, until the server has answered. */
+export function AppointmentSheet({
+  id,
+  onClose,
+}: {
+  id: string;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation('customer');
+  const query = customerApi.useGetMyAppointmentQuery(
+    { appointmentId: id },
+    { refetchOnMountOrArgChange: true },
+  );
+  const listed = [
+    ...itemsOf(useMyAppointments('upcoming').currentData),
+    ...itemsOf(useMyAppointments('past').currentData),
+  ].find((appointment) => appointment.id === id);
+  const appointment = query.currentData ?? listed;
+
+  return appointment ? (
+    <LoadedSheet appointment={appointment} onClose={onClose} />
+  ) : (
+    <Sheet title={t('appointments.one')} onClose={onClose}>
+      <NoData query={query} />
+    </Sheet>
+  );
+}

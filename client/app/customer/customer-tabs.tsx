@@ -1,0 +1,76 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { use, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SalonContext } from '@/hooks/use-account';
+import { useOnline } from '@/hooks/use-online';
+import { useAppDispatch } from '@/store';
+import { api } from '@/store/api/base';
+import { SettingsScreen } from '../account/settings-screen';
+import { tab, useTabOptions } from '../navigation';
+import { usePushes } from '../notifications/use-pushes';
+import { AppointmentsScreen } from './appointments/appointments-screen';
+import { FindSalonScreen } from './find-salon/find-salon-screen';
+import { HomeScreen } from './home/home-screen';
+import { MembershipsScreen } from './memberships/memberships-screen';
+import { useOpenNotification, type CustomerTabs as Routes } from './routes';
+import { useOfflineCopies } from './use-my-records';
+
+const Tabs = createBottomTabNavigator<Routes>();
+
+const SHOWN_ON = {
+  Home: ['Salon', 'Bookings', 'Memberships'],
+  Appointments: ['Bookings', 'Memberships'],
+  Memberships: ['Memberships'],
+  Settings: [],
+} as const;
+
+/** Not every change comes with a push, so a tab reloads whenever it is shown again. */
+function useRefreshOnReturn() {
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const hasStarted = useRef(false);
+  return ({ route }: { route: { name: keyof Routes } }) => ({
+    focus: () => {
+      if (hasStarted.current && online)
+        dispatch(api.util.invalidateTags([...SHOWN_ON[route.name]]));
+      hasStarted.current = true;
+    },
+  });
+}
+
+function FirstTab() {
+  return use(SalonContext) ? <HomeScreen /> : <FindSalonScreen />;
+}
+
+export function CustomerTabs() {
+  const { t } = useTranslation(['customer', 'memberships', 'common']);
+  usePushes(useOpenNotification());
+  useOfflineCopies();
+  return (
+    <Tabs.Navigator
+      screenOptions={useTabOptions()}
+      screenListeners={useRefreshOnReturn()}
+    >
+      <Tabs.Screen
+        name="Home"
+        component={FirstTab}
+        options={tab(t('tabs.home'), 'home')}
+      />
+      <Tabs.Screen
+        name="Appointments"
+        component={AppointmentsScreen}
+        options={tab(t('tabs.appointments'), 'calendar')}
+      />
+      <Tabs.Screen
+        name="Memberships"
+        component={MembershipsScreen}
+        options={tab(t('memberships:title'), 'award')}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tab(t('common:tabs.settings'), 'settings')}
+      />
+    </Tabs.Navigator>
+  );
+}

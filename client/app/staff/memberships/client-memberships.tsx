@@ -1,0 +1,78 @@
+import type { ClientCard, Membership } from '@barbershop/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Row, Stack } from '@/components/layout';
+import { Text } from '@/components/text';
+import { useSalon } from '@/hooks/use-account';
+import { colors } from '@/theme/tokens';
+import { DeskSaleSheet } from './desk-sale-sheet';
+import { styles } from './memberships-styles';
+import { RefundSheet } from './refund-sheet';
+import { RefundableCard } from './refundable-card';
+
+export function ClientMemberships({ client }: { client: ClientCard }) {
+  const { t } = useTranslation('memberships');
+  const salon = useSalon();
+  const [selling, setSelling] = useState(false);
+  const [refundId, setRefundId] = useState<string>();
+  const [showsPast, setShowsPast] = useState(false);
+  const active = client.memberships.filter(({ status }) => status === 'active');
+  const past = client.memberships.filter(
+    ({ status }) => status !== 'active' && status !== 'pending_payment',
+  );
+  const canSell =
+    salon.myRole === 'owner' && !salon.closedAt && !client.erasedAt;
+
+  const card = (membership: Membership) => (
+    <RefundableCard
+      key={membership.id}
+      membership={membership}
+      onRefund={() => setRefundId(membership.id)}
+    />
+  );
+
+  return (
+    <Stack gap="sm">
+      <Row wrap style={styles.spread}>
+        <Text variant="section">{t('title')}</Text>
+        {canSell && (
+          <Button
+            label={t('sale.title')}
+            icon="plus"
+            kind="tinted"
+            compact
+            needsConnection
+            onPress={() => setSelling(true)}
+          />
+        )}
+      </Row>
+      {active.map(card)}
+      {active.length === 0 && (
+        <Text color={colors.secondary}>{t('ofClient.none')}</Text>
+      )}
+      {past.length > 0 && (
+        <Button
+          label={
+            showsPast
+              ? t('ofClient.hidePast')
+              : t('ofClient.showPast', { total: past.length })
+          }
+          kind="plain"
+          compact
+          onPress={() => setShowsPast(!showsPast)}
+        />
+      )}
+      {showsPast && past.map(card)}
+      {selling && (
+        <DeskSaleSheet client={client} onClose={() => setSelling(false)} />
+      )}
+      {refundId ? (
+        <RefundSheet
+          membershipId={refundId}
+          onClose={() => setRefundId(undefined)}
+        />
+      ) : null}
+    </Stack>
+  );
+}

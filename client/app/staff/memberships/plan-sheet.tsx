@@ -1,0 +1,191 @@
+import {
+  planInput,
+  priceText,
+  type Plan,
+  type Service,
+} from '@barbershop/core';
+import { useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { ChoicesField } from '@/components/choices-field';
+import { FormSheet } from '@/components/form-sheet';
+import { Row, Stack } from '@/components/layout';
+import { Notice } from '@/components/notice';
+import { NumberField, typedNumber } from '@/components/number-field';
+import { PriceField, typedPrice } from '@/components/price-field';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { FormField } from '@/components/text-field';
+import { useToast } from '@/components/toast';
+import { Toggle } from '@/components/toggle';
+import { useSalon } from '@/hooks/use-account';
+import { useApiForm } from '@/hooks/use-api-form';
+import { errorText } from '@/services/http';
+import { membershipsApi } from '@/store/api/memberships';
+import { styles } from './memberships-styles';
+
+const planForm = (currency: string) =>
+  planInput.extend({
+    visits: typedNumber(planInput.shape.visits),
+    validityDays: typedNumber(planInput.shape.validityDays),
+    priceMinor: typedPrice(currency),
+  });
+
+function DeletePlan({
+  plan,
+  onDeleted,
+}: {
+  plan: Plan;
+  onDeleted: () => void;
+}) {
+  const { t } = useTranslation('memberships');
+  const toast = useToast();
+  const [asking, setAsking] = useState(false);
+  const [remove, { error, isLoading }] = membershipsApi.useDeletePlanMutation();
+
+  async function confirm() {
+    const result = await remove({ salonId: plan.salonId, itemId: plan.id });
+    if (result.error) return;
+    toast({ text: t('plans.deleted') });
+    onDeleted();
+  }
+
+  const button = {
+    label: t('plans.delete'),
+    tone: 'danger',
+    needsConnection: true,
+  } as const;
+  return (
+    <>
+      <Button
+        {...button}
+        icon="trash-2"
+        kind="plain"
+        compact
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <Sheet
+          title={t('plans.deleteQuestion')}
+          onClose={() => setAsking(false)}
+          footer={
+            <Row wrap>
+              <Button
+                label={t('plans.keep')}
+                kind="outlined"
+                grow
+                onPress={() => setAsking(false)}
+              />
+              <Button {...button} grow busy={isLoading} onPress={confirm} />
+            </Row>
+          }
+        >
+          <Text>{plan.name}</Text>
+          <Notice message={errorText(error)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+interface Props {
+  /** Left out for a new one. */
+  plan?: Plan;
+  services: Service[];
+  onClose: () => void;
+}
+
+export function PlanSheet({ plan, services, onClose }: Props) {
+  const { t } = useTranslation('memberships');
+  const { id: salonId, currency } = useSalon();
+  const toast = useToast();
+  const [create] = membershipsApi.useCreatePlanMutation();
+  const [update] = membershipsApi.useUpdatePlanMutation();
+  const offered = services.filter(
+    ({ id, active }) => active || plan?.serviceIds.includes(id),
+  );
+  const onlyService = offered.length === 1 ? offered : [];
+  const form = useApiForm(planForm(currency), {
+    name: plan?.name ?? '',
+    serviceIds: plan?.serviceIds ?? onlyService.map(({ id }) => id),
+    visits: String(plan?.visits ?? ''),
+    validityDays: String(plan?.validityDays ?? ''),
+    priceMinor: plan ? priceText(plan.priceMinor, currency) : '',
+    active: plan?.active ?? true,
+  });
+  const { control } = form;
+  const save = form.submit(async (body) => {
+    await (
+      plan
+        ? update({ salonId, itemId: plan.id, body })
+        : create({ salonId, body })
+    ).unwrap();
+    toast({ text: t('plans.saved') });
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      title={t(plan ? 'plans.edit' : 'plans.add')}
+      form={form}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="name"
+        label={t('plans.name')}
+        autoComplete="off"
+      />
+      <ChoicesField
+        control={control}
+        name="serviceIds"
+        label={t('plans.services')}
+        options={offered}
+      />
+      <Row gap="md" style={styles.fields}>
+        <Stack grow>
+          <NumberField
+            control={control}
+            name="visits"
+            label={t('plans.visits')}
+            hint={t('plans.visitsHint')}
+          />
+        </Stack>
+        <Stack grow>
+          <NumberField
+            control={control}
+            name="validityDays"
+            label={t('plans.validity')}
+            hint={t('plans.validityHint')}
+          />
+        </Stack>
+      </Row>
+      <PriceField
+        control={control}
+        name="priceMinor"
+        label={t('plans.price')}
+        currency={currency}
+      />
+      <Controller
+        control={control}
+        name="active"
+        render={({ field: { value, onChange } }) => (
+          <Toggle
+            label={t('plans.active')}
+            hint={t('plans.activeHint')}
+            value={value ?? true}
+            onChange={onChange}
+          />
+        )}
+      />
+      {plan &&
+        (plan.soldCount === 0 ? (
+          <DeletePlan plan={plan} onDeleted={onClose} />
+        ) : (
+          <Text variant="caption">{t('plans.hasSales')}</Text>
+        ))}
+    </FormSheet>
+  );
+}

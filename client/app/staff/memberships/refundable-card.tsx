@@ -1,0 +1,36 @@
+import type { Membership } from '@barbershop/core';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { MembershipCard } from '@/components/membership-card';
+import { useSalon } from '@/hooks/use-account';
+import { styles } from './memberships-styles';
+
+interface Props {
+  membership: Membership;
+  clientName?: string;
+  onRefund: () => void;
+}
+
+/** A membership as staff see it. Only the owner gets the button. */
+export function RefundableCard({ membership, clientName, onRefund }: Props) {
+  const { t } = useTranslation('memberships');
+  const salon = useSalon();
+  const { status, planSnapshot } = membership;
+  const name = [planSnapshot.name, clientName].filter(Boolean).join(', ');
+  return (
+    <MembershipCard membership={membership} salon={salon} caption={clientName}>
+      {salon.myRole === 'owner' && status !== 'refunded' && (
+        <Button
+          label={t('refund.action')}
+          aria-label={t('refund.of', { name })}
+          icon="corner-up-left"
+          kind="outlined"
+          compact
+          needsConnection
+          style={styles.refund}
+          onPress={onRefund}
+        />
+      )}
+    </MembershipCard>
+  );
+}

@@ -1,0 +1,22 @@
+import { Icon, type IconName } from './icon';
+import { Row, Stack } from './layout';
+import { Text } from './text';
+
+/** One fact on a card. Without a text there is no line. */
+export function IconLine({
+  icon,
+  text,
+}: {
+  icon: IconName;
+  text: string | undefined;
+}) {
+  if (!text) return null;
+  return (
+    <Row>
+      <Icon name={icon} size={16} />
+      <Stack grow>
+        <Text>{text}</Text>
+      </Stack>
+    </Row>
+  );
+}

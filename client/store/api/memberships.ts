@@ -1,0 +1,29 @@
+import { endpoints } from '@barbershop/core';
+import { api, from } from './base';
+
+export const membershipsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listPlans: from(build, endpoints.listPlans).read('Memberships'),
+    createPlan: from(build, endpoints.createPlan).write('Memberships'),
+    updatePlan: from(build, endpoints.updatePlan).write('Memberships'),
+    deletePlan: from(build, endpoints.deletePlan).write('Memberships'),
+    connectPayouts: from(build, endpoints.connectPayouts).write('Salon'),
+    listSalonMemberships: from(build, endpoints.listSalonMemberships).pages(
+      'Memberships',
+    ),
+    listMyMemberships: from(build, endpoints.listMyMemberships).pages(
+      'Memberships',
+    ),
+    // Never kept: a refund and a payment both need the membership as it is now.
+    getMembership: {
+      ...from(build, endpoints.getMembership).read(),
+      keepUnusedDataFor: 0,
+    },
+    buyMembership: from(build, endpoints.buyMembership).write('Memberships'),
+    sellAtDesk: from(build, endpoints.sellAtDesk).write('Memberships'),
+    refundMembership: from(build, endpoints.refundMembership).write(
+      'Memberships',
+      'Bookings',
+    ),
+  }),
+});
