@@ -1,16 +1,28 @@
-import { useEffect } from 'react';
+import { use, useEffect, useState } from 'react';
 import { NoData } from '@/components/query-state';
-import { SalonContext, UserContext } from '@/hooks/use-account';
+import { SalonContext, UserContext, useUser } from '@/hooks/use-account';
 import { i18n } from '@/i18n';
 import { onWake } from '@/services/wake-events';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { accountsApi } from '@/store/api/accounts';
 import { api } from '@/store/api/base';
 import { salonsApi } from '@/store/api/salons';
+import { preferencesChanged } from '@/store/preferences';
 import { AccentContext } from '@/theme/accent';
 import { tones } from '@/theme/tokens';
 import { CustomerNavigator } from './customer/customer-navigator';
+import { SetupNavigator } from './setup/setup-navigator';
 import { StaffNavigator } from './staff/staff-navigator';
+
+function StaffApp() {
+  const salon = use(SalonContext);
+  const { role } = useUser();
+  // Set-up goes on for two steps after the salon exists.
+  const [settingUp, setSettingUp] = useState(role === 'owner' && !salon);
+  if (!salon || settingUp)
+    return <SetupNavigator onDone={() => setSettingUp(false)} />;
+  return <StaffNavigator key={salon.id} />;
+}
 
 /** Loads the account and its salon, and opens the part of the app that is for its role. */
 export function SignedIn() {
@@ -20,6 +32,13 @@ export function SignedIn() {
   const chosenId = useAppSelector((state) => state.preferences.salonId);
   const user = me.currentData;
   const locale = user?.locale;
+  const items = salons.currentData?.items ?? [];
+  const salon = items.find(({ id }) => id === chosenId) ?? items[0] ?? null;
+
+  // Otherwise an invitation from a second salon could swap the one on screen.
+  useEffect(() => {
+    if (salon && !chosenId) dispatch(preferencesChanged({ salonId: salon.id }));
+  }, [dispatch, salon, chosenId]);
 
   useEffect(() => {
     if (locale) void i18n.changeLanguage(locale);
@@ -32,15 +51,13 @@ export function SignedIn() {
 
   if (!user) return <NoData query={me} />;
   if (!salons.currentData) return <NoData query={salons} />;
-  const { items } = salons.currentData;
-  const salon = items.find(({ id }) => id === chosenId) ?? items[0] ?? null;
   const isClient = user.role === 'client';
 
   return (
     <UserContext value={user}>
       <SalonContext value={salon}>
         <AccentContext value={isClient ? tones.client : tones.staff}>
-          {isClient ? <CustomerNavigator /> : <StaffNavigator />}
+          {isClient ? <CustomerNavigator /> : <StaffApp />}
         </AccentContext>
       </SalonContext>
     </UserContext>

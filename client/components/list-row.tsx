@@ -10,17 +10,27 @@ interface Props {
   title: string;
   subtitle?: string;
   icon?: IconName;
+  /** In the icon's place, such as an avatar. */
+  leading?: ReactNode;
   /** Not a control: the whole row is one. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, icon, trailing, onPress }: Props) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  onPress,
+}: Props) {
   const { strong } = useTone();
   return (
     <Card onPress={onPress}>
       <Row gap="md" style={styles.row}>
         {icon && <Icon name={icon} color={strong} size={20} />}
+        {leading}
         <Stack gap="none" grow>
           <Text variant="name">{title}</Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

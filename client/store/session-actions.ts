@@ -1,8 +1,9 @@
-import type { Session } from '@barbershop/core';
+import { endpoints, type Session } from '@barbershop/core';
+import { send } from '@/services/http';
 import { secretStorage } from '@/services/secret-storage';
 import { accountsApi } from './api/accounts';
 import { api } from './api/base';
-import type { AppDispatch } from './index';
+import type { AppDispatch, RootState } from './index';
 import { restoreCache, wipeCache } from './offline-cache';
 import { sessionClosed, sessionOpened, type Credentials } from './session';
 
@@ -32,9 +33,19 @@ export const openSession =
     dispatch(sessionOpened(credentials));
   };
 
-/** Works offline too: the device forgets the token whether or not the server hears of it. */
-export const signOut = () => async (dispatch: AppDispatch) => {
-  await dispatch(accountsApi.endpoints.signOut.initiate());
+/** At once: the device forgets the token whether or not the server hears of it. */
+export const signOut =
+  () => (dispatch: AppDispatch, getState: () => RootState) => {
+    // Not through the cache, which aborts its requests when the session closes.
+    send(
+      { endpoint: endpoints.signOut, request: {} },
+      getState().session.credentials?.token,
+    ).catch(() => {});
+    dispatch(sessionClosed({ expired: false }));
+  };
+
+export const deleteAccount = () => async (dispatch: AppDispatch) => {
+  await dispatch(accountsApi.endpoints.deleteMe.initiate()).unwrap();
   dispatch(sessionClosed({ expired: false }));
 };
 

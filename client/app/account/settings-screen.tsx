@@ -1,5 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/avatar';
+import { Button } from '@/components/button';
+import { Stack } from '@/components/layout';
+import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { useUser } from '@/hooks/use-account';
+import { useAttempt } from '@/hooks/use-attempt';
+import { sharing } from '@/services/sharing';
+import { useAppDispatch } from '@/store';
+import { accountsApi } from '@/store/api/accounts';
+import { signOut } from '@/store/session-actions';
+import { PushDeniedBanner } from '../notifications/push-banner';
+import { DeleteAccountSheet } from './delete-account-sheet';
+import { LanguageChoice, NotificationToggles } from './preferences';
+import { ProfileSheet } from './profile-sheet';
+import { styles } from './settings-styles';
 
-export function SettingsScreen() {
-  return <Screen title="SettingsScreen">{null}</Screen>;
+function Section({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Stack gap="sm" style={styles.section}>
+      <Text variant="section">{title}</Text>
+      {children}
+    </Stack>
+  );
+}
+
+function ExportButton() {
+  const { t } = useTranslation('account');
+  const [fetchData] = accountsApi.useExportMeMutation();
+  const [exportData, busy] = useAttempt(async () =>
+    sharing.sendJson('my-data.json', await fetchData().unwrap()),
+  );
+  return (
+    <Button
+      label={t('export')}
+      icon="download"
+      kind="outlined"
+      busy={busy}
+      needsConnection
+      onPress={exportData}
+    />
+  );
+}
+
+/** A tab for staff and clients. It is `pushed` for staff who have no salon, and so no tabs. */
+export function SettingsScreen({ pushed }: { pushed?: boolean }) {
+  const { t } = useTranslation(['account', 'common']);
+  const dispatch = useAppDispatch();
+  const navigation =
+    useNavigation<NativeStackNavigationProp<{ Notifications: undefined }>>();
+  const { displayName, email, phone } = useUser();
+  const [sheet, setSheet] = useState<'profile' | 'delete'>();
+  const closeSheet = () => setSheet(undefined);
+
+  return (
+    <Screen title={t('common:tabs.settings')} pushed={pushed}>
+      <ListRow
+        leading={<Avatar name={displayName} />}
+        title={displayName}
+        subtitle={phone ? `${email} · ${phone}` : email}
+        onPress={() => setSheet('profile')}
+      />
+      <LanguageChoice />
+      <Section title={t('notifications')}>
+        <PushDeniedBanner />
+        {!pushed && (
+          <ListRow
+            icon="bell"
+            title={t('inbox')}
+            onPress={() => navigation.navigate('Notifications')}
+          />
+        )}
+        <NotificationToggles />
+      </Section>
+      <Section title={t('account')}>
+        <ExportButton />
+        <Button
+          label={t('signOut')}
+          icon="log-out"
+          kind="outlined"
+          onPress={() => dispatch(signOut())}
+        />
+        <Button
+          label={t('delete.title')}
+          kind="plain"
+          tone="danger"
+          onPress={() => setSheet('delete')}
+        />
+      </Section>
+      {sheet === 'profile' && <ProfileSheet onClose={closeSheet} />}
+      {sheet === 'delete' && <DeleteAccountSheet onClose={closeSheet} />}
+    </Screen>
+  );
 }

@@ -1,12 +1,12 @@
 import { LOCALES } from '@barbershop/core';
 import { useIsFocused } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import logo from '@/assets/logo.png';
+import { Image } from '@/components/image';
 import { Row, Stack } from '@/components/layout';
 import { OfflineNotice } from '@/components/offline-notice';
 import { Text } from '@/components/text';

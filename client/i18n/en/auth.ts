@@ -17,7 +17,7 @@ export const auth = {
     email: 'E-mail',
     password: 'Password',
     newPassword: 'New password',
-    passwordHint: 'At least {{minimum}} characters',
+    passwordHint: 'At least {{minimum, number}} characters',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     code: '6-digit code',

@@ -20,7 +20,7 @@ export const auth: Polish<typeof english> = {
     email: 'E-mail',
     password: 'Hasło',
     newPassword: 'Nowe hasło',
-    passwordHint: 'Co najmniej {{minimum}} znaków',
+    passwordHint: 'Co najmniej {{minimum, number}} znaków',
     showPassword: 'Pokaż hasło',
     hidePassword: 'Ukryj hasło',
     code: '6-cyfrowy kod',

@@ -1,4 +1,5 @@
-import { endpoints } from '@barbershop/core';
+import { endpoints, type ProfileInput } from '@barbershop/core';
+import type { AppDispatch } from '../index';
 import { api, from } from './base';
 
 export const accountsApi = api.injectEndpoints({
@@ -9,11 +10,29 @@ export const accountsApi = api.injectEndpoints({
     signUp: from(build, endpoints.signUp).write(),
     signIn: from(build, endpoints.signIn).write(),
     resetPassword: from(build, endpoints.resetPassword).write(),
-    signOut: from(build, endpoints.signOut).write(),
     signInToDemo: from(build, endpoints.signInToDemo).write(),
     getMe: from(build, endpoints.getMe).read('Me'),
-    updateMe: from(build, endpoints.updateMe).write('Me'),
+    updateMe: from(build, endpoints.updateMe).write('Me', 'Notifications'),
     deleteMe: from(build, endpoints.deleteMe).write(),
     exportMe: from(build, endpoints.exportMe).write(),
   }),
 });
+
+export type PreferenceChange = Pick<ProfileInput, 'locale' | 'notifications'>;
+
+/** Shows the change at once, and takes it back if the server does not accept it. */
+export const changePreferences =
+  (body: PreferenceChange) => async (dispatch: AppDispatch) => {
+    const shown = dispatch(
+      accountsApi.util.updateQueryData('getMe', undefined, (user) => {
+        user.locale = body.locale ?? user.locale;
+        Object.assign(user.notifications, body.notifications);
+      }),
+    );
+    const { error } = await dispatch(
+      accountsApi.endpoints.updateMe.initiate({ body }),
+    );
+    if (!error) return;
+    shown.undo();
+    throw error;
+  };

@@ -1,4 +1,10 @@
-import { endpoints, type JoinedSalon, type Page } from '@barbershop/core';
+import {
+  endpoints,
+  type JoinedSalon,
+  type Page,
+  type SalonInput,
+} from '@barbershop/core';
+import type { AppDispatch } from '../index';
 import { api, from } from './base';
 
 export const salonsApi = api.injectEndpoints({
@@ -23,3 +29,16 @@ export const salonsApi = api.injectEndpoints({
     updateStaff: from(build, endpoints.updateStaff).write('Salon', 'Bookings'),
   }),
 });
+
+/** Lists the new salon at once, so that a slow reload leaves no time to create it twice. */
+export const openNewSalon =
+  (body: SalonInput) => async (dispatch: AppDispatch) => {
+    const salon = await dispatch(
+      salonsApi.endpoints.createSalon.initiate({ body }),
+    ).unwrap();
+    dispatch(
+      salonsApi.util.updateQueryData('listMySalons', undefined, ({ items }) => {
+        if (!items.some(({ id }) => id === salon.id)) items.push(salon);
+      }),
+    );
+  };

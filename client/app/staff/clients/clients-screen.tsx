@@ -1,5 +1,118 @@
+import { field, type ClientProfile } from '@barbershop/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/avatar';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { inputKinds } from '@/components/input-kinds';
+import { ListRow } from '@/components/list-row';
+import { PagedList } from '@/components/paged-list';
+import { RoundButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
+import { TextField } from '@/components/text-field';
+import { useSalon } from '@/hooks/use-account';
+import { useDebounced } from '@/hooks/use-debounced';
+import { clientsApi } from '@/store/api/clients';
+import { useStaffNavigation } from '../routes';
+import { ClientSheet } from './client-sheet';
+
+function ClientRow({ client }: { client: ClientProfile }) {
+  const navigation = useStaffNavigation();
+  return (
+    <ListRow
+      leading={<Avatar name={client.name} />}
+      title={client.name}
+      subtitle={client.phone ?? client.email ?? undefined}
+      onPress={() => navigation.navigate('ClientCard', { clientId: client.id })}
+    />
+  );
+}
+
+/** What was searched for and not found starts the new client's form. */
+function detailsIn(search: string) {
+  if (search.includes('@')) return { email: search };
+  return /^[\d\s+()-]+$/.test(search) ? { phone: search } : { name: search };
+}
 
 export function ClientsScreen() {
-  return <Screen title="ClientsScreen">{null}</Screen>;
+  const { t } = useTranslation(['clients', 'common']);
+  const salonId = useSalon().id;
+  const [typed, setTyped] = useState('');
+  const [adding, setAdding] = useState<Partial<ClientProfile>>();
+  const q = useDebounced(typed.trim());
+  const query = clientsApi.useListClientsInfiniteQuery({
+    salonId,
+    query: { q },
+  });
+  // The last results stay while the next are on their way, so that typing does not flicker.
+  const currentData =
+    query.currentData ?? (query.isFetching ? query.data : undefined);
+
+  const empty = q ? (
+    <EmptyState
+      icon="search"
+      title={t('list.noMatch')}
+      message={t('list.noMatchHint')}
+    >
+      <Button
+        label={t('list.addTyped')}
+        onPress={() => setAdding(detailsIn(q))}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="users"
+      title={t('list.empty')}
+      message={t('list.emptyHint')}
+    >
+      <Button label={t('list.addFirst')} onPress={() => setAdding({})} />
+    </EmptyState>
+  );
+
+  return (
+    <Screen
+      title={t('common:tabs.clients')}
+      scrolls={false}
+      actions={
+        <RoundButton
+          icon="plus"
+          kind="filled"
+          label={t('list.add')}
+          onPress={() => setAdding({})}
+        />
+      }
+    >
+      <TextField
+        {...inputKinds.search}
+        label={t('list.search')}
+        hideLabel
+        placeholder={t('list.searchHint')}
+        icon="search"
+        maxLength={field.searchText.maxLength ?? undefined}
+        value={typed}
+        onChangeText={setTyped}
+        trailing={
+          typed ? (
+            <RoundButton
+              icon="x"
+              kind="plain"
+              tone="neutral"
+              label={t('list.clear')}
+              onPress={() => setTyped('')}
+            />
+          ) : null
+        }
+      />
+      <PagedList
+        // Each search starts at its top.
+        key={q}
+        query={{ ...query, currentData }}
+        renderItem={(client) => <ClientRow client={client} />}
+        empty={empty}
+      />
+      {adding && (
+        <ClientSheet client={adding} onClose={() => setAdding(undefined)} />
+      )}
+    </Screen>
+  );
 }

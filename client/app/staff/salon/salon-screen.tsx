@@ -1,5 +1,115 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Stack } from '@/components/layout';
+import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { useSalon } from '@/hooks/use-account';
+import { useLocale } from '@/i18n';
+import { useStaffNavigation } from '../routes';
+import {
+  DetailsSheet,
+  OpeningHoursSheet,
+  RulesSheet,
+} from './details/salon-sheets';
+import { zoneName } from './details/time-zone-picker';
+import { describeWeek } from './hours/week';
+import { InviteCard } from './invite-card';
+import { styles } from './salon-styles';
+import { SalonSwitcher } from './salon-switcher';
+import { useStrandedNotice } from './use-stranded-notice';
+
+const PAGES = [
+  { route: 'Services', icon: 'scissors' },
+  { route: 'Team', icon: 'users' },
+  { route: 'Plans', icon: 'award' },
+] as const;
+
+const SHEETS = {
+  details: DetailsSheet,
+  hours: OpeningHoursSheet,
+  rules: RulesSheet,
+};
+type SheetName = keyof typeof SHEETS;
 
 export function SalonScreen() {
-  return <Screen title="SalonScreen">{null}</Screen>;
+  const { t } = useTranslation('salon');
+  const salon = useSalon();
+  const locale = useLocale();
+  const navigation = useStaffNavigation();
+  const strandedNotice = useStrandedNotice();
+  const [editing, setEditing] = useState<SheetName>();
+  const isOwner = salon.myRole === 'owner';
+  const edit = (name: SheetName) =>
+    isOwner ? () => setEditing(name) : undefined;
+  const EditSheet = editing && SHEETS[editing];
+
+  return (
+    <Screen
+      title={salon.name}
+      actions={<SalonSwitcher />}
+      footer={strandedNotice}
+    >
+      {salon.closedAt ? (
+        <Notice
+          tone="warning"
+          message={t('closed.title')}
+          detail={t('closed.detail')}
+        />
+      ) : (
+        <InviteCard />
+      )}
+      <Stack gap="sm">
+        {PAGES.map(({ route, icon }) => (
+          <ListRow
+            key={route}
+            icon={icon}
+            title={t(`pages.${route}`)}
+            subtitle={t(`pageHints.${route}`)}
+            onPress={() => navigation.navigate(route)}
+          />
+        ))}
+        {isOwner && (
+          <ListRow
+            icon="credit-card"
+            title={t('pages.Payouts')}
+            subtitle={t(`payouts.${salon.payoutStatus}`)}
+            onPress={() => navigation.navigate('Payouts')}
+          />
+        )}
+      </Stack>
+      <Text variant="section" style={styles.heading}>
+        {t('about')}
+      </Text>
+      <Stack gap="sm">
+        <ListRow
+          icon="map-pin"
+          title={t('details.title')}
+          subtitle={`${salon.city} · ${zoneName(salon.timeZone)}`}
+          onPress={edit('details')}
+        />
+        <ListRow
+          icon="clock"
+          title={t('hours.title')}
+          subtitle={
+            describeWeek(salon.openingHours, locale) || t('hours.closed')
+          }
+          onPress={edit('hours')}
+        />
+        <ListRow
+          icon="sliders"
+          title={t('rules.title')}
+          subtitle={t('rules.summary', {
+            currency: salon.currency,
+            cutoff: salon.cancelCutoffHours,
+            reminder: salon.reminderHoursBefore,
+          })}
+          onPress={edit('rules')}
+        />
+      </Stack>
+      {!isOwner && <Text variant="caption">{t('readOnly')}</Text>}
+      {EditSheet && <EditSheet onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,81 @@
+import type { JoinedSalon } from '@barbershop/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Consequences } from '@/components/consequences';
+import { NoData } from '@/components/query-state';
+import { Text } from '@/components/text';
+import { SalonContext } from '@/hooks/use-account';
+import { useAttempt } from '@/hooks/use-attempt';
+import { itemsOf } from '@/store/api/base';
+import { membershipsApi } from '@/store/api/memberships';
+import { salonsApi } from '@/store/api/salons';
+import { ActiveMemberships } from '../staff/memberships/active-memberships';
+
+function CloseSalon({ salon }: { salon: JoinedSalon }) {
+  const { t } = useTranslation('account');
+  const [closeSalon] = salonsApi.useCloseSalonMutation();
+  const [close, closing] = useAttempt(() =>
+    closeSalon({ salonId: salon.id }).unwrap(),
+  );
+  return (
+    <>
+      <Text variant="name">{t('close.title', { name: salon.name })}</Text>
+      <Consequences
+        lines={[
+          ['slash', t('close.noSales')],
+          ['award', t('close.memberships')],
+          ['alert-triangle', t('close.final')],
+        ]}
+      />
+      <Button
+        label={t('close.submit')}
+        tone="danger"
+        busy={closing}
+        needsConnection
+        onPress={close}
+      />
+    </>
+  );
+}
+
+function SettleMemberships({
+  salon,
+  children,
+}: {
+  salon: JoinedSalon;
+  children: ReactNode;
+}) {
+  const { t } = useTranslation('account');
+  const query = membershipsApi.useListSalonMembershipsInfiniteQuery(
+    { salonId: salon.id },
+    { refetchOnMountOrArgChange: true },
+  );
+  if (!query.currentData) return <NoData query={query} />;
+  if (itemsOf(query.currentData).length === 0) return children;
+  return (
+    <SalonContext value={salon}>
+      <Text variant="name">{t('close.settle', { name: salon.name })}</Text>
+      <Text>{t('close.settleHint')}</Text>
+      <ActiveMemberships />
+    </SalonContext>
+  );
+}
+
+/** Leads through closing each salon and settling its memberships. `children` show once nothing is left. */
+export function CloseSalons({
+  salons,
+  children,
+}: {
+  salons: JoinedSalon[];
+  children: ReactNode;
+}) {
+  const open = salons.find(({ closedAt }) => !closedAt);
+  if (open) return <CloseSalon key={open.id} salon={open} />;
+  return salons.reduceRight(
+    (rest, salon) => (
+      <SettleMemberships salon={salon}>{rest}</SettleMemberships>
+    ),
+    children,
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Checkbox } from '@/components/checkbox';
+import { Consequences } from '@/components/consequences';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { useToast } from '@/components/toast';
+import { useUser } from '@/hooks/use-account';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useAppDispatch } from '@/store';
+import { salonsApi } from '@/store/api/salons';
+import { deleteAccount } from '@/store/session-actions';
+import { CloseSalons } from './close-salons';
+
+function Confirmation({ ownsSalon }: { ownsSalon: boolean }) {
+  const { t } = useTranslation('account');
+  const toast = useToast();
+  const dispatch = useAppDispatch();
+  const { role } = useUser();
+  const [understood, setUnderstood] = useState(!ownsSalon);
+  const [confirm, deleting] = useAttempt(async () => {
+    await dispatch(deleteAccount());
+    toast({ text: t('delete.done') });
+  });
+  const hasRecords = role !== 'owner' || ownsSalon;
+  return (
+    <>
+      <Text variant="name">{t('delete.final')}</Text>
+      {hasRecords ? (
+        <Consequences
+          lines={[
+            ['user-x', t(`delete.${role}.removed`)],
+            ['calendar', t(`delete.${role}.bookings`)],
+            ['archive', t(`delete.${role}.kept`)],
+          ]}
+        />
+      ) : (
+        <Text>{t('delete.accountOnly')}</Text>
+      )}
+      {role === 'client' && (
+        <Consequences lines={[['award', t('delete.unusedVisits')]]} />
+      )}
+      {ownsSalon && (
+        <Checkbox
+          label={t('delete.understood')}
+          checked={understood}
+          onChange={setUnderstood}
+        />
+      )}
+      <Button
+        label={t('delete.submit')}
+        tone="danger"
+        disabled={!understood}
+        busy={deleting}
+        needsConnection
+        onPress={confirm}
+      />
+    </>
+  );
+}
+
+export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation('account');
+  const salons = salonsApi.useListMySalonsQuery().data?.items ?? [];
+  const owned = salons.filter(({ myRole }) => myRole === 'owner');
+  return (
+    <Sheet
+      title={t('delete.title')}
+      onClose={onClose}
+      footer={
+        <Button label={t('delete.notNow')} kind="outlined" onPress={onClose} />
+      }
+    >
+      <CloseSalons salons={owned}>
+        <Confirmation ownsSalon={owned.length > 0} />
+      </CloseSalons>
+    </Sheet>
+  );
+}

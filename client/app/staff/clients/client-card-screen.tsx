@@ -1,0 +1,132 @@
+import type { NamedAppointment } from '@barbershop/core';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Stack } from '@/components/layout';
+import { ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
+import { PagedList } from '@/components/paged-list';
+import { NoData } from '@/components/query-state';
+import { RoundButton } from '@/components/round-button';
+import { Screen } from '@/components/screen';
+import { StatusTag } from '@/components/tag';
+import { Text } from '@/components/text';
+import { useSalon } from '@/hooks/use-account';
+import { useFormat } from '@/hooks/use-format';
+import { clientsApi } from '@/store/api/clients';
+import { colors } from '@/theme/tokens';
+import { ClientMemberships } from '../memberships/client-memberships';
+import { useOpenCalendar, type StaffRoutes } from '../routes';
+import { ClientDataSheet } from './client-data-sheet';
+import { ClientSheet } from './client-sheet';
+import { Contacts, Notes } from './client-summary';
+import { styles } from './clients-styles';
+
+export function ClientCardScreen({
+  route,
+}: NativeStackScreenProps<StaffRoutes, 'ClientCard'>) {
+  const { t } = useTranslation('clients');
+  const salon = useSalon();
+  const format = useFormat(salon);
+  const openCalendar = useOpenCalendar();
+  const record = { salonId: salon.id, itemId: route.params.clientId };
+  const card = clientsApi.useGetClientQuery(record);
+  const history = clientsApi.useListClientAppointmentsInfiniteQuery(record);
+  const [sheet, setSheet] = useState<'edit' | 'data'>();
+  const client = card.currentData;
+  const isOwner = salon.myRole === 'owner';
+
+  if (!client) {
+    return (
+      <Screen title={t('card.title')} pushed>
+        <NoData query={card} />
+      </Screen>
+    );
+  }
+
+  const actions = (
+    <>
+      <RoundButton
+        icon="edit-2"
+        label={t('form.edit')}
+        onPress={() => setSheet('edit')}
+      />
+      {isOwner && (
+        <RoundButton
+          icon="shield"
+          label={t('data.title')}
+          onPress={() => setSheet('data')}
+        />
+      )}
+    </>
+  );
+  const bookButton = (
+    <Button
+      label={t('card.book')}
+      icon="calendar"
+      needsConnection
+      onPress={() => openCalendar({ bookFor: client.id })}
+    />
+  );
+  const header = (
+    <Stack>
+      {client.erasedAt ? (
+        <Notice
+          tone="neutral"
+          icon="user-x"
+          message={t('card.erased', {
+            date: format.shortDate(client.erasedAt),
+          })}
+        />
+      ) : (
+        <>
+          <Contacts client={client} />
+          <Notes notes={client.notes} onEdit={() => setSheet('edit')} />
+        </>
+      )}
+      <ClientMemberships client={client} />
+      <Text variant="section" style={styles.heading}>
+        {t(isOwner ? 'card.history' : 'card.ownHistory')}
+      </Text>
+    </Stack>
+  );
+  const visitRow = ({
+    id,
+    startAt,
+    serviceName,
+    staffName,
+    status,
+  }: NamedAppointment) => (
+    <ListRow
+      title={format.moment(startAt)}
+      subtitle={`${serviceName} · ${staffName}`}
+      trailing={<StatusTag status={status} />}
+      onPress={() =>
+        openCalendar({ date: format.dateOf(startAt), booking: id })
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={client.name}
+      pushed
+      scrolls={false}
+      {...(!client.erasedAt && { actions, footer: bookButton })}
+    >
+      <PagedList
+        query={history}
+        header={header}
+        renderItem={visitRow}
+        empty={<Text color={colors.secondary}>{t('card.noHistory')}</Text>}
+      />
+      {sheet === 'edit' && (
+        <ClientSheet client={client} onClose={() => setSheet(undefined)} />
+      )}
+      {sheet === 'data' && (
+        <ClientDataSheet client={client} onClose={() => setSheet(undefined)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import { clientInput, type ClientProfile } from '@barbershop/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '@/components/form-sheet';
+import { inputKinds } from '@/components/input-kinds';
+import { FormField } from '@/components/text-field';
+import { useToast } from '@/components/toast';
+import { useSalon } from '@/hooks/use-account';
+import { useApiForm } from '@/hooks/use-api-form';
+import { clientsApi } from '@/store/api/clients';
+import { useStaffNavigation } from '../routes';
+import { DuplicateHint } from './duplicate-hint';
+
+interface Props {
+  /** Without an id, it is what is known so far of a new client. */
+  client: Partial<ClientProfile>;
+  onClose: () => void;
+}
+
+export function ClientSheet({ client, onClose }: Props) {
+  const { t } = useTranslation('clients');
+  const toast = useToast();
+  const navigation = useStaffNavigation();
+  const salonId = useSalon().id;
+  const [create] = clientsApi.useCreateClientMutation();
+  const [update] = clientsApi.useUpdateClientMutation();
+  const form = useApiForm(clientInput, {
+    name: client.name ?? '',
+    phone: client.phone ?? '',
+    email: client.email ?? '',
+    notes: client.notes ?? '',
+  });
+  const { control, formState } = form;
+  const { dirtyFields } = formState;
+  const [phone, email] = useWatch({ control, name: ['phone', 'email'] });
+
+  const openCard = (clientId: string) => {
+    onClose();
+    navigation.push('ClientCard', { clientId });
+  };
+
+  const onSubmit = form.submit(async (body) => {
+    // Only what was edited, so that a colleague's change to another field stays.
+    const edited = Object.fromEntries(
+      Object.entries(body).filter(([name]) => name in dirtyFields),
+    );
+    const saved = await (
+      client.id
+        ? update({ salonId, itemId: client.id, body: edited })
+        : create({ salonId, body })
+    ).unwrap();
+    if (client.id) onClose();
+    else openCard(saved.id);
+
+    const [twin] = saved.mayAlreadyExist;
+    const hasNewContact = !client.id || 'phone' in edited || 'email' in edited;
+    if (!twin || !hasNewContact) return toast({ text: t('saved') });
+    toast({
+      text: t('duplicate.saved', { name: twin.name }),
+      actions: [
+        { label: t('duplicate.show'), onPress: () => openCard(twin.id) },
+      ],
+    });
+  });
+
+  return (
+    <FormSheet
+      title={t(client.id ? 'form.edit' : 'form.new')}
+      {...{ form, onSubmit, onClose }}
+    >
+      <FormField
+        {...inputKinds.name}
+        control={control}
+        name="name"
+        label={t('form.name')}
+        autoComplete="off"
+        autoFocus={!client.id}
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <FormField
+        {...inputKinds.phone}
+        control={control}
+        name="phone"
+        label={t('form.phone')}
+        autoComplete="off"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormField
+        {...inputKinds.email}
+        control={control}
+        name="email"
+        label={t('form.email')}
+        autoComplete="off"
+        onSubmitEditing={onSubmit}
+      />
+      {!client.id && (
+        <DuplicateHint
+          phone={phone ?? ''}
+          email={email ?? ''}
+          onOpen={openCard}
+        />
+      )}
+      <FormField
+        control={control}
+        name="notes"
+        label={t('form.notes')}
+        hint={t('form.notesHint')}
+        multiline
+      />
+    </FormSheet>
+  );
+}

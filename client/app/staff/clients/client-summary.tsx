@@ -1,0 +1,65 @@
+import type { ClientCard } from '@barbershop/core';
+import { useTranslation } from 'react-i18next';
+import { CallButton } from '@/components/call-button';
+import { Card } from '@/components/card';
+import { IconLine } from '@/components/icon-line';
+import { Row, Stack } from '@/components/layout';
+import { Text } from '@/components/text';
+import { useSalon } from '@/hooks/use-account';
+import { useFormat } from '@/hooks/use-format';
+import { colors } from '@/theme/tokens';
+
+export function Contacts({ client }: { client: ClientCard }) {
+  const { t } = useTranslation(['clients', 'common']);
+  const format = useFormat(useSalon());
+  const { visits, noShows, lastVisit } = client;
+  const record = [
+    visits > 0 ? t('common:visits', { count: visits }) : t('card.noVisits'),
+    ...(noShows > 0 ? [t('card.noShows', { count: noShows })] : []),
+  ];
+  return (
+    <Card>
+      <Row>
+        <Stack gap="sm" grow>
+          <Stack gap="none">
+            <Text variant="name">{record.join(' · ')}</Text>
+            {lastVisit && (
+              <Text variant="caption">
+                {t('card.lastVisit', {
+                  date: format.shortDate(lastVisit.startAt),
+                  service: lastVisit.serviceName,
+                  barber: lastVisit.staffName,
+                })}
+              </Text>
+            )}
+          </Stack>
+          <IconLine icon="phone" text={client.phone ?? undefined} />
+          <IconLine icon="mail" text={client.email ?? undefined} />
+          <IconLine
+            icon={client.userId ? 'smartphone' : 'bell-off'}
+            text={t(client.userId ? 'card.hasApp' : 'card.noApp')}
+          />
+        </Stack>
+        <CallButton name={client.name} phone={client.phone} />
+      </Row>
+    </Card>
+  );
+}
+
+export function Notes({
+  notes,
+  onEdit,
+}: {
+  notes: string;
+  onEdit: () => void;
+}) {
+  const { t } = useTranslation('clients');
+  return (
+    <Card onPress={onEdit}>
+      <Text variant="label">{t('form.notes')}</Text>
+      <Text color={notes ? colors.body : colors.secondary}>
+        {notes || t('card.noNotes')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  LIMITS,
+  MINUTES_PER_DAY,
+  clockOfMinute,
+  formatDate,
+  minuteOfClock,
+  minutesOn,
+  type HoursRange,
+  type Locale,
+} from '@barbershop/core';
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+const USUAL_DAY = { open: '09:00', close: '18:00' };
+const SHIFTS_PER_DAY = LIMITS.hoursRanges / WEEKDAYS.length;
+const BREAK_MIN = 60;
+const SHIFT_MIN = 4 * 60;
+
+/** Monday to Saturday. */
+export const USUAL_WEEK: HoursRange[] = WEEKDAYS.slice(0, 6).map((weekday) => ({
+  weekday,
+  ...USUAL_DAY,
+}));
+
+// 1 January 2024 was a Monday.
+export const weekdayName = (
+  weekday: number,
+  locale: Locale,
+  pattern = 'EEEE',
+) => {
+  const name = formatDate(`2024-01-0${weekday}`, locale, pattern);
+  return name.charAt(0).toUpperCase() + name.slice(1);
+};
+
+export const shiftsOn = (hours: HoursRange[], weekday: number) =>
+  hours.filter((range) => range.weekday === weekday);
+
+const moveTo = (weekday: number, shifts: Omit<HoursRange, 'weekday'>[]) =>
+  shifts.map((shift) => ({ ...shift, weekday }));
+
+export const withDay = (
+  hours: HoursRange[],
+  weekday: number,
+  shifts: HoursRange[],
+) =>
+  WEEKDAYS.flatMap((day) => (day === weekday ? shifts : shiftsOn(hours, day)));
+
+/** A day that is switched on starts with the hours of the first open one. */
+export function openDay(hours: HoursRange[], weekday: number) {
+  const shifts = hours[0] ? shiftsOn(hours, hours[0].weekday) : [USUAL_DAY];
+  return withDay(hours, weekday, moveTo(weekday, shifts));
+}
+
+export const copyToAllDays = (shifts: HoursRange[]) =>
+  WEEKDAYS.flatMap((weekday) => moveTo(weekday, shifts));
+
+/** A shift after the day's last one, if there is room for it. */
+export function nextShift(shifts: HoursRange[]): HoursRange | undefined {
+  const last = shifts[shifts.length - 1];
+  if (!last || shifts.length >= SHIFTS_PER_DAY) return undefined;
+  const start = minuteOfClock(last.close) + BREAK_MIN;
+  if (start >= MINUTES_PER_DAY) return undefined;
+  return {
+    weekday: last.weekday,
+    open: clockOfMinute(start),
+    close: clockOfMinute(Math.min(start + SHIFT_MIN, MINUTES_PER_DAY)),
+  };
+}
+
+/** "Mon–Fri 09:00–18:00", a line for each run of days with the same hours. */
+export function describeWeek(hours: HoursRange[], locale: Locale): string {
+  const runs: { first: number; last: number; times: string }[] = [];
+  for (const weekday of WEEKDAYS) {
+    const times = minutesOn(hours, weekday)
+      .map(({ start, end }) => `${clockOfMinute(start)}–${clockOfMinute(end)}`)
+      .join(', ');
+    const run = runs[runs.length - 1];
+    if (run?.times === times) run.last = weekday;
+    else runs.push({ first: weekday, last: weekday, times });
+  }
+  return runs
+    .filter(({ times }) => times)
+    .map(({ first, last, times }) => {
+      const days = [...new Set([first, last])].map((day) =>
+        weekdayName(day, locale, 'EEE'),
+      );
+      return `${days.join('–')} ${times}`;
+    })
+    .join('\n');
+}

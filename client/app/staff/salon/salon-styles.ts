@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { space } from '@/theme/tokens';
+
+export const styles = StyleSheet.create({
+  inviteCode: { fontSize: 28, lineHeight: 36, letterSpacing: 4 },
+  spread: { justifyContent: 'space-between' },
+  heading: { marginTop: space.sm },
+});

@@ -1,0 +1,63 @@
+import { priceText, serviceInput, type Service } from '@barbershop/core';
+import { useTranslation } from 'react-i18next';
+import { NumberField, typedNumber } from '@/components/number-field';
+import { PriceField, typedPrice } from '@/components/price-field';
+import { FormField } from '@/components/text-field';
+import { useSalon } from '@/hooks/use-account';
+import { useApiForm } from '@/hooks/use-api-form';
+
+const USUAL_DURATION_MIN = 30;
+
+/** Without `staffIds`, the whole team performs a new service. */
+export function useServiceForm(service?: Service, staffIds?: string[]) {
+  const { currency } = useSalon();
+  const schema = serviceInput.extend({
+    durationMin: typedNumber(serviceInput.shape.durationMin),
+    priceMinor: typedPrice(currency),
+  });
+  return useApiForm(schema, {
+    name: service?.name ?? '',
+    durationMin: String(service?.durationMin ?? USUAL_DURATION_MIN),
+    priceMinor: service ? priceText(service.priceMinor, currency) : '',
+    active: service?.active ?? true,
+    staffIds,
+  });
+}
+
+interface Props {
+  form: ReturnType<typeof useServiceForm>;
+  onSubmit: () => void;
+}
+
+export function ServiceFields({ form, onSubmit }: Props) {
+  const { t } = useTranslation('salon');
+  const { currency } = useSalon();
+  return (
+    <>
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('services.name')}
+        placeholder={t('services.example')}
+        autoComplete="off"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('durationMin')}
+      />
+      <NumberField
+        control={form.control}
+        name="durationMin"
+        label={t('services.duration')}
+        hint={t('services.durationHint')}
+        unit={t('services.minutes')}
+        onSubmitEditing={() => form.setFocus('priceMinor')}
+      />
+      <PriceField
+        control={form.control}
+        name="priceMinor"
+        label={t('services.price')}
+        currency={currency}
+        onSubmitEditing={onSubmit}
+      />
+    </>
+  );
+}

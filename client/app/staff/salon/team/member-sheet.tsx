@@ -1,0 +1,128 @@
+import { staffInput, type Service, type StaffMember } from '@barbershop/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { ChoicesField } from '@/components/choices-field';
+import { FormSheet } from '@/components/form-sheet';
+import { inputKinds } from '@/components/input-kinds';
+import { Stack } from '@/components/layout';
+import { Text } from '@/components/text';
+import { FormField } from '@/components/text-field';
+import { useToast } from '@/components/toast';
+import { ToggleField } from '@/components/toggle-field';
+import { useSalon } from '@/hooks/use-account';
+import { useApiForm } from '@/hooks/use-api-form';
+import { salonsApi } from '@/store/api/salons';
+import { HoursField } from '../hours/hours-field';
+import { takesClients } from '../use-catalogue';
+
+const memberForm = staffInput
+  .extend({ hasColumn: z.boolean() })
+  .transform(({ hasColumn, ...member }) =>
+    hasColumn ? member : { ...member, serviceIds: [] },
+  );
+
+function useMemberForm(member: StaffMember | undefined, services: Service[]) {
+  const { openingHours } = useSalon();
+  const hasColumn = !member || takesClients(member, services);
+  const offered = services.filter(({ active }) => active).map(({ id }) => id);
+  return useApiForm(memberForm, {
+    name: member?.name ?? '',
+    email: member?.email ?? '',
+    serviceIds: member && hasColumn ? member.serviceIds : offered,
+    workingHours: member?.workingHours ?? openingHours,
+    active: member?.active ?? true,
+    hasColumn,
+  });
+}
+
+interface Props {
+  /** Left out for a new barber. */
+  member?: StaffMember;
+  services: Service[];
+  onClose: () => void;
+}
+
+export function MemberSheet({ member, services, onClose }: Props) {
+  const { t } = useTranslation('salon');
+  const toast = useToast();
+  const salonId = useSalon().id;
+  const [create] = salonsApi.useCreateStaffMutation();
+  const [update] = salonsApi.useUpdateStaffMutation();
+  const form = useMemberForm(member, services);
+  const { control } = form;
+  const hasColumn = useWatch({ control, name: 'hasColumn' });
+  const hasAccount = Boolean(member?.userId);
+
+  const onSubmit = form.submit(async (body) => {
+    const { email, active } = await (
+      member
+        ? update({ salonId, itemId: member.id, body })
+        : create({ salonId, body })
+    ).unwrap();
+    onClose();
+    const isInvited = active && email && email !== member?.email;
+    toast({ text: isInvited ? t('team.invited', { email }) : t('saved') });
+  });
+
+  return (
+    <FormSheet
+      title={member?.name ?? t('team.new')}
+      {...{ form, onSubmit, onClose }}
+    >
+      <FormField
+        {...inputKinds.name}
+        control={control}
+        name="name"
+        label={t('team.name')}
+        autoComplete="off"
+      />
+      {member?.role !== 'owner' && (
+        <FormField
+          {...inputKinds.email}
+          control={control}
+          name="email"
+          label={t('team.email')}
+          hint={t(hasAccount ? 'team.emailLinked' : 'team.emailHint')}
+          readOnly={hasAccount}
+          autoComplete="off"
+        />
+      )}
+      {member?.role === 'barber' && (
+        <ToggleField
+          control={control}
+          name="active"
+          label={t('team.active')}
+          hint={t('team.activeHint')}
+        />
+      )}
+      {member?.role === 'owner' && services.length > 0 && (
+        <ToggleField
+          control={control}
+          name="hasColumn"
+          label={t('team.hasColumn')}
+          hint={t('team.hasColumnHint')}
+        />
+      )}
+      {hasColumn && services.length > 0 && (
+        <ChoicesField
+          control={control}
+          name="serviceIds"
+          label={t('pages.Services')}
+          options={services}
+        />
+      )}
+      {hasColumn && (
+        <Stack gap="none">
+          <Text variant="section">{t('team.hours')}</Text>
+          <Text variant="caption">{t('team.hoursHint')}</Text>
+          <HoursField
+            control={control}
+            name="workingHours"
+            offLabel={t('hours.dayOff')}
+          />
+        </Stack>
+      )}
+    </FormSheet>
+  );
+}

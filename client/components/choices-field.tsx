@@ -1,0 +1,50 @@
+import {
+  useController,
+  type Control,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form';
+import { Chip, ChipGroup } from './chip';
+import { FieldError } from './field-frame';
+import { Stack } from './layout';
+
+interface Props<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  /** A list of ids. Those that are not among `options` stay as they are. */
+  name: Path<Values>;
+  label: string;
+  options: readonly { id: string; name: string }[];
+}
+
+/** Chips of which any number can be on. */
+export function ChoicesField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  options,
+}: Props<Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  const chosen: string[] = field.value;
+  const toggle = (id: string) =>
+    field.onChange(
+      chosen.includes(id)
+        ? chosen.filter((other) => other !== id)
+        : [...chosen, id],
+    );
+  return (
+    <Stack gap="xs">
+      <ChipGroup label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.id}
+            label={option.name}
+            multiple
+            selected={chosen.includes(option.id)}
+            onPress={() => toggle(option.id)}
+          />
+        ))}
+      </ChipGroup>
+      <FieldError message={fieldState.error?.message} />
+    </Stack>
+  );
+}

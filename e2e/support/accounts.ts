@@ -1,0 +1,70 @@
+/** Steps that several flows share, done in the app as a person would. */
+import { PASSWORD, newEmail } from '../../server/test/fixtures';
+import { expect } from './test';
+
+/** A text is matched whole. */
+export const button = (scope, name) =>
+  scope.getByRole('button', { name, exact: true });
+export const input = (scope, label) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });
+
+const WAYS_IN = {
+  owner: /I run a salon/,
+  staff: /I'm an invited barber/,
+  client: /I'm a client/,
+};
+
+/** Asks for a code on the screen that is open, and gives it. */
+export async function requestCode(page, api, email) {
+  await input(page, 'E-mail').fill(email);
+  await button(page, 'Send code').click();
+  await expect(input(page, '6-digit code')).toBeVisible();
+  return (await api.mail(email)).at(-1).text.match(/\b\d{6}\b/)[0];
+}
+
+export async function signUpInApp(
+  page,
+  api,
+  role,
+  { email = newEmail(role), name = 'Nina Nowak' } = {},
+) {
+  await page.goto('/');
+  await button(page, WAYS_IN[role]).click();
+  const code = await requestCode(page, api, email);
+  await input(page, '6-digit code').fill(code);
+  await input(page, 'Your name').fill(name);
+  await input(page, 'Password').fill(PASSWORD);
+  await page.getByRole('checkbox', { name: /I agree/ }).click();
+  await button(page, 'Create account').click();
+  return { email, password: PASSWORD };
+}
+
+export async function signInInApp(page, { email, password }) {
+  await input(page, 'E-mail').fill(email);
+  await input(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+export async function chooseTimeZone(page, city) {
+  await button(page, 'Change time zone').click();
+  await input(page, 'Nearest large city').fill(city);
+  await button(page, new RegExp(`/${city}`, 'i')).click();
+}
+
+/** From the first step of set-up to the calendar: a Warsaw salon with a 30-minute Cut, and no payouts. */
+export async function setUpSalon(page, name = 'Sharp Corner') {
+  await input(page, 'Salon name').fill(name);
+  await input(page, 'City').fill('Warszawa');
+  await chooseTimeZone(page, 'Warsaw');
+  await button(page, 'Continue').click();
+  await expect(
+    page.getByRole('heading', { name: 'Opening hours' }),
+  ).toBeVisible();
+  await button(page, 'Continue').click();
+  await button(page, 'Create salon').click();
+  await button(page, 'Skip for now').click();
+  await input(page, 'Service name').fill('Cut');
+  await input(page, 'Price').fill('60');
+  await button(page, 'Add and open calendar').click();
+  await expect(button(page, 'New booking')).toBeVisible();
+}
