@@ -1,10 +1,7 @@
 import type { Notification } from '@barbershop/core';
 
-export interface Push extends Pick<
-  Notification,
-  'kind' | 'refId' | 'title' | 'body'
-> {
-  userId: string;
+export interface Push extends Omit<Notification, 'sendAt' | 'sentAt'> {
+  /** The user's registered devices; there may be none. */
   tokens: string[];
 }
 

@@ -4,7 +4,6 @@ import type { Context } from '../context';
 import { CHANNELS } from '../models';
 import { deleteExpiredCredentials } from '../services/auth/expired-credentials';
 import { deliver } from '../services/notifications/deliver';
-import { FIRST_RETRY } from '../services/notifications/outbox';
 import { settleOwedRefunds } from '../services/payments/refunds';
 import { OUTBOX_TOPIC } from '../services/salon-change';
 import { sendInvitations } from '../services/team/invitations';
@@ -16,8 +15,10 @@ import {
 import { queueAppointmentReminders, queueExpiryReminders } from './reminders';
 import { Worker } from './worker';
 
-/** Lets the screens that a change wakes read first, and a run of changes share a batch. */
-const OUTBOX_DELAY_MS = 250;
+/** Delivery waits for a lull, since it shares the embedded database's one connection. */
+const QUIET_MS = 250;
+/** Sends retries, and bounds the wait for a lull. */
+const OUTBOX_EVERY_MS = 5000;
 const TIMED_JOBS_EVERY_MS = MINUTE / 2;
 
 type Job = (context: Context) => Promise<unknown>;
@@ -81,15 +82,20 @@ export function startJobs(
   const workers = createWorkers(context);
   const { timed, outbox } = workers;
   started.set(context, workers);
+  const lull = setTimeout(
+    () => outbox.forEach((worker) => worker.wake(0)),
+    QUIET_MS,
+  ).unref();
   const unsubscribe = context.signals.subscribe(OUTBOX_TOPIC, () =>
-    outbox.forEach((worker) => worker.wake(OUTBOX_DELAY_MS)),
+    lull.refresh(),
   );
   if (scheduled) {
     timed.forEach((worker) => worker.repeat(TIMED_JOBS_EVERY_MS));
-    outbox.forEach((worker) => worker.repeat(FIRST_RETRY));
+    outbox.forEach((worker) => worker.repeat(OUTBOX_EVERY_MS));
   }
   return async () => {
     unsubscribe();
+    clearTimeout(lull);
     started.delete(context);
     await Promise.all([...timed, ...outbox].map((worker) => worker.stop()));
   };

@@ -9,12 +9,12 @@ import type { Context } from '../../context';
 import { notifications, type Channel } from '../../models';
 import { anyOf } from '../appointments/queries';
 import { pushTopic } from './inbox';
-import { claim, settle, type Outcome } from './outbox';
+import { claim, endOfQueue, settle, type Outcome } from './outbox';
 import { selectSubjects, type Subject } from './subjects';
 import { toMail, toNotification } from './wording';
 
 /** Small enough that a slow transport finishes a batch within its lease. */
-const BATCH_SIZE = { push: 25, mail: 8 };
+const BATCH_SIZE = { push: 50, mail: 10 };
 
 const TOGGLES = {
   booking_update: 'bookingUpdates',
@@ -51,9 +51,8 @@ function isStale({ notification, booking, membership }: Subject, now: number) {
 
 function send({ mail, push }: Context, channel: Channel, subject: Subject) {
   if (channel === 'mail') return mail.send(toMail(subject));
-  const { userId, kind, refId, title, body } = toNotification(subject);
-  const tokens = subject.recipient.pushTokens;
-  return push.send({ userId, tokens, kind, refId, title, body });
+  const { sendAt, sentAt, ...message } = toNotification(subject);
+  return push.send({ ...message, tokens: subject.recipient.pushTokens });
 }
 
 /** Users are served side by side. Each gets theirs in order, up to the first failure. */
@@ -118,12 +117,15 @@ export async function deliver(
   channel: Channel,
   stopping: AbortSignal,
 ): Promise<void> {
-  while (!stopping.aborted) {
-    const claimed = await claim(context, channel, BATCH_SIZE[channel]);
+  const size = BATCH_SIZE[channel];
+  // Chasing what is queued meanwhile would cost a whole batch for each booking.
+  const upTo = await endOfQueue(context, channel);
+  while (upTo !== null && !stopping.aborted) {
+    const claimed = await claim(context, channel, { size, upTo });
     if (claimed.length === 0) return;
     await yieldToRequests();
     const { failed } = await deliverBatch(context, channel, claimed);
-    if (failed.length === BATCH_SIZE[channel]) return;
+    if (failed.length === size) return;
     await yieldToRequests();
   }
 }

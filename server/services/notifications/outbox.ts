@@ -8,6 +8,7 @@ import {
   inArray,
   isNull,
   lte,
+  max,
   notInArray,
   or,
   sql,
@@ -31,6 +32,15 @@ export const MOST_ATTEMPTS = 300;
 const among = (channel: Channel, ids: readonly string[]) =>
   and(eq(deliveries.channel, channel), anyOf(deliveries.notificationId, ids));
 
+/** The position of the newest delivery, or null when there is none. */
+export async function endOfQueue({ db }: Context, channel: Channel) {
+  const [end] = await db
+    .select({ position: max(deliveries.position) })
+    .from(deliveries)
+    .where(eq(deliveries.channel, channel));
+  return end?.position ?? null;
+}
+
 /**
  * Leases the oldest deliveries that are due. One that is leased or awaits a
  * retry holds back its user's others, or "confirmed" could follow "cancelled".
@@ -38,7 +48,7 @@ const among = (channel: Channel, ids: readonly string[]) =>
 export async function claim(
   { db, clock }: Context,
   channel: Channel,
-  size: number,
+  { size, upTo }: { size: number; upTo: number },
 ): Promise<string[]> {
   const now = clock.now();
   const isOfChannel = eq(deliveries.channel, channel);
@@ -52,6 +62,7 @@ export async function claim(
     .where(
       and(
         isOfChannel,
+        lte(deliveries.position, upTo),
         // Unlike the subquery, this is checked again on a row just leased elsewhere.
         or(isNull(deliveries.retryAt), lte(deliveries.retryAt, toIso(now))),
         notInArray(deliveries.userId, heldBack),
@@ -81,27 +92,25 @@ export interface Outcome {
   stale: string[];
 }
 
-/** A crash part of the way through costs at most a repeat of this batch. */
+/** A crash between the send and this costs a repeat of the batch, never its loss. */
 export async function settle(
   context: Context,
   channel: Channel,
   { claimed, sent, failed, stale }: Outcome,
 ) {
   const { db, clock } = context;
-  if (sent.length > 0) {
-    await db
+  const finished = claimed.filter((id) => !failed.includes(id));
+  const pushPosition = sql`nextval(${pushPositions.seqName})`;
+  await db.transaction(async (tx) => {
+    await tx
       .update(notifications)
       .set({
         sentAt: sql`coalesce(${notifications.sentAt}, ${toIso(clock.now())})`,
-        pushPosition:
-          channel === 'push'
-            ? sql`nextval(${pushPositions.seqName})`
-            : undefined,
+        pushPosition: channel === 'push' ? pushPosition : undefined,
       })
-      .where(lockedInOrder(db, sent));
-  }
-  const finished = claimed.filter((id) => !failed.includes(id));
-  await db.delete(deliveries).where(among(channel, finished));
+      .where(lockedInOrder(tx, sent));
+    await tx.delete(deliveries).where(among(channel, finished));
+  });
   if (stale.length > 0) {
     await db
       .delete(notifications)
@@ -118,7 +127,7 @@ const lockedInOrder = (db: Db, ids: readonly string[]) =>
       .select({ id: notifications.id })
       .from(notifications)
       .where(anyOf(notifications.id, ids))
-      .orderBy(notifications.id)
+      .orderBy(notifications.position)
       .for('no key update'),
   );
 

@@ -1,12 +1,7 @@
 import { toIso, type Notification } from '@barbershop/core';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../context';
-import {
-  CHANNELS,
-  deliveries,
-  notifications,
-  type NotificationTopic,
-} from '../../models';
+import { CHANNELS, type NotificationTopic } from '../../models';
 import type { SalonChange } from '../salon-change';
 
 export interface Notice {
@@ -30,21 +25,22 @@ export async function insertNotices(
   now: number,
 ): Promise<void> {
   if (notices.length === 0) return;
-  const { id, userId, position } = notifications;
-  const queued = db
-    .insert(notifications)
-    .values(
-      notices.map((notice) => ({
-        ...notice,
-        kind: kindOf(notice.topic),
-        sendAt: toIso(now),
-      })),
-    )
-    .onConflictDoNothing()
-    .returning({ id, userId, position });
+  const rows = notices.map((notice) => ({
+    ...notice,
+    kind: kindOf(notice.topic),
+  }));
+  // Plain SQL with one text for any number of rows: it is part of every booking.
   await db.execute(sql`
-    with queued as ${queued}
-    insert into ${deliveries} (notification_id, user_id, position, channel)
+    with queued as (
+      insert into notifications (user_id, salon_id, kind, topic, ref_id, start_at, send_at)
+      select *, ${toIso(now)}::timestamptz
+      from json_to_recordset(${JSON.stringify(rows)}::text::json) as notice (
+        "userId" uuid, "salonId" uuid, kind text, topic text, "refId" uuid, "startAt" timestamptz
+      )
+      on conflict do nothing
+      returning id, user_id, position
+    )
+    insert into deliveries (notification_id, user_id, position, channel)
     select id, user_id, position, unnest(${sql.param(CHANNELS)}::text[]) from queued
   `);
 }
