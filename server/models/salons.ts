@@ -112,11 +112,11 @@ export const clientProfiles = pgTable(
     searchName: text().notNull(),
     phone: text(),
     email: text(),
-    /** Everything that a search looks at, so that one index serves it. */
+    /** Without the mail domain, or a search for "mai" would find all of gmail.com. */
     searchText: text()
       .notNull()
       .generatedAlwaysAs(
-        sql`search_name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '')`,
+        sql`search_name || ' ' || coalesce(phone, '') || ' ' || coalesce(split_part(email, '@', 1), '')`,
       ),
     notes: text().notNull().default(''),
     erasedAt: instant(),
@@ -127,6 +127,6 @@ export const clientProfiles = pgTable(
     index().on(table.salonId, table.searchName, table.id),
     trigramIndex('client_profiles_search', table.searchText),
     index().on(table.salonId, table.phone),
-    index().on(table.salonId, table.email),
+    trigramIndex('client_profiles_email', table.email),
   ],
 );

@@ -1,6 +1,6 @@
 import { field } from '@barbershop/core';
 import { foldForSearch } from '@barbershop/core/search';
-import { sql, type Column } from 'drizzle-orm';
+import { like, sql, type Column } from 'drizzle-orm';
 import { z } from 'zod';
 import { decodeCursor } from './paging';
 
@@ -10,9 +10,14 @@ const MOST_WORDS = 8;
 export const wordsOf = (query: string) =>
   foldForSearch(query).split(' ').filter(Boolean).slice(0, MOST_WORDS);
 
-/** A `LIKE` pattern in which `%` and `_` of the text are plain characters. */
-export const containing = (text: string) =>
-  `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+/** A trigram index is of no use for less, yet a kept plan would read all of it. */
+export const isIndexed = (text: string) => text.length >= 3;
+
+/** `%` and `_` in the text are plain characters. */
+export function holds(column: Column, text: string) {
+  if (!isIndexed(text)) return sql`strpos(${column}, ${text}) > 0`;
+  return like(column, `%${text.replace(/[\\%_]/g, '\\$&')}%`);
+}
 
 const sortKey = z.tuple([z.string().regex(/^[^\0]*$/), field.id]);
 

@@ -202,7 +202,7 @@ CREATE TABLE "client_profiles" (
 	"search_name" text NOT NULL,
 	"phone" text,
 	"email" text,
-	"search_text" text GENERATED ALWAYS AS (search_name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '')) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (search_name || ' ' || coalesce(phone, '') || ' ' || coalesce(split_part(email, '@', 1), '')) STORED NOT NULL,
 	"notes" text DEFAULT '' NOT NULL,
 	"erased_at" timestamp(3) with time zone,
 	"created_at" timestamp(3) with time zone NOT NULL,
@@ -309,7 +309,7 @@ CREATE UNIQUE INDEX "one_reminder_for_each_time" ON "notifications" USING btree 
 CREATE INDEX "client_profiles_salon_id_search_name_id_index" ON "client_profiles" USING btree ("salon_id","search_name","id");--> statement-breakpoint
 CREATE INDEX "client_profiles_search" ON "client_profiles" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "client_profiles_salon_id_phone_index" ON "client_profiles" USING btree ("salon_id","phone");--> statement-breakpoint
-CREATE INDEX "client_profiles_salon_id_email_index" ON "client_profiles" USING btree ("salon_id","email");--> statement-breakpoint
+CREATE INDEX "client_profiles_email" ON "client_profiles" USING gin ("email" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "salons_search_text_id_index" ON "salons" USING btree ("search_text","id");--> statement-breakpoint
 CREATE INDEX "salons_search" ON "salons" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "services_salon_id_position_index" ON "services" USING btree ("salon_id","position");--> statement-breakpoint

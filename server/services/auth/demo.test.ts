@@ -13,8 +13,18 @@ async function enterAs(role) {
   return { api, user, salon: items[0] };
 }
 
-it('opens the sample salon in each role, without a password', async () => {
-  expect((await standIn.api.get('/features')).body.demo).toBe(true);
+async function expectNoDemo() {
+  expect((await standIn.api.get('/features')).body.demo).toBe(false);
+  for (const role of ['owner', 'staff', 'client']) {
+    expect((await demo(role)).status).toBe(404);
+  }
+}
+
+it('opens the sample salon in each role, never as a real person, and only where it is allowed', async () => {
+  const { api, context } = standIn;
+  const { salon } = await enterAs('owner');
+  const visitor = await joinAsClient(api, salon, { email: '0@example.com' });
+  expect((await api.get('/features')).body.demo).toBe(true);
   for (const [role, myRole] of [
     ['owner', 'owner'],
     ['staff', 'barber'],
@@ -22,41 +32,28 @@ it('opens the sample salon in each role, without a password', async () => {
   ]) {
     const { user, salon } = await enterAs(role);
     expect(salon.myRole).toBe(myRole);
-    const signIn = await standIn.api.post('/auth/login', {
+    expect(user.id).not.toBe(visitor.user.id);
+    const signIn = await api.post('/auth/login', {
       email: user.email,
       password: 'anything',
     });
     expect(signIn.status).toBe(401);
   }
+
+  context.demo = false;
+  await expectNoDemo();
 });
 
-it('never hands out a real person who joined the sample salon', async () => {
-  const { salon, user } = await enterAs('client');
-  await joinAsClient(standIn.api, salon, { email: '0@example.com' });
-  expect((await enterAs('client')).user.id).toBe(user.id);
-});
-
-it('moves on to the next account when one is deleted', async () => {
+it("moves on to the next account when one is deleted, and ends with the owner's", async () => {
   for (const role of ['client', 'staff']) {
     const { api, user } = await enterAs(role);
     await succeeds(api.delete('/me'));
     expect((await enterAs(role)).user.id).not.toBe(user.id);
   }
-});
 
-it('is gone once its owner has deleted their account', async () => {
   const { api, salon } = await enterAs('owner');
   await succeeds(api.post(`/salons/${salon.id}/close`));
   await api.setClock('2029-01-01T00:00:00Z');
   await succeeds(api.delete('/me'));
-  expect((await standIn.api.get('/features')).body.demo).toBe(false);
-  for (const role of ['owner', 'staff', 'client']) {
-    expect((await demo(role)).status).toBe(404);
-  }
-});
-
-it('is off where the server does not allow it, sample or not', async () => {
-  standIn.context.demo = false;
-  expect((await standIn.api.get('/features')).body.demo).toBe(false);
-  expect((await demo('owner')).status).toBe(404);
+  await expectNoDemo();
 });

@@ -1,15 +1,14 @@
 import { LIMITS, type ClientProfile, type Page } from '@barbershop/core';
-import { and, eq, isNull, like, or, sql } from 'drizzle-orm';
-import { uniq } from 'es-toolkit/array';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { clientProfiles } from '../../models';
 import { pageOf } from '../paging';
-import { containing, pastCursor, wordsOf } from '../search';
+import { holds, isIndexed, pastCursor, wordsOf } from '../search';
 import { toClientProfile } from './client-record';
 
-const { id, searchName, searchText, erasedAt } = clientProfiles;
+const { id, searchName, searchText, email, erasedAt } = clientProfiles;
 
-const LOOKS_LIKE_PHONE = /^[\d+().-]*\d[\d+().-]*$/;
+const LOOKS_LIKE_PHONE = /^[+().-]*\d[\d+().-]*$/;
 
 /** The ways in which what was typed can occur in an E.164 number. */
 function digitRuns(typed: string): string[] {
@@ -20,22 +19,16 @@ function digitRuns(typed: string): string[] {
   return [digits];
 }
 
-const has = (text: string) => like(searchText, containing(text));
+const has = (text: string) => holds(searchText, text);
 
-/** Only a word with `@` or `.` looks at the mail domain, or "ma" would find all of gmail.com. */
 const hasWord = (word: string) =>
-  and(
-    has(word),
-    /[@.]/.test(word)
-      ? undefined
-      : sql`(${like(searchName, containing(word))} or split_part(${searchText}, '@', 1) like ${containing(word)})`,
-  );
+  /[@.]/.test(word) ? or(has(word), holds(email, word)) : has(word);
 
 function matching(words: string[]) {
   if (words.length === 0) return undefined;
   const typed = words.join('');
   const matches = LOOKS_LIKE_PHONE.test(typed)
-    ? or(...uniq([words.join(' '), ...digitRuns(typed)]).map(has))
+    ? or(...digitRuns(typed).map(has))
     : and(...words.map(hasWord));
   return and(isNull(erasedAt), matches);
 }
@@ -45,6 +38,10 @@ export async function searchClients(
   salonId: string,
   { q = '', cursor }: { q?: string; cursor?: string },
 ): Promise<Page<ClientProfile>> {
+  const words = wordsOf(q);
+  // An expression keeps the planner from walking the whole salon in name order
+  // when the trigram index can go straight to the matches.
+  const order = words.some(isIndexed) ? sql`${searchName} || ''` : searchName;
   const rows = await db
     .select()
     .from(clientProfiles)
@@ -52,10 +49,10 @@ export async function searchClients(
       and(
         eq(clientProfiles.salonId, salonId),
         pastCursor(searchName, id, cursor),
-        matching(wordsOf(q)),
+        matching(words),
       ),
     )
-    .orderBy(searchName, id)
+    .orderBy(order, id)
     .limit(LIMITS.pageSize + 1);
   const page = pageOf(rows, LIMITS.pageSize, (row) => [row.searchName, row.id]);
   return { ...page, items: page.items.map(toClientProfile) };

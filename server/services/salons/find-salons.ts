@@ -4,13 +4,13 @@ import {
   type JoinedSalon,
   type Page,
 } from '@barbershop/core';
-import { and, eq, inArray, isNull, like } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { found } from '../../errors';
 import { salons } from '../../models';
 import { placeIn, salonIdsOf, type Caller, type Place } from '../access';
 import { pageOf } from '../paging';
-import { containing, pastCursor, wordsOf } from '../search';
+import { holds, pastCursor, wordsOf } from '../search';
 import { toJoinedSalon } from './salon-record';
 
 export async function getSalon(db: Db, place: Place): Promise<JoinedSalon> {
@@ -48,7 +48,7 @@ export async function searchSalons(
       and(
         isNull(closedAt),
         pastCursor(searchText, id, cursor),
-        ...wordsOf(query).map((word) => like(searchText, containing(word))),
+        ...wordsOf(query).map((word) => holds(searchText, word)),
       ),
     )
     .orderBy(searchText, id)

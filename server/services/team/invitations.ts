@@ -1,5 +1,6 @@
-import { MINUTE, toIso } from '@barbershop/core';
-import { and, eq, isNull, lte } from 'drizzle-orm';
+import { DAY, MINUTE, toIso } from '@barbershop/core';
+import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Context } from '../../context';
 import { found } from '../../errors';
 import { salons, staffMembers, users } from '../../models';
@@ -11,6 +12,7 @@ import type { StaffRow } from './staff-record';
 
 /** How long a process that is sending an invitation keeps others from it. */
 const SENDING_LEASE = 5 * MINUTE;
+const SENT_AT_ONCE = 5;
 
 /** Gives the barber's account at `email`, if there is one, the records that invite it. */
 export function linkInvitations(outer: Context, email: string) {
@@ -45,39 +47,47 @@ export function linkInvitations(outer: Context, email: string) {
   });
 }
 
-/** Mails one barber's invitation, or all that are due. One that fails stays due. */
+/** Mails one barber's invitation, or those that are due. One that fails stays due. */
 export async function sendInvitations(context: Context, staffId?: string) {
-  const now = context.clock.now();
-  const claimed = await context.db
-    .update(staffMembers)
-    .set({ invitationDueAt: toIso(now + SENDING_LEASE) })
+  const { db, clock } = context;
+  const { id, invitationDueAt } = staffMembers;
+  const now = clock.now();
+  const leaseEnd = toIso(now + SENDING_LEASE);
+  const due = db
+    .select({ id })
+    .from(staffMembers)
     .where(
       and(
-        lte(staffMembers.invitationDueAt, toIso(now)),
-        staffId ? eq(staffMembers.id, staffId) : undefined,
+        lte(invitationDueAt, toIso(now)),
+        staffId ? eq(id, staffId) : undefined,
       ),
     )
+    .orderBy(invitationDueAt)
+    .limit(SENT_AT_ONCE)
+    .for('no key update', { skipLocked: true });
+  const claimed = await db
+    .update(staffMembers)
+    .set({ invitationDueAt: leaseEnd })
+    .where(inArray(id, due))
     .returning();
   for (const member of claimed) {
-    const isSettled = await mailInvitation(context, member);
-    await context.db
+    const delay = await mailInvitation(context, member);
+    await db
       .update(staffMembers)
-      .set({ invitationDueAt: isSettled ? null : toIso(now) })
-      .where(
-        and(
-          eq(staffMembers.id, member.id),
-          eq(staffMembers.invitationDueAt, toIso(now + SENDING_LEASE)),
-        ),
-      );
+      .set({ invitationDueAt: delay === null ? null : toIso(now + delay) })
+      .where(and(eq(id, member.id), eq(invitationDueAt, leaseEnd)));
   }
 }
 
-/** False when it should be tried again. */
+/** SMTP's replies for a mailbox that does not exist or takes no mail. */
+const refusedMailbox = z.object({ responseCode: z.int().min(550).max(553) });
+
+/** Gives how long to wait before another try, or null when none is needed. */
 async function mailInvitation(
   { db, mail, log }: Context,
   { id, salonId, email, active }: StaffRow,
-): Promise<boolean> {
-  if (!email || !active) return true;
+): Promise<number | null> {
+  if (!email || !active) return null;
   const salon = found(
     await db
       .select({ salonName: salons.name, locale: users.locale })
@@ -89,9 +99,9 @@ async function mailInvitation(
   const { locale } = (await findUser(db, email)) ?? salon;
   try {
     await mail.send({ to: email, ...INVITATION_MAIL[locale](salon) });
-    return true;
-  } catch {
+    return null;
+  } catch (error) {
     log.warn({ staffId: id }, 'The mail server did not take an invitation');
-    return false;
+    return refusedMailbox.safeParse(error).success ? DAY : 0;
   }
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from '@barbershop/core';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { smtpMail } from '../../adapters/smtp-mail';
 import { staffMembers } from '../../models';
 import {
   book,
@@ -9,6 +10,7 @@ import {
   signUp,
   succeeds,
 } from '../../test/fixtures';
+import { startMailServer } from '../../test/smtp';
 import { useStandIn } from '../../test/stand-in';
 
 const standIn = useStandIn();
@@ -76,10 +78,36 @@ describe('an invitation', () => {
     expect((await add()).status).toBe(201);
     await standIn.api.runJobs();
     send.mockRestore();
-    await standIn.api.setClock('2027-02-01T10:00:00Z');
     await standIn.api.runJobs();
     await standIn.api.runJobs();
     expect(await subjects()).toHaveLength(1);
+  });
+
+  it('is tried only once a day for a mailbox that the mail server refuses', async () => {
+    const refusal = Object.assign(new Error('No such user'), {
+      responseCode: 550,
+    });
+    vi.spyOn(standIn.context.mail, 'send').mockRejectedValueOnce(refusal);
+    await succeeds(add());
+    await standIn.api.runJobs();
+    expect(await subjects()).toEqual([]);
+    await standIn.api.setClock('2027-02-02T09:00:00Z');
+    await standIn.api.runJobs();
+    expect(await subjects()).toHaveLength(1);
+  });
+
+  it("crosses a real SMTP server with the salon's name as plain text", async () => {
+    const smtp = await startMailServer();
+    standIn.context.mail = smtpMail(smtp.url, 'salon@example.com');
+    const name = 'Żyleta <b>\r\nBcc: eve@example.com';
+    await succeeds(shop.owner.api.patch(`/salons/${shop.salon.id}`, { name }));
+    await succeeds(add());
+    expect(smtp.received).toMatchObject([
+      {
+        to: email,
+        subject: 'Join the team at Żyleta <b> Bcc: eve@example.com',
+      },
+    ]);
   });
 
   it('moves to a corrected address, and is not repeated by other changes', async () => {
