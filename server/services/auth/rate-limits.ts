@@ -12,7 +12,7 @@ export const RATE_LIMITS = {
   wrongPasswordsByNetwork: { max: 50, window: QUARTER_HOUR },
   wrongPasswordsByEmail: { max: 10, window: QUARTER_HOUR },
   wrongCodesByNetwork: { max: 50, window: QUARTER_HOUR },
-  codesByNetwork: { max: 50, window: QUARTER_HOUR },
+  codesByNetwork: { max: 100, window: QUARTER_HOUR },
   codesByEmail: { max: 5, window: QUARTER_HOUR },
   dailyCodesByEmail: { max: 20, window: DAY },
   dailyInvitationsByOwner: { max: 100, window: DAY },
@@ -38,7 +38,7 @@ const keysOf = (context: Context, counters: Counters) =>
     ...RATE_LIMITS[name as LimitName],
   }));
 
-/** Counts before the work is done, so that parallel attempts cannot slip past. */
+/** Call it before the outcome is told, so that parallel attempts cannot slip past. */
 export async function countAttempt(context: Context, counters: Counters) {
   if (!context.rateLimits) return;
   const now = context.clock.now();

@@ -23,15 +23,15 @@ export async function signIn(
   visitor: Visitor,
   { email, password }: SignInInput,
 ): Promise<Session> {
-  const counters = {
-    wrongPasswordsByNetwork: networkOf(visitor),
-    wrongPasswordsByEmail: email,
-  };
-  await countAttempt(outer, counters);
+  const byNetwork = { wrongPasswordsByNetwork: networkOf(visitor) };
+  const byEmail = { wrongPasswordsByEmail: email };
+  await countAttempt(outer, byNetwork);
   const checked = await findUser(outer.db, email);
   const matches = await passwordMatches(password, checked?.passwordHash);
+  // After the slow part, or right passwords waiting their turn would fill the count.
+  await countAttempt(outer, byEmail);
   if (!checked || !matches) throw wrongPassword();
-  await uncountAttempt(outer, counters);
+  await uncountAttempt(outer, { ...byNetwork, ...byEmail });
   return inOneTransaction(outer, async (context) => {
     const user = await lockUser(context.db, checked.id);
     // A reset may have landed while the old password was being checked.

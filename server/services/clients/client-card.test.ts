@@ -7,7 +7,6 @@ import {
   book,
   grantMembership,
   openSalon,
-  succeeds,
 } from '../../test/fixtures';
 import { useStandIn } from '../../test/stand-in';
 
