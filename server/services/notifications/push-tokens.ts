@@ -2,6 +2,7 @@ import { arrayContains, eq, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { sessions, users } from '../../models';
 import type { Caller } from '../access';
+import { isLiveUser } from '../account/transaction';
 
 export const TOKENS_PER_USER = 10;
 
@@ -21,7 +22,7 @@ export const registerPushToken = (
       .select({ id: users.id, pushTokens: users.pushTokens })
       .from(users)
       .where(
-        or(eq(users.id, caller.id), arrayContains(users.pushTokens, [token])),
+        or(isLiveUser(caller.id), arrayContains(users.pushTokens, [token])),
       )
       .orderBy(users.id)
       .for('no key update');
