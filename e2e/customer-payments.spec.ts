@@ -23,7 +23,7 @@ test('tries three cards on one purchase, and sends their numbers only to the pro
   openAs,
   server,
 }) => {
-  const CARD = /(4242|4000|4111) ?\1|4000 ?0000|4111 ?1111/;
+  const CARD = /4242 ?4242|4000 ?0000|4111 ?1111/;
   const sentTo = new Set();
   const logged = [];
   page.on('request', (request) => {

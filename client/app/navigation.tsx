@@ -48,7 +48,9 @@ export const stackOptions = { headerShown: false };
 const TAB_BAR_HEIGHT = 64;
 
 /** A bar at the bottom of a phone, and a rail on a wide screen. */
-export function useTabOptions(): BottomTabNavigationOptions {
+export function useTabOptions(
+  railWidth: number = size.rail,
+): BottomTabNavigationOptions {
   const wide = useWide();
   const insets = useSafeAreaInsets();
   const { strong, tint } = useTone();
@@ -73,7 +75,7 @@ export function useTabOptions(): BottomTabNavigationOptions {
     },
     tabBarStyle: wide
       ? {
-          width: size.rail + insets.left,
+          width: railWidth + insets.left,
           minWidth: 0,
           paddingStart: insets.left + space.xs,
           paddingEnd: space.xs,

@@ -86,7 +86,11 @@ export function MembershipCard({
           <Text variant="name">{membership.planSnapshot.name}</Text>
           {caption ? <Text color={colors.muted}>{caption}</Text> : null}
         </Stack>
-        <Tag label={t(`status.${status}`)} tone={STATUS_TONES[status]} />
+        <Tag
+          label={t(`status.${status}`)}
+          tone={STATUS_TONES[status]}
+          onPanel={isActive}
+        />
       </Row>
       {isActive && <VisitMeter {...membership} />}
       <Row wrap style={styles.counts}>

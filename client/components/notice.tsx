@@ -11,6 +11,8 @@ interface Props {
   detail?: string;
   tone?: ToneName;
   icon?: IconName;
+  /** Part of the screen and no news, so it is not announced. */
+  standing?: boolean;
   children?: ReactNode;
 }
 
@@ -19,13 +21,14 @@ export function Notice({
   detail,
   tone = 'danger',
   icon = 'alert-circle',
+  standing,
   children,
 }: Props) {
   const { strong } = useTone(tone);
   if (!message) return null;
   return (
     <Card tone={tone}>
-      <Row role="alert">
+      <Row role={standing ? undefined : 'alert'}>
         <Icon name={icon} color={strong} />
         <Stack gap="none" grow>
           <Text variant="label" color={strong}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTone, type ToneName } from '@/theme/accent';
 import { statusLooks } from '@/theme/status-looks';
-import { radius, space } from '@/theme/tokens';
+import { colors, radius, space } from '@/theme/tokens';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -28,10 +28,17 @@ function Pill({ label, icon, fill, text }: PillProps) {
 
 export function Tag({
   tone,
+  onPanel,
   ...props
-}: Pick<PillProps, 'label' | 'icon'> & { tone?: ToneName }) {
+}: Pick<PillProps, 'label' | 'icon'> & {
+  tone?: ToneName;
+  /** On a tinted panel, where its own tint would not show. */
+  onPanel?: boolean;
+}) {
   const { tint, strong } = useTone(tone);
-  return <Pill {...props} fill={tint} text={strong} />;
+  return (
+    <Pill {...props} fill={onPanel ? colors.surface : tint} text={strong} />
+  );
 }
 
 export function StatusTag({ status }: { status: AppointmentStatus }) {

@@ -7,7 +7,7 @@ const NONE: JoinedSalon[] = [];
 export const useMySalons = () =>
   salonsApi.endpoints.listMySalons.useQueryState().data?.items ?? NONE;
 
-/** For a record of a salon that was left, or joined on another device a moment ago. */
+/** For a salon joined on another device, until the list has been reloaded. */
 const UNKNOWN = { name: '', timeZone: 'UTC', currency: 'PLN' };
 
 /** The salon of a record, in a list that spans several salons. */

@@ -22,8 +22,13 @@ Notifications.setNotificationHandler({
   },
 });
 
-export const readPermission = async (): Promise<PushPermission> =>
-  (await Notifications.getPermissionsAsync()).status;
+export async function readPermission(): Promise<PushPermission> {
+  const { status, granted, canAskAgain } =
+    await Notifications.getPermissionsAsync();
+  if (status === 'granted') return status;
+  // Android 13 says "denied" also before it has ever asked.
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
+}
 
 export async function askPermission(): Promise<void> {
   await Notifications.requestPermissionsAsync();
@@ -33,14 +38,17 @@ export async function askPermission(): Promise<void> {
 export const openPermissionSettings: (() => void) | undefined = () =>
   void Linking.openSettings();
 
-/** Asks for permission once, and gives the device's APNs or FCM token if it has one. */
-export async function registerToken(): Promise<string | null> {
+/** Asks for permission, and gives the device's APNs or FCM token if it has one. */
+export async function registerToken({ mayAsk = true } = {}): Promise<
+  string | null
+> {
   // Android 13 asks for permission only once a channel exists.
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: i18n.t('notifications:title'),
     importance: Notifications.AndroidImportance.HIGH,
   });
-  if ((await readPermission()) === 'undetermined') await askPermission();
+  if (mayAsk && (await readPermission()) === 'undetermined')
+    await askPermission();
   if ((await readPermission()) !== 'granted') return null;
   // Android has no token in Expo Go or without Firebase; local display still works.
   const token = await Notifications.getDevicePushTokenAsync().catch(() => null);

@@ -35,3 +35,22 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+
+// A phone that allows notifications and, like Expo Go on Android, has no push token.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  clearLastNotificationResponse: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(() => Promise.reject(new Error('No token'))),
+  getLastNotificationResponse: jest.fn(() => null),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.requireActual('react-native').View,
+}));

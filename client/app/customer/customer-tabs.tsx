@@ -17,10 +17,13 @@ import { useOfflineCopies } from './use-my-records';
 
 const Tabs = createBottomTabNavigator<Routes>();
 
+/** These labels are longer than the staff's. */
+const RAIL_WIDTH = 116;
+
 const SHOWN_ON = {
   Home: ['Salon', 'Bookings', 'Memberships'],
   Appointments: ['Bookings', 'Memberships'],
-  Memberships: ['Memberships'],
+  Memberships: ['Salon', 'Memberships'],
   Settings: [],
 } as const;
 
@@ -48,7 +51,7 @@ export function CustomerTabs() {
   useOfflineCopies();
   return (
     <Tabs.Navigator
-      screenOptions={useTabOptions()}
+      screenOptions={useTabOptions(RAIL_WIDTH)}
       screenListeners={useRefreshOnReturn()}
     >
       <Tabs.Screen

@@ -1,5 +1,5 @@
 import { endpoints, type Notification } from '@barbershop/core';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/toast';
 import { useUser } from '@/hooks/use-account';
@@ -17,11 +17,15 @@ const { registerPushToken } = notificationsApi.endpoints;
 function useDeviceToken() {
   const dispatch = useAppDispatch();
   const online = useOnline();
+  const hasAsked = useRef(false);
   useEffect(() => {
     if (!online) return;
     let sent: string | null = null;
     const register = async () => {
-      const token = await push.registerToken();
+      // Closing Android's own question is a return to the app too.
+      const mayAsk = !hasAsked.current;
+      hasAsked.current = true;
+      const token = await push.registerToken({ mayAsk });
       if (token === null || token === sent) return;
       sent = token;
       await dispatch(

@@ -51,6 +51,7 @@ export const memberships = {
   },
   payouts: {
     title: 'Payouts',
+    cardSales: 'Card sales',
     connect: 'Connect payouts',
     resume: 'Continue set-up',
     page: 'The processor’s set-up page',
@@ -86,6 +87,7 @@ export const memberships = {
     action: 'Refund',
     of: 'Refund {{name}}',
     title: 'Refund membership',
+    confirm: 'Refund membership',
     amount: 'Amount to refund',
     amountHint: 'The unused share is {{share}} of the {{price}} paid.',
     method: {

@@ -5,6 +5,7 @@ export const customer: Polish<typeof english> = {
   tabs: { home: 'Start', appointments: 'Wizyty' },
   find: {
     title: 'Znajdź salon',
+    intro: 'Dołącz do salonu, aby umawiać wizyty i kupować karnety.',
     code: 'Albo wpisz kod zaproszenia',
     codeHint: '6 liter i cyfr, które podał Ci salon.',
     join: 'Dołącz',
@@ -39,7 +40,7 @@ export const customer: Polish<typeof english> = {
       review: 'Sprawdź rezerwację',
     },
     continue: 'Dalej',
-    continueAt: 'Dalej: {{when}}',
+    continueAt: 'Dalej · {{when}}',
     noServices: 'Nie ma jeszcze czego rezerwować',
     noServicesHint: 'Ten salon nie oferuje teraz żadnych usług.',
     covered: 'W Twoim karnecie',

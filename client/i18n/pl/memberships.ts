@@ -56,6 +56,7 @@ export const memberships: Polish<typeof english> = {
   },
   payouts: {
     title: 'Wypłaty',
+    cardSales: 'Płatności kartą',
     connect: 'Podłącz wypłaty',
     resume: 'Dokończ konfigurację',
     page: 'Strona konfiguracji operatora płatności',
@@ -92,6 +93,7 @@ export const memberships: Polish<typeof english> = {
     action: 'Zwróć',
     of: 'Zwróć: {{name}}',
     title: 'Zwrot za karnet',
+    confirm: 'Zwróć pieniądze',
     amount: 'Kwota zwrotu',
     amountHint: 'Niewykorzystana część to {{share}} z zapłaconych {{price}}.',
     method: {

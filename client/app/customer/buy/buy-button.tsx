@@ -25,7 +25,7 @@ export function BuyButton() {
       <Button
         label={t('buy.title')}
         icon="credit-card"
-        kind="tinted"
+        kind="outlined"
         needsConnection
         disabled={reason !== undefined}
         onPress={() => navigation.navigate('Buy')}

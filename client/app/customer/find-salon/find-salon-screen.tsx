@@ -16,6 +16,7 @@ import { useAttempt } from '@/hooks/use-attempt';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useMySalons } from '@/hooks/use-salon-of';
 import { customerApi } from '@/store/api/customer';
+import { styles } from './find-salon-styles';
 import { InviteForm } from './invite-form';
 import { useJoin } from './use-join';
 
@@ -73,6 +74,7 @@ export function FindSalonScreen({ pushed }: { pushed?: boolean }) {
   const words = search.trim();
   return (
     <Screen title={t('find.title')} pushed={pushed} scrolls={false}>
+      {!pushed && <Text>{t('find.intro')}</Text>}
       <TextField
         {...inputKinds.search}
         icon="search"
@@ -84,8 +86,8 @@ export function FindSalonScreen({ pushed }: { pushed?: boolean }) {
       {words ? (
         <Results search={words} />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <Stack>
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
+          <Stack style={styles.form}>
             <InviteForm />
             <Text variant="caption">{t('find.shares')}</Text>
           </Stack>

@@ -2,7 +2,6 @@ import { membershipStatusAt } from '@barbershop/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
-import { IconLine } from '@/components/icon-line';
 import { Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { MembershipCard } from '@/components/membership-card';
@@ -113,7 +112,6 @@ export function HomeScreen() {
         </>
       }
     >
-      <IconLine icon="map-pin" text={salon.city} />
       {salon.closedAt ? (
         <Notice
           tone="warning"

@@ -45,7 +45,7 @@ function Onboarding() {
         <Row>
           <Icon name="credit-card" />
           <Stack grow>
-            <Text variant="name">{t('payouts.title')}</Text>
+            <Text variant="name">{t('payouts.cardSales')}</Text>
           </Stack>
           <Tag
             label={t(`payouts.status.${status}`)}

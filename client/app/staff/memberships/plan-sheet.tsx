@@ -5,7 +5,6 @@ import {
   type Service,
 } from '@barbershop/core';
 import { useState } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { ChoicesField } from '@/components/choices-field';
@@ -18,7 +17,7 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { FormField } from '@/components/text-field';
 import { useToast } from '@/components/toast';
-import { Toggle } from '@/components/toggle';
+import { ToggleField } from '@/components/toggle-field';
 import { useSalon } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
 import { errorText } from '@/services/http';
@@ -168,17 +167,11 @@ export function PlanSheet({ plan, services, onClose }: Props) {
         label={t('plans.price')}
         currency={currency}
       />
-      <Controller
+      <ToggleField
         control={control}
         name="active"
-        render={({ field: { value, onChange } }) => (
-          <Toggle
-            label={t('plans.active')}
-            hint={t('plans.activeHint')}
-            value={value ?? true}
-            onChange={onChange}
-          />
-        )}
+        label={t('plans.active')}
+        hint={t('plans.activeHint')}
       />
       {plan &&
         (plan.soldCount === 0 ? (

@@ -59,7 +59,7 @@ function RefundForm({ membership, onClose }: FormProps) {
         <>
           <Notice message={form.formError} />
           <Button
-            label={t('refund.title')}
+            label={t('refund.confirm')}
             tone="danger"
             needsConnection
             busy={form.formState.isSubmitting}
