@@ -273,3 +273,18 @@ test('counts 5, 4 and 4 visits alike on Salon home, the client card and the appo
   await page.goto('/');
   await expectLeft(4);
 });
+
+test('books at a closed salon only on a membership', async ({
+  shop,
+  page,
+  openAs,
+}) => {
+  await grant({ serviceIds: [shop.cut.id] });
+  await succeeds(shop.owner.api.post(`/salons/${shop.salon.id}/close`));
+  await openAs(client);
+  await expect(shown(page, 'This salon has closed')).toBeVisible();
+  await expect(button(page, 'Buy membership')).toBeDisabled();
+  await goToReview(page);
+  await expect(page.getByRole('radio')).toHaveText([/Five visits/]);
+  await requestBooking(page);
+});

@@ -4,6 +4,7 @@ import {
   book,
   grantMembership,
   joinAsClient,
+  succeeds,
 } from '../server/test/fixtures';
 import {
   TUESDAY_AT_TEN,
@@ -168,4 +169,21 @@ test('proposes the unused share, refunds another amount, and cancels future book
     { status: 'cancelled' },
     { status: 'cancelled' },
   ]);
+});
+
+test('refunds the active memberships of a closed salon, one by one', async ({
+  shop,
+  page,
+  openAs,
+}) => {
+  for (const name of ['Ada', 'Bolek'])
+    await grantMembership(shop, (await addClient(shop, { name })).id);
+  await succeeds(shop.owner.api.post(`/salons/${shop.salon.id}/close`));
+  await openAs(shop.owner, '/settings');
+  await page.getByRole('button', { name: /^Delete account/ }).click();
+  await button(page, 'Refund Five visits, Ada').click();
+  await page.getByLabel('Amount to refund').fill('0');
+  await button(page, 'Refund membership').click();
+  await expect(button(page, 'Refund Five visits, Ada')).toHaveCount(0);
+  await expect(button(page, 'Refund Five visits, Bolek')).toBeVisible();
 });
