@@ -51,7 +51,7 @@ export function ChipGroup({
   return (
     <Stack gap="xs">
       <Text variant="label">{label}</Text>
-      <Row wrap role="group" aria-label={label} gap="none" style={styles.group}>
+      <Row wrap role="group" aria-label={label} style={styles.group}>
         {children}
       </Row>
     </Stack>
@@ -59,7 +59,7 @@ export function ChipGroup({
 }
 
 const styles = StyleSheet.create({
-  group: { columnGap: 6 },
+  group: { rowGap: 0 },
   hitArea: {
     minHeight: size.touch,
     maxWidth: '100%',

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTone, type ToneName } from '@/theme/accent';
+import { space } from '@/theme/tokens';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Row, Stack } from './layout';
@@ -27,7 +29,7 @@ export function Notice({
   const { strong } = useTone(tone);
   if (!message) return null;
   return (
-    <Card tone={tone}>
+    <Card tone={tone} style={styles.card}>
       <Row role={standing ? undefined : 'alert'}>
         <Icon name={icon} color={strong} />
         <Stack gap="none" grow>
@@ -41,3 +43,5 @@ export function Notice({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: space.sm } });

@@ -1,7 +1,7 @@
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { useTone } from '@/theme/accent';
 import { colors, size } from '@/theme/tokens';
-import { Row, Stack } from './layout';
+import { Row } from './layout';
 import { Text } from './text';
 
 interface Props {
@@ -18,11 +18,17 @@ const thumb = { thumbColor: colors.surface, activeThumbColor: colors.surface };
 export function Toggle({ label, hint, value, onChange, disabled }: Props) {
   const { strong } = useTone();
   return (
-    <Row gap="md" style={styles.row}>
-      <Stack gap="none" grow>
+    <Row gap="md">
+      {/* A switch is too small for a thumb, so its words take the tap too. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => !disabled && onChange(!value)}
+        style={styles.words}
+      >
         <Text variant="label">{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
-      </Stack>
+      </Pressable>
       <Switch
         {...thumb}
         aria-label={label}
@@ -35,4 +41,6 @@ export function Toggle({ label, hint, value, onChange, disabled }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: size.touch } });
+const styles = StyleSheet.create({
+  words: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
+});
