@@ -8,8 +8,8 @@ import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
 import { useUser } from '@/hooks/use-account';
 import { useAttempt } from '@/hooks/use-attempt';
+import { useMySalons } from '@/hooks/use-salon-of';
 import { useAppDispatch } from '@/store';
-import { salonsApi } from '@/store/api/salons';
 import { deleteAccount } from '@/store/session-actions';
 import { CloseSalons } from './close-salons';
 
@@ -62,8 +62,7 @@ function Confirmation({ ownsSalon }: { ownsSalon: boolean }) {
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('account');
-  const salons = salonsApi.useListMySalonsQuery().data?.items ?? [];
-  const owned = salons.filter(({ myRole }) => myRole === 'owner');
+  const owned = useMySalons().filter(({ myRole }) => myRole === 'owner');
   return (
     <Sheet
       title={t('delete.title')}

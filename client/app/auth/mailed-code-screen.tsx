@@ -23,7 +23,7 @@ interface Props {
   intro: string;
   email?: string;
   /** The form that takes the code, once one has been mailed to this address. */
-  children: (email: string) => ReactNode;
+  children: (email: string, resendButton: ReactNode) => ReactNode;
 }
 
 /** The start of sign-up and of a password reset: asks for an address and mails it a code. */
@@ -71,6 +71,16 @@ export function MailedCodeScreen({
       </Screen>
     );
   }
+  const resendButton = (
+    <Button
+      label={t('code.resend')}
+      kind="plain"
+      compact
+      busy={resending}
+      needsConnection
+      onPress={() => resend(sentTo)}
+    />
+  );
   const changeAddress = () => setSentTo(undefined);
   return (
     <Screen title={title} pushed onBack={changeAddress}>
@@ -90,16 +100,8 @@ export function MailedCodeScreen({
             />
           }
         />
-        {children(sentTo)}
+        {children(sentTo, resendButton)}
       </Stack>
-      <Button
-        label={t('code.resend')}
-        kind="plain"
-        compact
-        busy={resending}
-        needsConnection
-        onPress={() => resend(sentTo)}
-      />
     </Screen>
   );
 }

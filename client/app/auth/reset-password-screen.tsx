@@ -30,11 +30,12 @@ export function ResetPasswordScreen({
       intro={t('reset.intro')}
       email={route.params?.email}
     >
-      {(email) => (
+      {(email, resendButton) => (
         <>
           <CodeField
             control={form.control}
             name="code"
+            trailing={resendButton}
             onSubmitEditing={() => form.setFocus('password')}
           />
           <PasswordField

@@ -42,11 +42,12 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
   return (
     <AccentContext value={role === 'client' ? tones.client : tones.staff}>
       <MailedCodeScreen title={t('signUp.title')} intro={t(`signUp.${role}`)}>
-        {(email) => (
+        {(email, resendButton) => (
           <>
             <CodeField
               control={form.control}
               name="code"
+              trailing={resendButton}
               onSubmitEditing={() => form.setFocus('displayName')}
             />
             <FormField

@@ -28,7 +28,8 @@ export const account = {
   },
   close: {
     title: 'First, close {{name}}',
-    noSales: 'The salon sells no more memberships and takes no new clients.',
+    noSales:
+      'The salon sells no more memberships, takes no new clients, and books only membership visits.',
     memberships:
       'You then refund the active memberships, or let them run out and honour their bookings.',
     final: 'A closed salon cannot be opened again.',

@@ -31,7 +31,7 @@ export const auth = {
   code: {
     send: 'Send code',
     sentTo: 'We sent a code to',
-    resend: 'Send a new code',
+    resend: 'Send again',
     resent: 'A new code is on its way',
   },
   signUp: {

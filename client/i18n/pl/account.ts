@@ -33,7 +33,7 @@ export const account: Polish<typeof english> = {
   close: {
     title: 'Najpierw zamknij salon {{name}}',
     noSales:
-      'Salon przestanie sprzedawać karnety i przyjmować nowych klientów.',
+      'Salon przestanie sprzedawać karnety i przyjmować nowych klientów. Umówisz już tylko wizyty z karnetów.',
     memberships:
       'Potem zwrócisz pieniądze za aktywne karnety albo poczekasz na ich koniec, honorując wizyty.',
     final: 'Zamkniętego salonu nie można otworzyć ponownie.',

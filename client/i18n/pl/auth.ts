@@ -34,7 +34,7 @@ export const auth: Polish<typeof english> = {
   code: {
     send: 'Wyślij kod',
     sentTo: 'Wysłaliśmy kod na adres',
-    resend: 'Wyślij nowy kod',
+    resend: 'Wyślij ponownie',
     resent: 'Nowy kod jest w drodze',
   },
   signUp: {

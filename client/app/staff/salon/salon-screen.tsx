@@ -53,6 +53,7 @@ export function SalonScreen() {
     >
       {salon.closedAt ? (
         <Notice
+          standing
           tone="warning"
           message={t('closed.title')}
           detail={t('closed.detail')}

@@ -21,7 +21,10 @@ export const zoneName = (zone: string) => zone.replace(/_/g, ' ');
 function findZones(typed: string) {
   const wanted = foldForSearch(zoneName(typed));
   if (!wanted) return [];
-  return ZONES.filter((zone) => zoneName(zone).toLowerCase().includes(wanted))
+  const having = (text: string) =>
+    ZONES.filter((zone) => zoneName(zone).toLowerCase().includes(text));
+  // Cities that start with it come first.
+  return [...new Set([...having(`/${wanted}`), ...having(wanted)])]
     .slice(0, MOST_SHOWN)
     .filter(isTimeZone);
 }

@@ -1,0 +1,43 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Platform, Share } from 'react-native';
+import { api, everyDay, openSalon, renderApp } from '@/test';
+
+const press = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }));
+
+// Android's picker is a system dialog, which has no view to find.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+}));
+
+test('midnight in the time picker closes the day at 24:00', async () => {
+  const { owner, salon } = await openSalon(api);
+  await renderApp({ account: owner, path: '/salon' });
+  await press(/Opening hours/);
+  if (Platform.OS === 'android') await press('Monday until, 18:00');
+  const picker = screen
+    .UNSAFE_getAllByType(DateTimePicker)
+    .find(({ props }) => props.accessibilityLabel === 'Monday until');
+  await fireEventAsync(picker, 'valueChange', {}, new Date(2001, 0, 15, 0, 0));
+  await press('Copy to all days');
+  await press('Save');
+  await screen.findByText('Mon–Sun 09:00–24:00');
+  const { body } = await owner.api.get(`/salons/${salon.id}`);
+  expect(body.openingHours).toEqual(everyDay('09:00', '24:00'));
+});
+
+test('the invite code goes to the share sheet', async () => {
+  const share = jest
+    .spyOn(Share, 'share')
+    .mockResolvedValue({ action: 'sharedAction' });
+  const { owner, salon } = await openSalon(api);
+  await renderApp({ account: owner, path: '/salon' });
+  await press('Share');
+  await waitFor(() =>
+    expect(share).toHaveBeenCalledWith({
+      message: expect.stringContaining(salon.inviteCode),
+    }),
+  );
+});
