@@ -32,6 +32,8 @@ export interface Context {
   demo: boolean;
   /** Off only in the stand-in. */
   rateLimits: boolean;
+  /** Where the web app sends crash reports. */
+  sentryDsn?: string;
   signingKey: KeyObject;
   log: Logger;
 }

@@ -49,6 +49,7 @@ export async function startServer(
     signingKey,
     processor,
     demo: !mode.live,
+    sentryDsn: mode.http.sentryDsn,
   };
   if (mode.sample) {
     const { loadSample } = await import('./sample');

@@ -10,6 +10,7 @@ import { createStore, useAppDispatch, useAppSelector } from '@/store';
 import { resumeSession } from '@/store/session-actions';
 import { useAppFonts } from '@/theme/use-app-fonts';
 import { AuthNavigator } from './auth/auth-navigator';
+import { CrashBoundary } from './crash-boundary';
 import { SignedIn } from './signed-in';
 
 void SplashScreen.preventAutoHideAsync();
@@ -25,10 +26,14 @@ function Root() {
   }, [ready]);
 
   if (!ready) return null;
-  return session.credentials ? (
-    <SignedIn key={session.credentials.userId} />
-  ) : (
-    <AuthNavigator />
+  return (
+    <CrashBoundary>
+      {session.credentials ? (
+        <SignedIn key={session.credentials.userId} />
+      ) : (
+        <AuthNavigator />
+      )}
+    </CrashBoundary>
   );
 }
 

@@ -5,12 +5,14 @@ import { http } from '@/services/http';
 const timers = new Set();
 let running = new AbortController();
 
-const startTimer = setTimeout;
-globalThis.setTimeout = (...args) => {
-  const timer = startTimer(...args);
-  timers.add(timer);
-  return timer;
-};
+for (const name of ['setTimeout', 'setInterval']) {
+  const startTimer = globalThis[name];
+  globalThis[name] = (...args) => {
+    const timer = startTimer(...args);
+    timers.add(timer);
+    return timer;
+  };
+}
 
 const request = getAdapter('fetch');
 http.defaults.adapter = (config) => {

@@ -18,6 +18,7 @@ export const accountRoutes: Route[] = [
   route(endpoints.getFeatures, async ({ context }) => ({
     demo: await offersDemo(context),
     cardPayments: context.processor !== null,
+    sentryDsn: context.sentryDsn,
   })),
   route(endpoints.sendCode, (call) =>
     sendCode(call.context, call, call.body.email),

@@ -59,7 +59,11 @@ export const accountEndpoints = {
     path: '/features',
     summary: 'Tells what this server offers',
     access: 'public',
-    response: z.object({ demo: z.boolean(), cardPayments: z.boolean() }),
+    response: z.object({
+      demo: z.boolean(),
+      cardPayments: z.boolean(),
+      sentryDsn: z.string().optional(),
+    }),
   },
   sendCode: {
     method: 'POST',
