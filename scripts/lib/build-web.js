@@ -2,6 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { exportApp } from './expo.js';
+import { writePrecacheList } from './precache.js';
 import { filesIn, rebuild } from './rebuild.js';
 import { announce, inRoot } from './shell.js';
 
@@ -16,6 +17,7 @@ async function compress(file) {
 async function exportWeb(folder) {
   announce('Building the web app. The first time takes a minute or two ...');
   exportApp(['--platform', 'web', '--output-dir', folder]);
+  writePrecacheList(folder);
   const files = filesIn(folder).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(files.map(compress));
 }
@@ -25,9 +27,6 @@ export const buildWeb = () =>
     {
       output: inRoot('client', 'dist'),
       inputs: ['core', 'client'],
-      settings: Object.entries(process.env)
-        .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
-        .sort(),
     },
     exportWeb,
   );

@@ -22,8 +22,8 @@ export const filesIn = (path, skip = /^$/) =>
         .flatMap((name) => filesIn(join(path, name), skip))
     : [path];
 
-function fingerprint(inputs, settings) {
-  const hash = createHash('sha256').update(JSON.stringify(settings));
+function fingerprint(inputs) {
+  const hash = createHash('sha256');
   const paths = [...inputs, 'package.json', 'package-lock.json', 'scripts/lib'];
   for (const file of paths.flatMap((path) => filesIn(inRoot(path), NOT_INPUT)))
     hash.update(file).update(readFileSync(file));
@@ -34,9 +34,9 @@ function fingerprint(inputs, settings) {
  * Calls `build` unless `output` was made from the same inputs. It builds in a
  * draft folder, so a failure leaves the last build in place.
  */
-export async function rebuild({ output, inputs, settings = [] }, build) {
+export async function rebuild({ output, inputs }, build) {
   const stampFile = join(output, STAMP);
-  const stamp = fingerprint(inputs, settings);
+  const stamp = fingerprint(inputs);
   if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp)
     return;
   const draft = inRoot('client', '.expo', `draft-${process.pid}`);

@@ -1,0 +1,58 @@
+import { expect, test } from './support/test';
+
+const SCRIPT_BUDGET = 500_000;
+
+test("the calendar's first load is at most 500 kB of compressed script", async ({
+  page,
+  shop,
+  openAs,
+}) => {
+  const scripts = [];
+  page.on('request', (request) => {
+    if (request.resourceType() === 'script') scripts.push(request);
+  });
+  await openAs(shop.owner);
+  await expect(page.getByRole('tab', { name: 'Clients' })).toBeVisible();
+
+  let bytes = 0;
+  for (const script of scripts)
+    bytes += (await script.sizes()).responseBodySize;
+  console.log(`First load: ${bytes} bytes of script`);
+  expect(bytes).toBeGreaterThan(0);
+  expect(bytes).toBeLessThanOrEqual(SCRIPT_BUDGET);
+});
+
+test('the build holds only the fonts that the app uses', async ({
+  request,
+}) => {
+  const fileList = await (await request.get('/precache.js')).text();
+  expect(fileList.match(/\w+(?=\.\w+\.(ttf|otf|woff2?)")/g).sort()).toEqual([
+    'Feather',
+    'Inter_400Regular',
+    'Inter_500Medium',
+    'Inter_600SemiBold',
+    'Inter_700Bold',
+  ]);
+});
+
+test("the page's language follows the app's", async ({ page }) => {
+  await page.goto('/');
+  await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+  await page.getByRole('button', { name: 'Polski' }).click();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'pl');
+});
+
+test.describe('in a Polish browser', () => {
+  test.use({ locale: 'pl-PL' });
+
+  test("the page is Polish until the account's language is known", async ({
+    page,
+    shop,
+    openAs,
+  }) => {
+    await page.goto('/');
+    await expect(page.locator('html')).toHaveAttribute('lang', 'pl');
+    await openAs(shop.owner);
+    await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+  });
+});
