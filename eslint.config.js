@@ -7,6 +7,27 @@ const forbidImports = (files, group) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
 });
 
+/** Node and Chromium have these, so no test would notice. A phone's engine does not. */
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  ...Object.entries({
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'ListFormat',
+      'Locale',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    Promise: ['withResolvers'],
+  }).flatMap(([object, names]) =>
+    names.map((property) => ({ object, property })),
+  ),
+];
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'data', 'test-results']),
   {
@@ -25,6 +46,11 @@ export default defineConfig(
         { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
       ],
     },
+  },
+  {
+    files: ['{core,client}/**/*.{ts,tsx}'],
+    ignores: ['**/*.{test,web}.{ts,tsx}', '**/test/**'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   forbidImports(
     ['core/**'],

@@ -1,5 +1,19 @@
 import type { ExpoConfig } from 'expo/config';
 
+const { env } = process;
+const appId = env.APP_ID || 'app.barbershop.booking';
+const sentryDsn = env.SENTRY_DSN || undefined;
+
+/** It makes each release build upload its source maps, which needs an account. */
+const sentryPlugin: [string, object] = [
+  '@sentry/react-native/expo',
+  {
+    organization: env.SENTRY_ORG,
+    project: env.SENTRY_PROJECT,
+    url: env.SENTRY_URL,
+  },
+];
+
 const config: ExpoConfig = {
   name: 'Barbershop',
   slug: 'barbershop-booking',
@@ -7,14 +21,24 @@ const config: ExpoConfig = {
   scheme: 'barbershop',
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: 'app.barbershop.booking', supportsTablet: true },
-  android: { package: 'app.barbershop.booking' },
+  ios: { bundleIdentifier: appId, supportsTablet: true },
+  android: {
+    package: appId,
+    // The offline cache holds clients' names.
+    allowBackup: false,
+    // Expo's template asks for these, and the app uses none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
   web: { bundler: 'metro', output: 'single', favicon: './assets/logo.png' },
   plugins: [
     'expo-font',
     'expo-image',
     'expo-notifications',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'pl'] }],
     [
@@ -25,8 +49,9 @@ const config: ExpoConfig = {
         backgroundColor: '#F9FAFB',
       },
     ],
+    ...(sentryDsn ? [sentryPlugin] : []),
   ],
-  extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
+  extra: { apiUrl: env.EXPO_PUBLIC_API_URL || undefined, sentryDsn },
 };
 
 export default config;
