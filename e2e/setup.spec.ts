@@ -251,3 +251,26 @@ test('a barber at two salons switches between them', async ({
   await page.getByRole('radio', { name: /Zenith/ }).click();
   await expect(page.getByText(other.salon.inviteCode)).toBeVisible();
 });
+
+test('set-up leaves payouts out on a server without card payments', async ({
+  page,
+  api,
+  openAs,
+}) => {
+  await page.route('**/api/features', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), cardPayments: false },
+    });
+  });
+  await openAs(await signUp(api, 'owner'));
+  await input(page, 'Salon name').fill('Brzytwa');
+  await input(page, 'City').fill('Łódź');
+  await button(page, 'Continue').click();
+  await expect(page.getByText('Step 2 of 4')).toBeVisible();
+  await button(page, 'Continue').click();
+  await button(page, 'Create salon').click();
+  await button(page, 'Add services later').click();
+  await expect(button(page, 'Add a service')).toBeVisible();
+});

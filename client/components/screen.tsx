@@ -59,7 +59,7 @@ export function Screen({
                 onPress={goBack}
               />
             )}
-            <Text variant="title" style={styles.fill}>
+            <Text variant="title" numberOfLines={2} style={styles.fill}>
               {title}
             </Text>
             {actions}

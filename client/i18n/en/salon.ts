@@ -14,7 +14,6 @@ export const salon = {
     Team: 'Barbers and their hours',
     Plans: 'Visits paid in advance',
   },
-  payouts: { none: 'Not started', pending: 'Pending', active: 'Active' },
   invite: {
     title: 'Invite code',
     hint: 'Clients enter it in the app to join your salon.',

@@ -18,7 +18,6 @@ export const salon: Polish<typeof english> = {
     Team: 'Barberzy i ich godziny pracy',
     Plans: 'Wizyty opłacane z góry',
   },
-  payouts: { none: 'Niepodłączone', pending: 'W trakcie', active: 'Aktywne' },
   invite: {
     title: 'Kod zaproszenia',
     hint: 'Klienci wpisują go w aplikacji, aby dołączyć do salonu.',

@@ -34,7 +34,7 @@ const SHEETS = {
 type SheetName = keyof typeof SHEETS;
 
 export function SalonScreen() {
-  const { t } = useTranslation('salon');
+  const { t } = useTranslation(['salon', 'memberships']);
   const salon = useSalon();
   const locale = useLocale();
   const navigation = useStaffNavigation();
@@ -75,7 +75,7 @@ export function SalonScreen() {
           <ListRow
             icon="credit-card"
             title={t('pages.Payouts')}
-            subtitle={t(`payouts.${salon.payoutStatus}`)}
+            subtitle={t(`memberships:payouts.status.${salon.payoutStatus}`)}
             onPress={() => navigation.navigate('Payouts')}
           />
         )}
