@@ -54,6 +54,7 @@ export class Schedule {
   private readonly days = new Map<number, BarberDay[]>();
   private readonly appointmentsByDay = new Map<number, Hold[]>();
   private readonly blocks: Hold[] = [];
+  private readonly shiftsByWeekday: Range[][][] = [];
 
   constructor(private readonly source: ScheduleSource) {
     this.timeZone = source.salon.timeZone;
@@ -95,21 +96,16 @@ export class Schedule {
   }
 
   private buildDay(dayNumber: number): BarberDay[] {
-    const { salon, staff } = this.source;
     const date = dateOfDayNumber(dayNumber);
-    const weekday = weekdayOf(date);
     const wholeDay = rangeOfDates(date, date, this.timeZone);
     const holds = [
       ...this.blocks.filter((block) => overlaps(block, wholeDay)),
       ...(this.appointmentsByDay.get(dayNumber) ?? []),
     ];
-    return staff.map((barber) => ({
+    const shifts = this.shiftsOn(weekdayOf(date));
+    return this.source.staff.map((barber, index) => ({
       barber,
-      working: workingMinutesOn(
-        salon.openingHours,
-        barber.workingHours,
-        weekday,
-      ).map(({ start, end }) => ({
+      working: (shifts[index] ?? []).map(({ start, end }) => ({
         start: instantAt(date, start, this.timeZone),
         end: instantAt(date, end, this.timeZone),
       })),
@@ -117,5 +113,13 @@ export class Schedule {
         ({ staffId }) => staffId === null || staffId === barber.id,
       ),
     }));
+  }
+
+  /** Each barber's working minutes, which are the same every week. */
+  private shiftsOn(weekday: number): Range[][] {
+    const { salon, staff } = this.source;
+    return (this.shiftsByWeekday[weekday] ??= staff.map(({ workingHours }) =>
+      workingMinutesOn(salon.openingHours, workingHours, weekday),
+    ));
   }
 }

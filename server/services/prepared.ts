@@ -1,11 +1,24 @@
+import { PgDatabase, PgDialect, type PgSession } from 'drizzle-orm/pg-core';
 import type { Db } from '../context';
 
-/** Builds a query once for each database, since Drizzle's builder costs as much as a short query. */
-export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
-  const queries = new WeakMap<Db, Query>();
-  return (db) => {
-    const query = queries.get(db) ?? build(db);
-    queries.set(db, query);
-    return query;
+/**
+ * Builds a query once, since Drizzle's builder costs as much as running a short
+ * one. Drizzle ties a prepared query to one session, and every transaction has
+ * its own, so the query is built on a recorder and handed to each of them.
+ */
+export function prepared<Query extends object>(
+  build: (db: Db) => Query,
+): (db: Db) => Query {
+  let recipe: Parameters<PgSession['prepareQuery']>;
+  const notes = {};
+  const recorder = {
+    prepareQuery(...given: typeof recipe) {
+      recipe = given;
+      // Drizzle notes on the result which joins can be null.
+      return Object.defineProperty(notes, 'setToken', { value: () => notes });
+    },
   };
+  const dialect = new PgDialect({ casing: 'snake_case' });
+  const noted = build(new PgDatabase(dialect, recorder as never, undefined));
+  return (db) => Object.assign(db._.session.prepareQuery(...recipe), noted);
 }

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context, Db } from '../context';
 import { found } from '../errors';
 import { salons } from '../models';
+import { prepared } from './prepared';
 
 export type SalonRow = typeof salons.$inferSelect;
 
@@ -27,6 +28,15 @@ export class NoChange<Result> {
   constructor(readonly result: Result) {}
 }
 
+const lockSalon = prepared((db) =>
+  db
+    .update(salons)
+    .set({ revision: sql`${salons.revision} + 1` })
+    .where(eq(salons.id, sql.placeholder('salonId')))
+    .returning()
+    .prepare('lock_salon'),
+);
+
 /**
  * Every write to a salon goes through here. Raising the revision takes the
  * salon's row lock, so its changes run one at a time and cannot deadlock.
@@ -38,7 +48,7 @@ export async function changeSalon<Result>(
 ): Promise<Result> {
   try {
     const result = await context.db.transaction(async (tx) => {
-      const salon = await lockSalon(tx, salonId);
+      const salon = found(await lockSalon(tx).execute({ salonId }));
       const outcome = await work({ tx, salon, now: context.clock.now() });
       if (outcome instanceof NoChange) throw outcome;
       return outcome;
@@ -50,14 +60,4 @@ export async function changeSalon<Result>(
     if (thrown instanceof NoChange) return thrown.result;
     throw thrown;
   }
-}
-
-async function lockSalon(tx: Db, salonId: string) {
-  return found(
-    await tx
-      .update(salons)
-      .set({ revision: sql`${salons.revision} + 1` })
-      .where(eq(salons.id, salonId))
-      .returning(),
-  );
 }

@@ -1,4 +1,4 @@
-import { and, eq, type Column } from 'drizzle-orm';
+import { and, eq, type Column, type Placeholder } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { Refusal, found } from '../../errors';
 import { appointments } from '../../models';
@@ -32,8 +32,8 @@ export function refuseIf(code: Refusal['code'] | null): void {
 
 export const ofSalon = (
   table: { id: Column; salonId: Column },
-  salonId: string,
-  id: string,
+  salonId: string | Placeholder,
+  id: string | Placeholder,
 ) => and(eq(table.id, id), eq(table.salonId, salonId));
 
 export async function findBooking(db: Db, place: Place, id: string) {

@@ -20,6 +20,7 @@ import type { MembershipRow } from '../membership-record';
 import { earlierResult, fingerprintOf, insertedOnce } from '../request-key';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 import { claimSlot } from './claim-slot';
+import { byKey, insertBooking } from './insert';
 import {
   findMembership,
   findService,
@@ -49,11 +50,7 @@ async function findEarlier(
   input: BookingInput,
 ) {
   if (!requestKey) return undefined;
-  const sameKey = eq(appointments.requestKey, requestKey);
-  return earlierResult(
-    await tx.select().from(appointments).where(sameKey),
-    input,
-  );
+  return earlierResult(await byKey(tx).execute({ requestKey }), input);
 }
 
 export async function book(
@@ -85,28 +82,24 @@ export async function book(
   if (isClient && !membership) await checkPending(change, clientProfileId);
 
   const booking = insertedOnce(
-    await tx
-      .insert(appointments)
-      .values({
-        salonId: salon.id,
-        clientProfileId,
-        staffId,
-        serviceId: service.id,
-        startAt: input.startAt,
-        endAt: toIso(start + service.durationMin * MINUTE),
-        priceMinor: service.priceMinor,
-        status: isClient ? 'pending' : 'confirmed',
-        membershipId: membership?.id ?? null,
-        visitState: membership ? 'reserved' : null,
-        source: isClient ? 'client' : 'staff',
-        requestKey,
-        requestFingerprint: requestKey && fingerprintOf(input),
-        announcedAt: toIso(now),
-        createdAt: toIso(now),
-        updatedAt: toIso(now),
-      })
-      .onConflictDoNothing({ target: appointments.requestKey })
-      .returning(),
+    await insertBooking(tx, {
+      salonId: salon.id,
+      clientProfileId,
+      staffId,
+      serviceId: service.id,
+      startAt: input.startAt,
+      endAt: toIso(start + service.durationMin * MINUTE),
+      priceMinor: service.priceMinor,
+      status: isClient ? 'pending' : 'confirmed',
+      membershipId: membership?.id ?? null,
+      visitState: membership ? 'reserved' : null,
+      source: isClient ? 'client' : 'staff',
+      requestKey,
+      requestFingerprint: requestKey && fingerprintOf(input),
+      announcedAt: toIso(now),
+      createdAt: toIso(now),
+      updatedAt: toIso(now),
+    }),
   );
   await followUp(change, [{ before: undefined, after: booking }], {
     ...actorOf(place),

@@ -1,5 +1,5 @@
 /** The records that a request names. Those of another salon are not found. */
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { found } from '../../errors';
 import {
@@ -9,18 +9,32 @@ import {
   services,
 } from '../../models';
 import { placeIn, type Caller } from '../access';
+import { prepared } from '../prepared';
 import type { SalonChange } from '../salon-change';
 import { ofSalon } from './access';
 
 export type ServiceRow = typeof services.$inferSelect;
 
+const WANTED = [sql.placeholder('salonId'), sql.placeholder('id')] as const;
+
+const serviceQuery = prepared((db) =>
+  db
+    .select()
+    .from(services)
+    .where(ofSalon(services, ...WANTED))
+    .prepare('service'),
+);
+
+const erasureQuery = prepared((db) =>
+  db
+    .select({ erasedAt: clientProfiles.erasedAt })
+    .from(clientProfiles)
+    .where(ofSalon(clientProfiles, ...WANTED))
+    .prepare('erasure'),
+);
+
 export const findService = async ({ tx, salon }: SalonChange, id: string) =>
-  found(
-    await tx
-      .select()
-      .from(services)
-      .where(ofSalon(services, salon.id, id)),
-  );
+  found(await serviceQuery(tx).execute({ salonId: salon.id, id }));
 
 export const findMembership = async (
   { tx, salon }: SalonChange,
@@ -35,14 +49,9 @@ export const findMembership = async (
       )
     : null;
 
-export async function isErased({ tx, salon }: SalonChange, clientId: string) {
-  const { erasedAt } = found(
-    await tx
-      .select({ erasedAt: clientProfiles.erasedAt })
-      .from(clientProfiles)
-      .where(ofSalon(clientProfiles, salon.id, clientId)),
-  );
-  return erasedAt !== null;
+export async function isErased({ tx, salon }: SalonChange, id: string) {
+  const rows = await erasureQuery(tx).execute({ salonId: salon.id, id });
+  return found(rows).erasedAt !== null;
 }
 
 /** The caller's place in the salon of an appointment. */

@@ -46,7 +46,7 @@ const holdFields = (
   staffId: table.staffId,
   start: millisOf(table.startAt),
   end: millisOf(table.endAt),
-  kind: sql.raw(`'${kind}'`),
+  kind: sql.raw(`'"${kind}"'`),
 });
 
 const scheduleQuery = prepared((db) => {

@@ -26,6 +26,8 @@ import { readSalon } from './read-salon';
 const { id, salonId, userId, role, name, serviceIds, workingHours, active } =
   staffMembers;
 
+const shown = calendarColumns(sql.placeholder('now'));
+
 // One statement, so that the revision and the lists are of the same moment.
 const calendarQuery = prepared((db) =>
   db
@@ -36,7 +38,7 @@ const calendarQuery = prepared((db) =>
         TEAM,
       ),
       appointments: jsonRows(
-        calendarColumns(sql.placeholder('now')),
+        { ...shown, needsAttention: sql`${shown.needsAttention}::text` },
         sql`${appointments}
           join ${clientProfiles} on ${ITS_CLIENT}
           join ${services} on ${ITS_SERVICE}
