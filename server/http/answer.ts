@@ -20,7 +20,8 @@ export function answer(
   response.setHeader(SERVER_TIME_HEADER, toIso(clock.now()));
   if (status === 204) return void response.end();
   const text = value instanceof JsonText ? value.text : JSON.stringify(value);
+  const bytes = Buffer.from(text);
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  response.setHeader('Content-Length', Buffer.byteLength(text));
-  response.end(text);
+  response.setHeader('Content-Length', bytes.length);
+  response.end(bytes);
 }

@@ -4,8 +4,9 @@ import { Router } from 'express';
 import staticGzip from 'express-static-gzip';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\./;
+const FILE_NAME = /\.(js|css|json|map|png|ico|svg|ttf|txt)$/;
 
-/** Serves the web build, precompressed. Every path without a file is a screen of the app. */
+/** Serves the web build, precompressed. Any other path is a screen of the app. */
 export function webApp(folder: string): Router {
   const router = Router();
   if (!existsSync(join(folder, 'index.html'))) return router;
@@ -23,7 +24,8 @@ export function webApp(folder: string): Router {
         ),
     },
   });
-  return router.use(files).get(/^[^.]*$/, (request, response, next) => {
+  return router.use(files).get(/./, (request, response, next) => {
+    if (FILE_NAME.test(request.path)) return next();
     request.url = '/index.html';
     files(request, response, next);
   });

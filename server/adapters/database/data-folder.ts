@@ -20,7 +20,8 @@ const initdb = (...args: string[]) =>
     { encoding: 'buffer', maxBuffer: Infinity },
   );
 
-export const emptyDatabase = async () => new Blob([(await initdb()).stdout]);
+export const emptyDatabase = async () =>
+  new Blob([(await initdb()).stdout], { type: 'application/gzip' });
 
 function syncPath(path: string): void {
   // Windows syncs only a file that is open for writing.

@@ -1,0 +1,77 @@
+import { endpoints, errorBody } from '@barbershop/core';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { ACCESS } from '../test/access-table';
+import { inputMaker } from '../test/arbitrary-input';
+import { brokenInvariants } from '../test/invariants';
+import { useStandIn } from '../test/stand-in';
+import { readTables, restoreTables } from '../test/tables';
+import { twoSalons } from '../test/two-salons';
+
+const RUNS = Number(process.env.PROPERTY_RUNS ?? 60);
+
+const standIn = useStandIn();
+let world;
+
+/** Built once and put back for each test, with the key that signed its tokens. */
+async function enterWorld() {
+  const { api, context } = standIn;
+  world ??= {
+    ...(await twoSalons(api)),
+    tables: await readTables(context.db),
+    signingKey: context.signingKey,
+  };
+  context.signingKey = world.signingKey;
+  await restoreTables(context.db, world.tables);
+}
+
+function requestsFor(endpoint, rule) {
+  const { itemId, query, body } = rule.request(world.ids, world);
+  const inputOf = inputMaker(Object.values(world.ids));
+  return fc.record({
+    caller: fc.constantFrom(...rule.callers),
+    path: fc.constant(
+      endpoint.path.replace(/:\w+/g, (name) =>
+        name === ':salonId' ? world.ids.salon : itemId,
+      ),
+    ),
+    query: inputOf(endpoint.query, query),
+    body: inputOf(endpoint.body, body),
+  });
+}
+
+async function expectAnswered(endpoint, { caller, path, query = {}, body }) {
+  const texts = Object.entries(query).map(([name, value]) => [
+    name,
+    typeof value === 'string' ? value : JSON.stringify(value),
+  ]);
+  const signal = endpoint.longPoll && AbortSignal.timeout(100);
+  const answer = await standIn.api
+    .as(world.tokens[caller])
+    .send(endpoint.method, `${path}?${new URLSearchParams(texts)}`, body, {
+      signal,
+    })
+    .catch((error) => void expect(error.name).toBe('TimeoutError'));
+  if (!answer) return;
+  expect(answer.status).toBeLessThan(500);
+  const schema = answer.status < 300 ? endpoint.response : errorBody;
+  schema?.parse(answer.body);
+}
+
+const takingInput = Object.keys(endpoints).filter(
+  (name) => endpoints[name].query || endpoints[name].body,
+);
+
+it.each(takingInput)('%s answers any input without failing', async (name) => {
+  await enterWorld();
+  const endpoint = endpoints[name];
+  const rules = [ACCESS[name]].flat();
+  await fc.assert(
+    fc.asyncProperty(
+      fc.oneof(...rules.map((rule) => requestsFor(endpoint, rule))),
+      (request) => expectAnswered(endpoint, request),
+    ),
+    { numRuns: RUNS, endOnFailure: true },
+  );
+  expect(await brokenInvariants(standIn.context.db)).toEqual([]);
+});
