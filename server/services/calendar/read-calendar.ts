@@ -67,8 +67,7 @@ export async function readCalendar(
       now: toIso(clock.now()),
     }),
   );
-  const members = Object.entries(parts).map(
-    ([name, json]) => `"${name}":${json}`,
+  return new JsonText(
+    `{"revision":${parts.revision},"staff":${parts.staff},"appointments":${parts.appointments},"blocks":${parts.blocks}}`,
   );
-  return new JsonText(`{${members.join(',')}}`);
 }
