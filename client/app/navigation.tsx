@@ -68,6 +68,8 @@ export function useTabOptions(
       lineHeight: 16,
     },
     tabBarBadgeStyle: {
+      top: -4,
+      end: wide ? -12 : -8,
       fontFamily: fonts.bold,
       fontSize: 11,
       color: colors.title,

@@ -7,9 +7,8 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const gapOf = (gap: NonNullable<Props['gap']>) => ({
-  gap: gap === 'none' ? 0 : space[gap],
-});
+const gapOf = (gap: NonNullable<Props['gap']>) =>
+  gap !== 'none' && { gap: space[gap] };
 
 export function Stack({ gap = 'md', grow, style, ...props }: Props) {
   return <View {...props} style={[gapOf(gap), grow && styles.grow, style]} />;

@@ -1,5 +1,12 @@
 import type { Endpoint, RequestOf, ResponseOf } from '@barbershop/core';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
 import { onWake } from '@/services/wake-events';
 import { baseQuery } from '@/store/api/base';
@@ -7,8 +14,15 @@ import { useOnline } from './use-online';
 
 const RETRY_MS = 2000;
 
+const isInForeground = () => AppState.currentState !== 'background';
+
+function onAppStateChange(listener: () => void) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
 /**
- * Holds one request open at a time while the app is online. `requestAfter` gets
+ * Holds one request open at a time while the app is online and in view. `requestAfter` gets
  * the previous answer, which outlives a lost connection so that nothing is missed.
  * It goes around RTK Query, which delays invalidation while any request is open.
  */
@@ -24,6 +38,8 @@ export function useLongPoll<E extends Endpoint>(
   const online = useOnline();
   const last = useRef<ResponseOf<E>>(undefined);
   const [wakes, setWakes] = useState(0);
+  // A browser gives a host six connections, which a few hidden tabs would use up.
+  const inForeground = useSyncExternalStore(onAppStateChange, isInForeground);
 
   const ask = useEffectEvent((signal: AbortSignal) =>
     baseQuery(
@@ -40,7 +56,7 @@ export function useLongPoll<E extends Endpoint>(
   useEffect(() => onWake(() => setWakes((count) => count + 1)), []);
 
   useEffect(() => {
-    if (!online) return;
+    if (!online || !inForeground) return;
     const stop = new AbortController();
     let retry: ReturnType<typeof setTimeout> | undefined;
     async function poll() {
@@ -58,5 +74,5 @@ export function useLongPoll<E extends Endpoint>(
       stop.abort();
       clearTimeout(retry);
     };
-  }, [online, wakes]);
+  }, [online, inForeground, wakes]);
 }

@@ -15,6 +15,10 @@ export const colors = {
   onAccent: '#FFFFFF',
   badge: '#F59E0B',
   now: '#B91C1C',
+  /** Off hours. The hour lines show through it. */
+  shade: 'rgba(107, 114, 128, 0.1)',
+  /** Fades the grid under a drag. */
+  veil: 'rgba(255, 255, 255, 0.55)',
   scrim: 'rgba(17, 24, 39, 0.45)',
   /** Panels and outlines on the welcome gradient. */
   glass: 'rgba(17, 24, 39, 0.25)',

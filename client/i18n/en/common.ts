@@ -48,6 +48,6 @@ export const common = {
   minutes: '{{count}} min',
   visits_one: '{{count}} visit',
   visits_other: '{{count}} visits',
-  visitsLeft: '{{left}} of {{total}} left',
+  visitsLeft: '{{left, number}} of {{total, number}} left',
   payInSalon: 'Pay in salon',
 } as const;

@@ -53,6 +53,6 @@ export const common: Polish<typeof english> = {
   visits_few: '{{count}} wizyty',
   visits_many: '{{count}} wizyt',
   visits_other: '{{count}} wizyty',
-  visitsLeft: 'Zostało {{left}} z {{total}}',
+  visitsLeft: 'Zostało {{left, number}} z {{total, number}}',
   payInSalon: 'Płatność w salonie',
 };

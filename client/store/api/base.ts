@@ -3,6 +3,7 @@ import { createAction } from '@reduxjs/toolkit';
 import {
   createApi,
   type BaseQueryApi,
+  type BaseQueryFn,
   type CombinedState,
   type EndpointBuilder,
   type EndpointDefinitions,
@@ -65,8 +66,10 @@ type Tag = (typeof TAGS)[number];
 export type CacheState = CombinedState<EndpointDefinitions, Tag, 'api'>;
 export const cacheRestored = createAction<CacheState>('cache/restored');
 
+type BaseQuery = BaseQueryFn<ApiCall, unknown, ApiError>;
+
 export const api = createApi({
-  baseQuery,
+  baseQuery: baseQuery as BaseQuery,
   tagTypes: TAGS,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: 30,
@@ -76,7 +79,7 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
-type Builder = EndpointBuilder<typeof baseQuery, Tag, 'api'>;
+type Builder = EndpointBuilder<BaseQuery, Tag, 'api'>;
 
 /** A request with nothing required in it can be left out. */
 type Arg<E extends Endpoint> =

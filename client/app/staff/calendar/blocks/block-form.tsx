@@ -1,0 +1,133 @@
+import {
+  LIMITS,
+  MINUTES_PER_DAY,
+  clockOfMinute,
+  minuteOfClock,
+} from '@barbershop/core';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Chip, ChipGroup } from '@/components/chip';
+import { Notice } from '@/components/notice';
+import { TextField } from '@/components/text-field';
+import { TimeField } from '@/components/time-field';
+import { Toggle } from '@/components/toggle';
+import { BarberChips } from '../barber-chips';
+import { useTeam } from '../data/use-team';
+import { DateField } from '../date-field';
+import type { BlockDraft } from './use-block-draft';
+
+export function BlockFields({
+  draft: { values, change, typeNote, isNew },
+}: {
+  draft: BlockDraft;
+}) {
+  const { t } = useTranslation('calendar');
+  const { isOwner } = useTeam();
+  const presets = [
+    { note: t('block.presets.break'), allDay: false },
+    { note: t('block.presets.dayOff'), allDay: true },
+    ...(isOwner
+      ? [{ note: t('block.presets.holiday'), allDay: true, staffId: null }]
+      : []),
+  ];
+
+  /** The end follows the start, so that the block keeps its length. */
+  function moveStart(from: string) {
+    if (values.fromDate !== values.toDate) return change({ from });
+    const end =
+      minuteOfClock(from) +
+      Math.max(
+        minuteOfClock(values.to) - minuteOfClock(values.from),
+        LIMITS.slotStepMin,
+      );
+    change({ from, to: clockOfMinute(Math.min(end, MINUTES_PER_DAY)) });
+  }
+
+  function moveFirstDay(fromDate: string) {
+    const endFollows =
+      values.fromDate === values.toDate || fromDate > values.toDate;
+    change({ fromDate, toDate: endFollows ? fromDate : values.toDate });
+  }
+
+  return (
+    <>
+      {isNew && (
+        <ChipGroup label={t('block.kind')}>
+          {presets.map((preset) => (
+            <Chip
+              key={preset.note}
+              label={preset.note}
+              selected={preset.note === values.note}
+              onPress={() => change(preset)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      <BarberChips
+        selectedId={values.staffId}
+        onSelect={(staffId) => change({ staffId })}
+        nobody={{
+          label: t('block.wholeSalon'),
+          onSelect: () => change({ staffId: null }),
+        }}
+      />
+      <Toggle
+        label={t('block.allDay')}
+        value={values.allDay}
+        onChange={(allDay) => change({ allDay })}
+      />
+      <DateField
+        label={t('block.fromDate')}
+        value={values.fromDate}
+        onChange={moveFirstDay}
+        beside={
+          !values.allDay && (
+            <TimeField
+              label={t('block.from')}
+              value={values.from}
+              onChange={moveStart}
+            />
+          )
+        }
+      />
+      <DateField
+        label={t('block.toDate')}
+        value={values.toDate}
+        isEnabled={(date) => date >= values.fromDate}
+        onChange={(toDate) => change({ toDate })}
+        beside={
+          !values.allDay && (
+            <TimeField
+              isEnd
+              label={t('block.to')}
+              value={values.to}
+              onChange={(to) => change({ to })}
+            />
+          )
+        }
+      />
+      <TextField
+        label={t('block.note')}
+        hint={t('block.noteHint')}
+        value={values.note}
+        onChangeText={typeNote}
+      />
+    </>
+  );
+}
+
+export function BlockFooter({ draft }: { draft: BlockDraft }) {
+  const { t } = useTranslation(['calendar', 'common']);
+  return (
+    <>
+      <Notice message={draft.message} />
+      <Button
+        label={t(draft.isNew ? 'block.create' : 'common:actions.save')}
+        needsConnection
+        busy={draft.busy}
+        disabled={!draft.canSave}
+        onPress={draft.save}
+      />
+    </>
+  );
+}

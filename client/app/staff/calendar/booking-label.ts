@@ -1,0 +1,37 @@
+import {
+  clockOfMinute,
+  type CalendarAppointment,
+  type Range,
+} from '@barbershop/core';
+import type { TFunction } from 'i18next';
+
+export type CalendarT = TFunction<['calendar', 'common']>;
+
+export const clocksOf = ({ start, end }: Range) =>
+  `${clockOfMinute(start)}–${clockOfMinute(end)}`;
+
+/** "Marek Wójcik" is "Marek W." where there is little room. */
+export function shortName(name: string): string {
+  const [first = '', ...rest] = name.split(' ');
+  const [initial] = rest.at(-1) ?? '';
+  return initial ? `${first} ${initial}.` : first;
+}
+
+/** All that colour and icons say about a booking, for a screen reader. */
+export function bookingLabel(
+  t: CalendarT,
+  booking: CalendarAppointment,
+  times: string,
+  barber: string,
+): string {
+  return [
+    booking.clientName,
+    booking.serviceName,
+    t('withBarber', { when: times, barber }),
+    t(`common:status.${booking.status}`),
+    booking.membershipId && t('onMembership'),
+    booking.needsAttention && t('needsAttention'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

@@ -1,0 +1,12 @@
+import type { AppointmentChange, CalendarAppointment } from '@barbershop/core';
+import type { ReactNode } from 'react';
+
+/** A page that asks for the details of one action on a booking. */
+export interface PageProps<Change extends AppointmentChange> {
+  booking: CalendarAppointment;
+  /** Why the last try failed, shown above the button. */
+  notices?: ReactNode;
+  busy?: boolean;
+  onSubmit: (change: Change) => void;
+  onClose: () => void;
+}

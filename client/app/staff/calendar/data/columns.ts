@@ -1,0 +1,114 @@
+/** Cuts the calendar into columns: one barber on one day, in minutes on the salon's clock. */
+import {
+  MINUTE,
+  MINUTES_PER_DAY,
+  minuteAt,
+  minutesOn,
+  overlaps,
+  rangeOf,
+  rangeOfDates,
+  weekdayOf,
+  workingMinutesOn,
+  type Block,
+  type Calendar,
+  type CalendarAppointment,
+  type Range,
+  type Salon,
+  type StaffMember,
+} from '@barbershop/core';
+import { takesBookings } from './use-team';
+
+export interface Timed<Record> extends Range {
+  record: Record;
+}
+
+export interface Column {
+  key: string;
+  date: string;
+  barber: StaffMember;
+  salonIsOpen: boolean;
+  working: Range[];
+  /** In time order, without the cancelled ones. */
+  bookings: Timed<CalendarAppointment>[];
+  cancelled: Timed<CalendarAppointment>[];
+  blocks: Timed<Block>[];
+}
+
+function minutesWithin(day: Range, { start, end }: Range, zone: string): Range {
+  const first = start <= day.start ? 0 : minuteAt(start, zone);
+  const last = end >= day.end ? MINUTES_PER_DAY : minuteAt(end, zone);
+  // In the hour that a clock change repeats, the end can read earlier than the start.
+  return {
+    start: first,
+    end: last > first ? last : first + (end - start) / MINUTE,
+  };
+}
+
+export function columnsOn(
+  date: string,
+  barbers: StaffMember[],
+  calendar: Calendar,
+  salon: Salon,
+): Column[] {
+  const day = rangeOfDates(date, date, salon.timeZone);
+  const weekday = weekdayOf(date);
+  const within = <Record extends { startAt: string; endAt: string }>(
+    records: Record[],
+  ) =>
+    records
+      .filter((record) => overlaps(rangeOf(record), day))
+      .map((record) => ({
+        ...minutesWithin(day, rangeOf(record), salon.timeZone),
+        record,
+      }))
+      .sort((a, b) => a.start - b.start);
+  const bookings = within(calendar.appointments);
+  const blocks = within(calendar.blocks);
+
+  return barbers.map((barber) => {
+    const own = bookings.filter(({ record }) => record.staffId === barber.id);
+    return {
+      key: `${date}/${barber.id}`,
+      date,
+      barber,
+      salonIsOpen: minutesOn(salon.openingHours, weekday).length > 0,
+      working: barber.active
+        ? workingMinutesOn(salon.openingHours, barber.workingHours, weekday)
+        : [],
+      bookings: own.filter(({ record }) => record.status !== 'cancelled'),
+      cancelled: own.filter(({ record }) => record.status === 'cancelled'),
+      blocks: blocks.filter(
+        ({ record }) => record.staffId === null || record.staffId === barber.id,
+      ),
+    };
+  });
+}
+
+/** A barber who has left keeps a column in the weeks that hold their bookings. */
+export function barbersIn({ staff, appointments }: Calendar): StaffMember[] {
+  const booked = new Set(
+    appointments
+      .filter(({ status }) => status !== 'cancelled')
+      .map(({ staffId }) => staffId),
+  );
+  return staff.filter(
+    (member) => takesBookings(member) || booked.has(member.id),
+  );
+}
+
+const USUAL_DAY = { start: 9 * 60, end: 18 * 60 };
+
+/** The same on every day of the week, so that changing the day keeps the scroll position. */
+export function hoursShown(salon: Salon, columns: Column[]): Range {
+  const ranges = [
+    ...[1, 2, 3, 4, 5, 6, 7].flatMap((weekday) =>
+      minutesOn(salon.openingHours, weekday),
+    ),
+    ...columns.flatMap((column) => column.bookings),
+  ];
+  if (ranges.length === 0) ranges.push(USUAL_DAY);
+  return {
+    start: Math.floor(Math.min(...ranges.map(({ start }) => start)) / 60),
+    end: Math.ceil(Math.max(...ranges.map(({ end }) => end)) / 60),
+  };
+}

@@ -1,0 +1,45 @@
+import {
+  Schedule,
+  holdOf,
+  isOpen,
+  mondayOf,
+  shiftDate,
+  type Calendar,
+  type Salon,
+} from '@barbershop/core';
+import { useMemo } from 'react';
+import { useSalon } from '@/hooks/use-account';
+import { calendarApi } from '@/store/api/calendar';
+
+/** Fetches the week around `date`, and keeps it current for as long as it is in use. */
+export function useCalendarWeek(date: string) {
+  const from = mondayOf(date);
+  return calendarApi.useGetCalendarQuery({
+    salonId: useSalon().id,
+    query: { from, to: shiftDate(from, 6) },
+  });
+}
+
+export const scheduleOf = (
+  salon: Salon,
+  { staff, appointments, blocks }: Calendar,
+) =>
+  new Schedule({
+    salon,
+    staff,
+    holds: [
+      ...appointments
+        .filter(isOpen)
+        .map((booking) => holdOf(booking, 'appointment')),
+      ...blocks.map((block) => holdOf(block, 'block')),
+    ],
+  });
+
+/** What the slot check needs, so that the app can answer before the server does. */
+export function useSchedule(calendar: Calendar | undefined) {
+  const salon = useSalon();
+  return useMemo(
+    () => calendar && scheduleOf(salon, calendar),
+    [salon, calendar],
+  );
+}

@@ -1,0 +1,35 @@
+import type { Service, StaffMember } from '@barbershop/core';
+import { useSalon } from '@/hooks/use-account';
+import { salonsApi } from '@/store/api/salons';
+
+const NONE: never[] = [];
+
+export function useServices(): Service[] {
+  return (
+    salonsApi.useListServicesQuery({ salonId: useSalon().id }).data?.items ??
+    NONE
+  );
+}
+
+/** An owner who does not cut hair has no services or no hours, and so no column. */
+export const takesBookings = (member: StaffMember) =>
+  member.active &&
+  member.serviceIds.length > 0 &&
+  member.workingHours.length > 0;
+
+export function useTeam() {
+  const salon = useSalon();
+  const team: StaffMember[] =
+    salonsApi.useListStaffQuery({ salonId: salon.id }).data?.items ?? NONE;
+  const isOwner = salon.myRole === 'owner';
+  return {
+    isOwner,
+    /** The barbers whose time the user may book and block. */
+    barbers: team.filter(
+      (member) =>
+        takesBookings(member) && (isOwner || member.id === salon.myStaffId),
+    ),
+    nameOf: (staffId: string) =>
+      team.find(({ id }) => id === staffId)?.name ?? '',
+  };
+}

@@ -1,0 +1,108 @@
+import type {
+  Block,
+  CalendarAppointment,
+  Place,
+  Workload,
+} from '@barbershop/core';
+import { useTranslation } from 'react-i18next';
+import { MonthPicker } from '@/components/month-picker';
+import { Sheet } from '@/components/sheet';
+import { BlockSheet } from './blocks/block-sheet';
+import { BookingSheet } from './booking/booking-sheet';
+import type { QueueName } from './header/queue-bar';
+import { NewEntrySheet } from './new-booking/new-entry-sheet';
+import { RequestsSheet } from './queues/requests-sheet';
+import { StrandedSheet } from './queues/stranded-sheet';
+import { UnsettledSheet } from './queues/unsettled-sheet';
+import type { CalendarRoute } from './use-calendar-route';
+
+/** What is known when a new booking is started. */
+export interface Draft {
+  date: string;
+  /** Left out for the + button, which takes the next free place. */
+  place?: Place;
+  clientId?: string;
+}
+
+export type Panel =
+  | { kind: QueueName | 'month' }
+  | {
+      kind: 'booking';
+      id: string;
+      seen?: CalendarAppointment;
+      from?: QueueName;
+    }
+  | { kind: 'new'; draft: Draft }
+  | { kind: 'block'; block: Block };
+
+interface Props {
+  panel: Panel;
+  route: CalendarRoute;
+  workload: Workload | undefined;
+  onChange: (panel: Panel | null) => void;
+  /** Goes to a booking's day and scrolls to it. */
+  onShow: (
+    booking: Pick<CalendarAppointment, 'id' | 'startAt' | 'staffId'>,
+  ) => void;
+}
+
+/** The one sheet, or side panel, that is open over the calendar. */
+export function OpenPanel({ panel, route, workload, onChange, onShow }: Props) {
+  const { t } = useTranslation('calendar');
+  const onClose = () => onChange(null);
+  const onBlocked = (strandsBookings: boolean) =>
+    onChange(strandsBookings ? { kind: 'stranded' } : null);
+  const openFrom = (from: QueueName) => (booking: CalendarAppointment) => {
+    onShow(booking);
+    onChange({ kind: 'booking', id: booking.id, seen: booking, from });
+  };
+
+  switch (panel.kind) {
+    case 'booking': {
+      const { id, seen, from } = panel;
+      return (
+        <BookingSheet
+          key={id}
+          {...{ id, seen, onClose }}
+          onBack={from && (() => onChange({ kind: from }))}
+          onLocated={onShow}
+        />
+      );
+    }
+    case 'new':
+      return (
+        <NewEntrySheet
+          draft={panel.draft}
+          onClose={onClose}
+          onBooked={onShow}
+          onBlocked={onBlocked}
+        />
+      );
+    case 'block':
+      return (
+        <BlockSheet block={panel.block} onClose={onClose} onSaved={onBlocked} />
+      );
+    case 'requests':
+      return <RequestsSheet onClose={onClose} onOpen={openFrom('requests')} />;
+    case 'unsettled':
+      return (
+        <UnsettledSheet onClose={onClose} onOpen={openFrom('unsettled')} />
+      );
+    case 'stranded':
+      return <StrandedSheet onClose={onClose} />;
+    case 'month':
+      return (
+        <Sheet title={t('header.goToDate')} onClose={onClose}>
+          <MonthPicker
+            selected={route.date}
+            today={route.today}
+            isMarked={(date) => Boolean(workload?.requestsByDate[date])}
+            onSelect={(date) => {
+              onClose();
+              route.go({ date });
+            }}
+          />
+        </Sheet>
+      );
+  }
+}

@@ -1,0 +1,40 @@
+import {
+  intersectRanges,
+  mergeRanges,
+  subtractRanges,
+  totalLength,
+  type AppointmentStatus,
+} from '@barbershop/core';
+import type { Column } from '../data/columns';
+
+/** The minutes that a barber has on offer: their hours, less their blocks. */
+export const offeredIn = ({ working, blocks }: Column) =>
+  subtractRanges(working, blocks);
+
+/** How full a barber's days are, from 0 to 100. */
+export function percentFull(columns: Column[]): number {
+  let [offered, booked] = [0, 0];
+  for (const column of columns) {
+    offered += totalLength(offeredIn(column));
+    booked += totalLength(
+      intersectRanges(offeredIn(column), mergeRanges(column.bookings)),
+    );
+  }
+  return offered === 0 ? 0 : Math.round((100 * booked) / offered);
+}
+
+// Pending comes last, so that it is drawn on top.
+const DRAWN: AppointmentStatus[] = [
+  'no_show',
+  'completed',
+  'confirmed',
+  'pending',
+];
+
+/** Back-to-back bookings of one status make one stretch of the load bar. */
+export const stretchesOf = ({ bookings }: Column) =>
+  DRAWN.flatMap((status) =>
+    mergeRanges(bookings.filter(({ record }) => record.status === status)).map(
+      (range) => ({ ...range, status }),
+    ),
+  );

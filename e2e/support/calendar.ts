@@ -1,0 +1,136 @@
+/** Drives the calendar as a person does: by what is on the screen, with a finger or a mouse. */
+import { expect } from '@playwright/test';
+import { succeeds } from '../../server/test/fixtures';
+
+/** The Monday that the browser tests' clock stands on, and the day after it. */
+export const TODAY = '2027-02-01';
+export const TOMORROW = '2027-02-02';
+
+/** A winter time on the salon's clock, as an instant. */
+export const at = (clock, date = TODAY) =>
+  new Date(`${date}T${clock}:00+01:00`).toISOString();
+
+/** A confirmed booking for a new client who has no account, unless `clientProfileId` is given. */
+export const walkIn = (shop, name, startAt, overrides = {}) =>
+  succeeds(
+    shop.owner.api.post('/appointments', {
+      salonId: shop.salon.id,
+      serviceId: shop.cut.id,
+      staffId: shop.a.id,
+      startAt,
+      ...(!overrides.clientProfileId && { newClient: { name } }),
+      ...overrides,
+    }),
+  );
+
+/** A client's own booking, which is pending. */
+export const request = (shop, client, startAt, overrides = {}) =>
+  succeeds(
+    client.api.post('/appointments', {
+      salonId: shop.salon.id,
+      serviceId: shop.cut.id,
+      staffId: shop.a.id,
+      startAt,
+      ...overrides,
+    }),
+  );
+
+export const stored = (shop, { id }) =>
+  succeeds(shop.owner.api.get(`/appointments/${id}`));
+
+export const storedDay = (shop, date = TODAY) =>
+  succeeds(
+    shop.owner.api.get(
+      `/salons/${shop.salon.id}/calendar?from=${date}&to=${date}`,
+    ),
+  );
+
+export const card = (page, clientName) =>
+  page
+    .getByRole('main')
+    .getByRole('button', { name: new RegExp(`^${clientName},`) });
+export const sheet = (page, name?) => page.getByRole('dialog', { name });
+export const button = (scope, name) =>
+  scope.getByRole('button', { name, exact: true });
+export const toast = (page) => page.getByRole('status');
+export const gridScroller = (page) =>
+  page.getByRole('region', { name: 'Time grid' });
+
+const HOUR_HEIGHT = 100;
+
+/** The middle of a quarter hour's row, found from the hour labels and the column on screen. */
+export async function slotPoint(page, barber, clock, date = TODAY) {
+  const [hour, minute] = clock.split(':').map(Number);
+  const column = await page
+    .getByTestId(`column ${date} ${barber}`)
+    .boundingBox();
+  const label = await gridScroller(page)
+    .getByText(`${hour}:00`, { exact: true })
+    .first()
+    .boundingBox();
+  return {
+    x: column.x + column.width / 2,
+    y: label.y + label.height / 2 + ((minute + 7.5) / 60) * HOUR_HEIGHT,
+  };
+}
+
+async function pointerOf(page) {
+  if (await page.evaluate(() => navigator.maxTouchPoints === 0)) {
+    const move = ({ x, y }) => page.mouse.move(x, y);
+    return {
+      move,
+      down: (point) => move(point).then(() => page.mouse.down()),
+      up: () => page.mouse.up(),
+    };
+  }
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type) => (point?) =>
+    browser.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: point ? [point] : [],
+    });
+  return {
+    down: touch('touchStart'),
+    move: touch('touchMove'),
+    up: touch('touchEnd'),
+  };
+}
+
+/** Puts a finger or the mouse down, ready to be moved and lifted. */
+export async function press(page, point) {
+  const pointer = await pointerOf(page);
+  let current = point;
+  await pointer.down(point);
+  return {
+    release: () => pointer.up(),
+    async moveTo(target, steps = 6) {
+      const from = current;
+      for (let step = 1; step <= steps; step++) {
+        current = {
+          x: from.x + ((target.x - from.x) * step) / steps,
+          y: from.y + ((target.y - from.y) * step) / steps,
+        };
+        await pointer.move(current);
+      }
+    },
+  };
+}
+
+export async function hold(page, point) {
+  const held = await press(page, point);
+  await expect(page.getByTestId('hold label')).toBeVisible();
+  return held;
+}
+
+export async function longPress(page, barber, clock, date?) {
+  const held = await hold(page, await slotPoint(page, barber, clock, date));
+  await held.release();
+}
+
+/** Picks up the booking that starts at `from`, and carries it to `to`. Each is `[barber, clock, date?]`. */
+export async function carry(page, from, to) {
+  const target = await slotPoint(page, ...to);
+  const held = await hold(page, await slotPoint(page, ...from));
+  await held.moveTo(target);
+  return held;
+}
