@@ -75,14 +75,12 @@ it.each([
 });
 
 it("is refused past the salon's limit", async () => {
-  await standIn.context.db
-    .insert(services)
-    .values(
-      Array(LIMITS.servicesPerSalon - 3).fill({
-        ...shave,
-        salonId: shop.salon.id,
-      }),
-    );
+  await standIn.context.db.insert(services).values(
+    Array(LIMITS.servicesPerSalon - 3).fill({
+      ...shave,
+      salonId: shop.salon.id,
+    }),
+  );
   expect((await add()).status).toBe(201);
   expect((await add()).body.error.code).toBe('limit_reached');
 });
