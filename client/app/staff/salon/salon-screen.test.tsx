@@ -17,9 +17,13 @@ test('midnight in the time picker closes the day at 24:00', async () => {
   await renderApp({ account: owner, path: '/salon' });
   await press(/Opening hours/);
   if (Platform.OS === 'android') await press('Monday until, 18:00');
-  const picker = screen
-    .UNSAFE_getAllByType(DateTimePicker)
-    .find(({ props }) => props.accessibilityLabel === 'Monday until');
+  const picker = await waitFor(() => {
+    const found = screen
+      .UNSAFE_getAllByType(DateTimePicker)
+      .find(({ props }) => props.accessibilityLabel === 'Monday until');
+    expect(found).toBeDefined();
+    return found;
+  });
   await fireEventAsync(picker, 'valueChange', {}, new Date(2001, 0, 15, 0, 0));
   await press('Copy to all days');
   await press('Save');
