@@ -1,7 +1,6 @@
-import { use, useEffect, useState } from 'react';
+import { memo, use, useEffect, useState } from 'react';
 import { NoData } from '@/components/query-state';
 import { SalonContext, UserContext, useUser } from '@/hooks/use-account';
-import { i18n } from '@/i18n';
 import { onWake } from '@/services/wake-events';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { accountsApi } from '@/store/api/accounts';
@@ -14,7 +13,8 @@ import { CustomerNavigator } from './customer/customer-navigator';
 import { SetupNavigator } from './setup/setup-navigator';
 import { StaffNavigator } from './staff/staff-navigator';
 
-function StaffApp() {
+// Every change in the salon reloads it, which must not redraw the whole app.
+const StaffApp = memo(function StaffApp() {
   const salon = use(SalonContext);
   const { role } = useUser();
   // Set-up goes on for two steps after the salon exists.
@@ -22,7 +22,7 @@ function StaffApp() {
   if (!salon || settingUp)
     return <SetupNavigator onDone={() => setSettingUp(false)} />;
   return <StaffNavigator key={salon.id} />;
-}
+});
 
 /** Loads the account and its salon, and opens the part of the app that is for its role. */
 export function SignedIn() {
@@ -31,7 +31,6 @@ export function SignedIn() {
   const salons = salonsApi.useListMySalonsQuery();
   const chosenId = useAppSelector((state) => state.preferences.salonId);
   const user = me.currentData;
-  const locale = user?.locale;
   const items = salons.currentData?.items ?? [];
   const salon = items.find(({ id }) => id === chosenId) ?? items[0] ?? null;
 
@@ -39,10 +38,6 @@ export function SignedIn() {
   useEffect(() => {
     if (salon && !chosenId) dispatch(preferencesChanged({ salonId: salon.id }));
   }, [dispatch, salon, chosenId]);
-
-  useEffect(() => {
-    if (locale) void i18n.changeLanguage(locale);
-  }, [locale]);
 
   useEffect(
     () => onWake(() => dispatch(api.internalActions.onOnline())),

@@ -1,4 +1,5 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { i18n } from '@/i18n';
 import { accountsApi } from './api/accounts';
 import { api } from './api/base';
 import { serverLost, serverReached } from './connection';
@@ -11,6 +12,9 @@ import { forgetSession } from './session-actions';
 const RETRY_MS = 1500;
 const SAVE_DELAY_MS = 300;
 
+const selectMe = accountsApi.endpoints.getMe.select();
+const localeIn = (state: RootState) => selectMe(state).data?.locale;
+
 export function createEffects() {
   const effects = createListenerMiddleware();
   const listen = effects.startListening.withTypes<RootState, AppDispatch>();
@@ -20,6 +24,15 @@ export function createEffects() {
     effect: async (_, { dispatch }) => {
       dispatch(api.util.resetApiState());
       await forgetSession();
+    },
+  });
+
+  // Outside the screens, so that the crash screen is in the account's language too.
+  listen({
+    predicate: (_, state, before) => localeIn(state) !== localeIn(before),
+    effect: async (_, { getState }) => {
+      const locale = localeIn(getState());
+      if (locale) await i18n.changeLanguage(locale);
     },
   });
 
