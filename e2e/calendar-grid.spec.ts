@@ -192,7 +192,7 @@ test('pending bookings stand out, and are counted on their day and on the tab', 
   await request(shop, client, at('14:00', TOMORROW));
   await openAs(shop.owner);
   await expect(card(page, 'Celina Client')).toHaveAccessibleName(/Pending/);
-  await expect(card(page, 'Celina Client').locator('> div').first()).toHaveCSS(
+  await expect(card(page, 'Celina Client')).toHaveCSS(
     'border-top-style',
     'dashed',
   );
@@ -243,7 +243,7 @@ test('the strip, the arrows, the month and Today get around, with the next day f
   await page.getByRole('button', { name: /choose a date/ }).click();
   const ahead = page.waitForResponse(/calendar\?from=2027-03-01/);
   await page.getByRole('radio', { name: 'Sunday 28 February 2027' }).click();
-  await ahead;
+  await (await ahead).finished();
 
   await api.fault('unreachable');
   await button(page, 'Next week').click();

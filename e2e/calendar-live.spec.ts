@@ -1,4 +1,4 @@
-import { joinAsClient } from '../server/test/fixtures';
+import { everyDay, joinAsClient, succeeds } from '../server/test/fixtures';
 import {
   at,
   button,
@@ -35,6 +35,31 @@ test('a change on one device shows on another, which keeps its place and its she
   await expect(card(page, 'Celina Client')).toHaveAccessibleName(/Confirmed/);
   await expect(sheet(page, 'Being Read')).toBeVisible();
   expect(await gridScroller(page).evaluate((grid) => grid.scrollTop)).toBe(300);
+});
+
+test('earlier opening hours leave the time in view where it was', async ({
+  page,
+  shop,
+  openAs,
+}) => {
+  await walkIn(shop, 'Landmark', at('12:00'));
+  await openAs(shop.owner);
+  await expect(page.getByTestId('now')).toBeInViewport();
+  await gridScroller(page).evaluate(
+    (grid) =>
+      new Promise((scrolled) => {
+        grid.addEventListener('scrollend', scrolled);
+        grid.scrollTop = 200;
+      }),
+  );
+  const before = await card(page, 'Landmark').boundingBox();
+  await succeeds(
+    shop.owner.api.patch(`/salons/${shop.salon.id}`, {
+      openingHours: everyDay('07:00', '18:00'),
+    }),
+  );
+  await expect(page.getByText('7:00', { exact: true })).toBeAttached();
+  expect(await card(page, 'Landmark').boundingBox()).toEqual(before);
 });
 
 test('an action on a booking that someone has just changed is refused, and shows the change', async ({
@@ -137,8 +162,8 @@ test('this week and next are readable after a cold start with the server unreach
   shop,
   openAs,
 }) => {
-  // With no server to ask, the device's own clock tells the day.
-  await page.clock.install({ time: at('10:00') });
+  // The device's clock is wrong, and the app remembers by how much.
+  await page.clock.install({ time: at('15:00', '2026-11-20') });
   await walkIn(shop, 'This Week', at('11:00'));
   await walkIn(shop, 'Next Week', at('11:00', '2027-02-08'));
   await openAs(shop.owner);

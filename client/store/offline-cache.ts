@@ -50,6 +50,7 @@ export async function saveCache(state: RootState): Promise<void> {
       JSON.stringify({
         preferences: state.preferences,
         updatedAt: state.connection.updatedAt,
+        clockSkew: serverClock.now() - Date.now(),
       }),
     ],
   ];
@@ -89,6 +90,7 @@ export async function restoreCache(
     if (key === prefix + DEVICE_ROW) {
       dispatch(preferencesChanged(row.preferences));
       dispatch(lastUpdateRestored(row.updatedAt));
+      serverClock.sync(Date.now() + row.clockSkew);
     } else {
       queries[key.slice(prefix.length)] = row;
       written.set(key, row.data);

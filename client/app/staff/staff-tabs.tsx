@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSalon } from '@/hooks/use-account';
-import { calendarApi } from '@/store/api/calendar';
 import { SettingsScreen } from '../account/settings-screen';
 import { tab, useTabOptions } from '../navigation';
 import { usePushes } from '../notifications/use-pushes';
 import { withCalendarHistory } from './calendar-history';
 import { CalendarScreen } from './calendar/calendar-screen';
 import { LiveSalon } from './calendar/data/live-salon';
+import { useWorkload } from './calendar/data/use-calendar';
 import { ClientsScreen } from './clients/clients-screen';
 import { useOpenCalendar, type StaffTabs as Routes } from './routes';
 import { SalonScreen } from './salon/salon-screen';
@@ -18,8 +18,7 @@ export function StaffTabs() {
   const { t } = useTranslation(['common', 'calendar']);
   const salon = useSalon();
   const openCalendar = useOpenCalendar();
-  const requests = calendarApi.useGetWorkloadQuery({ salonId: salon.id }).data
-    ?.requests;
+  const requests = useWorkload()?.requests;
   usePushes(({ refId }) => openCalendar({ booking: refId }));
 
   const calendarTab = {

@@ -5,13 +5,11 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/button';
 import { NoData } from '@/components/query-state';
-import { useSalon } from '@/hooks/use-account';
 import { useWide } from '@/hooks/use-wide';
 import { useAppSelector } from '@/store';
-import { calendarApi } from '@/store/api/calendar';
 import { styles } from './calendar-screen-styles';
 import { barbersIn } from './data/columns';
-import { useCalendarWeek } from './data/use-calendar';
+import { useCalendarWeek, useWorkload } from './data/use-calendar';
 import { EmptyCalendar } from './empty-calendar';
 import { GridView } from './grid/grid-view';
 import { BarberFilter } from './header/barber-filter';
@@ -31,13 +29,12 @@ function FetchAhead({ date }: { date: string }) {
 
 export function CalendarScreen() {
   const { t } = useTranslation();
-  const salon = useSalon();
   const wide = useWide();
   const route = useCalendarRoute();
   const { date, view, today, go } = route;
   const { panel, setPanel, spotlight, showToday, showBooking, ...handlers } =
     useCalendarPanels(route);
-  const workload = calendarApi.useGetWorkloadQuery({ salonId: salon.id }).data;
+  const workload = useWorkload();
   const hiddenIds = useAppSelector((state) => state.preferences.hiddenStaffIds);
 
   // While another week loads, the last one stays mounted under a cover and keeps the scroll position.

@@ -4,9 +4,9 @@ import {
   MINUTES_PER_DAY,
   minuteAt,
   minutesOn,
-  overlaps,
   rangeOf,
   rangeOfDates,
+  toIso,
   weekdayOf,
   workingMinutesOn,
   type Block,
@@ -52,11 +52,13 @@ export function columnsOn(
 ): Column[] {
   const day = rangeOfDates(date, date, salon.timeZone);
   const weekday = weekdayOf(date);
+  // Instants sort as text, which spares parsing a whole week's for each day.
+  const [from, until] = [toIso(day.start), toIso(day.end)];
   const within = <Record extends { startAt: string; endAt: string }>(
     records: Record[],
   ) =>
     records
-      .filter((record) => overlaps(rangeOf(record), day))
+      .filter(({ startAt, endAt }) => startAt < until && endAt > from)
       .map((record) => ({
         ...minutesWithin(day, rangeOf(record), salon.timeZone),
         record,

@@ -14,11 +14,28 @@ import { calendarApi } from '@/store/api/calendar';
 /** Fetches the week around `date`, and keeps it current for as long as it is in use. */
 export function useCalendarWeek(date: string) {
   const from = mondayOf(date);
-  return calendarApi.useGetCalendarQuery({
-    salonId: useSalon().id,
-    query: { from, to: shiftDate(from, 6) },
-  });
+  return calendarApi.useGetCalendarQuery(
+    {
+      salonId: useSalon().id,
+      query: { from, to: shiftDate(from, 6) },
+    },
+    // Without `isFetching`, a reload that changes nothing draws nothing.
+    {
+      selectFromResult: ({ data, currentData, error }) => ({
+        data,
+        currentData,
+        error,
+      }),
+    },
+  );
 }
+
+/** How many bookings wait in each of the staff's lists. */
+export const useWorkload = () =>
+  calendarApi.useGetWorkloadQuery(
+    { salonId: useSalon().id },
+    { selectFromResult: ({ data }) => ({ data }) },
+  ).data;
 
 export const scheduleOf = (
   salon: Salon,

@@ -1,19 +1,22 @@
 import { clockOfMinute, type CalendarAppointment } from '@barbershop/core';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { Icon } from '@/components/icon';
+import { Touchable, type TouchableProps } from '@/components/touchable';
 import { statusLooks } from '@/theme/status-looks';
 import { tones } from '@/theme/tokens';
 import { shortName } from '../booking-label';
-import { cardStyles as styles, statusFrames } from './booking-card-styles';
+import { statusStyles, styles } from './booking-card-styles';
 
-interface Props {
+interface Props extends TouchableProps {
   booking: CalendarAppointment;
   startMinute: number;
   width: number;
   height: number;
+  selected?: boolean;
 }
 
 const LINE_HEIGHT = 14;
+const ICON_SIZE = 11;
 /** Below this only a first name fits, and from the next the whole name does. */
 const NARROW = 64;
 const ROOMY = 150;
@@ -21,68 +24,75 @@ const ROOMY = 150;
 // A card's height is its duration, so its text cannot grow. The list view follows the text size.
 const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 } as const;
 
+function nameWithin(width: number, name: string) {
+  if (width < NARROW) return name.split(' ')[0];
+  return width < ROOMY ? shortName(name) : name;
+}
+
+function markOf({ status, needsAttention }: CalendarAppointment) {
+  if (needsAttention)
+    return { name: 'alert-triangle', color: tones.danger.strong } as const;
+  const { icon, text } = statusLooks[status];
+  return status === 'confirmed' ? undefined : { name: icon, color: text };
+}
+
 /** A booking's face. It says as much as its size allows, the client's name first. */
-export function BookingCard({ booking, startMinute, width, height }: Props) {
-  const { status, needsAttention, clientName } = booking;
-  const look = statusLooks[status];
-  const color = { color: look.text };
-  const lines = Math.floor((height - 6) / LINE_HEIGHT);
+export function BookingCard({
+  booking,
+  startMinute,
+  width,
+  height,
+  selected,
+  style,
+  ...props
+}: Props) {
+  const { status, needsAttention } = booking;
+  const look = statusStyles[status];
+  const lines = Math.floor((height - 4) / LINE_HEIGHT);
   const narrow = width < NARROW;
-  const name = width >= ROOMY ? clientName : shortName(clientName);
-  const icon = needsAttention ? (
-    <Icon name="alert-triangle" size={11} color={tones.danger.strong} />
-  ) : (
-    status !== 'confirmed' && (
-      <Icon name={look.icon} size={11} color={look.text} />
-    )
+  const detail = [look.detail, narrow && styles.narrowText];
+  const mark = markOf(booking);
+  const icon = mark && (
+    <>
+      <Icon {...mark} size={ICON_SIZE} />
+      {'\u2009'}
+    </>
   );
   const iconBelow = narrow && lines > 1;
 
   return (
-    <View
+    <Touchable
+      {...props}
       style={[
-        styles.card,
-        statusFrames[status],
+        look.frame,
         needsAttention && styles.stranded,
-        narrow && styles.narrowCard,
+        narrow && styles.narrowFrame,
+        selected && styles.selected,
+        style,
       ]}
     >
-      <View style={styles.line}>
+      <Text {...oneLine} style={[look.name, narrow && styles.narrowText]}>
         {!iconBelow && icon}
-        <Text
-          {...oneLine}
-          style={[
-            styles.name,
-            color,
-            narrow && styles.narrowText,
-            status === 'no_show' && styles.struck,
-          ]}
-        >
-          {narrow ? clientName.split(' ')[0] : name}
-        </Text>
-      </View>
+        {nameWithin(width, booking.clientName)}
+      </Text>
       {lines > 2 && (
-        <Text
-          {...oneLine}
-          style={[styles.detail, color, narrow && styles.narrowText]}
-        >
+        <Text {...oneLine} style={detail}>
           {booking.serviceName}
         </Text>
       )}
       {lines > 1 && (
-        <View style={styles.line}>
+        <Text {...oneLine} style={detail}>
           {iconBelow && icon}
-          <Text
-            {...oneLine}
-            style={[styles.detail, color, narrow && styles.narrowText]}
-          >
-            {clockOfMinute(startMinute)}
-          </Text>
+          {clockOfMinute(startMinute)}{' '}
           {booking.membershipId && !narrow && (
-            <Icon name="award" size={11} color={look.text} />
+            <Icon
+              name="award"
+              size={ICON_SIZE}
+              color={statusLooks[status].text}
+            />
           )}
-        </View>
+        </Text>
       )}
-    </View>
+    </Touchable>
   );
 }

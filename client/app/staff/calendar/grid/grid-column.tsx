@@ -29,7 +29,7 @@ interface Props {
 
 const WHOLE_DAY = [{ start: 0, end: MINUTES_PER_DAY }];
 /** Keeps a card clear of the column's edge and of its neighbours. */
-const INSET = 3;
+const GAP = 2;
 
 function GridColumnView({
   column,
@@ -88,22 +88,21 @@ function GridColumnView({
           </Touchable>
         );
       })}
-      {pack(column.bookings, columnWidth - 1, topHour).map(({ item, box }) => (
-        <Touchable
-          key={item.record.id}
-          aria-label={bookingLabel(t, item.record, clocksOf(item), barber)}
-          onPress={() => onOpenBooking(item.record)}
-          style={[styles.booking, box]}
-        >
+      {pack(column.bookings, columnWidth - 1, topHour).map(({ item, box }) => {
+        const size = { width: box.width - GAP, height: box.height - GAP };
+        return (
           <BookingCard
+            key={item.record.id}
             booking={item.record}
             startMinute={item.start}
-            width={box.width - INSET}
-            height={box.height}
+            {...size}
+            selected={item.record.id === selectedId}
+            aria-label={bookingLabel(t, item.record, clocksOf(item), barber)}
+            onPress={() => onOpenBooking(item.record)}
+            style={[styles.booking, { ...box, ...size }]}
           />
-          {item.record.id === selectedId && <View style={styles.selection} />}
-        </Touchable>
-      ))}
+        );
+      })}
     </View>
   );
 }

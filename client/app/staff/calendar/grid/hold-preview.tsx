@@ -101,8 +101,10 @@ export function HoldPreview({
           <BookingCard
             booking={booking.record}
             startMinute={cell.minute}
-            width={width}
-            height={height}
+            {...{ width, height }}
+            aria-hidden
+            tabIndex={-1}
+            style={styles.carried}
           />
         )}
       </View>
@@ -149,6 +151,7 @@ const styles = StyleSheet.create({
     borderColor: tones.staff.strong,
     backgroundColor: tones.staff.edge,
   },
+  carried: { flex: 1 },
   refusedGhost: { borderColor: tones.danger.strong },
   labelRow: { ...floating, width: LABEL.width, alignItems: 'center' },
   label: {

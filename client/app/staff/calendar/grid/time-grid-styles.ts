@@ -62,18 +62,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.well,
   },
   blockNote: { paddingHorizontal: 5, paddingTop: 4 },
-  booking: {
-    position: 'absolute',
-    paddingHorizontal: 1,
-    paddingVertical: 1,
-    borderRadius: radius.sm,
-  },
-  selection: {
-    ...StyleSheet.absoluteFill,
-    borderWidth: 2,
-    borderRadius: radius.sm,
-    borderColor: colors.title,
-  },
+  booking: { position: 'absolute', marginLeft: 1 },
 
   nowLine: { ...mark, height: 2, marginTop: -1 },
   nowDot: {

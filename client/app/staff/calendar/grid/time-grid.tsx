@@ -2,6 +2,7 @@ import type { Block, CalendarAppointment, Range } from '@barbershop/core';
 import {
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useMemo,
   useRef,
   useState,
@@ -11,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, View } from 'react-native';
 import { useWide } from '@/hooks/use-wide';
 import type { Column } from '../data/columns';
-import { GUTTER, columnWidthFor, geometryOf, yOf } from './geometry';
+import { GUTTER, columnWidthFor, geometryOf, heightOf, yOf } from './geometry';
 import { GridColumn } from './grid-column';
 import { GridHeads, type Head } from './grid-heads';
 import { HoldLayer, type HoldLayerProps } from './hold-layer';
@@ -76,6 +77,15 @@ export function TimeGrid({
     [start, end, columnWidth, count],
   );
   const measured = viewport.width > 0 && viewport.height > 0;
+
+  // New opening hours move the grid's top, and the time in view stays where it is.
+  const firstHour = useRef(start);
+  const keepTimeInView = useEffectEvent(() => {
+    const added = heightOf((firstHour.current - start) * 60);
+    firstHour.current = start;
+    if (added) scroller.scrollTo({ y: scroller.offset().y + added }, geometry);
+  });
+  useLayoutEffect(() => keepTimeInView(), [start]);
 
   const focused = useRef<GridFocus['key']>(undefined);
   const scrollToFocus = useEffectEvent(() => {
