@@ -1,17 +1,16 @@
 import {
   everyDay,
-  hireBarber,
   joinAsClient,
   openSalon,
   succeeds,
 } from '../server/test/fixtures';
-import { DESK } from './support/browser';
 import {
-  TODAY,
   TOMORROW,
+  addBarbers,
   at,
   button,
   card,
+  column,
   gridScroller,
   longPress,
   press,
@@ -19,20 +18,10 @@ import {
   sheet,
   slotPoint,
   storedDay,
+  title,
   walkIn,
 } from './support/calendar';
 import { expect, test } from './support/test';
-
-const column = (page, barber, date = TODAY) =>
-  page.getByTestId(`column ${date} ${barber}`);
-const title = (page) => page.getByRole('heading', { level: 1 });
-
-async function addBarbers(shop, names) {
-  for (const name of names) {
-    const body = { name, serviceIds: [shop.cut.id], workingHours: everyDay() };
-    await succeeds(shop.owner.api.post(`/salons/${shop.salon.id}/staff`, body));
-  }
-}
 
 test('four columns fit a phone, and a fifth scrolls in under its name', async ({
   page,
@@ -291,80 +280,4 @@ test('the list view has free gaps and cancelled bookings, and survives large tex
   ).toBeVisible();
   await button(page, 'Free 11:30–18:00 with A. Add a booking').click();
   await expect(sheet(page)).toContainText('Today 11:30 with A');
-});
-
-test.describe('at the front desk', () => {
-  test.use(DESK);
-
-  test('twelve columns fit beside the rail, and the detail is a side panel', async ({
-    page,
-    shop,
-    openAs,
-  }) => {
-    await addBarbers(shop, [...'CDEFGHIJKL']);
-    await walkIn(shop, 'First', at('11:00'));
-    await walkIn(shop, 'Second', at('12:00'));
-    await openAs(shop.owner);
-    const last = await column(page, 'L').boundingBox();
-    expect(last.x + last.width).toBeLessThanOrEqual(1280.5);
-    expect(
-      (await page.getByRole('tab', { name: 'Clients' }).boundingBox()).x,
-    ).toBeLessThan(20);
-
-    await card(page, 'First').click();
-    expect((await sheet(page, 'First').boundingBox()).x).toBeGreaterThan(900);
-    await card(page, 'Second').click();
-    await expect(sheet(page, 'Second')).toBeVisible();
-    await button(page, 'Show columns to the right').click();
-    await expect(column(page, 'L')).toBeInViewport();
-  });
-
-  test('an owner chooses the columns, and a reload keeps the choice', async ({
-    page,
-    shop,
-    openAs,
-  }) => {
-    await hireBarber(shop, { name: 'C', serviceIds: [shop.cut.id] });
-    await openAs(shop.owner);
-    await button(page, 'Barbers shown: 3 of 3').click();
-    await page.getByRole('checkbox', { name: 'B' }).click();
-    await button(page, 'Done').click();
-    await expect(column(page, 'B')).toHaveCount(0);
-    await page.waitForFunction(() =>
-      /hiddenStaffIds\W+\w{8}-/.test(JSON.stringify(localStorage)),
-    );
-    await page.reload();
-    await expect(button(page, 'Barbers shown: 2 of 3')).toBeVisible();
-  });
-
-  test('Back and reload keep the day and the view', async ({
-    page,
-    shop,
-    openAs,
-  }) => {
-    await openAs(shop.owner);
-    await button(page, 'Next day').click();
-    await expect(page).toHaveURL(/date=2027-02-02/);
-    await page.getByRole('tab', { name: 'List' }).click();
-    await expect(page).toHaveURL(/view=list/);
-    await page.getByRole('tab', { name: 'Clients' }).click();
-    await expect(page).toHaveURL(/clients/);
-
-    await page.goBack();
-    await expect(
-      page.getByRole('tab', { name: 'List', selected: true }),
-    ).toBeVisible();
-    await page.reload();
-    await expect(
-      page.getByRole('tab', { name: 'List', selected: true }),
-    ).toBeVisible();
-    await expect(title(page)).toHaveText('Tue 2 Feb');
-    await page.goBack();
-    await expect(
-      page.getByRole('tab', { name: 'Day', selected: true }),
-    ).toBeVisible();
-    await expect(title(page)).toHaveText('Tue 2 Feb');
-    await page.goBack();
-    await expect(title(page)).toHaveText('Mon 1 Feb');
-  });
 });

@@ -241,3 +241,26 @@ test('a refusing server gives an error and keeps the calendar', async ({
   await button(page, 'Confirm').click();
   await expect(card(page, 'Celina Client')).toHaveAccessibleName(/Confirmed/);
 });
+
+test('a refused reload is said, and tried again until it works', async ({
+  page,
+  shop,
+  openAs,
+}) => {
+  await walkIn(shop, 'Known', at('11:00'));
+  await openAs(shop.owner);
+  await expect(card(page, 'Known')).toBeVisible();
+  await page.route('**/calendar?*', (route) =>
+    route.fulfill({
+      status: 503,
+      json: { error: { code: 'unavailable', message: 'Down' } },
+    }),
+  );
+  await walkIn(shop, 'Missed', at('12:00'));
+  await expect(page.getByText('This may be out of date')).toBeVisible();
+  await expect(card(page, 'Known')).toBeVisible();
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await expect(card(page, 'Missed')).toBeVisible();
+  await expect(page.getByText('This may be out of date')).toHaveCount(0);
+});

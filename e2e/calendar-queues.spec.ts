@@ -237,7 +237,7 @@ test('a barber who is away is offered only their own column', async ({
   ).toHaveCount(0);
 });
 
-test('closing the day settles the visits that have ended', async ({
+test('closing the day settles the visits that have ended, and can be undone', async ({
   page,
   api,
   shop,
@@ -265,4 +265,11 @@ test('closing the day settles the visits that have ended', async ({
   expect(
     await succeeds(shop.owner.api.get(`/memberships/${membership.id}`)),
   ).toMatchObject({ visitsUsed: 1, visitsReserved: 0 });
+
+  await button(toast(page), 'Undo').click();
+  await expect(toast(page)).toContainText('Undone: 2 of 2');
+  await expect(button(page, '2 visits to close')).toBeVisible();
+  expect(
+    await succeeds(shop.owner.api.get(`/memberships/${membership.id}`)),
+  ).toMatchObject({ visitsUsed: 0, visitsReserved: 1 });
 });

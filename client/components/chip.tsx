@@ -17,11 +17,21 @@ interface Props extends Pick<
   selected?: boolean;
   /** Several of its group can be on at once. */
   multiple?: boolean;
+  /** It can be chosen, but is a poor choice. */
+  faded?: boolean;
 }
 
-export function Chip({ label, icon, selected, multiple, ...props }: Props) {
+export function Chip({
+  label,
+  icon,
+  selected,
+  multiple,
+  faded,
+  ...props
+}: Props) {
   const { strong } = useTone();
-  const color = selected ? colors.onAccent : colors.body;
+  const idleColor = faded ? colors.secondary : colors.body;
+  const color = selected ? colors.onAccent : idleColor;
   const choiceRole = multiple ? 'checkbox' : 'radio';
   const shownIcon = multiple && selected ? 'check' : icon;
   return (
@@ -31,7 +41,13 @@ export function Chip({ label, icon, selected, multiple, ...props }: Props) {
       aria-checked={selected}
       style={styles.hitArea}
     >
-      <View style={[styles.chip, selected && { backgroundColor: strong }]}>
+      <View
+        style={[
+          styles.chip,
+          faded && styles.faded,
+          selected && { backgroundColor: strong },
+        ]}
+      >
         {shownIcon && <Icon name={shownIcon} size={14} color={color} />}
         <Text color={color} style={styles.label}>
           {label}
@@ -74,6 +90,10 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.lg,
     backgroundColor: colors.well,
+  },
+  faded: {
+    backgroundColor: colors.surface,
+    boxShadow: `inset 0 0 0 1px ${colors.hairline}`,
   },
   label: {
     flexShrink: 1,

@@ -15,6 +15,7 @@ export const styles = StyleSheet.create({
   dialog: { width: 480, marginBottom: space.xl, borderRadius: radius.lg },
   panel: {
     width: size.panel,
+    maxWidth: '47%',
     borderLeftWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.surface,

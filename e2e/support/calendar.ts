@@ -1,6 +1,6 @@
 /** Drives the calendar as a person does: by what is on the screen, with a finger or a mouse. */
 import { expect } from '@playwright/test';
-import { succeeds } from '../../server/test/fixtures';
+import { everyDay, succeeds } from '../../server/test/fixtures';
 
 /** The Monday that the browser tests' clock stands on, and the day after it. */
 export const TODAY = '2027-02-01';
@@ -56,20 +56,29 @@ export const toast = (page) => page.getByRole('status');
 export const gridScroller = (page) =>
   page.getByRole('region', { name: 'Time grid' });
 
+export const column = (page, barber, date = TODAY) =>
+  page.getByTestId(`column ${date} ${barber}`);
+export const title = (page) => page.getByRole('heading', { level: 1 });
+
+export async function addBarbers(shop, names) {
+  for (const name of names) {
+    const body = { name, serviceIds: [shop.cut.id], workingHours: everyDay() };
+    await succeeds(shop.owner.api.post(`/salons/${shop.salon.id}/staff`, body));
+  }
+}
+
 const HOUR_HEIGHT = 100;
 
 /** The middle of a quarter hour's row, found from the hour labels and the column on screen. */
 export async function slotPoint(page, barber, clock, date = TODAY) {
   const [hour, minute] = clock.split(':').map(Number);
-  const column = await page
-    .getByTestId(`column ${date} ${barber}`)
-    .boundingBox();
+  const box = await column(page, barber, date).boundingBox();
   const label = await gridScroller(page)
     .getByText(`${hour}:00`, { exact: true })
     .first()
     .boundingBox();
   return {
-    x: column.x + column.width / 2,
+    x: box.x + box.width / 2,
     y: label.y + label.height / 2 + ((minute + 7.5) / 60) * HOUR_HEIGHT,
   };
 }

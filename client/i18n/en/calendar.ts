@@ -18,6 +18,7 @@ export const calendar = {
     previousWeek: 'Previous week',
     nextWeek: 'Next week',
     pickDate: '{{date}}, choose a date',
+    stale: 'This may be out of date',
     goToDate: 'Go to a date',
   },
   filter: {
@@ -227,6 +228,7 @@ export const calendar = {
   },
   queues: {
     review: 'Review',
+    undone: 'Undone: {{done, number}} of {{total, number}}',
     skipped_one: '{{count}} was skipped',
     skipped_other: '{{count}} were skipped',
     requests: {

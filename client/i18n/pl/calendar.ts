@@ -21,6 +21,7 @@ export const calendar: Polish<typeof english> = {
     previousWeek: 'Poprzedni tydzień',
     nextWeek: 'Następny tydzień',
     pickDate: '{{date}}, wybierz datę',
+    stale: 'Te dane mogą być nieaktualne',
     goToDate: 'Przejdź do daty',
   },
   filter: {
@@ -173,7 +174,7 @@ export const calendar: Polish<typeof english> = {
     use: '{{name}} · zostało {{left, number}}',
   },
   again: {
-    title: 'Umów ponownie',
+    title: 'Umów znowu',
     when: 'Kiedy',
     weeks_one: 'Za {{count}} tydzień',
     weeks_few: 'Za {{count}} tygodnie',
@@ -237,6 +238,7 @@ export const calendar: Polish<typeof english> = {
   },
   queues: {
     review: 'Zobacz',
+    undone: 'Cofnięto: {{done, number}} z {{total, number}}',
     skipped_one: 'Pominięto {{count}} wizytę',
     skipped_few: 'Pominięto {{count}} wizyty',
     skipped_many: 'Pominięto {{count}} wizyt',

@@ -4,6 +4,7 @@ import {
   type Range,
 } from '@barbershop/core';
 import type { TFunction } from 'i18next';
+import { offeredIn, type Column } from './data/columns';
 
 export type CalendarT = TFunction<['calendar', 'common']>;
 
@@ -34,4 +35,15 @@ export function bookingLabel(
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+/** Why a barber cannot be booked all day, if so. The longest block gives the reason. */
+export function absenceLabel(t: CalendarT, column: Column): string | undefined {
+  if (offeredIn(column).length > 0) return undefined;
+  if (column.working.length === 0)
+    return t(column.salonIsOpen ? 'grid.dayOff' : 'grid.closed');
+  const [longest] = [...column.blocks].sort(
+    (a, b) => b.end - b.start - (a.end - a.start),
+  );
+  return longest?.record.note ?? t('block.blocked');
 }

@@ -1,5 +1,5 @@
 import { datesBetween, mondayOf, shiftDate } from '@barbershop/core';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -21,6 +21,8 @@ import { useCalendarPanels } from './use-calendar-panels';
 import { useCalendarRoute } from './use-calendar-route';
 import { TeamWeek } from './week/team-week';
 
+const WIDE_HEADER = 640;
+
 /** Fetches a neighbouring week before it is asked for. It draws nothing. */
 function FetchAhead({ date }: { date: string }) {
   useCalendarWeek(date);
@@ -29,7 +31,8 @@ function FetchAhead({ date }: { date: string }) {
 
 export function CalendarScreen() {
   const { t } = useTranslation();
-  const wide = useWide();
+  // A side panel can leave a tablet no more room than a phone has.
+  const [wide, setWide] = useState(useWide());
   const route = useCalendarRoute();
   const { date, view, today, go } = route;
   const { panel, setPanel, spotlight, showToday, showBooking, ...handlers } =
@@ -103,9 +106,17 @@ export function CalendarScreen() {
 
   return (
     <View style={styles.screen}>
-      <SafeAreaView role="main" edges={['top']} style={styles.fill}>
+      <SafeAreaView
+        role="main"
+        edges={['top']}
+        style={styles.fill}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && setWide(layout.width >= WIDE_HEADER)
+        }
+      >
         <CalendarHeader
-          {...{ route, week, workload, barberSwitch }}
+          {...{ route, week, wide, workload, barberSwitch }}
+          reloadError={query.currentData && query.error}
           onToday={showToday}
           onPickMonth={() => setPanel({ kind: 'month' })}
           onAdd={() => handlers.onCreate({ date })}

@@ -109,7 +109,10 @@ export function useBlockDraft(
   }
 
   return {
-    ...{ values, isTyped, busy, save },
+    values,
+    isTyped,
+    busy,
+    save,
     isNew: !existing,
     canSave: problem === null,
     message: problem ? fieldMessage(problem, locale) : refusal,

@@ -6,6 +6,7 @@ import {
   minutesOn,
   rangeOf,
   rangeOfDates,
+  subtractRanges,
   toIso,
   weekdayOf,
   workingMinutesOn,
@@ -85,6 +86,10 @@ export function columnsOn(
     };
   });
 }
+
+/** The minutes that a barber has on offer: their hours, less their blocks. */
+export const offeredIn = ({ working, blocks }: Column) =>
+  subtractRanges(working, blocks);
 
 /** A barber who has left keeps a column in the weeks that hold their bookings. */
 export function barbersIn({ staff, appointments }: Calendar): StaffMember[] {

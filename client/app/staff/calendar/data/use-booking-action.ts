@@ -18,6 +18,15 @@ export type Outcome =
   | { detail: AppointmentDetail; error?: undefined }
   | { error: ApiError; detail?: undefined };
 
+export const changeBooking = (
+  { id, version }: Seen,
+  change: AppointmentChange,
+) =>
+  calendarApi.endpoints.changeBooking.initiate(
+    { appointmentId: id, body: { ...change, version } },
+    { track: false },
+  );
+
 /** Takes an action on a booking, and confirms it in a toast that offers Undo. */
 export function useBookingAction() {
   const { t } = useTranslation(['calendar', 'common']);
@@ -61,14 +70,8 @@ export function useBookingAction() {
     };
   }
 
-  async function act(
-    { id, version }: Seen,
-    change: AppointmentChange,
-  ): Promise<Outcome> {
-    const request = { appointmentId: id, body: { ...change, version } };
-    const { data: detail, error } = await dispatch(
-      calendarApi.endpoints.changeBooking.initiate(request, { track: false }),
-    );
+  async function act(seen: Seen, change: AppointmentChange): Promise<Outcome> {
+    const { data: detail, error } = await dispatch(changeBooking(seen, change));
     if (!detail) return { error: asApiError(error) };
     dispatch(showChangedBooking(detail));
     toast(confirmation(detail, change.action));

@@ -4,8 +4,8 @@ import { HOUR_HEIGHT } from './timeline-parts';
 export const GUTTER = 44;
 export const STEP_MIN = LIMITS.slotStepMin;
 
-/** Four of these fit a 390 px phone. */
-const MIN_COLUMN_WIDTH = 80;
+/** Four of these fit a 360 px phone. */
+const MIN_COLUMN_WIDTH = 78;
 /** How much of the next column shows when there are more than fit. */
 const PEEK = 0.25;
 /** Room above the first hour for its label, and below the last for a toast. */

@@ -14,6 +14,7 @@ import { useToast } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { serverClock } from '@/services/server-clock';
+import { absenceLabel } from '../booking-label';
 import { columnsOn, hoursShown, type Column } from '../data/columns';
 import { useBookingAction } from '../data/use-booking-action';
 import { scheduleOf } from '../data/use-calendar';
@@ -64,7 +65,7 @@ export function GridView({
   onCreate,
   ...props
 }: Props) {
-  const { t } = useTranslation('calendar');
+  const { t } = useTranslation(['calendar', 'common']);
   const salon = useSalon();
   const format = useFormat(salon);
   const toast = useToast();
@@ -91,19 +92,18 @@ export function GridView({
   const hours = useMemo(() => hoursShown(salon, columns), [salon, columns]);
   const isWeek = dates.length > 1;
 
-  const heads = columns.map(({ date, barber, bookings, working }) =>
+  const heads = columns.map((column) =>
     isWeek
       ? {
-          title: format.date(date, 'd'),
-          subtitle: format.date(date, 'EEE'),
-          highlighted: date === format.today,
+          title: format.date(column.date, 'd'),
+          subtitle: format.date(column.date, 'EEE'),
+          highlighted: column.date === format.today,
         }
       : {
-          title: barber.name,
+          title: column.barber.name,
           subtitle:
-            working.length + bookings.length > 0
-              ? t('grid.booked', { count: bookings.length })
-              : t('grid.dayOff'),
+            absenceLabel(t, column) ??
+            t('grid.booked', { count: column.bookings.length }),
         },
   );
 

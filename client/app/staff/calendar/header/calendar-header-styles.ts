@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
   },
   padded: { paddingHorizontal: space.md },
   spacer: { flex: 1 },
+  titleRoom: { flex: 1, flexDirection: 'row' },
   titleButton: {
     flexShrink: 1,
     flexDirection: 'row',
@@ -20,7 +21,7 @@ export const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   title: { flexShrink: 1, letterSpacing: -0.6 },
-  longTitle: { fontSize: 19 },
+
   wideRow: {
     justifyContent: 'space-between',
     paddingRight: space.md,

@@ -8,22 +8,27 @@ import { Row, Stack } from '@/components/layout';
 import { OfflineNotice } from '@/components/offline-notice';
 import { RoundButton } from '@/components/round-button';
 import { Segmented } from '@/components/segmented';
-import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat, type Format } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
-import { useWide } from '@/hooks/use-wide';
+import { asApiError } from '@/services/http';
 import { tones } from '@/theme/tokens';
 import { VIEWS, type CalendarRoute } from '../use-calendar-route';
 import { styles } from './calendar-header-styles';
+import { DateTitle } from './date-title';
 import { QueueBar, type QueueName } from './queue-bar';
+import { StaleNotice } from './stale-notice';
 import { WeekStrip } from './week-strip';
 
 interface Props {
   route: CalendarRoute;
   week: string[];
+  /** There is room for the day's arrows and Today, and for the queues beside the strip. */
+  wide: boolean;
   workload: Workload | undefined;
+  /** Why the week on screen could not be fetched again. */
+  reloadError: unknown;
   /** Takes the strip's place in the week view of a team. */
   barberSwitch: ReactNode;
   onToday: () => void;
@@ -38,12 +43,12 @@ function weekTitle(week: string[], format: Format): string {
   return `${format.date(first, sameMonth ? 'd' : 'd MMM')}–${format.date(last, 'd MMM')}`;
 }
 
-const LONG_TITLE = 10;
-
 export function CalendarHeader({
   route,
   week,
+  wide,
   workload,
+  reloadError,
   barberSwitch,
   onToday,
   onPickMonth,
@@ -52,9 +57,10 @@ export function CalendarHeader({
 }: Props) {
   const { t } = useTranslation(['calendar', 'common']);
   const format = useFormat(useSalon());
-  const wide = useWide();
   const online = useOnline();
   const { date, view, go } = route;
+  const isStale =
+    reloadError !== undefined && asApiError(reloadError).code !== 'offline';
   const isWeek = view === 'week';
   const title = isWeek ? weekTitle(week, format) : format.date(date);
   const step = (days: number) => () => go({ date: shiftDate(date, days) });
@@ -93,25 +99,7 @@ export function CalendarHeader({
             />
           </Row>
         )}
-        <Touchable
-          aria-label={t('header.pickDate', { date: title })}
-          onPress={onPickMonth}
-          style={styles.titleButton}
-        >
-          <Text
-            variant="title"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
-            style={[
-              styles.title,
-              !wide && title.length > LONG_TITLE && styles.longTitle,
-            ]}
-          >
-            {title}
-          </Text>
-          <Icon name="chevron-down" size={16} />
-        </Touchable>
-        <View style={styles.spacer} />
+        <DateTitle title={title} onPress={onPickMonth} />
         {wide && (
           <Button
             label={t('common:days.today')}
@@ -155,9 +143,9 @@ export function CalendarHeader({
         {wide && queues}
       </Row>
       {!wide && queues}
-      {!online && (
+      {(!online || isStale) && (
         <View style={styles.padded}>
-          <OfflineNotice />
+          {online ? <StaleNotice error={reloadError} /> : <OfflineNotice />}
         </View>
       )}
     </Stack>

@@ -19,7 +19,7 @@ import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { colors, size, space, tones } from '@/theme/tokens';
-import { bookingLabel, clocksOf } from '../booking-label';
+import { absenceLabel, bookingLabel, clocksOf } from '../booking-label';
 import { columnsOn } from '../data/columns';
 import { quarterOf } from '../grid/geometry';
 import { Hatch } from '../hatch';
@@ -143,11 +143,7 @@ export function DayList({
           <Text variant="section">{section.column.barber.name}</Text>
           {section.data.length === 0 && (
             <Text color={colors.secondary}>
-              {t(
-                section.column.working.length > 0
-                  ? 'list.nothing'
-                  : 'grid.dayOff',
-              )}
+              {absenceLabel(t, section.column) ?? t('list.nothing')}
             </Text>
           )}
         </Stack>

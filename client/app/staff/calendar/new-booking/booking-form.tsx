@@ -62,21 +62,20 @@ export function BookingFields({ draft }: { draft: BookingDraft }) {
         !draft.card &&
         draft.cardQuery.error && <NoData query={draft.cardQuery} />}
       <ChipGroup label={t('service')}>
-        {draft.services.map((option) => (
-          <Chip
-            key={option.id}
-            label={[
-              option.name,
-              option.durationMin,
-              hintOf(fit.refusalOf(option)),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            icon={hintOf(fit.refusalOf(option)) ? 'slash' : undefined}
-            selected={option.id === service?.id}
-            onPress={() => draft.pickService(option.id)}
-          />
-        ))}
+        {draft.services.map((option) => {
+          const hint = hintOf(fit.refusalOf(option));
+          return (
+            <Chip
+              key={option.id}
+              label={[option.name, option.durationMin, hint]
+                .filter(Boolean)
+                .join(' · ')}
+              faded={Boolean(hint)}
+              selected={option.id === service?.id}
+              onPress={() => draft.pickService(option.id)}
+            />
+          );
+        })}
       </ChipGroup>
       <MembershipChoice {...draft.payment} />
     </>

@@ -82,7 +82,7 @@ export function useBookingDraft(
     const isRetry =
       isUnanswered &&
       failed.request.clientProfileId === card.id &&
-      !pickedDiffers(failed.request, pickedId);
+      (pickedId === undefined || pickedId === failed.request.serviceId);
     return isRetry
       ? failed.request
       : { ...visit, clientProfileId: card.id, membershipId: payment.chosenId };
@@ -90,21 +90,19 @@ export function useBookingDraft(
   const request = requestOf();
 
   return {
-    ...{
-      place,
-      setPlace,
-      client,
-      setClient,
-      card,
-      cardQuery,
-      services,
-      service,
-      pickService,
-      payment,
-      fit,
-      busy,
-      isUnanswered,
-    },
+    place,
+    setPlace,
+    client,
+    setClient,
+    card,
+    cardQuery,
+    services,
+    service,
+    pickService,
+    payment,
+    fit,
+    busy,
+    isUnanswered,
     error: failed?.error,
     refusal: service && !isUnanswered && !busy ? fit.refusalOf(service) : null,
     times: service && {
@@ -119,8 +117,5 @@ export function useBookingDraft(
       (() => book(request, card?.name ?? request.newClient?.name ?? '')),
   };
 }
-
-const pickedDiffers = (request: BookingRequest, pickedId: string | undefined) =>
-  pickedId !== undefined && pickedId !== request.serviceId;
 
 export type BookingDraft = ReturnType<typeof useBookingDraft>;

@@ -31,6 +31,7 @@ export function UnsettledSheet({ onOpen, onClose }: QueueSheetProps) {
     const allDone = await queue.actOnAll(
       (batch) => settle({ salonId, body: { ...batch, action } }),
       (settled) => t('queues.unsettled.done', { count: settled }),
+      { undoable: true },
     );
     if (allDone && !query.hasNextPage) onClose();
   }

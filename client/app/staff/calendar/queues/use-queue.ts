@@ -12,14 +12,16 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/toast';
 import { useLocale } from '@/i18n';
 import { asApiError } from '@/services/http';
+import { useAppDispatch } from '@/store';
 import { itemsOf } from '@/store/api/base';
-import { useBookingAction } from '../data/use-booking-action';
+import { changeBooking, useBookingAction } from '../data/use-booking-action';
 
 /** Acting on a list of bookings, one at a time or all that are shown. */
 export function useQueue(
   data: { pages: Page<ListedAppointment>[] } | undefined,
 ) {
-  const { t } = useTranslation('calendar');
+  const { t } = useTranslation(['calendar', 'common']);
+  const dispatch = useAppDispatch();
   const locale = useLocale();
   const toast = useToast();
   const act = useBookingAction();
@@ -39,6 +41,22 @@ export function useQueue(
     const result = await work;
     setBusyIds((all) => all.filter((id) => !ids.includes(id)));
     return result;
+  }
+
+  async function undoAll(changed: ListedAppointment[]) {
+    const outcomes = await Promise.all(
+      // The batch raised each version by one.
+      changed.map(({ id, version }) =>
+        dispatch(
+          changeBooking({ id, version: version + 1 }, { action: 'undo' }),
+        ),
+      ),
+    );
+    const [done, total] = [
+      outcomes.filter(({ data }) => data).length,
+      changed.length,
+    ];
+    toast({ text: t('queues.undone', { done, total }), isError: done < total });
   }
 
   return {
@@ -61,6 +79,7 @@ export function useQueue(
         body: Batch,
       ) => Promise<{ data?: { skipped: Skipped }; error?: unknown }>,
       done: (count: number) => string,
+      { undoable = false } = {},
     ) {
       const ids = batch.map(({ id }) => id);
       const versions = Object.fromEntries(
@@ -87,7 +106,17 @@ export function useQueue(
             }
           : undefined,
       );
-      toast({ text: done(ids.length - skipped.length) });
+      const changed = batch.filter(
+        ({ id }) => !skipped.some((one) => one.id === id),
+      );
+      const undo = {
+        label: t('common:actions.undo'),
+        onPress: () => void undoAll(changed),
+      };
+      toast({
+        text: done(changed.length),
+        actions: undoable && changed.length > 0 ? [undo] : [],
+      });
       return skipped.length === 0;
     },
   };

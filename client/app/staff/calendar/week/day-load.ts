@@ -1,15 +1,10 @@
 import {
   intersectRanges,
   mergeRanges,
-  subtractRanges,
   totalLength,
   type AppointmentStatus,
 } from '@barbershop/core';
-import type { Column } from '../data/columns';
-
-/** The minutes that a barber has on offer: their hours, less their blocks. */
-export const offeredIn = ({ working, blocks }: Column) =>
-  subtractRanges(working, blocks);
+import { offeredIn, type Column } from '../data/columns';
 
 /** How full a barber's days are, from 0 to 100. */
 export function percentFull(columns: Column[]): number {

@@ -8,9 +8,10 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { statusLooks } from '@/theme/status-looks';
 import { colors, tones } from '@/theme/tokens';
+import { absenceLabel } from '../booking-label';
 import type { Column } from '../data/columns';
 import { Hatch } from '../hatch';
-import { offeredIn, stretchesOf } from './day-load';
+import { stretchesOf } from './day-load';
 import { styles } from './team-week-styles';
 
 interface Props {
@@ -24,23 +25,20 @@ interface Props {
 
 /** One barber's day in the team's week. */
 export function LoadCell({ column, dayName, hours, width, onPress }: Props) {
-  const { t } = useTranslation('calendar');
+  const { t } = useTranslation(['calendar', 'common']);
   const count = column.bookings.length;
   const pending = column.bookings.filter(
     ({ record }) => record.status === 'pending',
   ).length;
   const stranded = column.bookings.some(({ record }) => record.needsAttention);
-  const isOff = count === 0 && offeredIn(column).length === 0;
-  const isBlocked = isOff && column.working.length > 0;
-  const offReason =
-    (isBlocked && column.blocks[0]?.record.note) ||
-    t(column.salonIsOpen ? 'grid.dayOff' : 'grid.closed');
+  const absence = count === 0 ? absenceLabel(t, column) : undefined;
+  const isOff = absence !== undefined;
   const share = (minutes: number) =>
     `${(100 * minutes) / 60 / (hours.end - hours.start)}%` as const;
   const label = [
     column.barber.name,
     dayName,
-    isOff ? offReason : t('grid.booked', { count }),
+    absence ?? t('grid.booked', { count }),
     pending > 0 && t('queues.requests.short', { count: pending }),
     stranded && t('needsAttention'),
   ];
@@ -51,10 +49,10 @@ export function LoadCell({ column, dayName, hours, width, onPress }: Props) {
       onPress={onPress}
       style={[styles.cell, isOff && styles.offCell, { width }]}
     >
-      {isBlocked && <Hatch />}
+      {isOff && column.working.length > 0 && <Hatch />}
       {isOff ? (
         <Text variant="caption" color={colors.muted} centered numberOfLines={2}>
-          {offReason}
+          {absence}
         </Text>
       ) : (
         <>
