@@ -1,5 +1,6 @@
 /** Remakes the pictures in the docs from the sample salon. */
 import { DESK, PHONE } from './support/browser';
+import { button, hold, sheet } from './support/calendar';
 import { withSampleCalendar } from './support/sample';
 
 async function save(page, name, shows) {
@@ -7,18 +8,48 @@ async function save(page, name, shows) {
   await page.screenshot({ path: `docs/images/${name}.png` });
 }
 
+/** The first booking with this status that starts at noon or later. */
+const afternoon = (page, status) =>
+  page
+    .getByRole('button', { name: new RegExp(`, 1[2-9]:\\d\\d–.*${status}`) })
+    .first();
+
 await withSampleCalendar('small', async (open) => {
   const desk = await open(DESK);
-  await desk
-    .getByRole('button', { name: /Pending/ })
-    .first()
-    .click();
+  await afternoon(desk, 'Pending').click();
   await save(desk, 'desk', 'Book again');
 
   const phone = await open(PHONE);
   await save(phone, 'day', /booked/);
-  await phone.getByRole('tab', { name: 'Week' }).click();
-  await save(phone, 'week', /% full/);
+
+  const { x, y } = await afternoon(phone, 'Confirmed').boundingBox();
+  const home = { x: x + 20, y: y + 10 };
+  const held = await hold(phone, home);
+  const fits = await phone.getByTestId('fits here').all();
+  const places = await Promise.all(fits.map((fit) => fit.boundingBox()));
+  const place = places.find(
+    (box) => box.x > x + 50 && box.y > 380 && box.y < 680,
+  );
+  await held.moveTo({ x: place.x + 20, y: place.y + 10 });
+  await save(phone, 'drag', /\d with /);
+  await held.moveTo(home);
+  await held.release();
+  await button(sheet(phone), 'Close').click();
+
+  await afternoon(phone, 'Pending').click();
+  await save(phone, 'booking', 'Book again');
+  await button(sheet(phone), 'Close').click();
+
   await phone.getByRole('button', { name: /waiting/ }).click();
   await save(phone, 'requests', /Confirm all/);
+  await button(sheet(phone), 'Close').click();
+
+  await phone.getByRole('tab', { name: 'Week' }).click();
+  await save(phone, 'week', /% full/);
+
+  await button(phone, 'New booking').click();
+  await phone.getByRole('tab', { name: 'Block time' }).click();
+  await sheet(phone).getByRole('radio', { name: 'Day off' }).click();
+  await button(phone, 'Block this time').click();
+  await save(phone, 'away', /^Apply/);
 });
