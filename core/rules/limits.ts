@@ -1,5 +1,6 @@
 export const LIMITS = {
   slotStepMin: 15,
+  longestServiceMin: 240,
   clientLeadHours: 1,
   bookingWindowDays: 60,
   uncoveredPendingPerClient: 5,

@@ -1,8 +1,18 @@
 import type { Salon, StaffMember } from '../api/records';
-import { dateOfDayNumber, dayNumberOf, weekdayOf } from '../time/dates';
+import {
+  DAY,
+  MINUTE,
+  MINUTES_PER_DAY,
+  dateOfDayNumber,
+  dayNumberOf,
+  weekdayOf,
+} from '../time/dates';
 import { overlaps, rangeOf, type Range } from '../time/ranges';
-import { dayNumberAt, instantAt, rangeOfDates } from '../time/zone';
+import { dayNumberAt, instantOnDay } from '../time/zone';
 import { workingMinutesOn } from './hours';
+import { LIMITS } from './limits';
+
+const LONGEST_BOOKING = LIMITS.longestServiceMin * MINUTE;
 
 export type Barber = Pick<
   StaffMember,
@@ -52,30 +62,22 @@ export const holdOf = (
 export class Schedule {
   readonly timeZone: string;
   private readonly days = new Map<number, BarberDay[]>();
-  private readonly appointmentsByDay = new Map<number, Hold[]>();
+  /** By their start. A zone look-up for each would cost more than the rest. */
+  private readonly appointmentsByUtcDay = new Map<number, Hold[]>();
   private readonly blocks: Hold[] = [];
   private readonly shiftsByWeekday: Range[][][] = [];
 
   constructor(private readonly source: ScheduleSource) {
     this.timeZone = source.salon.timeZone;
-    for (const hold of source.holds) this.add(hold);
+    for (const hold of source.holds) this.file(hold);
   }
 
   /** Holds more time, as when one proposal must keep clear of the last. */
   add(hold: Hold): void {
-    if (hold.kind === 'block') {
-      this.blocks.push(hold);
-      this.days.clear();
-      return;
-    }
-    // A change of the salon's zone can leave a booking across midnight.
-    const last = dayNumberAt(hold.end - 1, this.timeZone);
-    for (let day = dayNumberAt(hold.start, this.timeZone); day <= last; day++) {
-      const holds = this.appointmentsByDay.get(day);
-      if (holds) holds.push(hold);
-      else this.appointmentsByDay.set(day, [hold]);
-      this.days.delete(day);
-    }
+    this.file(hold);
+    if (hold.kind === 'block') this.days.clear();
+    for (const instant of [hold.start, hold.end - 1])
+      this.days.delete(dayNumberAt(instant, this.timeZone));
   }
 
   /** One entry for each barber, in team order. */
@@ -89,6 +91,14 @@ export class Schedule {
     );
   }
 
+  private file(hold: Hold): void {
+    if (hold.kind === 'block') return void this.blocks.push(hold);
+    const utcDay = Math.floor(hold.start / DAY);
+    const holds = this.appointmentsByUtcDay.get(utcDay);
+    if (holds) holds.push(hold);
+    else this.appointmentsByUtcDay.set(utcDay, [hold]);
+  }
+
   private day(dayNumber: number): BarberDay[] {
     const day = this.days.get(dayNumber) ?? this.buildDay(dayNumber);
     this.days.set(dayNumber, day);
@@ -96,23 +106,29 @@ export class Schedule {
   }
 
   private buildDay(dayNumber: number): BarberDay[] {
-    const date = dateOfDayNumber(dayNumber);
-    const wholeDay = rangeOfDates(date, date, this.timeZone);
-    const holds = [
-      ...this.blocks.filter((block) => overlaps(block, wholeDay)),
-      ...(this.appointmentsByDay.get(dayNumber) ?? []),
-    ];
-    const shifts = this.shiftsOn(weekdayOf(date));
-    return this.source.staff.map((barber, index) => ({
-      barber,
-      working: (shifts[index] ?? []).map(({ start, end }) => ({
-        start: instantAt(date, start, this.timeZone),
-        end: instantAt(date, end, this.timeZone),
-      })),
-      holds: holds.filter(
-        ({ staffId }) => staffId === null || staffId === barber.id,
-      ),
-    }));
+    const onDay = ({ start, end }: Range): Range => ({
+      start: instantOnDay(dayNumber, start, this.timeZone),
+      end: instantOnDay(dayNumber, end, this.timeZone),
+    });
+    const shifts = this.shiftsOn(weekdayOf(dateOfDayNumber(dayNumber)));
+    const days = this.source.staff.map((barber, index): BarberDay => {
+      return { barber, working: (shifts[index] ?? []).map(onDay), holds: [] };
+    });
+    const columns = new Map(days.map((day) => [day.barber.id, day]));
+    const wholeDay = onDay({ start: 0, end: MINUTES_PER_DAY });
+    const lists = [this.blocks];
+    // A change of the salon's zone can leave a booking across midnight.
+    const first = Math.floor((wholeDay.start - LONGEST_BOOKING) / DAY);
+    for (let utcDay = first; utcDay * DAY < wholeDay.end; utcDay++)
+      lists.push(this.appointmentsByUtcDay.get(utcDay) ?? []);
+    for (const holds of lists) {
+      for (const hold of holds) {
+        if (!overlaps(hold, wholeDay)) continue;
+        if (hold.staffId === null) days.forEach((day) => day.holds.push(hold));
+        else columns.get(hold.staffId)?.holds.push(hold);
+      }
+    }
+    return days;
   }
 
   /** Each barber's working minutes, which are the same every week. */

@@ -86,11 +86,16 @@ export function checkSlot(
   }
   const range = { start, end: start + visit.durationMin * MINUTE };
   if (!isWorking(day, range)) return 'outside_hours';
+  return holdInTheWay(day, visit, start) ? 'slot_taken' : null;
+}
+
+export function holdInTheWay(day: BarberDay, visit: Visit, start: number) {
+  const end = start + visit.durationMin * MINUTE;
   for (const hold of day.holds) {
-    if (overlaps(hold, range) && hold.id !== visit.appointmentId)
-      return 'slot_taken';
+    if (hold.end > start && hold.start < end && hold.id !== visit.appointmentId)
+      return hold;
   }
-  return null;
+  return undefined;
 }
 
 /**

@@ -5,6 +5,7 @@ import {
   SLOT_STEP,
   ceilToStep,
   checkSlot,
+  holdInTheWay,
   type BookingWindow,
   type Visit,
 } from './slot-check';
@@ -24,12 +25,11 @@ export interface Place {
 export function freeStarts(day: BarberDay, visit: Visit): number[] {
   const starts: number[] = [];
   for (const shift of day.working) {
-    for (
-      let start = ceilToStep(shift.start);
-      start < shift.end;
-      start += SLOT_STEP
-    ) {
-      if (!checkSlot(day, visit, start)) starts.push(start);
+    for (let start = ceilToStep(shift.start); start < shift.end;) {
+      // Most of a busy day is taken, and no start before a hold's end can be free.
+      const hold = holdInTheWay(day, visit, start);
+      if (!hold && !checkSlot(day, visit, start)) starts.push(start);
+      start = hold ? ceilToStep(hold.end) : start + SLOT_STEP;
     }
   }
   return starts;

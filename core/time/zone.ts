@@ -98,8 +98,11 @@ export const clockAt = (instant: number, zone: string) =>
  * A wall time that happens twice gives its first instant, and one that is
  * skipped gives the instant of the clock change.
  */
+export const instantOnDay = (dayNumber: number, minute: number, zone: string) =>
+  instantOfWall(dayNumber * DAY + minute * MINUTE, zone);
+
 export const instantAt = (date: string, minute: number, zone: string) =>
-  instantOfWall(dayNumberOf(date) * DAY + minute * MINUTE, zone);
+  instantOnDay(dayNumberOf(date), minute, zone);
 
 /** From the first moment of `from` to the end of `to`. */
 export const rangeOfDates = (

@@ -30,7 +30,7 @@ export const joinInput = z
 export const serviceInput = z.object({
   name: field.name,
   durationMin: field
-    .wholeNumber(15, 240, 'duration_range')
+    .wholeNumber(15, LIMITS.longestServiceMin, 'duration_range')
     .multipleOf(5, problem('duration_range')),
   priceMinor: field.priceMinor,
   active: z.boolean().optional(),
