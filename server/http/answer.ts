@@ -1,7 +1,7 @@
 import { LOCALES, SERVER_TIME_HEADER, toIso } from '@barbershop/core';
 import type { Request, Response } from 'express';
 import type { Clock } from '../adapters/clock';
-import { JsonText } from './route';
+import { RawJson } from './route';
 
 export function localeOf(request: Request) {
   const best = request.acceptsLanguages(...LOCALES);
@@ -19,8 +19,8 @@ export function answer(
   response.setHeader('Cache-Control', 'no-store');
   response.setHeader(SERVER_TIME_HEADER, toIso(clock.now()));
   if (status === 204) return void response.end();
-  const text = value instanceof JsonText ? value.text : JSON.stringify(value);
-  const bytes = Buffer.from(text);
+  const bytes =
+    value instanceof RawJson ? value.bytes : Buffer.from(JSON.stringify(value));
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
   response.setHeader('Content-Length', bytes.length);
   response.end(bytes);

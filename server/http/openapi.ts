@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { version } from '../../package.json';
 import type { Context } from '../context';
 import { answer } from './answer';
-import { JsonText } from './route';
+import { RawJson } from './route';
 import { VERBS, successStatus } from './router';
 
 const PARAMETER = /:(\w+)/g;
@@ -69,9 +69,9 @@ function openApiDocument() {
 }
 
 export function openApiRouter({ clock }: Context): Router {
-  let document: JsonText | undefined;
+  let document: RawJson | undefined;
   return Router().get('/openapi.json', (_request, response) => {
-    document ??= new JsonText(JSON.stringify(openApiDocument()));
+    document ??= new RawJson(Buffer.from(JSON.stringify(openApiDocument())));
     answer(response, clock, 200, document);
   });
 }

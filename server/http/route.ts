@@ -34,9 +34,9 @@ export type Call<E extends Endpoint> = Access[E['access']] & {
   signal: AbortSignal;
 };
 
-/** JSON that the database has already written, sent on without parsing. */
-export class JsonText {
-  constructor(readonly text: string) {}
+/** JSON that is already written, sent on without parsing. */
+export class RawJson {
+  constructor(readonly bytes: Buffer) {}
 }
 
 export interface Route {
@@ -46,7 +46,7 @@ export interface Route {
 
 export function route<E extends Endpoint>(
   endpoint: E,
-  handle: (call: Call<E>) => Promise<ResponseOf<E> | JsonText> | ResponseOf<E>,
+  handle: (call: Call<E>) => Promise<ResponseOf<E> | RawJson> | ResponseOf<E>,
 ): Route {
   return { endpoint, handle };
 }

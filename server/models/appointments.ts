@@ -17,7 +17,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from './columns';
+import { instant, mentionsIndex, primaryId } from './columns';
 import { memberships } from './memberships';
 import { clientProfiles, salonId, services, staffMembers } from './salons';
 
@@ -27,7 +27,10 @@ const idempotency = () => ({
   requestFingerprint: text(),
 });
 
-/** A hand-written migration adds the exclusion constraint against overlap. */
+/**
+ * Hand-written migrations add the exclusion constraint against overlap, and the
+ * column behind `STORED_JSON`, which must list any new field of the record.
+ */
 export const appointments = pgTable(
   'appointments',
   {
@@ -65,7 +68,8 @@ export const appointments = pgTable(
     index().on(table.clientProfileId, table.startAt, table.status),
     // These hold only work in hand, so they do not grow with the history.
     index('appointments_open')
-      .on(table.salonId, table.startAt)
+      // All that a schedule needs, so that it seldom reads the table.
+      .on(table.salonId, table.startAt, table.endAt, table.staffId, table.id)
       .where(sql`status in ('pending', 'confirmed')`),
     index('appointments_pending')
       .on(table.salonId, table.startAt)
@@ -76,9 +80,16 @@ export const appointments = pgTable(
     index('appointments_on_membership')
       .on(table.membershipId)
       .where(sql`membership_id is not null`),
+    mentionsIndex('appointments_mentions', 'cancel_reason'),
     check('ends_after_start', sql`end_at > start_at`),
   ],
 );
+
+/**
+ * The record's text fields as JSON, without the opening brace. The database
+ * generates it on each write, since formatting them is most of a calendar's cost.
+ */
+export const STORED_JSON = sql`${appointments}.record_json`;
 
 /** Holds ids and never names, so that erasing a person leaves nothing here. */
 export const appointmentEvents = pgTable(
@@ -113,6 +124,7 @@ export const blocks = pgTable(
   },
   (table) => [
     index().on(table.salonId, table.endAt, table.startAt),
+    mentionsIndex('blocks_mentions', 'note'),
     check('block_ends_after_start', sql`end_at > start_at`),
   ],
 );

@@ -14,18 +14,17 @@ import {
   text,
   unique,
   uuid,
-  type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
-import { insertionOrder, instant, primaryId } from './columns';
+import {
+  insertionOrder,
+  instant,
+  mentionsIndex,
+  primaryId,
+  trigramIndex,
+} from './columns';
 
 export const DEFAULT_COUNTRY = 'PL';
-
-// With `fastupdate`, every search would also read the rows added since the last vacuum.
-const trigramIndex = (name: string, column: ExtraConfigColumn) =>
-  index(name)
-    .using('gin', column.op('gin_trgm_ops'))
-    .with({ fastupdate: false });
 
 export const salons = pgTable(
   'salons',
@@ -52,7 +51,7 @@ export const salons = pgTable(
   },
   (table) => [
     index().on(table.searchText, table.id),
-    trigramIndex('salons_search', table.searchText),
+    trigramIndex('salons_search', table.searchText.op('gin_trgm_ops')),
   ],
 );
 
@@ -125,8 +124,9 @@ export const clientProfiles = pgTable(
   (table) => [
     unique().on(table.userId, table.salonId),
     index().on(table.salonId, table.searchName, table.id),
-    trigramIndex('client_profiles_search', table.searchText),
+    trigramIndex('client_profiles_search', table.searchText.op('gin_trgm_ops')),
     index().on(table.salonId, table.phone),
-    trigramIndex('client_profiles_email', table.email),
+    trigramIndex('client_profiles_email', table.email.op('gin_trgm_ops')),
+    mentionsIndex('client_profiles_mentions', 'notes'),
   ],
 );

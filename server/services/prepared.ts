@@ -1,5 +1,8 @@
+import type { SQL } from 'drizzle-orm';
 import { PgDatabase, PgDialect, type PgSession } from 'drizzle-orm/pg-core';
 import type { Db } from '../context';
+
+const dialect = new PgDialect({ casing: 'snake_case' });
 
 /**
  * Builds a query once, since Drizzle's builder costs as much as running a short
@@ -18,7 +21,16 @@ export function prepared<Query extends object>(
       return Object.defineProperty(notes, 'setToken', { value: () => notes });
     },
   };
-  const dialect = new PgDialect({ casing: 'snake_case' });
   const noted = build(new PgDatabase(dialect, recorder as never, undefined));
   return (db) => Object.assign(db._.session.prepareQuery(...recipe), noted);
+}
+
+/** The same for plain SQL that gives no rows. */
+export function preparedSql(name: string, statement: SQL) {
+  const query = dialect.sqlToQuery(statement);
+  return async (db: Db, values: Record<string, unknown>): Promise<void> => {
+    await db._.session
+      .prepareQuery(query, undefined, name, false)
+      .execute(values);
+  };
 }

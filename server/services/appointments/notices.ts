@@ -1,6 +1,7 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { clientProfiles, staffMembers } from '../../models';
 import { queueNotifications } from '../notifications/queue';
+import { prepared } from '../prepared';
 import type { SalonChange } from '../salon-change';
 import { anyOf, type AppointmentRow } from './queries';
 import type { Deed } from './write';
@@ -42,15 +43,20 @@ export async function announce(
   );
 }
 
+const accountsQuery = prepared((db) =>
+  db
+    .select({ id: clientProfiles.id, userId: clientProfiles.userId })
+    .from(clientProfiles)
+    .where(anyOf(clientProfiles.id, sql.placeholder('ids')))
+    .prepare('accounts_of_clients'),
+);
+
 async function theClient(
   { tx }: SalonChange,
   bookings: readonly AppointmentRow[],
 ): Promise<Audience> {
   const ids = bookings.map(({ clientProfileId }) => clientProfileId);
-  const clients = await tx
-    .select({ id: clientProfiles.id, userId: clientProfiles.userId })
-    .from(clientProfiles)
-    .where(anyOf(clientProfiles.id, ids));
+  const clients = await accountsQuery(tx).execute({ ids });
   const accounts = new Map(clients.map(({ id, userId }) => [id, userId]));
   return (booking) => [accounts.get(booking.clientProfileId)];
 }

@@ -1,6 +1,6 @@
 /** The pieces of SQL that every reader of appointments shares. */
 import {
-  HOUR,
+  LIMITS,
   toIso,
   type Appointment,
   type AppointmentStatus,
@@ -45,13 +45,15 @@ export const hasStatus = (status: AppointmentStatus) =>
   sql`${appointments.status} = ${sql.raw(`'${status}'`)}`;
 
 /** Unlike `inArray`, one statement for any number of ids. */
-export const anyOf = (column: Column, ids: readonly string[]) =>
+export const anyOf = (column: Column, ids: readonly string[] | Placeholder) =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
 export type Instant = string | Placeholder;
 
 /** No service is longer, which lets an index on the start find what ends after a time. */
-const LONGEST_BOOKING = sql.raw(`interval '${4 * HOUR} milliseconds'`);
+const LONGEST_BOOKING = sql.raw(
+  `interval '${LIMITS.longestServiceMin} minutes'`,
+);
 
 export const endsAfter = (instant: Instant) =>
   sql`${appointments.endAt} > ${instant} and ${appointments.startAt} > ${instant}::timestamptz - ${LONGEST_BOOKING}`;

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { appointmentEvents, appointments } from '../../models';
 import type { Place } from '../access';
+import { preparedSql } from '../prepared';
 import type { SalonChange } from '../salon-change';
 import { moveVisits } from './move-visits';
 import { announce } from './notices';
@@ -80,26 +81,31 @@ export async function followUp(
   await moveVisits(change, steps);
 }
 
-async function recordHistory(
+const insertEvents = preparedSql(
+  'record_history',
+  sql`insert into ${appointmentEvents}
+    select * from json_populate_recordset(null::${appointmentEvents}, ${sql.placeholder('rows')}::text::json)`,
+);
+
+function recordHistory(
   { tx, salon, now }: SalonChange,
   steps: readonly Step[],
   { action, by, actorStaffId }: Deed,
 ) {
-  await tx.insert(appointmentEvents).values(
-    steps.map(({ before, after }) => ({
-      appointmentId: after.id,
-      version: after.version,
-      action,
-      by,
-      actorStaffId,
-      before: before ? snapshotOf(before) : null,
-      salonRevision: salon.revision,
-      at: toIso(now),
-    })),
-  );
+  const rows = steps.map(({ before, after }) => ({
+    appointment_id: after.id,
+    version: after.version,
+    action,
+    by,
+    actor_staff_id: actorStaffId,
+    before: before && snapshotOf(before),
+    salon_revision: salon.revision,
+    at: toIso(now),
+  }));
+  return insertEvents(tx, { rows: JSON.stringify(rows) });
 }
 
-export function snapshotOf(booking: AppointmentRow): HistoryEntry['before'] {
+function snapshotOf(booking: AppointmentRow): HistoryEntry['before'] {
   const { startAt, staffId, serviceId, status, membershipId } = booking;
   return { startAt, staffId, serviceId, status, membershipId };
 }

@@ -9,7 +9,7 @@ export function publicBlockFields<
   return rest;
 }
 
-/** For `jsonRows`: the blocks that one column, or all, meets in a stretch of time. */
+/** For `jsonList`: the blocks that one column, or all, meets in a stretch of time. */
 export const BLOCKS_IN_RANGE = sql`${blocks}
   where ${blocks.salonId} = ${sql.placeholder('salonId')}
     and ${blocks.endAt} > ${sql.placeholder('start')}

@@ -15,7 +15,13 @@ import { appointments, blocks, salons, staffMembers } from '../../models';
 import { IS_OPEN, overlapping } from '../appointments/queries';
 import { BLOCKS_IN_RANGE } from '../blocks/queries';
 import { prepared } from '../prepared';
-import { inColumn, jsonRows, millisOf } from './json-rows';
+import {
+  inColumn,
+  jsonList,
+  jsonObject,
+  jsonTuple,
+  millisOf,
+} from './json-rows';
 
 export type SalonHours = Pick<Salon, 'id' | 'timeZone' | 'openingHours'>;
 
@@ -28,38 +34,58 @@ export interface Scope {
 
 const salonId = sql.placeholder('salonId');
 
-/** For `jsonRows`: one barber or all, in team order. */
+/** For `jsonList`: one barber or all, in team order. */
 export const TEAM = sql`${staffMembers}
   where ${staffMembers.salonId} = ${salonId} and ${inColumn(staffMembers.id)}
   order by ${staffMembers.position}`;
 
-/** For `jsonRows`: the appointments of one column, or all, in a stretch of time. */
+/** For `jsonList`: the appointments of one column, or all, in a stretch of time. */
 export const BOOKED_IN_RANGE = sql`${appointments.salonId} = ${salonId}
   and ${overlapping(sql.placeholder('start'), sql.placeholder('end'))}
   and ${inColumn(appointments.staffId)}`;
 
-const holdFields = (
-  table: typeof appointments | typeof blocks,
-  kind: Hold['kind'],
-) => ({
-  id: table.id,
-  staffId: table.staffId,
-  start: millisOf(table.startAt),
-  end: millisOf(table.endAt),
-  kind: sql.raw(`'"${kind}"'`),
-});
+/** Tuples, since two months of a busy salon are ten thousand of them. */
+type Held = [
+  id: string,
+  staffId: string | null,
+  start: number,
+  end: number,
+  revision?: number,
+];
+
+const heldFields = (table: typeof appointments | typeof blocks) => [
+  table.id,
+  table.staffId,
+  millisOf(table.startAt),
+  millisOf(table.endAt),
+];
+
+const holdsIn = (list: string, kind: Hold['kind']) =>
+  (JSON.parse(list) as Held[]).map(
+    ([id, staffId, start, end, revision]): Hold => ({
+      id,
+      staffId,
+      start,
+      end,
+      kind,
+      revision,
+    }),
+  );
 
 const scheduleQuery = prepared((db) => {
   const { id, active, serviceIds, workingHours } = staffMembers;
   return db
     .select({
-      staff: jsonRows({ id, active, serviceIds, workingHours }, TEAM),
-      booked: jsonRows(
-        holdFields(appointments, 'appointment'),
+      staff: jsonList(
+        jsonObject({ id, active, serviceIds, workingHours }),
+        TEAM,
+      ),
+      booked: jsonList(
+        jsonTuple(...heldFields(appointments)),
         sql`${appointments} where ${BOOKED_IN_RANGE} and ${IS_OPEN}`,
       ),
-      blocked: jsonRows(
-        { ...holdFields(blocks, 'block'), revision: blocks.salonRevision },
+      blocked: jsonList(
+        jsonTuple(...heldFields(blocks), blocks.salonRevision),
         BLOCKS_IN_RANGE,
       ),
     })
@@ -89,11 +115,12 @@ export async function loadScheduleSource(
 ) {
   const lists = found(await scheduleQuery(db).execute(valuesOf(salon, scope)));
   const staff: Barber[] = JSON.parse(lists.staff);
-  const booked: Hold[] = JSON.parse(lists.booked);
-  const blocked: Hold[] = JSON.parse(lists.blocked);
   // A barber who is not on this team belongs to another salon, or to none.
   if (scope.staffId) found(staff);
-  return { salon, staff, holds: [...blocked, ...booked] };
+  const holds = holdsIn(lists.blocked, 'block').concat(
+    holdsIn(lists.booked, 'appointment'),
+  );
+  return { salon, staff, holds };
 }
 
 export async function loadSchedule(db: Db, salon: SalonHours, scope: Scope) {

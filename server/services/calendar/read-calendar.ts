@@ -2,8 +2,9 @@ import { toIso } from '@barbershop/core';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found } from '../../errors';
-import { JsonText } from '../../http/route';
+import { RawJson } from '../../http/route';
 import {
+  STORED_JSON,
   appointments,
   blocks,
   clientProfiles,
@@ -15,39 +16,61 @@ import { ownColumn, type StaffPlace } from '../access';
 import {
   ITS_CLIENT,
   ITS_SERVICE,
-  calendarColumns,
+  needsAttention,
 } from '../appointments/queries';
 import { BLOCKS_IN_RANGE, publicBlockFields } from '../blocks/queries';
 import { prepared } from '../prepared';
-import { jsonRows } from './json-rows';
+import { asBytes, jsonList, jsonObject } from './json-rows';
 import { BOOKED_IN_RANGE, TEAM, valuesOf } from './load-schedule';
 import { readSalon } from './read-salon';
 
 const { id, salonId, userId, role, name, serviceIds, workingHours, active } =
   staffMembers;
 
-const shown = calendarColumns(sql.placeholder('now'));
+const team = jsonList(
+  jsonObject({
+    id,
+    salonId,
+    userId,
+    role,
+    name,
+    serviceIds,
+    workingHours,
+    active,
+  }),
+  TEAM,
+);
+
+const booked = jsonList(
+  jsonObject(
+    {
+      clientName: clientProfiles.name,
+      serviceName: services.name,
+      needsAttention: sql`${needsAttention(sql.placeholder('now'))}::text`,
+      priceMinor: appointments.priceMinor,
+      version: appointments.version,
+    },
+    STORED_JSON,
+  ),
+  sql`${appointments}
+    join ${clientProfiles} on ${ITS_CLIENT}
+    join ${services} on ${ITS_SERVICE}
+    where ${BOOKED_IN_RANGE}
+    order by ${appointments.startAt}, ${appointments.id}`,
+);
+
+const blocked = jsonList(
+  jsonObject(publicBlockFields(getTableColumns(blocks))),
+  sql`${BLOCKS_IN_RANGE} order by ${blocks.startAt}, ${blocks.id}`,
+);
 
 // One statement, so that the revision and the lists are of the same moment.
 const calendarQuery = prepared((db) =>
   db
     .select({
-      revision: salons.revision,
-      staff: jsonRows(
-        { id, salonId, userId, role, name, serviceIds, workingHours, active },
-        TEAM,
-      ),
-      appointments: jsonRows(
-        { ...shown, needsAttention: sql`${shown.needsAttention}::text` },
-        sql`${appointments}
-          join ${clientProfiles} on ${ITS_CLIENT}
-          join ${services} on ${ITS_SERVICE}
-          where ${BOOKED_IN_RANGE}
-          order by ${appointments.startAt}, ${appointments.id}`,
-      ),
-      blocks: jsonRows(
-        publicBlockFields(getTableColumns(blocks)),
-        sql`${BLOCKS_IN_RANGE} order by ${blocks.startAt}, ${blocks.id}`,
+      json: asBytes(
+        sql`'{"revision":' || ${salons.revision} || ',"staff":' || ${team}
+          || ',"blocks":' || ${blocked} || ',"appointments":' || ${booked} || '}'`,
       ),
     })
     .from(salons)
@@ -59,15 +82,13 @@ export async function readCalendar(
   { db, clock }: Context,
   place: StaffPlace,
   dates: { from: string; to: string },
-): Promise<JsonText> {
+): Promise<RawJson> {
   const salon = await readSalon(db, place.salonId);
-  const parts = found(
+  const { json } = found(
     await calendarQuery(db).execute({
       ...valuesOf(salon, { ...dates, staffId: ownColumn(place) }),
       now: toIso(clock.now()),
     }),
   );
-  return new JsonText(
-    `{"revision":${parts.revision},"staff":${parts.staff},"appointments":${parts.appointments},"blocks":${parts.blocks}}`,
-  );
+  return new RawJson(json);
 }

@@ -11,7 +11,7 @@ import {
   isUnsettled,
   needsAttention,
 } from '../appointments/queries';
-import { jsonRows, millisOf } from './json-rows';
+import { jsonList, millisOf } from './json-rows';
 
 export async function readWorkload(
   { db, clock }: Context,
@@ -26,8 +26,8 @@ export async function readWorkload(
     await db
       .select({
         timeZone: salons.timeZone,
-        pending: jsonRows(
-          { start: millisOf(appointments.startAt) },
+        pending: jsonList(
+          millisOf(appointments.startAt),
           matching(hasStatus('pending')),
         ),
         stranded: countOf(needsAttention(toIso(now))),
@@ -36,10 +36,10 @@ export async function readWorkload(
       .from(salons)
       .where(eq(salons.id, place.salonId)),
   );
-  const requests: { start: number }[] = JSON.parse(pending);
+  const requests: number[] = JSON.parse(pending);
   return {
     requests: requests.length,
-    requestsByDate: countBy(requests, ({ start }) => dateAt(start, timeZone)),
+    requestsByDate: countBy(requests, (start) => dateAt(start, timeZone)),
     ...counts,
   };
 }

@@ -2,6 +2,7 @@ import { toIso, type Notification } from '@barbershop/core';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { CHANNELS, type NotificationTopic } from '../../models';
+import { preparedSql } from '../prepared';
 import type { SalonChange } from '../salon-change';
 
 export interface Notice {
@@ -18,7 +19,22 @@ const kindOf = (topic: NotificationTopic): Notification['kind'] =>
     ? topic
     : 'booking_update';
 
-/** One statement. A reminder that has been queued before is left out. */
+const insertRows = preparedSql(
+  'queue_notices',
+  sql`with queued as (
+      insert into notifications (user_id, salon_id, kind, topic, ref_id, start_at, send_at)
+      select *, ${sql.placeholder('now')}::timestamptz
+      from json_to_recordset(${sql.placeholder('rows')}::text::json) as notice (
+        "userId" uuid, "salonId" uuid, kind text, topic text, "refId" uuid, "startAt" timestamptz
+      )
+      on conflict do nothing
+      returning id, user_id, position
+    )
+    insert into deliveries (notification_id, user_id, position, channel)
+    select id, user_id, position, unnest(${sql.param(CHANNELS)}::text[]) from queued`,
+);
+
+/** A reminder that has been queued before is left out. */
 export async function insertNotices(
   db: Db,
   notices: readonly (Notice & { salonId: string })[],
@@ -29,20 +45,7 @@ export async function insertNotices(
     ...notice,
     kind: kindOf(notice.topic),
   }));
-  // Plain SQL with one text for any number of rows: it is part of every booking.
-  await db.execute(sql`
-    with queued as (
-      insert into notifications (user_id, salon_id, kind, topic, ref_id, start_at, send_at)
-      select *, ${toIso(now)}::timestamptz
-      from json_to_recordset(${JSON.stringify(rows)}::text::json) as notice (
-        "userId" uuid, "salonId" uuid, kind text, topic text, "refId" uuid, "startAt" timestamptz
-      )
-      on conflict do nothing
-      returning id, user_id, position
-    )
-    insert into deliveries (notification_id, user_id, position, channel)
-    select id, user_id, position, unnest(${sql.param(CHANNELS)}::text[]) from queued
-  `);
+  await insertRows(db, { rows: JSON.stringify(rows), now: toIso(now) });
 }
 
 /** They are sent after the commit, so a failed send cannot fail the change. */

@@ -1,7 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { compact } from 'es-toolkit/array';
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { compact, uniq } from 'es-toolkit/array';
 import { escapeRegExp } from 'es-toolkit/string';
 import { appointments, blocks, clientProfiles } from '../../models';
+import { SEPARATORS, squeezed } from '../../models/columns';
 import type { SalonChange } from '../salon-change';
 
 type Person = Record<
@@ -23,18 +25,23 @@ const inAnyCase = (text: string) =>
     })
     .join('');
 
-const withAnySpacing = (phone: string) =>
-  [...phone.slice(1).slice(-SUBSCRIBER_DIGITS)].join('[ ().-]*');
+const subscriberDigits = (phone: string) =>
+  phone.slice(1).slice(-SUBSCRIBER_DIGITS);
+
+const withAnySpacing = (digits: string) => [...digits].join(`[${SEPARATORS}]*`);
 
 const LETTER = 'A-Za-z0-9\u00c0-\u024f';
 
-function patternOf(person: Person, isTelling: (name: string) => boolean) {
-  const names = compact(person.names).filter(isTelling);
-  const words = [...names, ...compact(person.emails)].map(
-    (text) => `(?<![${LETTER}])${inAnyCase(text)}(?![${LETTER}])`,
-  );
-  return [...words, ...compact(person.phones).map(withAnySpacing)].join('|');
-}
+const asWholeWords = (text: string) =>
+  `(?<![${LETTER}])${inAnyCase(text)}(?![${LETTER}])`;
+
+/** A `like` pattern for `squeezed` text. It finds every mention, and may find more. */
+const roughly = (text: string) =>
+  `%${[...text]
+    .filter((character) => !SEPARATORS.includes(character))
+    .join('')
+    .replace(/[^a-z0-9]+/gi, '%')
+    .toLowerCase()}%`;
 
 const isMoreThanInitials = (name: string) => name.length > 2;
 
@@ -52,12 +59,28 @@ export async function removeMentions(
   { tx, salon }: SalonChange,
   person: Person,
 ): Promise<void> {
+  const emails = compact(person.emails);
+  const phones = compact(person.phones).map(subscriberDigits);
   for (const [table, key, text, isTelling] of FREE_TEXTS) {
-    const pattern = patternOf(person, isTelling);
-    if (!pattern) continue;
+    const words = [...compact(person.names).filter(isTelling), ...emails];
+    if (words.length + phones.length === 0) continue;
+    const pattern = [
+      ...words.map(asWholeWords),
+      ...phones.map(withAnySpacing),
+    ].join('|');
+    const candidates = uniq([...words, ...phones]).map(
+      (detail) => sql`${squeezed(toSnakeCase(key))} like ${roughly(detail)}`,
+    );
     await tx
       .update(table)
       .set({ [key]: sql`regexp_replace(${text}, ${pattern}, ${REMOVED}, 'g')` })
-      .where(and(eq(table.salonId, salon.id), sql`${text} ~ ${pattern}`));
+      .where(
+        and(
+          eq(table.salonId, salon.id),
+          isNotNull(text),
+          or(...candidates),
+          sql`${text} ~ ${pattern}`,
+        ),
+      );
   }
 }

@@ -1,0 +1,5 @@
+DROP INDEX "appointments_open";--> statement-breakpoint
+CREATE INDEX "appointments_mentions" ON "appointments" USING gin ((translate(lower(cancel_reason collate "C"), ' ().-', '')) gin_trgm_ops) WITH (fastupdate=false) WHERE cancel_reason is not null;--> statement-breakpoint
+CREATE INDEX "blocks_mentions" ON "blocks" USING gin ((translate(lower(note collate "C"), ' ().-', '')) gin_trgm_ops) WITH (fastupdate=false) WHERE note is not null;--> statement-breakpoint
+CREATE INDEX "client_profiles_mentions" ON "client_profiles" USING gin ((translate(lower(notes collate "C"), ' ().-', '')) gin_trgm_ops) WITH (fastupdate=false) WHERE notes is not null;--> statement-breakpoint
+CREATE INDEX "appointments_open" ON "appointments" USING btree ("salon_id","start_at","end_at","staff_id","id") WHERE status in ('pending', 'confirmed');
