@@ -1,6 +1,5 @@
 import type { Block, CalendarAppointment, Range } from '@barbershop/core';
 import {
-  useEffect,
   useEffectEvent,
   useLayoutEffect,
   useMemo,
@@ -101,7 +100,7 @@ export function TimeGrid({
       geometry,
     );
   });
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (measured) scrollToFocus();
   }, [focus.key, measured]);
 
