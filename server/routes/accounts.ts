@@ -9,6 +9,7 @@ import { resetPassword, signIn } from '../services/auth/sign-in';
 import { signUp } from '../services/auth/sign-up';
 import { deleteAccount } from '../services/privacy/delete-account';
 import { exportAccount } from '../services/privacy/export';
+import { acceptInvitations } from '../services/team/invitations';
 
 export const accountRoutes: Route[] = [
   route(endpoints.health, async ({ context }) => {
@@ -40,9 +41,11 @@ export const accountRoutes: Route[] = [
   route(endpoints.updateMe, ({ context, caller, body }) =>
     updateProfile(context, caller, body),
   ),
-  route(endpoints.deleteMe, ({ context, caller }) =>
-    deleteAccount(context, caller),
-  ),
+  route(endpoints.deleteMe, async ({ context, caller }) => {
+    // An open invitation holds the barber's name and address too.
+    await acceptInvitations(context, caller);
+    await deleteAccount(context, caller);
+  }),
   route(endpoints.exportMe, ({ context, caller }) =>
     exportAccount(context, caller),
   ),

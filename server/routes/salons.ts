@@ -18,7 +18,7 @@ import { createStaff, listStaff, updateStaff } from '../services/team/staff';
 export const salonRoutes: Route[] = [
   route(endpoints.listSalons, ({ context, caller, query }) =>
     query.q === undefined
-      ? listOwnSalons(context.db, caller)
+      ? listOwnSalons(context, caller)
       : searchSalons(context.db, query.q, query.cursor),
   ),
   route(endpoints.createSalon, ({ context, caller, body }) =>

@@ -4,6 +4,7 @@ import { Refusal, invalidField } from '../../errors';
 import { users } from '../../models';
 import { inOneTransaction, lockUser } from '../account/transaction';
 import { findUser, hasEmail } from '../account/user-record';
+import { acceptInvitations } from '../team/invitations';
 import { checkCode, spendCode } from './mailed-codes';
 import { hashPassword, passwordMatches } from './passwords';
 import {
@@ -36,6 +37,7 @@ export async function signIn(
     const user = await lockUser(context.db, checked.id);
     // A reset may have landed while the old password was being checked.
     if (user.passwordHash !== checked.passwordHash) throw wrongPassword();
+    await acceptInvitations(context, user);
     return startSession(context, user);
   });
 }
@@ -58,6 +60,7 @@ export async function resetPassword(
     await spendCode(context, input);
     await endSessions(context.db, user.id);
     await forgetAttempts(context, { wrongPasswordsByEmail: input.email });
+    await acceptInvitations(context, user);
     return startSession(context, user);
   });
 }

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { Refusal } from '../../errors';
 import { users } from '../../models';
 import { inOneTransaction } from '../account/transaction';
-import { linkInvitations } from '../team/invitations';
+import { acceptInvitations } from '../team/invitations';
 import { checkCode, spendCode } from './mailed-codes';
 import { hashPassword } from './passwords';
 import type { Visitor } from './rate-limits';
@@ -35,12 +35,9 @@ export async function signUp(
       .onConflictDoNothing({ target: users.email })
       .returning();
     if (!user) throw new Refusal('email_taken');
-    if (role === 'staff') {
-      const records = await linkInvitations(context, email);
-      if (!records.some(({ active }) => active)) {
-        throw new Refusal('invitation_needed');
-      }
-    }
+    const records = await acceptInvitations(context, user);
+    if (role === 'staff' && !records.some(({ active }) => active))
+      throw new Refusal('invitation_needed');
     return startSession(context, user);
   });
 }

@@ -5,12 +5,13 @@ import {
   type Page,
 } from '@barbershop/core';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
-import type { Db } from '../../context';
+import type { Context, Db } from '../../context';
 import { found } from '../../errors';
 import { salons } from '../../models';
 import { placeIn, salonIdsOf, type Caller, type Place } from '../access';
 import { pageOf } from '../paging';
 import { holds, pastCursor, wordsOf } from '../search';
+import { acceptInvitations } from '../team/invitations';
 import { toJoinedSalon } from './salon-record';
 
 export async function getSalon(db: Db, place: Place): Promise<JoinedSalon> {
@@ -21,17 +22,22 @@ export async function getSalon(db: Db, place: Place): Promise<JoinedSalon> {
   return toJoinedSalon(found(rows), place);
 }
 
+/** The app asks for this as it opens, which is when a signed-in barber joins a new team. */
 export async function listOwnSalons(
-  db: Db,
+  context: Context,
   caller: Caller,
 ): Promise<Page<JoinedSalon>> {
-  const rows = await db
+  const joined = (await acceptInvitations(context, caller))
+    .filter(({ active }) => active)
+    .map(({ id, salonId, role }) => ({ staffId: id, salonId, role }));
+  const member = { ...caller, places: [...caller.places, ...joined] };
+  const rows = await context.db
     .select()
     .from(salons)
-    .where(inArray(salons.id, salonIdsOf(caller)))
+    .where(inArray(salons.id, salonIdsOf(member)))
     .orderBy(salons.searchText, salons.id);
   return {
-    items: rows.map((row) => toJoinedSalon(row, placeIn(caller, row.id))),
+    items: rows.map((row) => toJoinedSalon(row, placeIn(member, row.id))),
   };
 }
 

@@ -4,8 +4,9 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { found } from '../../errors';
 import { salons, staffMembers, users } from '../../models';
-import { inOneTransaction } from '../account/transaction';
-import { findUser, hasEmail } from '../account/user-record';
+import type { Caller } from '../access';
+import { inOneTransaction, lockUser } from '../account/transaction';
+import { findUser } from '../account/user-record';
 import { INVITATION_MAIL } from '../auth/mail-texts';
 import { changeSalon } from '../salon-change';
 import type { StaffRow } from './staff-record';
@@ -14,36 +15,38 @@ import type { StaffRow } from './staff-record';
 const SENDING_LEASE = 5 * MINUTE;
 const SENT_AT_ONCE = 5;
 
-/** Gives the barber's account at `email`, if there is one, the records that invite it. */
-export function linkInvitations(outer: Context, email: string) {
-  return inOneTransaction(outer, async (context): Promise<StaffRow[]> => {
-    const [barber] = await context.db
-      .select({ id: users.id })
-      .from(users)
-      .where(and(hasEmail(email), eq(users.role, 'staff')))
-      .for('no key update');
-    if (!barber) return [];
-    const isOpen = and(
-      eq(staffMembers.email, email),
-      isNull(staffMembers.userId),
-    );
-    const invitations = await context.db
-      .select({ id: staffMembers.id, salonId: staffMembers.salonId })
-      .from(staffMembers)
-      .where(isOpen)
-      .orderBy(staffMembers.salonId);
-    const linked: StaffRow[] = [];
+/**
+ * Gives a barber the staff records that invite their address. Only the barber's
+ * own request does this: an owner's would show that the address has an account.
+ */
+export async function acceptInvitations(
+  outer: Context,
+  account: Pick<Caller, 'id' | 'role'>,
+): Promise<StaffRow[]> {
+  if (account.role !== 'staff') return [];
+  const isOpen = isNull(staffMembers.userId);
+  const invitations = await outer.db
+    .select({ id: staffMembers.id, salonId: staffMembers.salonId })
+    .from(staffMembers)
+    .innerJoin(users, eq(users.email, staffMembers.email))
+    .where(and(eq(users.id, account.id), isOpen))
+    .orderBy(staffMembers.salonId);
+  if (invitations.length === 0) return [];
+  return inOneTransaction(outer, async (context) => {
+    const user = await lockUser(context.db, account.id);
+    const isForUser = and(isOpen, eq(staffMembers.email, user.email));
+    const accepted: StaffRow[] = [];
     for (const { id, salonId } of invitations) {
       const rows = await changeSalon(context, salonId, ({ tx }) =>
         tx
           .update(staffMembers)
-          .set({ userId: barber.id })
-          .where(and(eq(staffMembers.id, id), isOpen))
+          .set({ userId: user.id })
+          .where(and(eq(staffMembers.id, id), isForUser))
           .returning(),
       );
-      linked.push(...rows);
+      accepted.push(...rows);
     }
-    return linked;
+    return accepted;
   });
 }
 

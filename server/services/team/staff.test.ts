@@ -6,12 +6,14 @@ import {
   book,
   everyDay,
   joinAsClient,
+  mailedCode,
   openSalon,
   signUp,
   succeeds,
 } from '../../test/fixtures';
 import { startMailServer } from '../../test/smtp';
 import { useStandIn } from '../../test/stand-in';
+import { findEverywhere } from '../../test/tables';
 
 const standIn = useStandIn();
 const email = 'cezary@example.com';
@@ -55,14 +57,63 @@ describe('an invitation', () => {
     });
   });
 
-  it('links a barber who has an account, and writes in their language', async () => {
+  it('does not tell the owner that an address has an account', async () => {
+    const { a } = await openSalon(standIn.api);
+    const seen = async (address) => {
+      const { id, ...added } = await succeeds(add({ email: address }));
+      await standIn.api.runJobs();
+      const listed = (await shop.owner.api.get(team)).body.items.at(-1);
+      const { status } = await change(id, { email: '' });
+      return [{ ...added, email: '' }, listed.userId, status];
+    };
+    expect(await seen(a.email)).toEqual(await seen(email));
+    expect((await a.account.api.get('/salons')).body.items).toHaveLength(1);
+  });
+
+  it.each([
+    ['opens the app', ({ api }) => api.get('/salons')],
+    [
+      'signs in',
+      ({ api, email, password }) =>
+        api.post('/auth/login', { email, password }),
+    ],
+    [
+      'resets their password',
+      async ({ api, email, password }) =>
+        api.post('/auth/reset', {
+          email,
+          password,
+          code: await mailedCode(api, email),
+        }),
+    ],
+  ])('links an existing barber who %s', async (_, arrive) => {
+    const { a } = await openSalon(standIn.api);
+    const { id } = await succeeds(add({ email: a.email }));
+    await succeeds(arrive(a.account));
+    expect((await shop.owner.api.get(team)).body.items.at(-1)).toMatchObject({
+      id,
+      userId: a.userId,
+    });
+  });
+
+  it('shows an existing barber the salon at once, and writes in their language', async () => {
     const { a } = await openSalon(standIn.api);
     await a.account.api.patch('/me', { locale: 'pl' });
-    expect((await add({ email: a.email })).body.userId).toBe(a.userId);
-    expect((await a.account.api.get('/salons')).body.items).toHaveLength(2);
+    const { id } = await succeeds(add({ email: a.email }));
+    const { items } = await succeeds(a.account.api.get('/salons'));
+    expect(items.map(({ myStaffId }) => myStaffId).sort()).toEqual(
+      [a.id, id].sort(),
+    );
     expect((await subjects(a.email)).at(-1)).toBe(
       'Dołącz do zespołu: Sharp Corner',
     );
+  });
+
+  it('is erased with the account of a barber who never saw it', async () => {
+    const { a } = await openSalon(standIn.api);
+    await succeeds(add({ email: a.email }));
+    await succeeds(a.account.api.delete('/me'));
+    expect(await findEverywhere(standIn.context.db, [a.email])).toEqual([]);
   });
 
   it("gives nothing to a client's account at that address", async () => {

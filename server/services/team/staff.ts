@@ -14,7 +14,7 @@ import { countAttempt } from '../auth/rate-limits';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { requireOwnIds, requireRoom } from '../salons/guards';
 import { flagStranded } from '../stranded/flag-stranded';
-import { linkInvitations, sendInvitations } from './invitations';
+import { sendInvitations } from './invitations';
 import {
   toStaffMember,
   toStaffMemberForOwner,
@@ -133,12 +133,6 @@ async function queueInvitation(
 }
 
 async function afterSaving(context: Context, member: StaffRow) {
-  if (!member.email || !member.invitationDueAt) {
-    return toStaffMemberForOwner(member);
-  }
-  const linked = await linkInvitations(context, member.email);
-  await sendInvitations(context, member.id);
-  return toStaffMemberForOwner(
-    linked.find(({ id }) => id === member.id) ?? member,
-  );
+  if (member.invitationDueAt) await sendInvitations(context, member.id);
+  return toStaffMemberForOwner(member);
 }
