@@ -5,7 +5,7 @@ import {
   type PlaceRecord,
 } from '@barbershop/core';
 
-export interface RefusalDetails {
+interface RefusalDetails {
   fields?: Record<string, FieldProblem>;
   alternatives?: PlaceRecord[];
   appointmentId?: string;
@@ -18,6 +18,12 @@ export class Refusal extends Error {
     readonly details: RefusalDetails = {},
   ) {
     super(errorMessage(code, 'en'));
+  }
+}
+
+export class RateLimited extends Refusal {
+  constructor(readonly secondsLeft: number) {
+    super('rate_limited');
   }
 }
 

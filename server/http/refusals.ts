@@ -10,7 +10,7 @@ import {
 import type { ErrorRequestHandler } from 'express';
 import { isOverlap, isUnreachable } from '../adapters/database/failures';
 import type { Context } from '../context';
-import { Refusal } from '../errors';
+import { RateLimited, Refusal } from '../errors';
 import { answer, localeOf } from './answer';
 import { InvalidInput } from './input';
 import { routeOf } from './request-log';
@@ -54,6 +54,8 @@ export const answerErrors =
       log.error({ err, route: routeOf(request), status }, 'Request failed');
     if (response.headersSent) return void response.destroy();
     if (status === 401) response.setHeader('WWW-Authenticate', 'Bearer');
+    if (err instanceof RateLimited)
+      response.setHeader('Retry-After', err.secondsLeft);
     // Set already if a precompressed file was about to be sent.
     response.removeHeader('Content-Encoding');
     answer(response, clock, status, {

@@ -28,6 +28,11 @@ async function tally(count, request) {
   return statuses;
 }
 
+async function waitAfter(request) {
+  const { status, headers } = await request;
+  return [status, headers.get('retry-after')];
+}
+
 async function leaveOneAttempt(limit, subject) {
   for (let count = 1; count < RATE_LIMITS[limit].max; count++) {
     await countAttempt(standIn.context, { [limit]: subject });
@@ -41,7 +46,8 @@ it('locks an address for a quarter hour after ten wrong passwords, known or not'
     401: 10,
     429: 3,
   });
-  expect((await signIn(email, PASSWORD)).status).toBe(429);
+  await standIn.api.setClock('2027-02-01T09:05:00Z');
+  expect(await waitAfter(signIn(email, PASSWORD))).toEqual([429, '600']);
   await standIn.api.setClock('2027-02-01T09:15:00Z');
   expect((await signIn(email, PASSWORD)).status).toBe(200);
 });
@@ -77,7 +83,10 @@ it('limits the codes for one address, by quarter hour and by day', async () => {
     });
   }
   await standIn.api.setClock('2027-02-01T14:00:00Z');
-  expect((await askForCode('jan@example.com')).status).toBe(429);
+  expect(await waitAfter(askForCode('jan@example.com'))).toEqual([
+    429,
+    String(20 * 3600),
+  ]);
   expect(await standIn.api.mail('jan@example.com')).toHaveLength(20);
 });
 

@@ -2,7 +2,7 @@ import { DAY, MINUTE, toIso, type Locale } from '@barbershop/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { ipKeyGenerator } from 'express-rate-limit';
 import type { Context } from '../../context';
-import { Refusal } from '../../errors';
+import { RateLimited } from '../../errors';
 import { attempts } from '../../models';
 import { keyedHash } from './keyed-hash';
 
@@ -21,7 +21,7 @@ export const RATE_LIMITS = {
 type LimitName = keyof typeof RATE_LIMITS;
 
 /** Each limit with whom it counts. They are checked in the order written. */
-export type Counters = Partial<Record<LimitName, string>>;
+type Counters = Partial<Record<LimitName, string>>;
 
 /** Whoever is asking, before they have signed in. */
 export interface Visitor {
@@ -37,6 +37,15 @@ const keysOf = (context: Context, counters: Counters) =>
     key: keyedHash(context, name, subject),
     ...RATE_LIMITS[name as LimitName],
   }));
+
+async function secondsLeft({ db, clock }: Context, key: string) {
+  const [counter] = await db
+    .select()
+    .from(attempts)
+    .where(eq(attempts.key, key));
+  const left = counter ? Date.parse(counter.expiresAt) - clock.now() : 0;
+  return Math.max(1, Math.ceil(left / 1000));
+}
 
 /** Call it before the outcome is told, so that parallel attempts cannot slip past. */
 export async function countAttempt(context: Context, counters: Counters) {
@@ -56,7 +65,8 @@ export async function countAttempt(context: Context, counters: Counters) {
         setWhere: sql`not ${isRunning} or ${attempts.count} < ${max}`,
       })
       .returning({ key: attempts.key });
-    if (counted.length === 0) throw new Refusal('rate_limited');
+    if (counted.length === 0)
+      throw new RateLimited(await secondsLeft(context, key));
   }
 }
 
