@@ -7,6 +7,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { openDatabase } from '../adapters/database';
 import { createLog } from '../adapters/log';
 import { salons, services } from '../models';
+import { migrate } from '../models/migrate';
 import { loadSample } from '../sample';
 import { addClient, openSalon } from '../test/fixtures';
 import { POSTGRES_URL } from '../test/postgres';
@@ -14,7 +15,7 @@ import { scratchDatabaseUrl, scratchFolder } from '../test/scratch';
 import { useStandIn } from '../test/stand-in';
 import { readTables } from '../test/tables';
 import { keepDailyBackups } from './daily';
-import { writeBackup } from './dump';
+import { writeBackup, writeBackupBetweenRequests } from './dump';
 import { restoreBackup } from './restore';
 
 const standIn = useStandIn();
@@ -65,6 +66,46 @@ it('carries every row through the embedded database and back', async () => {
   );
 });
 
+it.skipIf(POSTGRES_URL)(
+  'serves a request while it is written, and keeps to its snapshot',
+  async () => {
+    const { db } = standIn.context;
+    const shop = await openSalon(standIn.api);
+    await standIn.api.runJobs();
+    const before = await contentsOf(db);
+    let adding;
+    const interrupted = {
+      transaction: (work) => db.transaction(work),
+      async execute(batch) {
+        await (adding ??= addClient(shop));
+        return db.execute(batch);
+      },
+    };
+    const file = join(scratchFolder(), 'backup.gz');
+    await writeBackupBetweenRequests(interrupted, file);
+    expect((await contentsOf(db)).client_profiles).toHaveLength(1);
+    expect(
+      (await db.execute(sql`select from pg_cursors where is_holdable`)).rows,
+    ).toEqual([]);
+
+    const restored = await newDatabase();
+    await restoreBackup(restored, file);
+    expect(await contentsOf(restored)).toEqual(before);
+  },
+);
+
+it('names a file that it cannot write, and leaves no draft', async () => {
+  const folder = scratchFolder();
+  mkdirSync(join(folder, 'a-folder'));
+  for (const name of ['a-folder', 'missing/backup.gz']) {
+    const file = join(folder, name);
+    await expect(writeBackup(standIn.context.db, file)).rejects.toThrow(
+      `Cannot write ${file}`,
+    );
+  }
+  expect(readdirSync(folder)).toEqual(['a-folder']);
+});
+
 it('refuses a database that is in use, and leaves it as it was', async () => {
   const { db } = standIn.context;
   const file = await backUp();
@@ -100,10 +141,12 @@ it('loads nothing from a backup that is damaged or too new', async () => {
 it("keeps a week of daily backups, and leaves the operator's files alone", async () => {
   const folder = join(scratchFolder(), 'backups');
   mkdirSync(folder);
+  const db = await newDatabase();
+  await migrate(db);
   writeFileSync(join(folder, 'before-upgrade.jsonl.gz'), '');
   for (let halfDays = 0; halfDays < 20; halfDays++) {
     const now = () => Date.parse('2027-02-01') + (halfDays * DAY) / 2;
-    await keepDailyBackups({ db: standIn.context.db, clock: { now } }, folder);
+    await keepDailyBackups({ db, clock: { now } }, folder);
   }
   expect(readdirSync(folder).sort()).toEqual([
     'before-upgrade.jsonl.gz',

@@ -29,3 +29,9 @@ export async function listTables(db: Db): Promise<Table[]> {
   };
   return rows.flatMap(withParents);
 }
+
+/** The statement that puts back rows that were read as JSON. */
+export const insertRows = ({ name, columns }: Table, rows: unknown[]) => sql`
+  insert into ${sql.identifier(name)} (${sql.raw(columns)}) overriding system value
+  select ${sql.raw(columns)}
+  from json_populate_recordset(null::${sql.identifier(name)}, ${JSON.stringify(rows)}::text::json)`;

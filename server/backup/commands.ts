@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
-import { dirname, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { toIso } from '@barbershop/core';
 import { isPostgresUrl } from '../adapters/database';
+import { codeOf } from '../adapters/database/failures';
 import { createLog } from '../adapters/log';
 import { withDatabase } from '../modes/run';
 import { locationOf, readSettings, storageSettings } from '../settings';
@@ -14,6 +15,8 @@ interface Options {
   trial?: boolean;
 }
 
+const UNDEFINED_TABLE = '42P01';
+
 const log = createLog('warn');
 
 const locate = ({ trial }: Options) =>
@@ -25,8 +28,6 @@ const datedName = () =>
 export async function backUp(name: string | undefined, options: Options) {
   const file = resolve(name ?? datedName());
   const location = locate(options);
-  if (!existsSync(dirname(file)))
-    throw new SetupError(`The folder ${dirname(file)} does not exist.`);
   if (!isPostgresUrl(location) && !existsSync(location))
     throw new SetupError(
       `There is no data in ${location}. Check DATA_DIR, or add --trial for trial mode's data.`,
@@ -34,6 +35,10 @@ export async function backUp(name: string | undefined, options: Options) {
   try {
     await withDatabase(location, log, ({ db }) => writeBackup(db, file));
   } catch (error) {
+    if (codeOf(error) === UNDEFINED_TABLE)
+      throw new SetupError(
+        'This database holds no barbershop data. Check DATABASE_URL and DATA_DIR.',
+      );
     if (!(error instanceof FolderInUse)) throw error;
     await fetchBackup(location, file);
   }

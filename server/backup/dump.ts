@@ -1,68 +1,89 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../context';
 import { schemaVersionOf } from '../models/migrate';
-import { listTables, type Table } from './catalog';
+import { listTables } from './catalog';
 import { FORMAT } from './format';
+import { saveWhole } from './save-whole';
+
+/** Writing JSON takes most of the time, so it is left until a row is fetched. */
+const DEFINE_NEXT_ROWS = sql`
+  create or replace function pg_temp.next_rows(source refcursor)
+  returns setof text language plpgsql as $$
+  declare fetched record;
+  begin
+    for n in 1..200 loop
+      fetch source into fetched;
+      exit when not found;
+      return next row_to_json(fetched)::text;
+    end loop;
+  end $$`;
+
+/** A cursor on each table. They keep their rows past the end of `tx`. */
+async function takeSnapshot(tx: Db) {
+  const schemaVersion = await schemaVersionOf(tx);
+  await tx.execute(DEFINE_NEXT_ROWS);
+  const tables = (await listTables(tx)).map((table) => ({
+    ...table,
+    cursor: randomUUID(),
+  }));
+  for (const { name, columns, cursor } of tables) {
+    await tx.execute(
+      sql`declare ${sql.identifier(cursor)} cursor with hold for
+        select ${sql.raw(columns)} from ${sql.identifier(name)}`,
+    );
+  }
+  const { rows } = await tx.execute<{ sequences: unknown }>(sql`
+    select coalesce(json_object_agg(sequencename, last_value), '{}') as sequences
+    from pg_sequences where schemaname = 'public' and last_value is not null`);
+  return { schemaVersion, tables, sequences: rows[0]?.sequences };
+}
+
+type Snapshot = Awaited<ReturnType<typeof takeSnapshot>>;
 
 /** Newer versions of Node's readline end a line at these two. */
 const escapeSeparators = (json: string) =>
   json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
 
-async function* linesOfTable(tx: Db, { name }: Table) {
-  await tx.execute(
-    sql`declare batch cursor for select row_to_json(t)::text as row from ${sql.identifier(name)} t`,
-  );
-  for (;;) {
-    const { rows } = await tx.execute<{ row: string }>(
-      sql`fetch 1000 from batch`,
-    );
-    if (rows.length === 0) break;
-    const batch = escapeSeparators(rows.map(({ row }) => row).join(','));
-    yield `{"table":${JSON.stringify(name)},"rows":[${batch}]}\n`;
-  }
-  await tx.execute(sql`close batch`);
-}
-
-async function* linesOfBackup(tx: Db) {
-  const schemaVersion = await schemaVersionOf(tx);
+async function* linesOf(
+  db: Db,
+  { schemaVersion, tables, sequences }: Snapshot,
+) {
   yield `${JSON.stringify({ format: FORMAT, schemaVersion })}\n`;
-  for (const table of await listTables(tx)) yield* linesOfTable(tx, table);
-  const { rows } = await tx.execute<{ sequences: unknown }>(sql`
-    select coalesce(json_object_agg(sequencename, last_value), '{}') as sequences
-    from pg_sequences where schemaname = 'public' and last_value is not null`);
-  yield `${JSON.stringify(rows[0])}\n`;
+  for (const { name, cursor } of tables) {
+    for (;;) {
+      const { rows } = await db.execute<{ batch: string | null }>(
+        sql`select string_agg(line, ',') as batch from pg_temp.next_rows(${cursor}) line`,
+      );
+      const batch = rows[0]?.batch;
+      if (!batch) break;
+      yield `{"table":${JSON.stringify(name)},"rows":[${escapeSeparators(batch)}]}\n`;
+    }
+  }
+  yield `${JSON.stringify({ sequences })}\n`;
 }
 
-export const DRAFT_SUFFIX = '.partial';
-
-/** The file appears whole or not at all, and only its owner can read it. */
-export async function saveWhole(
-  file: string,
-  write: (draft: NodeJS.WritableStream) => Promise<void>,
-): Promise<void> {
-  const draft = `${file}.${randomUUID()}${DRAFT_SUFFIX}`;
-  const stream = createWriteStream(draft, { mode: 0o600, flush: true });
+/** `db` must be the connection that took the snapshot. */
+async function writeSnapshot(db: Db, snapshot: Snapshot, file: string) {
   try {
-    await once(stream, 'open');
-    await write(stream);
-    await rename(draft, file);
+    await saveWhole(file, (draft) =>
+      pipeline(linesOf(db, snapshot), createGzip({ level: 3 }), draft),
+    );
   } finally {
-    stream.destroy();
-    await rm(draft, { force: true });
+    for (const { cursor } of snapshot.tables)
+      await db.execute(sql`close ${sql.identifier(cursor)}`);
   }
 }
 
-/** One snapshot. On the embedded database, requests wait until it is written. */
+/** For either database. It keeps one connection to itself throughout. */
 export const writeBackup = (db: Db, file: string) =>
-  saveWhole(file, (draft) =>
-    db.transaction(
-      (tx) => pipeline(linesOfBackup(tx), createGzip({ level: 3 }), draft),
-      { isolationLevel: 'repeatable read', accessMode: 'read only' },
-    ),
+  db.transaction(
+    async (tx) => writeSnapshot(tx, await takeSnapshot(tx), file),
+    { isolationLevel: 'repeatable read' },
   );
+
+/** For a server on the embedded database, whose requests need its one connection too. */
+export const writeBackupBetweenRequests = async (db: Db, file: string) =>
+  writeSnapshot(db, await db.transaction(takeSnapshot), file);

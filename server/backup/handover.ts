@@ -13,7 +13,8 @@ import { pipeline } from 'node:stream/promises';
 import type { Context } from '../context';
 import { listen } from '../http/listen';
 import { SetupError } from '../setup-error';
-import { saveWhole, writeBackup } from './dump';
+import { writeBackupBetweenRequests } from './dump';
+import { saveWhole } from './save-whole';
 
 const addressFile = (folder: string) => join(folder, 'backup-address');
 
@@ -25,10 +26,10 @@ export async function offerBackups({ db, log }: Context, folder: string) {
   const send: RequestListener = async (request, response) => {
     if (!isSame(Buffer.from(request.url ?? ''), Buffer.from(secretPath)))
       return void response.writeHead(404).end();
-    // Through a file, so that a slow reader cannot hold the database.
+    // Through a file, so that a slow reader cannot keep the snapshot open.
     const file = join(folder, `handover-${randomUUID()}`);
     try {
-      await writeBackup(db, file);
+      await writeBackupBetweenRequests(db, file);
       await pipeline(createReadStream(file), response);
     } catch (err) {
       log.error({ err }, 'A backup failed');

@@ -7,7 +7,7 @@ import type { Db } from '../context';
 import { secrets } from '../models';
 import { migrate, schemaVersionOf } from '../models/migrate';
 import { SetupError } from '../setup-error';
-import { listTables, type Table } from './catalog';
+import { insertRows, listTables, type Table } from './catalog';
 import { entry, header } from './format';
 
 const damaged = (file: string) =>
@@ -40,12 +40,6 @@ async function claimEmptyTables(tx: Db, tables: Table[]) {
   }
 }
 
-const insertRows = (tx: Db, { name, columns }: Table, rows: unknown[]) =>
-  tx.execute(sql`
-    insert into ${sql.identifier(name)} (${sql.raw(columns)}) overriding system value
-    select ${sql.raw(columns)}
-    from json_populate_recordset(null::${sql.identifier(name)}, ${JSON.stringify(rows)}::text::json)`);
-
 async function load(tx: Db, file: string, lines: AsyncGenerator<unknown>) {
   const { data: start } = header.safeParse((await lines.next()).value);
   if (!start) throw damaged(file);
@@ -65,7 +59,7 @@ async function load(tx: Db, file: string, lines: AsyncGenerator<unknown>) {
     }
     const table = tables.find(({ name }) => name === data?.table);
     if (!data || !table) throw damaged(file);
-    await insertRows(tx, table, data.rows);
+    await tx.execute(insertRows(table, data.rows));
   }
   if (!isWhole) throw damaged(file);
 }

@@ -1,12 +1,6 @@
 /** The whole database as plain rows, to search it, compare it or put it back. */
 import { sql } from 'drizzle-orm';
-
-async function listTables(db) {
-  const { rows } = await db.execute(sql`
-    select table_name as name, string_agg(quote_ident(column_name), ', ') filter (where is_generated = 'NEVER') as columns
-    from information_schema.columns where table_schema = 'public' group by 1`);
-  return rows;
-}
+import { insertRows, listTables } from '../backup/catalog';
 
 export async function readTables(db) {
   const selects = (await listTables(db)).map(
@@ -29,11 +23,9 @@ export async function restoreTables(db, contents) {
   const deletes = tables.map(
     ({ name }) => sql`delete from ${sql.identifier(name)}`,
   );
-  const inserts = tables.map(({ name, columns }) => {
-    const [table, list] = [sql.identifier(name), sql.raw(columns)];
-    const rows = JSON.stringify(contents[name]);
-    return sql`insert into ${table} (${list}) select ${list} from json_populate_recordset(null::${table}, ${rows}::text::json)`;
-  });
+  const inserts = tables.map((table) =>
+    insertRows(table, contents[table.name]),
+  );
   await db.execute(asOneStatement(deletes));
   await db.execute(asOneStatement(inserts));
 }
