@@ -18,11 +18,11 @@ Settings, from the environment or a .env file in the current folder:
   DATA_DIR      the folder of the embedded database (./data)
   LOG_LEVEL     debug, info, warn, error or silent
   SENTRY_DSN    lets the web app send crash reports there
+  TRUST_PROXY   how many proxies stand in front, or their addresses (none)
 For live mode:
   SMTP_URL      required: smtps://user:password@mail.example.com
   MAIL_FROM     the sender (the SMTP user)
   DATABASE_URL  PostgreSQL, in place of the embedded database
-  TRUST_PROXY   how many proxies stand in front, or their addresses (none)
   CORS_ORIGINS  web apps on other origins that may call the API (none)`;
 
 function parsePort(text: string): number {
@@ -34,7 +34,7 @@ function parsePort(text: string): number {
 function exitWith(err: unknown): never {
   if (err instanceof SetupError) console.error(err.message);
   // Node's own report would print a failed query's parameters.
-  else createLog('fatal').fatal({ err }, 'The server cannot go on');
+  else createLog('fatal').fatal({ err }, 'The command cannot go on');
   process.exit(1);
 }
 
@@ -45,7 +45,7 @@ const program = new Command('barbershop')
   .showHelpAfterError('Run barbershop --help for the commands.');
 
 program
-  .command('trial', { isDefault: true })
+  .command('trial')
   .description('run with a sample salon, printed mail and test cards (default)')
   .action(() => runTrial(WEB_FOLDER));
 
@@ -83,4 +83,8 @@ program
 
 dotenv.config({ quiet: true });
 process.on('uncaughtException', exitWith);
-await program.parseAsync().catch(exitWith);
+const args = process.argv.slice(2);
+// Commander's own default command would take a mistyped one for its argument.
+await program
+  .parseAsync(args.length > 0 ? args : ['trial'], { from: 'user' })
+  .catch(exitWith);

@@ -61,6 +61,7 @@ export const trialSettings = storageSettings.pick({ DATA_DIR: true }).extend({
     )
     .optional(),
   SENTRY_DSN: url(/^https?$/, "must be the project's DSN").optional(),
+  TRUST_PROXY: proxies.optional(),
 });
 
 export const liveSettings = trialSettings.extend({
@@ -73,7 +74,6 @@ export const liveSettings = trialSettings.extend({
     .string()
     .regex(/\S@\S/, 'must be an address, like "Salon <hello@example.com>"')
     .optional(),
-  TRUST_PROXY: proxies.optional(),
   CORS_ORIGINS: list.pipe(z.array(origin)).default([]),
 });
 

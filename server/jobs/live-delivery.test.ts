@@ -1,26 +1,14 @@
 import { dateAt, DAY } from '@barbershop/core';
 import { expect, test } from 'vitest';
-import { everyDay, PASSWORD, succeeds } from '../test/fixtures';
+import { everyDay, succeeds } from '../test/fixtures';
 import { startCommand } from '../test/processes';
 import { duringTest, scratchFolder } from '../test/scratch';
-import { startMailServer } from '../test/smtp';
+import { signUpByMail, startMailServer } from '../test/smtp';
 
 /** The salon's owner cuts hair, and one client has joined. */
 async function openLiveSalon(api, mailServer) {
-  const signUp = async (role) => {
-    const email = `${role}@example.com`;
-    await succeeds(api.post('/auth/code', { email }));
-    const [code] = mailServer.received.at(-1).text.match(/\b\d{6}\b/);
-    const account = {
-      email,
-      code,
-      role,
-      password: PASSWORD,
-      displayName: 'Zenobia',
-      consent: true,
-    };
-    return api.as((await succeeds(api.post('/auth/signup', account))).token);
-  };
+  const signUp = async (role) =>
+    api.as((await signUpByMail(api, mailServer, role, 'Zenobia')).token);
   const [owner, client] = [await signUp('owner'), await signUp('client')];
   const { id: salonId } = await succeeds(
     owner.post('/salons', {

@@ -16,7 +16,11 @@ import {
 } from '../test/fixtures';
 import { brokenInvariants } from '../test/invariants';
 import { POSTGRES_URL } from '../test/postgres';
-import { runCommand, startServerProcess } from '../test/processes';
+import {
+  runCommand,
+  startCommand,
+  startServerProcess,
+} from '../test/processes';
 import { duringTest, scratchFolder } from '../test/scratch';
 import { START_OF_TESTS } from '../test/stand-in';
 import { withDatabase } from './run';
@@ -151,6 +155,20 @@ describe.skipIf(POSTGRES_URL)('on the embedded database', () => {
     expect(answer.resume().statusCode).toBe(200);
     expect(await exited).toBe(0);
   });
+
+  it.skipIf(process.platform === 'win32')(
+    'stops when the npm that started it is stopped',
+    async () => {
+      const server = await duringTest(
+        startCommand(['run', 'stand-in', '--', '--port', '0'], {
+          command: [process.execPath, process.env.npm_execpath],
+          env: { npm_config_update_notifier: 'false' },
+        }),
+      );
+      // The server shares npm's output, so this never ends while it lives on.
+      await server.stop();
+    },
+  );
 });
 
 describe.skipIf(!POSTGRES_URL || !findPostgres())('on PostgreSQL', () => {

@@ -6,9 +6,9 @@ import { PASSWORD, succeeds } from '../test/fixtures';
 import { POSTGRES_URL } from '../test/postgres';
 import { runCommand, startCommand } from '../test/processes';
 import { duringTest, scratchDatabaseUrl, scratchFolder } from '../test/scratch';
-import { startMailServer } from '../test/smtp';
+import { signUpByMail, startMailServer } from '../test/smtp';
 
-const EMAIL = 'olga@example.com';
+const EMAIL = 'owner@example.com';
 
 const serve = (cwd, env) =>
   duringTest(startCommand(['serve'], { cwd, env: { PORT: '0', ...env } }));
@@ -16,21 +16,6 @@ const serve = (cwd, env) =>
 /** Nothing for the embedded database, which is the default. */
 const databaseSetting = async () =>
   POSTGRES_URL ? { DATABASE_URL: await scratchDatabaseUrl() } : {};
-
-async function signUpByMail(api, mailServer) {
-  await succeeds(api.post('/auth/code', { email: EMAIL }));
-  const [code] = mailServer.received.at(-1).text.match(/\b\d{6}\b/);
-  return succeeds(
-    api.post('/auth/signup', {
-      email: EMAIL,
-      code,
-      password: PASSWORD,
-      displayName: 'Olga',
-      role: 'owner',
-      consent: true,
-    }),
-  );
-}
 
 it('stops with the name of a setting that is missing or wrong', async () => {
   const cwd = scratchFolder();
@@ -50,6 +35,27 @@ it('stops with the name of a setting that is missing or wrong', async () => {
   expect(output).not.toContain('hunter2');
 });
 
+it('suggests the command that was meant', async () => {
+  expect(await runCommand(['serv'])).toEqual({
+    code: 1,
+    output: expect.stringContaining('Did you mean serve?'),
+  });
+});
+
+it.skipIf(!POSTGRES_URL)(
+  'says when a PostgreSQL database is empty, or not its own',
+  async () => {
+    const cwd = scratchFolder();
+    const env = { SMTP_URL: 'smtp://127.0.0.1', ...(await databaseSetting()) };
+    const backup = await runCommand(['backup'], { cwd, env });
+    expect(backup.output).toContain('holds no barbershop data');
+
+    const asStranger = { ...env, PGOPTIONS: '-c role=pg_monitor' };
+    const refused = await runCommand(['serve'], { cwd, env: asStranger });
+    expect(refused.output).toContain('DATABASE_URL must own the database');
+  },
+);
+
 it('has nothing of the trial, and outlives its mail server', async () => {
   const first = await startMailServer();
   const env = { SMTP_URL: first.url, ...(await databaseSetting()) };
@@ -64,7 +70,11 @@ it('has nothing of the trial, and outlives its mail server', async () => {
 
   await first.stop();
   expect((await api.post('/auth/code', { email: EMAIL })).status).toBe(503);
-  const { token } = await signUpByMail(api, await startMailServer(first.port));
+  const { token } = await signUpByMail(
+    api,
+    await startMailServer(first.port),
+    'owner',
+  );
   for (const secret of [EMAIL, PASSWORD, token])
     expect(output()).not.toContain(secret);
 });
@@ -73,7 +83,7 @@ it('backs up an embedded database while it serves, and moves to a new database',
   const mailServer = await startMailServer();
   const [cwd, newHome] = [scratchFolder(), scratchFolder()];
   const running = await serve(cwd, { SMTP_URL: mailServer.url });
-  const { token, user } = await signUpByMail(running.api, mailServer);
+  const { token, user } = await signUpByMail(running.api, mailServer, 'owner');
 
   const file = join(newHome, 'salon.gz');
   expect(await runCommand(['backup', file], { cwd })).toMatchObject({

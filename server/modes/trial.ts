@@ -34,6 +34,7 @@ export async function runTrial(webFolder: string): Promise<void> {
       scheduledJobs: true,
       http: {
         origins: [LOOPBACK_ORIGIN],
+        trustProxy: settings.TRUST_PROXY,
         sentryDsn: settings.SENTRY_DSN,
         webFolder,
       },

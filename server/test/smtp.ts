@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
+import { PASSWORD, succeeds } from './fixtures';
 
 /** A real mail server on loopback, for the length of a test. */
 export async function startMailServer(port = 0) {
@@ -35,4 +36,26 @@ export async function startMailServer(port = 0) {
     logins,
     stop,
   };
+}
+
+/** Signs up as `role@example.com` on a live server, which has no `/_test/mail`. */
+export async function signUpByMail(
+  api,
+  mailServer,
+  role,
+  displayName = 'Olga',
+) {
+  const email = `${role}@example.com`;
+  await succeeds(api.post('/auth/code', { email }));
+  const [code] = mailServer.received.at(-1).text.match(/\b\d{6}\b/);
+  return succeeds(
+    api.post('/auth/signup', {
+      email,
+      code,
+      password: PASSWORD,
+      displayName,
+      role,
+      consent: true,
+    }),
+  );
 }

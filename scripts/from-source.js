@@ -1,8 +1,7 @@
-/** Runs from source, so that tests need no build. */
+/** The `barbershop` command without a build, so that the stand-in starts quickly. */
 import { install } from './lib/install.js';
 
 install();
 const { register } = await import('tsx/esm/api');
 register();
-process.argv.splice(2, 0, 'stand-in');
 await import('../server/cli.ts');
