@@ -10,7 +10,7 @@ import { localProcessor } from './processor';
 import { PAYMENT_WEBHOOK_PATH } from './routes/payment-webhook';
 
 /** All that sets the three modes apart. */
-export interface Mode extends Pick<
+interface Mode extends Pick<
   Context,
   'clock' | 'log' | 'mail' | 'push' | 'rateLimits'
 > {

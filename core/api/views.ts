@@ -21,7 +21,7 @@ export const joinedSalon = salon.extend({
 /** All that someone who has not joined may see. */
 export const foundSalon = salon.pick({ id: true, name: true, city: true });
 
-export const calendarAppointment = appointment.extend({
+const calendarAppointment = appointment.extend({
   clientName: z.string(),
   serviceName: z.string(),
   needsAttention: z.boolean(),
@@ -71,7 +71,7 @@ export const APPOINTMENT_ACTIONS = [
   'return-visit',
 ] as const;
 
-export const historyEntry = z.object({
+const historyEntry = z.object({
   action: z.enum(APPOINTMENT_ACTIONS),
   at: z.string(),
   by: z.enum(['client', 'staff', 'system']),
@@ -90,7 +90,7 @@ export const historyEntry = z.object({
     .nullable(),
 });
 
-export const visitRecord = z.object({
+const visitRecord = z.object({
   /** Completed appointments. */
   visits: z.int(),
   noShows: z.int(),

@@ -5,36 +5,19 @@ import { ACCESS } from '../test/access-table';
 import { inputMaker } from '../test/arbitrary-input';
 import { brokenInvariants } from '../test/invariants';
 import { useStandIn } from '../test/stand-in';
-import { readTables, restoreTables } from '../test/tables';
-import { twoSalons } from '../test/two-salons';
+import { pathOf, useTwoSalons } from '../test/two-salons';
 
 const RUNS = Number(process.env.PROPERTY_RUNS ?? 60);
 
 const standIn = useStandIn();
-let world;
-
-/** Built once and put back for each test, with the key that signed its tokens. */
-async function enterWorld() {
-  const { api, context } = standIn;
-  world ??= {
-    ...(await twoSalons(api)),
-    tables: await readTables(context.db),
-    signingKey: context.signingKey,
-  };
-  context.signingKey = world.signingKey;
-  await restoreTables(context.db, world.tables);
-}
+const world = useTwoSalons(standIn);
 
 function requestsFor(endpoint, rule) {
   const { itemId, query, body } = rule.request(world.ids, world);
   const inputOf = inputMaker(Object.values(world.ids));
   return fc.record({
     caller: fc.constantFrom(...rule.callers),
-    path: fc.constant(
-      endpoint.path.replace(/:\w+/g, (name) =>
-        name === ':salonId' ? world.ids.salon : itemId,
-      ),
-    ),
+    path: fc.constant(pathOf(endpoint, world.ids.salon, itemId)),
     query: inputOf(endpoint.query, query),
     body: inputOf(endpoint.body, body),
   });
@@ -63,7 +46,6 @@ const takingInput = Object.keys(endpoints).filter(
 );
 
 it.each(takingInput)('%s answers any input without failing', async (name) => {
-  await enterWorld();
   const endpoint = endpoints[name];
   const rules = [ACCESS[name]].flat();
   await fc.assert(

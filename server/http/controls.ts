@@ -18,7 +18,7 @@ const faultInput = z.object({
 const mailQuery = z.object({ to: z.string().trim().toLowerCase().optional() });
 const pushQuery = z.object({ userId: z.string().optional() });
 
-export type Fault = z.infer<typeof faultInput>['mode'];
+type Fault = z.infer<typeof faultInput>['mode'];
 
 interface Controlled {
   clock: StoppableClock;

@@ -1,5 +1,5 @@
 import { gunzipSync } from 'node:zlib';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { useStandIn } from '../test/stand-in';
 import { rawRequest } from '../test/raw-http';
 import { createApp } from './app';
@@ -53,6 +53,12 @@ it('compresses answers for callers on the network', async () => {
 });
 
 describe('the flood limit', () => {
+  // On a slow machine, the minute could otherwise end during a test.
+  beforeEach(() => {
+    vi.useFakeTimers({ toFake: ['Date'] });
+    return () => vi.useRealTimers();
+  });
+
   const remaining = async (answer) =>
     Number((await answer).headers['ratelimit-remaining']);
 

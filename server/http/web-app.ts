@@ -4,7 +4,7 @@ import { Router } from 'express';
 import staticGzip from 'express-static-gzip';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\./;
-const FILE_NAME = /\.(js|css|json|map|png|ico|svg|ttf|txt)$/;
+const FILE_NAME = /\.(js|css|json|map|png|ico|svg|ttf|woff2|txt)$/;
 
 /** Serves the web build, precompressed. Any other path is a screen of the app. */
 export function webApp(folder: string): Router {

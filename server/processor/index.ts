@@ -10,7 +10,7 @@ import { cancelIntent, createIntent, refundIntent } from './intents';
 import { processorRouter } from './router';
 import { isSigned, SIGNATURE_HEADER } from './signature';
 
-export interface LocalProcessor extends PaymentProcessor {
+interface LocalProcessor extends PaymentProcessor {
   /** Serves `/processor`. */
   router: Router;
   /** Begins sending events, those left from before a restart included. */

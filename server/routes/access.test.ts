@@ -1,31 +1,17 @@
 import { endpoints } from '@barbershop/core';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { ACCESS, CLIENTS, MEMBERS } from '../test/access-table';
 import { useStandIn } from '../test/stand-in';
 import { readTables, restoreTables } from '../test/tables';
-import { STAFF_NOTE, twoSalons } from '../test/two-salons';
+import { STAFF_NOTE, pathOf, useTwoSalons } from '../test/two-salons';
 import { routes } from '.';
 
 const standIn = useStandIn();
-let world;
-
-// Built once and put back for each test, with the key that signed its tokens.
-beforeEach(async () => {
-  const { api, context } = standIn;
-  world ??= {
-    ...(await twoSalons(api)),
-    tables: await readTables(context.db),
-    signingKey: context.signingKey,
-  };
-  context.signingKey = world.signingKey;
-  await restoreTables(context.db, world.tables);
-});
+const world = useTwoSalons(standIn);
 
 function requestOf(endpoint, rule, ids) {
   const { itemId, query, body } = rule.request(ids, world);
-  const path = endpoint.path.replace(/:\w+/g, (name) =>
-    name === ':salonId' ? ids.salon : itemId,
-  );
+  const path = pathOf(endpoint, ids.salon, itemId);
   return [endpoint.method, `${path}?${new URLSearchParams(query)}`, body];
 }
 

@@ -26,7 +26,7 @@ export function toPayment(row: PaymentRow): Payment {
   return record;
 }
 
-export interface Sale {
+interface Sale {
   membership: MembershipRow;
   payment: PaymentRow | null;
 }

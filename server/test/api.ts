@@ -58,5 +58,3 @@ export function createApi(baseUrl: string, token?: string) {
       (await control('GET', `/push?userId=${userId}`)).items,
   };
 }
-
-export type TestApi = ReturnType<typeof createApi>;

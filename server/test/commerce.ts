@@ -98,10 +98,6 @@ export async function mailTo({ api, email }) {
 export const inboxOf = async ({ api }) =>
   (await succeeds(api.get('/me/notifications'))).items;
 
-export const withKey = (key: string) => ({
-  headers: { 'idempotency-key': key },
-});
-
 export const refusal = (status: number, code: string, fields?: object) => ({
   status,
   body: { error: { code, ...(fields && { fields }) } },

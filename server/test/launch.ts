@@ -21,7 +21,7 @@ const FROM_SOURCE = [
 ];
 
 /** Starts the `barbershop` command. The caller's own settings never reach it. */
-export function launch(args: string[], options: Launch = {}) {
+function launch(args: string[], options: Launch = {}) {
   const { env, cwd = ROOT, command = FROM_SOURCE } = options;
   const [program, ...first] = command;
   const { PATH, SystemRoot, TMPDIR, TEMP } = process.env;

@@ -1,4 +1,5 @@
 /** Two salons with a record of every kind, and everyone who might ask for one. */
+import { beforeEach } from 'vitest';
 import { connectPayouts } from './commerce';
 import {
   addPlan,
@@ -10,6 +11,7 @@ import {
   openSalon,
   succeeds,
 } from './fixtures';
+import { readTables, restoreTables } from './tables';
 
 export const STAFF_NOTE = 'Only staff may read this';
 
@@ -57,7 +59,7 @@ async function busySalon(api) {
   return { ...shop, client, ids };
 }
 
-export async function twoSalons(api) {
+async function twoSalons(api) {
   const [home, other] = await Promise.all([busySalon(api), busySalon(api)]);
   const fellowClient = await joinAsClient(api, home.salon);
   const deactivated = await hireBarber(home);
@@ -96,3 +98,25 @@ export async function twoSalons(api) {
     },
   };
 }
+
+/** Built once and put back for each test, with the key that signed its tokens. */
+export function useTwoSalons(standIn) {
+  const world = {};
+  let signingKey;
+  beforeEach(async () => {
+    const { api, context } = standIn;
+    if (!signingKey) {
+      Object.assign(world, await twoSalons(api));
+      world.tables = await readTables(context.db);
+      signingKey = context.signingKey;
+    }
+    context.signingKey = signingKey;
+    await restoreTables(context.db, world.tables);
+  });
+  return world;
+}
+
+export const pathOf = (endpoint, salonId, itemId) =>
+  endpoint.path.replace(/:\w+/g, (name) =>
+    name === ':salonId' ? salonId : itemId,
+  );

@@ -12,7 +12,7 @@ import {
 } from '../views';
 import { clientInput } from './clients';
 
-export const bookingInput = z.object({
+const bookingInput = z.object({
   salonId: field.id,
   serviceId: field.id,
   staffId: z.union([field.id, z.literal('any')]),
@@ -37,7 +37,7 @@ const cancel = versioned.extend({
   reason: field.reason.optional(),
 });
 
-export const appointmentChange = z.discriminatedUnion('action', [
+const appointmentChange = z.discriminatedUnion('action', [
   versioned.extend({
     action: z.enum(['confirm', 'complete', 'no-show', 'undo', 'return-visit']),
   }),

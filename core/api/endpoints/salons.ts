@@ -17,7 +17,7 @@ export const salonInput = z.object({
   reminderHoursBefore: z.int().min(1).max(168).optional(),
 });
 
-export const joinInput = z
+const joinInput = z
   .object({
     inviteCode: field.inviteCode.optional(),
     salonId: field.id.optional(),

@@ -14,8 +14,8 @@ import {
   type Visitor,
 } from './rate-limits';
 
-export const CODE_MINUTES = 10;
-export const CODE_GUESSES = 5;
+const CODE_MINUTES = 10;
+const CODE_GUESSES = 5;
 
 interface Guess {
   email: string;

@@ -1,6 +1,7 @@
 import { endpoints } from '@barbershop/core';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { payments } from '../../models';
+import { keyed } from '../../test/bookings';
 import {
   buyByCard,
   connectPayouts,
@@ -14,7 +15,6 @@ import {
   soldCount,
   startPurchase,
   TUESDAY_AT_TEN,
-  withKey,
 } from '../../test/commerce';
 import { succeeds } from '../../test/fixtures';
 import { useStandIn } from '../../test/stand-in';
@@ -110,7 +110,7 @@ describe('buying by card', () => {
 
   test('one idempotency key gives one membership and one secret', async () => {
     const [first, second] = await Promise.all(
-      [1, 2].map(() => succeeds(startPurchase(shop, withKey('one')))),
+      [1, 2].map(() => succeeds(startPurchase(shop, keyed('one')))),
     );
     expect(second).toEqual(first);
     expect(
@@ -122,12 +122,10 @@ describe('buying by card', () => {
     vi.spyOn(standIn.context.processor, 'createIntent').mockRejectedValueOnce(
       new Error('down'),
     );
-    expect(await startPurchase(shop, withKey('one'))).toMatchObject(
+    expect(await startPurchase(shop, keyed('one'))).toMatchObject(
       refusal(503, 'unavailable'),
     );
-    const { clientSecret } = await succeeds(
-      startPurchase(shop, withKey('one')),
-    );
+    const { clientSecret } = await succeeds(startPurchase(shop, keyed('one')));
     await pay(standIn.api, clientSecret);
     await standIn.api.runJobs();
     expect(

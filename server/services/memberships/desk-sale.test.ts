@@ -1,5 +1,6 @@
 import { endpoints, LIMITS } from '@barbershop/core';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { keyed } from '../../test/bookings';
 import {
   act,
   openShop,
@@ -9,7 +10,6 @@ import {
   sellAtDesk,
   soldCount,
   TUESDAY_AT_TEN,
-  withKey,
 } from '../../test/commerce';
 import {
   addPlan,
@@ -81,12 +81,12 @@ describe('a desk sale', () => {
 
   test('happens once for one idempotency key', async () => {
     const [first, second] = await Promise.all(
-      [1, 2].map(() => sellAtDesk(shop, withKey('one'))),
+      [1, 2].map(() => sellAtDesk(shop, keyed('one'))),
     );
     expect(second.body).toEqual(first.body);
     expect(await soldCount(shop)).toBe(1);
     const plan = await addPlan(shop);
-    expect(await sellAtDesk({ ...shop, plan }, withKey('one'))).toMatchObject(
+    expect(await sellAtDesk({ ...shop, plan }, keyed('one'))).toMatchObject(
       refusal(422, 'key_reused'),
     );
   });

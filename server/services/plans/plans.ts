@@ -1,24 +1,17 @@
 import { LIMITS, type Api, type BodyOf, type Plan } from '@barbershop/core';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found, Refusal } from '../../errors';
 import { memberships, plans, salons, services } from '../../models';
 import type { Place } from '../access';
 import { discardUnpaid } from '../memberships/unpaid';
-import { changeSalon, type SalonChange } from '../salon-change';
+import { changeSalon } from '../salon-change';
+import { requireOwnIds, requireRoom } from '../salons/guards';
 import { findPlan } from './find-plan';
 
 function toPlan(row: typeof plans.$inferSelect): Plan {
   const { position, ...record } = row;
   return record;
-}
-
-async function checkServices({ tx, salon }: SalonChange, ids: string[]) {
-  const known = await tx.$count(
-    services,
-    and(eq(services.salonId, salon.id), inArray(services.id, ids)),
-  );
-  if (known < ids.length) throw new Refusal('not_found');
 }
 
 export async function listPlans({ db }: Context, { salonId, role }: Place) {
@@ -40,9 +33,8 @@ export const createPlan = (
   input: BodyOf<Api['createPlan']>,
 ) =>
   changeSalon(context, salonId, async (change) => {
-    await checkServices(change, input.serviceIds);
-    const count = await change.tx.$count(plans, eq(plans.salonId, salonId));
-    if (count >= LIMITS.plansPerSalon) throw new Refusal('limit_reached');
+    await requireOwnIds(change, services, input.serviceIds, 'serviceIds');
+    await requireRoom(change, plans, LIMITS.plansPerSalon);
     const rows = await change.tx
       .insert(plans)
       .values({ ...input, salonId })
@@ -58,7 +50,8 @@ export const updatePlan = (
 ) =>
   changeSalon(context, salonId, async (change) => {
     const { name } = await findPlan(change.tx, salonId, planId);
-    if (input.serviceIds) await checkServices(change, input.serviceIds);
+    if (input.serviceIds)
+      await requireOwnIds(change, services, input.serviceIds, 'serviceIds');
     const rows = await change.tx
       .update(plans)
       // The name keeps an empty change from being an empty statement.

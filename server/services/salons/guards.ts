@@ -1,9 +1,9 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { Refusal } from '../../errors';
-import type { services, staffMembers } from '../../models';
+import type { plans, services, staffMembers } from '../../models';
 import type { SalonChange } from '../salon-change';
 
-type SalonTable = typeof services | typeof staffMembers;
+type SalonTable = typeof plans | typeof services | typeof staffMembers;
 
 export async function requireRoom(
   { tx, salon }: SalonChange,
