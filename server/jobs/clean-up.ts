@@ -4,6 +4,7 @@ import { and, eq, inArray, lt, lte } from 'drizzle-orm';
 import type { Context } from '../context';
 import { memberships, notifications } from '../models';
 import { discardUnpaid } from '../services/memberships/unpaid';
+import { deleteNotifications } from '../services/notifications/outbox';
 import { changeSalon } from '../services/salon-change';
 
 export const NOTIFICATIONS_KEPT_DAYS = 180;
@@ -44,5 +45,7 @@ export async function pruneNotifications({ db, clock }: Context) {
     .orderBy(notifications.sendAt)
     .limit(PRUNED_PER_RUN)
     .for('update', { skipLocked: true });
-  await db.delete(notifications).where(inArray(notifications.id, old));
+  await db.transaction((tx) =>
+    deleteNotifications(tx, inArray(notifications.id, old)),
+  );
 }

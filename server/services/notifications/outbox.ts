@@ -5,13 +5,13 @@ import {
   eq,
   gt,
   gte,
-  inArray,
   isNull,
   lte,
   max,
   notInArray,
   or,
   sql,
+  type SQL,
 } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import {
@@ -92,44 +92,48 @@ export interface Outcome {
   stale: string[];
 }
 
+/**
+ * Settling and deleting take many notifications in different orders, and would
+ * deadlock. So settling holds this lock alone, and deletions share it.
+ */
+const OUTBOX_LOCK = sql`hashtext('outbox')`;
+
+/** `tx` must be a transaction. */
+export async function deleteNotifications(tx: Db, where: SQL | undefined) {
+  await tx.execute(sql`select pg_advisory_xact_lock_shared(${OUTBOX_LOCK})`);
+  await tx.delete(notifications).where(where);
+}
+
 /** A crash between the send and this costs a repeat of the batch, never its loss. */
-export async function settle(
+export function settle(
   context: Context,
   channel: Channel,
   { claimed, sent, failed, stale }: Outcome,
 ) {
-  const { db, clock } = context;
   const finished = claimed.filter((id) => !failed.includes(id));
   const pushPosition = sql`nextval(${pushPositions.seqName})`;
-  await db.transaction(async (tx) => {
+  const now = toIso(context.clock.now());
+  return context.db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(${OUTBOX_LOCK})`);
     await tx
       .update(notifications)
       .set({
-        sentAt: sql`coalesce(${notifications.sentAt}, ${toIso(clock.now())})`,
+        sentAt: sql`coalesce(${notifications.sentAt}, ${now})`,
         pushPosition: channel === 'push' ? pushPosition : undefined,
       })
-      .where(lockedInOrder(tx, sent));
+      .where(anyOf(notifications.id, sent));
     await tx.delete(deliveries).where(among(channel, finished));
+    if (stale.length > 0) {
+      await tx
+        .delete(notifications)
+        .where(
+          and(anyOf(notifications.id, stale), isNull(notifications.sentAt)),
+        );
+    }
+    if (failed.length > 0)
+      await backOff({ ...context, db: tx }, channel, failed);
   });
-  if (stale.length > 0) {
-    await db
-      .delete(notifications)
-      .where(and(lockedInOrder(db, stale), isNull(notifications.sentAt)));
-  }
-  if (failed.length > 0) await backOff(context, channel, failed);
 }
-
-/** Both channels write to the same rows at once, and must not deadlock. */
-const lockedInOrder = (db: Db, ids: readonly string[]) =>
-  inArray(
-    notifications.id,
-    db
-      .select({ id: notifications.id })
-      .from(notifications)
-      .where(anyOf(notifications.id, ids))
-      .orderBy(notifications.position)
-      .for('no key update'),
-  );
 
 async function backOff(
   { db, clock, log }: Context,

@@ -12,6 +12,7 @@ import { endSessions } from '../auth/sessions';
 import { profilesOfUser } from '../clients/client-record';
 import { isRunning } from '../membership-record';
 import { discardUnpaid } from '../memberships/unpaid';
+import { deleteNotifications } from '../notifications/outbox';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { flagStranded } from '../stranded/flag-stranded';
 import { staffRecordsOfUser, type StaffRow } from '../team/staff-record';
@@ -76,7 +77,7 @@ async function windUpSalon(change: SalonChange, owner: StaffRow) {
     and(eq(memberships.salonId, salon.id), isRunning(now)),
   );
   if (running > 0) throw new Refusal('memberships_running');
-  await tx.delete(notifications).where(eq(notifications.salonId, salon.id));
+  await deleteNotifications(tx, eq(notifications.salonId, salon.id));
   // While the clients are still linked, so that they hear of it.
   await cancelBookings(change, isAhead(now), {
     cancelledBy: 'salon',
@@ -89,7 +90,7 @@ async function windUpSalon(change: SalonChange, owner: StaffRow) {
 
 async function forgetUser(context: Context, { id, email }: UserRow) {
   const { db, clock } = context;
-  await db.delete(notifications).where(eq(notifications.userId, id));
+  await deleteNotifications(db, eq(notifications.userId, id));
   await db.delete(mailedCodes).where(eq(mailedCodes.email, email));
   await endSessions(db, id);
   await forgetAttempts(context, {

@@ -12,6 +12,7 @@ import type { UserRow } from '../account/user-record';
 import { cancelBookings } from '../appointments/cancel-bookings';
 import { findClient, type ClientRow } from '../clients/client-record';
 import { discardUnpaid } from '../memberships/unpaid';
+import { deleteNotifications } from '../notifications/outbox';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 import { anonymiseClients } from './anonymise';
 import { removeMentions } from './mentions';
@@ -67,9 +68,8 @@ async function forgetClient(
     emails: [client.email, account?.email],
   });
   if (!userId) return;
-  await change.tx
-    .delete(notifications)
-    .where(
-      and(eq(notifications.userId, userId), eq(notifications.salonId, salonId)),
-    );
+  await deleteNotifications(
+    change.tx,
+    and(eq(notifications.userId, userId), eq(notifications.salonId, salonId)),
+  );
 }

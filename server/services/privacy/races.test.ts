@@ -1,0 +1,59 @@
+import { sql } from 'drizzle-orm';
+import { expect, it, vi } from 'vitest';
+import { notifications } from '../../models';
+import { book, joinAsClient, openSalon, succeeds } from '../../test/fixtures';
+import { describeWithPostgres } from '../../test/processes';
+import { useStandIn } from '../../test/stand-in';
+import { settle } from '../notifications/outbox';
+import { changeSalon } from '../salon-change';
+
+describeWithPostgres('an account that is being deleted', () => {
+  const standIn = useStandIn();
+
+  const untilWaiting = (count) =>
+    vi.waitFor(
+      async () => {
+        const { rows } = await standIn.context.db.execute(sql`
+          select from pg_stat_activity
+          where datname = current_database() and wait_event_type = 'Lock'`);
+        expect(rows).toHaveLength(count);
+      },
+      { timeout: 20_000 },
+    );
+
+  it('does not deadlock with the marking of its notifications as sent', async () => {
+    const { api, context } = standIn;
+    // Deletion takes the salons in this order, and the notifications come in the other.
+    const [first, last] = [await openSalon(api), await openSalon(api)].sort(
+      (a, b) => (a.salon.id < b.salon.id ? -1 : 1),
+    );
+    const client = await joinAsClient(api, first.salon);
+    const { clientProfile } = await succeeds(
+      client.api.post('/salons/join', { salonId: last.salon.id }),
+    );
+    for (const [shop, { id }] of [
+      [last, clientProfile],
+      [first, client.clientProfile],
+    ]) {
+      await book(shop.owner, shop, '2027-02-09T10:00:00Z', {
+        clientProfileId: id,
+      });
+    }
+    await api.runJobs();
+    const sent = (await context.db.select().from(notifications)).map(
+      ({ id }) => id,
+    );
+
+    const racing = await changeSalon(context, last.salon.id, async () => {
+      const deleting = client.api.delete('/me');
+      await untilWaiting(1);
+      const outcome = { claimed: sent, sent, failed: [], stale: [] };
+      const marking = settle(context, 'push', outcome);
+      await untilWaiting(2);
+      return [deleting, marking];
+    });
+
+    const [deleted] = await Promise.all(racing);
+    expect(deleted.status).toBe(204);
+  });
+});
