@@ -43,5 +43,6 @@ const config = getSentryExpoConfig(__dirname, {
   enableSourceContextInDevelopment: false,
 });
 config.resolver.resolveRequest = resolveRequest;
+config.resolver.assetExts.push('woff2');
 
 module.exports = config;

@@ -62,7 +62,7 @@ export const size = {
   wide: 768,
 } as const;
 
-// The web draws in the system's font until Inter has loaded.
+// The web draws in the system's font until Inter has loaded, and in scripts other than Latin.
 const family = (name: string) =>
   Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
 

@@ -4,9 +4,8 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
-import { Platform } from 'react-native';
 
-/** True once text can be drawn. A browser swaps fonts in by itself; a phone does not. */
+/** True once text can be drawn. */
 export function useAppFonts(): boolean {
   const [loaded, error] = useFonts({
     Inter_400Regular,
@@ -15,5 +14,5 @@ export function useAppFonts(): boolean {
     Inter_700Bold,
     ...Feather.font,
   });
-  return loaded || error !== null || Platform.OS === 'web';
+  return loaded || error !== null;
 }
