@@ -1,5 +1,5 @@
 import { endpoints, type Session } from '@barbershop/core';
-import { send } from '@/services/http';
+import { asApiError, send } from '@/services/http';
 import { secretStorage } from '@/services/secret-storage';
 import { accountsApi } from './api/accounts';
 import { api } from './api/base';
@@ -8,6 +8,7 @@ import { restoreCache, wipeCache } from './offline-cache';
 import { sessionClosed, sessionOpened, type Credentials } from './session';
 
 const SESSION_KEY = 'session';
+const SIGN_OUT_RETRY_MS = 3000;
 
 export const resumeSession = () => async (dispatch: AppDispatch) => {
   // Android restores a backup without the key that would decrypt it.
@@ -33,14 +34,20 @@ export const openSession =
     dispatch(sessionOpened(credentials));
   };
 
+/** Only memory holds the token while this tries, so that the device's next user cannot read it. */
+function revoke(token: string | undefined) {
+  // Not through the cache, which aborts its requests when the session closes.
+  send({ endpoint: endpoints.signOut, request: {} }, token).catch((failure) => {
+    const { code } = asApiError(failure);
+    if (code === 'offline' || code === 'unavailable')
+      setTimeout(() => revoke(token), SIGN_OUT_RETRY_MS);
+  });
+}
+
 /** At once: the device forgets the token whether or not the server hears of it. */
 export const signOut =
   () => (dispatch: AppDispatch, getState: () => RootState) => {
-    // Not through the cache, which aborts its requests when the session closes.
-    send(
-      { endpoint: endpoints.signOut, request: {} },
-      getState().session.credentials?.token,
-    ).catch(() => {});
+    revoke(getState().session.credentials?.token);
     dispatch(sessionClosed({ expired: false }));
   };
 
