@@ -18,6 +18,7 @@ const project = (platform) => ({
       'babel-jest',
       {
         presets: ['expo/internal/babel-preset'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
         caller: { name: 'metro', bundler: 'jest', platform },
       },
     ],

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   NOW,
@@ -7,17 +6,11 @@ import {
   book,
   keychain,
   openSalon,
+  press,
   renderApp,
+  stored,
+  untilStored,
 } from '@/test';
-
-const stored = async () =>
-  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-
-const untilStored = (text) =>
-  waitFor(async () => expect(await stored()).toContain(text));
-
-const press = async (name) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function expectNothingKept() {
   await waitFor(async () => expect(await stored()).toBe('[]'));

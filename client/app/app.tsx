@@ -1,7 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import '@/i18n';
@@ -41,14 +40,12 @@ export function App() {
   const [store] = useState(createStore);
   return (
     <Provider store={store}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <StatusBar style="dark" />
-          <ToastProvider>
-            <Root />
-          </ToastProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar style="dark" />
+        <ToastProvider>
+          <Root />
+        </ToastProvider>
+      </SafeAreaProvider>
     </Provider>
   );
 }

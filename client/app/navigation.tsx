@@ -21,9 +21,11 @@ const theme = {
   },
 };
 
+/** Each screen's address on the web, which is what survives a reload. */
+export type Paths<Routes extends object> = LinkingOptions<Routes>['config'];
+
 interface Props<Routes extends object> {
-  /** Each screen's address on the web, which is what survives a reload. */
-  paths: LinkingOptions<Routes>['config'];
+  paths: Paths<Routes>;
   children: ReactNode;
 }
 
@@ -86,11 +88,20 @@ export function useTabOptions(
   };
 }
 
-export const tab = (
-  title: string,
+/** The props of one tab's screen. */
+export const tab = <Name extends string, Component>(
+  name: Name,
+  component: Component,
   icon: IconName,
-): BottomTabNavigationOptions => ({
-  title,
-  tabBarAccessibilityLabel: title,
-  tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} />,
+  title: string,
+  badge?: { count: number; label: string },
+) => ({
+  name,
+  component,
+  options: {
+    title,
+    tabBarBadge: badge?.count,
+    tabBarAccessibilityLabel: badge ? `${title}, ${badge.label}` : title,
+    tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} />,
+  } satisfies BottomTabNavigationOptions,
 });

@@ -9,9 +9,11 @@ import { salonsApi } from '@/store/api/salons';
 import { preferencesChanged } from '@/store/preferences';
 import { AccentContext } from '@/theme/accent';
 import { tones } from '@/theme/tokens';
-import { CustomerNavigator } from './customer/customer-navigator';
-import { SetupNavigator } from './setup/setup-navigator';
-import { StaffNavigator } from './staff/staff-navigator';
+import {
+  CustomerNavigator,
+  SetupNavigator,
+  StaffNavigator,
+} from './lazy-screens';
 
 // Every change in the salon reloads it, which must not redraw the whole app.
 const StaffApp = memo(function StaffApp() {

@@ -1,22 +1,18 @@
-import {
-  useController,
-  type Control,
-  type FieldValues,
-  type Path,
-} from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldBinding } from '@/hooks/use-api-form';
 import { Chip, ChipGroup } from './chip';
 import { FieldError } from './field-frame';
 import { Stack } from './layout';
 
-interface Props<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
-  /** A list of ids. Those that are not among `options` stay as they are. */
-  name: Path<Values>;
+interface Props<Values extends FieldValues, Output> extends FieldBinding<
+  Values,
+  Output
+> {
   label: string;
   options: readonly { id: string; name: string }[];
 }
 
-/** Chips of which any number can be on. */
+/** Chips for a list of ids. Those that are not among `options` stay as they are. */
 export function ChoicesField<Values extends FieldValues, Output>({
   control,
   name,

@@ -14,6 +14,22 @@ export interface PagedQuery<Item> extends QueryLike<{ pages: Page<Item>[] }> {
   fetchNextPage: () => unknown;
 }
 
+/** Loads the next page, if there is one. */
+export function MoreButton({ query }: { query: PagedQuery<unknown> }) {
+  const { t } = useTranslation();
+  if (!query.hasNextPage) return null;
+  return (
+    <Button
+      label={t(query.error ? 'actions.retry' : 'actions.more')}
+      kind="plain"
+      compact
+      busy={query.isFetchingNextPage}
+      needsConnection
+      onPress={query.fetchNextPage}
+    />
+  );
+}
+
 interface Props<Item> {
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactElement;
@@ -30,7 +46,6 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
 }: Props<Item>) {
-  const { t } = useTranslation();
   const { currentData, hasNextPage, isFetching, error } = query;
   const items = useMemo(() => itemsOf(currentData), [currentData]);
   return (
@@ -48,17 +63,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListEmptyComponent={currentData ? empty : <NoData query={query} />}
       // Scrolling loads more by itself. The button is for a keyboard, and for a page that failed.
-      ListFooterComponent={
-        currentData && hasNextPage ? (
-          <Button
-            label={t(error ? 'actions.retry' : 'actions.more')}
-            kind="plain"
-            busy={query.isFetchingNextPage}
-            needsConnection
-            onPress={query.fetchNextPage}
-          />
-        ) : null
-      }
+      ListFooterComponent={currentData && <MoreButton query={query} />}
     />
   );
 }

@@ -1,11 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldValues,
-  type Path,
-} from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { FieldBinding } from '@/hooks/use-api-form';
 import { colors, space } from '@/theme/tokens';
 import { FieldFrame, inputText, type FieldProps } from './field-frame';
 import { Icon, type IconName } from './icon';
@@ -47,13 +43,10 @@ export function TextField({
   );
 }
 
-export interface FormFieldProps<
+export type FormFieldProps<
   Values extends FieldValues,
   Output,
-> extends TextFieldProps {
-  control: Control<Values, unknown, Output>;
-  name: Path<Values>;
-}
+> = TextFieldProps & FieldBinding<Values, Output>;
 
 /** A text field bound to a `useApiForm` form. */
 export function FormField<Values extends FieldValues, Output>({

@@ -1,14 +1,11 @@
-import {
-  useController,
-  type Control,
-  type FieldValues,
-  type Path,
-} from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldBinding } from '@/hooks/use-api-form';
 import { Toggle } from './toggle';
 
-interface Props<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
-  name: Path<Values>;
+interface Props<Values extends FieldValues, Output> extends FieldBinding<
+  Values,
+  Output
+> {
   label: string;
   hint?: string;
 }

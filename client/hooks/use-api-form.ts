@@ -3,6 +3,7 @@ import {
   get,
   set,
   useForm,
+  type Control,
   type DefaultValues,
   type FieldErrors,
   type FieldValues,
@@ -11,6 +12,12 @@ import {
 import type { z } from 'zod';
 import { currentLocale } from '@/i18n';
 import { asApiError } from '@/services/http';
+
+/** The props that tie a field to its form. */
+export interface FieldBinding<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: Path<Values>;
+}
 
 /** A form checked by a schema from core, which also shows the server's refusals on its fields. */
 export function useApiForm<Input extends FieldValues, Output>(
@@ -46,6 +53,17 @@ export function useApiForm<Input extends FieldValues, Output>(
 
   return {
     ...form,
+    /** The props of one field. Its Enter key leads to `then`: another field, or the submit handler. */
+    field: (name: Path<Input>, then?: Path<Input> | (() => void)) => ({
+      control: form.control,
+      name,
+      ...(typeof then === 'string'
+        ? ({
+            enterKeyHint: 'next',
+            onSubmitEditing: () => form.setFocus(then),
+          } as const)
+        : then && { onSubmitEditing: then }),
+    }),
     /** Makes the handler of the form's main button. What was typed stays when `save` rejects. */
     submit: (save: (values: Output) => Promise<unknown>) => () =>
       form.handleSubmit((values) => save(values).catch(showRefusal))(),

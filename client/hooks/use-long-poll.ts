@@ -1,11 +1,5 @@
 import type { Endpoint, RequestOf, ResponseOf } from '@barbershop/core';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
 import { onWake } from '@/services/wake-events';
@@ -13,6 +7,8 @@ import { baseQuery } from '@/store/api/base';
 import { useOnline } from './use-online';
 
 const RETRY_MS = 2000;
+
+const pause = () => new Promise((resolve) => setTimeout(resolve, RETRY_MS));
 
 const isInForeground = () => AppState.currentState !== 'background';
 
@@ -37,7 +33,6 @@ export function useLongPoll<E extends Endpoint>(
   const store = useStore();
   const online = useOnline();
   const last = useRef<ResponseOf<E>>(undefined);
-  const [wakes, setWakes] = useState(0);
   // A browser gives a host six connections, which a few hidden tabs would use up.
   const inForeground = useSyncExternalStore(onAppStateChange, isInForeground);
 
@@ -52,27 +47,27 @@ export function useLongPoll<E extends Endpoint>(
     last.current = answer;
   });
 
-  // A request that slept with the phone may be dead without having failed.
-  useEffect(() => onWake(() => setWakes((count) => count + 1)), []);
-
   useEffect(() => {
     if (!online || !inForeground) return;
-    const stop = new AbortController();
-    let retry: ReturnType<typeof setTimeout> | undefined;
-    async function poll() {
-      const result = await ask(stop.signal);
-      if (stop.signal.aborted) return;
-      if ('error' in result) {
-        retry = setTimeout(poll, RETRY_MS);
-        return;
+    async function poll(signal: AbortSignal) {
+      while (!signal.aborted) {
+        const result = await ask(signal);
+        if ('error' in result) await pause();
+        else if (!signal.aborted) receive(result.data as ResponseOf<E>);
       }
-      receive(result.data as ResponseOf<E>);
-      void poll();
     }
-    void poll();
+    let running: AbortController | undefined;
+    function restart() {
+      running?.abort();
+      running = new AbortController();
+      void poll(running.signal);
+    }
+    restart();
+    // A request that slept with the phone may be dead without having failed.
+    const stopWaking = onWake(restart);
     return () => {
-      stop.abort();
-      clearTimeout(retry);
+      stopWaking();
+      running?.abort();
     };
-  }, [online, inForeground, wakes]);
+  }, [online, inForeground]);
 }

@@ -3,14 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Consequences } from '@/components/consequences';
+import { MoreButton } from '@/components/paged-list';
 import { NoData } from '@/components/query-state';
 import { Text } from '@/components/text';
 import { SalonContext } from '@/hooks/use-account';
 import { useAttempt } from '@/hooks/use-attempt';
+import { shownName } from '@/i18n/shown-name';
 import { itemsOf } from '@/store/api/base';
 import { membershipsApi } from '@/store/api/memberships';
 import { salonsApi } from '@/store/api/salons';
-import { ActiveMemberships } from '../staff/memberships/active-memberships';
+import { RefundableCard } from '../staff/memberships/refundable-card';
 
 function CloseSalon({ salon }: { salon: JoinedSalon }) {
   const { t } = useTranslation('account');
@@ -52,12 +54,20 @@ function SettleMemberships({
     { refetchOnMountOrArgChange: true },
   );
   if (!query.currentData) return <NoData query={query} />;
-  if (itemsOf(query.currentData).length === 0) return children;
+  const active = itemsOf(query.currentData);
+  if (active.length === 0) return children;
   return (
     <SalonContext value={salon}>
       <Text variant="name">{t('close.settle', { name: salon.name })}</Text>
       <Text>{t('close.settleHint')}</Text>
-      <ActiveMemberships />
+      {active.map((membership) => (
+        <RefundableCard
+          key={membership.id}
+          membership={membership}
+          clientName={shownName(membership.clientName)}
+        />
+      ))}
+      <MoreButton query={query} />
     </SalonContext>
   );
 }

@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useUser } from '@/hooks/use-account';
 import { useAttempt } from '@/hooks/use-attempt';
+import { shownPhone } from '@/i18n/shown-phone';
 import { sharing } from '@/services/sharing';
 import { useAppDispatch } from '@/store';
 import { accountsApi } from '@/store/api/accounts';
@@ -62,7 +63,7 @@ export function SettingsScreen({ pushed }: { pushed?: boolean }) {
       <ListRow
         leading={<Avatar name={displayName} />}
         title={displayName}
-        subtitle={phone ? `${email} · ${phone}` : email}
+        subtitle={phone ? `${email}\n${shownPhone(phone)}` : email}
         onPress={() => setSheet('profile')}
       />
       <LanguageChoice />

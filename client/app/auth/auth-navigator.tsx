@@ -1,7 +1,7 @@
 import { USER_ROLES } from '@barbershop/core';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAppSelector } from '@/store';
-import { Navigation, stackOptions } from '../navigation';
+import { Navigation, stackOptions, type Paths } from '../navigation';
 import { ResetPasswordScreen } from './reset-password-screen';
 import type { AuthRoutes } from './routes';
 import { SignInScreen } from './sign-in-screen';
@@ -13,24 +13,24 @@ const Stack = createNativeStackNavigator<AuthRoutes>();
 const asRole = (text: string) =>
   USER_ROLES.find((role) => role === text) ?? 'client';
 
+const PATHS: Paths<AuthRoutes> = {
+  initialRouteName: 'Welcome',
+  screens: {
+    Welcome: 'welcome',
+    SignIn: 'sign-in',
+    SignUp: { path: 'sign-up/:role', parse: { role: asRole } },
+    // The address stays out of the browser's history.
+    ResetPassword: {
+      path: 'reset-password',
+      stringify: { email: () => '' },
+    },
+  },
+};
+
 export function AuthNavigator() {
   const expired = useAppSelector((state) => state.session.expired);
   return (
-    <Navigation<AuthRoutes>
-      paths={{
-        initialRouteName: 'Welcome',
-        screens: {
-          Welcome: 'welcome',
-          SignIn: 'sign-in',
-          SignUp: { path: 'sign-up/:role', parse: { role: asRole } },
-          // The address stays out of the browser's history.
-          ResetPassword: {
-            path: 'reset-password',
-            stringify: { email: () => '' },
-          },
-        },
-      }}
-    >
+    <Navigation<AuthRoutes> paths={PATHS}>
       <Stack.Navigator
         initialRouteName={expired ? 'SignIn' : 'Welcome'}
         screenOptions={stackOptions}

@@ -54,13 +54,11 @@ export function MailedCodeScreen({
           <Text>{intro}</Text>
           <FormField
             {...inputKinds.email}
-            control={form.control}
-            name="email"
+            {...form.field('email', submit)}
             label={t('fields.email')}
             autoComplete="email"
             autoFocus
             enterKeyHint="send"
-            onSubmitEditing={submit}
           />
           <SubmitButton
             form={form}

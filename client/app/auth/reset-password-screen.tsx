@@ -33,17 +33,13 @@ export function ResetPasswordScreen({
       {(email, resendButton) => (
         <>
           <CodeField
-            control={form.control}
-            name="code"
+            {...form.field('code', 'password')}
             trailing={resendButton}
-            onSubmitEditing={() => form.setFocus('password')}
           />
           <PasswordField
-            control={form.control}
-            name="password"
+            {...form.field('password', submitFor(email))}
             label={t('fields.newPassword')}
             isNew
-            onSubmitEditing={submitFor(email)}
           />
           <SubmitButton
             form={form}

@@ -34,18 +34,13 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
       <Stack role="form" gap="lg">
         <FormField
           {...inputKinds.email}
-          control={form.control}
-          name="email"
+          {...form.field('email', 'password')}
           label={t('fields.email')}
           autoComplete="username"
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('password')}
         />
         <PasswordField
-          control={form.control}
-          name="password"
+          {...form.field('password', submit)}
           label={t('fields.password')}
-          onSubmitEditing={submit}
         />
         <SubmitButton
           form={form}

@@ -45,26 +45,19 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
         {(email, resendButton) => (
           <>
             <CodeField
-              control={form.control}
-              name="code"
+              {...form.field('code', 'displayName')}
               trailing={resendButton}
-              onSubmitEditing={() => form.setFocus('displayName')}
             />
             <FormField
               {...inputKinds.name}
-              control={form.control}
-              name="displayName"
+              {...form.field('displayName', 'password')}
               label={t('fields.name')}
               autoComplete="name"
-              enterKeyHint="next"
-              onSubmitEditing={() => form.setFocus('password')}
             />
             <PasswordField
-              control={form.control}
-              name="password"
+              {...form.field('password', submitFor(email))}
               label={t('fields.password')}
               isNew
-              onSubmitEditing={submitFor(email)}
             />
             <Controller
               control={form.control}

@@ -54,25 +54,30 @@ export function CustomerTabs() {
       screenOptions={useTabOptions(RAIL_WIDTH)}
       screenListeners={useRefreshOnReturn()}
     >
+      <Tabs.Screen {...tab('Home', FirstTab, 'home', t('tabs.home'))} />
       <Tabs.Screen
-        name="Home"
-        component={FirstTab}
-        options={tab(t('tabs.home'), 'home')}
+        {...tab(
+          'Appointments',
+          AppointmentsScreen,
+          'calendar',
+          t('tabs.appointments'),
+        )}
       />
       <Tabs.Screen
-        name="Appointments"
-        component={AppointmentsScreen}
-        options={tab(t('tabs.appointments'), 'calendar')}
+        {...tab(
+          'Memberships',
+          MembershipsScreen,
+          'award',
+          t('memberships:title'),
+        )}
       />
       <Tabs.Screen
-        name="Memberships"
-        component={MembershipsScreen}
-        options={tab(t('memberships:title'), 'award')}
-      />
-      <Tabs.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={tab(t('common:tabs.settings'), 'settings')}
+        {...tab(
+          'Settings',
+          SettingsScreen,
+          'settings',
+          t('common:tabs.settings'),
+        )}
       />
     </Tabs.Navigator>
   );

@@ -1,15 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addPlan, api, joinAsClient, openSalon, renderApp } from '@/test';
-
-const press = async (text) => {
-  const target = await screen.findByText(text);
-  await waitFor(() => expect(target).toBeEnabled());
-  await act(async () => fireEvent.press(target));
-};
-
-const stored = async () =>
-  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import {
+  addPlan,
+  api,
+  joinAsClient,
+  openSalon,
+  press,
+  renderApp,
+  stored,
+  untilStored,
+} from '@/test';
 
 test('buys a membership, books on it, and shows both after a start with no connection', async () => {
   const shop = await openSalon(api);
@@ -21,23 +20,21 @@ test('buys a membership, books on it, and shows both after a start with no conne
   await renderApp({ account: await joinAsClient(api, shop.salon) });
 
   await press('Buy membership');
-  await press('Buy');
+  await press('Buy Five visits');
   const card = await screen.findByLabelText('Card number');
-  await act(async () => fireEvent.changeText(card, '4242424242424242'));
+  await fireEventAsync.changeText(card, '4242424242424242');
   await press(/^Pay PLN/);
   await screen.findByText('Your membership is active');
 
   await press('Book');
-  await press('Cut');
+  await press(/^Cut/, 'radio');
   await press('Continue');
   await press('Continue');
-  await press('12:00');
+  await press('12:00', 'radio');
   await press(/^Continue ·/);
   await press('Request booking');
   await screen.findByText('4/5 visits left');
-  await waitFor(async () =>
-    expect(await stored()).toMatch(/^(?=.*visitsLeft\\":4)(?=.*staffName)/),
-  );
+  await untilStored(/^(?=.*visitsLeft\\":4)(?=.*staffName)/);
   expect(await stored()).not.toContain('42424242');
 
   await api.fault('unreachable');

@@ -1,12 +1,60 @@
-import { useOpenCalendar } from '../staff/routes';
-import { NotificationList } from './notification-list';
+import type { Notification } from '@barbershop/core';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { Icon, type IconName } from '@/components/icon';
+import { Row, Stack } from '@/components/layout';
+import { PagedList } from '@/components/paged-list';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { useFormat } from '@/hooks/use-format';
+import { useSalonOf } from '@/hooks/use-salon-of';
+import { notificationsApi } from '@/store/api/notifications';
+import { useTone } from '@/theme/accent';
 
-/** Staff are told only about bookings. */
-export function StaffNotificationsScreen() {
-  const openCalendar = useOpenCalendar();
+const ICONS: Record<Notification['kind'], IconName> = {
+  booking_update: 'calendar',
+  reminder: 'bell',
+  membership_expiring: 'clock',
+  membership_exhausted: 'award',
+};
+
+interface Props {
+  onOpen: (notification: Notification) => void;
+}
+
+function Entry({ item, onOpen }: Props & { item: Notification }) {
+  const format = useFormat(useSalonOf(item));
+  const { strong } = useTone();
   return (
-    <NotificationList
-      onOpen={({ refId }) => openCalendar({ booking: refId })}
-    />
+    <Card onPress={() => onOpen(item)}>
+      <Row gap="md">
+        <Icon name={ICONS[item.kind]} color={strong} size={20} />
+        <Stack gap="xs" grow>
+          <Text variant="name">{item.title}</Text>
+          <Text>{item.body}</Text>
+          <Text variant="caption">{format.moment(item.sendAt)}</Text>
+        </Stack>
+        <Icon name="chevron-right" />
+      </Row>
+    </Card>
+  );
+}
+
+export function NotificationsScreen({ onOpen }: Props) {
+  const { t } = useTranslation('notifications');
+  const query = notificationsApi.useListNotificationsInfiniteQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  return (
+    <Screen title={t('title')} pushed scrolls={false}>
+      <PagedList
+        query={query}
+        renderItem={(item) => <Entry item={item} onOpen={onOpen} />}
+        empty={
+          <EmptyState icon="bell" title={t('empty')} message={t('emptyHint')} />
+        }
+      />
+    </Screen>
   );
 }

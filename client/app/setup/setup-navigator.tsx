@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use } from 'react';
 import { SalonContext, useUser } from '@/hooks/use-account';
 import { SettingsScreen } from '../account/settings-screen';
-import { Navigation, stackOptions } from '../navigation';
+import { Navigation, stackOptions, type Paths } from '../navigation';
 import { FinishingSteps } from './finishing-steps';
 import { NewSalonSteps } from './new-salon-steps';
 import { NoSalonScreen } from './no-salon-screen';
@@ -10,6 +10,11 @@ import { NoSalonScreen } from './no-salon-screen';
 type SetupRoutes = { Start: undefined; Settings: undefined };
 
 const Stack = createNativeStackNavigator<SetupRoutes>();
+
+const PATHS: Paths<SetupRoutes> = {
+  initialRouteName: 'Start',
+  screens: { Start: 'start', Settings: 'start/settings' },
+};
 
 function Start({ onDone }: { onDone: () => void }) {
   const salon = use(SalonContext);
@@ -20,12 +25,7 @@ function Start({ onDone }: { onDone: () => void }) {
 /** What staff see until they have a salon to work in. */
 export function SetupNavigator({ onDone }: { onDone: () => void }) {
   return (
-    <Navigation<SetupRoutes>
-      paths={{
-        initialRouteName: 'Start',
-        screens: { Start: 'start', Settings: 'start/settings' },
-      }}
-    >
+    <Navigation<SetupRoutes> paths={PATHS}>
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Start">
           {() => <Start onDone={onDone} />}

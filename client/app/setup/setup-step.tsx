@@ -34,7 +34,7 @@ export function SettingsButton() {
 }
 
 function Dots({ step }: { step: StepName }) {
-  const { t } = useTranslation('salon');
+  const { t } = useTranslation();
   const { strong } = useTone();
   const steps = useSteps();
   const position = steps.indexOf(step);
@@ -51,7 +51,7 @@ function Dots({ step }: { step: StepName }) {
         />
       ))}
       <Text variant="caption" style={styles.count}>
-        {t('setup.step', { step: position + 1, steps: steps.length })}
+        {t('step', { step: position + 1, steps: steps.length })}
       </Text>
     </Row>
   );

@@ -1,3 +1,4 @@
+import type { Notification } from '@barbershop/core';
 import {
   useNavigation,
   type NavigatorScreenParams,
@@ -44,4 +45,10 @@ export function useOpenCalendar() {
       { screen: 'Calendar', params, merge: true },
       { pop: true },
     );
+}
+
+/** Staff are told only about bookings. */
+export function useOpenNotification() {
+  const openCalendar = useOpenCalendar();
+  return ({ refId }: Notification) => openCalendar({ booking: refId });
 }

@@ -2,34 +2,29 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSalon } from '@/hooks/use-account';
 import { SettingsScreen } from '../account/settings-screen';
+import { ClientsScreen, SalonScreen } from '../lazy-screens';
 import { tab, useTabOptions } from '../navigation';
 import { usePushes } from '../notifications/use-pushes';
 import { withCalendarHistory } from './calendar-history';
 import { CalendarScreen } from './calendar/calendar-screen';
 import { LiveSalon } from './calendar/data/live-salon';
 import { useWorkload } from './calendar/data/use-calendar';
-import { ClientsScreen } from './clients/clients-screen';
-import { useOpenCalendar, type StaffTabs as Routes } from './routes';
-import { SalonScreen } from './salon/salon-screen';
+import { useOpenNotification, type StaffTabs as Routes } from './routes';
 
 const Tabs = createBottomTabNavigator<Routes>();
 
 export function StaffTabs() {
   const { t } = useTranslation(['common', 'calendar']);
   const salon = useSalon();
-  const openCalendar = useOpenCalendar();
   const requests = useWorkload()?.requests;
-  usePushes(({ refId }) => openCalendar({ booking: refId }));
+  usePushes(useOpenNotification());
 
-  const calendarTab = {
-    ...tab(t('tabs.calendar'), 'calendar'),
-    ...(requests
-      ? {
-          tabBarBadge: requests,
-          tabBarAccessibilityLabel: `${t('tabs.calendar')}, ${t('calendar:queues.requests.short', { count: requests })}`,
-        }
-      : {}),
-  };
+  const badge = requests
+    ? {
+        count: requests,
+        label: t('calendar:queues.requests.short', { count: requests }),
+      }
+    : undefined;
 
   return (
     <>
@@ -40,24 +35,22 @@ export function StaffTabs() {
         screenOptions={useTabOptions()}
       >
         <Tabs.Screen
-          name="Calendar"
-          component={CalendarScreen}
-          options={calendarTab}
+          {...tab(
+            'Calendar',
+            CalendarScreen,
+            'calendar',
+            t('tabs.calendar'),
+            badge,
+          )}
         />
         <Tabs.Screen
-          name="Clients"
-          component={ClientsScreen}
-          options={tab(t('tabs.clients'), 'users')}
+          {...tab('Clients', ClientsScreen, 'users', t('tabs.clients'))}
         />
         <Tabs.Screen
-          name="Salon"
-          component={SalonScreen}
-          options={tab(t('tabs.salon'), 'scissors')}
+          {...tab('Salon', SalonScreen, 'scissors', t('tabs.salon'))}
         />
         <Tabs.Screen
-          name="Settings"
-          component={SettingsScreen}
-          options={tab(t('tabs.settings'), 'settings')}
+          {...tab('Settings', SettingsScreen, 'settings', t('tabs.settings'))}
         />
       </Tabs.Navigator>
     </>

@@ -11,7 +11,6 @@ export const account = {
     staffNameHint: 'The name in the calendar is set under Salon, Team.',
     phone: 'Phone (optional)',
     phoneHint: 'So that your salon can call you about a visit.',
-    saved: 'Saved',
   },
   toggles: {
     bookingUpdates: 'Booking updates',

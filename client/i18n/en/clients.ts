@@ -1,5 +1,4 @@
 export const clients = {
-  saved: 'Saved',
   list: {
     search: 'Search clients',
     searchHint: 'Name, phone or e-mail',

@@ -49,5 +49,10 @@ export const common = {
   visits_one: '{{count}} visit',
   visits_other: '{{count}} visits',
   visitsLeft: '{{left, number}} of {{total, number}} left',
+  step: 'Step {{step, number}} of {{steps, number}}',
+  saved: 'Saved',
+  salons: { switch: 'Switch salon', mine: 'My salons' },
+  deletedClient: 'Deleted client',
+  formerBarber: 'Former barber',
   payInSalon: 'Pay in salon',
 } as const;

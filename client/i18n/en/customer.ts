@@ -15,8 +15,6 @@ export const customer = {
     noMatchHint: 'Check the spelling, or ask the salon for its invite code.',
   },
   home: {
-    switch: 'Switch salon',
-    mySalons: 'My salons',
     joinAnother: 'Join another salon',
     next: 'Next appointment',
     nothingBooked: 'Nothing booked',
@@ -28,7 +26,6 @@ export const customer = {
   },
   book: {
     title: 'Book',
-    step: 'Step {{step, number}} of {{steps, number}}',
     steps: {
       service: 'Choose a service',
       barber: 'Choose a barber',

@@ -72,7 +72,6 @@ export const memberships = {
     showPast: 'Show past memberships ({{total, number}})',
     hidePast: 'Hide past memberships',
   },
-  noneActive: 'No membership is active.',
   sale: {
     title: 'Sell at the desk',
     plan: 'Plan',

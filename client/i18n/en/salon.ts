@@ -1,7 +1,5 @@
 export const salon = {
-  saved: 'Saved',
   about: 'About the salon',
-  switch: 'Switch salon',
   readOnly: 'Only the owner can change these.',
   pages: {
     Services: 'Services',
@@ -114,7 +112,6 @@ export const salon = {
     services_other: '{{count}} services',
   },
   setup: {
-    step: 'Step {{step, number}} of {{steps, number}}',
     next: 'Continue',
     create: 'Create salon',
     skip: 'Skip for now',

@@ -15,7 +15,6 @@ export const account: Polish<typeof english> = {
       'Nazwę w kalendarzu ustawia się w zakładce Salon, w sekcji Zespół.',
     phone: 'Telefon (opcjonalnie)',
     phoneHint: 'Aby salon mógł zadzwonić w sprawie wizyty.',
-    saved: 'Zapisano',
   },
   toggles: {
     bookingUpdates: 'Zmiany w wizytach',
@@ -54,7 +53,7 @@ export const account: Polish<typeof english> = {
     done: 'Twoje konto zostało usunięte',
     client: {
       removed:
-        'Usuniemy Twoje imię, nazwisko, dane kontaktowe i notatki o Tobie, także w salonach.',
+        'Usuniemy Twoje imię, nazwisko, dane kontaktowe i notatki o Tobie. W salonach zostanie wpis „Usunięty klient”.',
       bookings: 'Twoje przyszłe wizyty zostaną odwołane.',
       kept: 'Płatności i minione wizyty zostają do celów księgowych, bez Twojego nazwiska.',
     },
@@ -63,7 +62,7 @@ export const account: Polish<typeof english> = {
         'Usuniemy Twoje imię, nazwisko i dane kontaktowe. Opuścisz też zespół.',
       bookings:
         'Twoje przyszłe wizyty zostaną w kalendarzu, aby właściciel mógł je przenieść.',
-      kept: 'Minione wizyty zostają, bez Twojego nazwiska.',
+      kept: 'Minione wizyty zostają, z podpisem „Były barber”.',
     },
     owner: {
       removed:

@@ -2,7 +2,6 @@ import type { clients as english } from '../en/clients';
 import type { Polish } from '../translation';
 
 export const clients: Polish<typeof english> = {
-  saved: 'Zapisano',
   list: {
     search: 'Szukaj klientów',
     searchHint: 'Nazwisko, telefon lub e-mail',
@@ -61,7 +60,7 @@ export const clients: Polish<typeof english> = {
     removed:
       'Imię, nazwisko, dane kontaktowe i notatki zostaną trwale usunięte.',
     cancelled: 'Przyszłe wizyty zostaną odwołane.',
-    kept: 'Płatności i minione wizyty zostają do celów księgowych, bez nazwiska.',
+    kept: 'Płatności i minione wizyty zostają do celów księgowych, z podpisem „Usunięty klient”.',
     unused_one:
       'Przepadnie {{count}} niewykorzystana wizyta z karnetu. Jeśli należy się zwrot, zrób go najpierw.',
     unused_few:

@@ -54,5 +54,10 @@ export const common: Polish<typeof english> = {
   visits_many: '{{count}} wizyt',
   visits_other: '{{count}} wizyty',
   visitsLeft: 'Zostało {{left, number}} z {{total, number}}',
+  step: 'Krok {{step, number}} z {{steps, number}}',
+  saved: 'Zapisano',
+  salons: { switch: 'Zmień salon', mine: 'Moje salony' },
+  deletedClient: 'Usunięty klient',
+  formerBarber: 'Były barber',
   payInSalon: 'Płatność w salonie',
 };

@@ -19,8 +19,6 @@ export const customer: Polish<typeof english> = {
     noMatchHint: 'Sprawdź pisownię albo poproś salon o kod zaproszenia.',
   },
   home: {
-    switch: 'Zmień salon',
-    mySalons: 'Moje salony',
     joinAnother: 'Dołącz do innego salonu',
     next: 'Najbliższa wizyta',
     nothingBooked: 'Brak rezerwacji',
@@ -32,7 +30,6 @@ export const customer: Polish<typeof english> = {
   },
   book: {
     title: 'Umów wizytę',
-    step: 'Krok {{step, number}} z {{steps, number}}',
     steps: {
       service: 'Wybierz usługę',
       barber: 'Wybierz barbera',

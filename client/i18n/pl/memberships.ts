@@ -78,7 +78,6 @@ export const memberships: Polish<typeof english> = {
     showPast: 'Pokaż poprzednie karnety ({{total, number}})',
     hidePast: 'Ukryj poprzednie karnety',
   },
-  noneActive: 'Żaden karnet nie jest aktywny.',
   sale: {
     title: 'Sprzedaj na miejscu',
     plan: 'Karnet',

@@ -2,10 +2,7 @@ import type { salon as english } from '../en/salon';
 import type { Polish } from '../translation';
 
 export const salon: Polish<typeof english> = {
-  saved: 'Zapisano',
-
   about: 'O salonie',
-  switch: 'Zmień salon',
   readOnly: 'Te ustawienia zmienia tylko właściciel.',
   pages: {
     Services: 'Usługi',
@@ -127,7 +124,6 @@ export const salon: Polish<typeof english> = {
     services_other: '{{count}} usługi',
   },
   setup: {
-    step: 'Krok {{step, number}} z {{steps, number}}',
     next: 'Dalej',
     create: 'Utwórz salon',
     skip: 'Na razie pomiń',

@@ -30,15 +30,17 @@ export const salonsApi = api.injectEndpoints({
   }),
 });
 
-/** Lists the new salon at once, so that a slow reload leaves no time to create it twice. */
+/** Lists a new or joined salon ahead of the reload. */
+export const addToMySalons = (salon: JoinedSalon) =>
+  salonsApi.util.updateQueryData('listMySalons', undefined, ({ items }) => {
+    if (!items.some(({ id }) => id === salon.id)) items.push(salon);
+  });
+
+/** Lists the salon at once, so that a slow reload leaves no time to create it twice. */
 export const openNewSalon =
   (body: SalonInput) => async (dispatch: AppDispatch) => {
     const salon = await dispatch(
       salonsApi.endpoints.createSalon.initiate({ body }),
     ).unwrap();
-    dispatch(
-      salonsApi.util.updateQueryData('listMySalons', undefined, ({ items }) => {
-        if (!items.some(({ id }) => id === salon.id)) items.push(salon);
-      }),
-    );
+    dispatch(addToMySalons(salon));
   };

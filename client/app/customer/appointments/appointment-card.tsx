@@ -7,6 +7,7 @@ import { Row, Stack } from '@/components/layout';
 import { StatusTag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useFormat } from '@/hooks/use-format';
+import { shownName } from '@/i18n/shown-name';
 import { useTone } from '@/theme/accent';
 import { useSalonCaption } from '../use-salon-caption';
 import { styles } from './appointment-styles';
@@ -46,7 +47,9 @@ export function AppointmentCard({ appointment, onPress }: Props) {
           />
           <IconLine
             icon="user"
-            text={t('appointments.with', { name: appointment.staffName })}
+            text={t('appointments.with', {
+              name: shownName(appointment.staffName),
+            })}
           />
           <IconLine icon="map-pin" text={salonName} />
         </Stack>

@@ -44,7 +44,7 @@ function useOffers() {
 }
 
 function Progress({ step }: { step: Step }) {
-  const { t } = useTranslation('customer');
+  const { t } = useTranslation(['customer', 'common']);
   const { strong } = useTone();
   const position = STEPS.indexOf(step);
   return (
@@ -62,7 +62,7 @@ function Progress({ step }: { step: Step }) {
       </Row>
       <Stack gap="none">
         <Text variant="caption">
-          {t('book.step', { step: position + 1, steps: STEPS.length })}
+          {t('common:step', { step: position + 1, steps: STEPS.length })}
         </Text>
         <Text variant="section">{t(`book.steps.${step}`)}</Text>
       </Stack>

@@ -18,13 +18,11 @@ export function InviteForm() {
     <Stack>
       <FormField
         {...inputKinds.code}
-        control={form.control}
-        name="inviteCode"
+        {...form.field('inviteCode', submit)}
         icon="key"
         label={t('find.code')}
         hint={t('find.codeHint')}
         returnKeyType="join"
-        onSubmitEditing={submit}
       />
       <SubmitButton
         form={form}

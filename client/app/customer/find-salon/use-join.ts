@@ -1,7 +1,7 @@
 import type { JoinInput } from '@barbershop/core';
 import { useAppDispatch } from '@/store';
 import { customerApi } from '@/store/api/customer';
-import { salonsApi } from '@/store/api/salons';
+import { addToMySalons } from '@/store/api/salons';
 import { preferencesChanged } from '@/store/preferences';
 import { useOpenTab } from '../routes';
 
@@ -12,12 +12,8 @@ export function useJoin() {
   const [join] = customerApi.useJoinSalonMutation();
   return async (body: JoinInput) => {
     const { salon } = await join({ body }).unwrap();
-    // Ahead of the reload, which would show the old salon for a moment.
-    dispatch(
-      salonsApi.util.updateQueryData('listMySalons', undefined, ({ items }) => {
-        if (!items.some(({ id }) => id === salon.id)) items.push(salon);
-      }),
-    );
+    // Waiting for the reload would show the old salon for a moment.
+    dispatch(addToMySalons(salon));
     dispatch(preferencesChanged({ salonId: salon.id }));
     openTab({ screen: 'Home' });
   };

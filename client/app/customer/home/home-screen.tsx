@@ -8,6 +8,7 @@ import { MembershipCard } from '@/components/membership-card';
 import { Notice } from '@/components/notice';
 import { NoData } from '@/components/query-state';
 import { RoundButton } from '@/components/round-button';
+import { SalonsSheet } from '@/components/salons-sheet';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
@@ -20,7 +21,6 @@ import { Processing, useIsProcessing } from '../buy/processing';
 import { MembershipSheet } from '../memberships/membership-sheet';
 import { useCustomerNavigation } from '../routes';
 import { useMyAppointments, useMyMemberships } from '../use-my-records';
-import { SalonSwitcher } from './salon-switcher';
 
 function RunningMemberships({ onOpen }: { onOpen: (id: string) => void }) {
   const { t } = useTranslation('customer');
@@ -83,12 +83,17 @@ type OpenSheet =
   { of: 'salons' } | { of: 'appointment' | 'membership'; id: string };
 
 export function HomeScreen() {
-  const { t } = useTranslation(['customer', 'memberships', 'notifications']);
+  const { t } = useTranslation([
+    'customer',
+    'memberships',
+    'notifications',
+    'common',
+  ]);
   const navigation = useCustomerNavigation();
   const salon = useSalon();
   const [sheet, setSheet] = useState<OpenSheet>();
   const close = () => setSheet(undefined);
-  // A tapped notification leads to another tab, which the sheet would cover.
+  // A sheet would cover the next screen, also one that a notification opens.
   useEffect(
     () => navigation.addListener('blur', () => setSheet(undefined)),
     [navigation],
@@ -101,7 +106,7 @@ export function HomeScreen() {
         <>
           <RoundButton
             icon="repeat"
-            label={t('home.switch')}
+            label={t('common:salons.switch')}
             onPress={() => setSheet({ of: 'salons' })}
           />
           <RoundButton
@@ -139,7 +144,19 @@ export function HomeScreen() {
           <BuyButton />
         </Stack>
       </Stack>
-      {sheet?.of === 'salons' && <SalonSwitcher onClose={close} />}
+      {sheet?.of === 'salons' && (
+        <SalonsSheet
+          onClose={close}
+          footer={
+            <Button
+              label={t('home.joinAnother')}
+              icon="plus"
+              kind="tinted"
+              onPress={() => navigation.navigate('FindSalon')}
+            />
+          }
+        />
+      )}
       {sheet?.of === 'appointment' && (
         <AppointmentSheet id={sheet.id} onClose={close} />
       )}

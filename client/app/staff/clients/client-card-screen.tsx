@@ -14,6 +14,7 @@ import { StatusTag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
+import { shownName } from '@/i18n/shown-name';
 import { clientsApi } from '@/store/api/clients';
 import { colors } from '@/theme/tokens';
 import { ClientMemberships } from '../memberships/client-memberships';
@@ -100,7 +101,7 @@ export function ClientCardScreen({
   }: NamedAppointment) => (
     <ListRow
       title={format.moment(startAt)}
-      subtitle={`${serviceName} · ${staffName}`}
+      subtitle={`${serviceName} · ${shownName(staffName)}`}
       trailing={<StatusTag status={status} />}
       onPress={() =>
         openCalendar({ date: format.dateOf(startAt), booking: id })
@@ -110,7 +111,7 @@ export function ClientCardScreen({
 
   return (
     <Screen
-      title={client.name}
+      title={shownName(client.name)}
       pushed
       scrolls={false}
       {...(!client.erasedAt && { actions, footer: bookButton })}

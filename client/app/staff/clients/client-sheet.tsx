@@ -7,6 +7,7 @@ import { FormField } from '@/components/text-field';
 import { useToast } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
+import { shownPhone } from '@/i18n/shown-phone';
 import { clientsApi } from '@/store/api/clients';
 import { useStaffNavigation } from '../routes';
 import { DuplicateHint } from './duplicate-hint';
@@ -18,7 +19,7 @@ interface Props {
 }
 
 export function ClientSheet({ client, onClose }: Props) {
-  const { t } = useTranslation('clients');
+  const { t } = useTranslation(['clients', 'common']);
   const toast = useToast();
   const navigation = useStaffNavigation();
   const salonId = useSalon().id;
@@ -26,7 +27,7 @@ export function ClientSheet({ client, onClose }: Props) {
   const [update] = clientsApi.useUpdateClientMutation();
   const form = useApiForm(clientInput, {
     name: client.name ?? '',
-    phone: client.phone ?? '',
+    phone: shownPhone(client.phone) ?? '',
     email: client.email ?? '',
     notes: client.notes ?? '',
   });
@@ -54,7 +55,7 @@ export function ClientSheet({ client, onClose }: Props) {
 
     const [twin] = saved.mayAlreadyExist;
     const hasNewContact = !client.id || 'phone' in edited || 'email' in edited;
-    if (!twin || !hasNewContact) return toast({ text: t('saved') });
+    if (!twin || !hasNewContact) return toast({ text: t('common:saved') });
     toast({
       text: t('duplicate.saved', { name: twin.name }),
       actions: [
@@ -70,28 +71,22 @@ export function ClientSheet({ client, onClose }: Props) {
     >
       <FormField
         {...inputKinds.name}
-        control={control}
-        name="name"
+        {...form.field('name', 'phone')}
         label={t('form.name')}
         autoComplete="off"
         autoFocus={!client.id}
-        onSubmitEditing={() => form.setFocus('phone')}
       />
       <FormField
         {...inputKinds.phone}
-        control={control}
-        name="phone"
+        {...form.field('phone', 'email')}
         label={t('form.phone')}
         autoComplete="off"
-        onSubmitEditing={() => form.setFocus('email')}
       />
       <FormField
         {...inputKinds.email}
-        control={control}
-        name="email"
+        {...form.field('email', onSubmit)}
         label={t('form.email')}
         autoComplete="off"
-        onSubmitEditing={onSubmit}
       />
       {!client.id && (
         <DuplicateHint
@@ -101,8 +96,7 @@ export function ClientSheet({ client, onClose }: Props) {
         />
       )}
       <FormField
-        control={control}
-        name="notes"
+        {...form.field('notes')}
         label={t('form.notes')}
         hint={t('form.notesHint')}
         multiline

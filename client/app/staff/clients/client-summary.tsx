@@ -7,6 +7,8 @@ import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
+import { shownName } from '@/i18n/shown-name';
+import { shownPhone } from '@/i18n/shown-phone';
 import { colors } from '@/theme/tokens';
 
 export function Contacts({ client }: { client: ClientCard }) {
@@ -28,12 +30,12 @@ export function Contacts({ client }: { client: ClientCard }) {
                 {t('card.lastVisit', {
                   date: format.shortDate(lastVisit.startAt),
                   service: lastVisit.serviceName,
-                  barber: lastVisit.staffName,
+                  barber: shownName(lastVisit.staffName),
                 })}
               </Text>
             )}
           </Stack>
-          <IconLine icon="phone" text={client.phone ?? undefined} />
+          <IconLine icon="phone" text={shownPhone(client.phone)} />
           <IconLine icon="mail" text={client.email ?? undefined} />
           <IconLine
             icon={client.userId ? 'smartphone' : 'bell-off'}

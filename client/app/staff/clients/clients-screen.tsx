@@ -12,17 +12,20 @@ import { Screen } from '@/components/screen';
 import { TextField } from '@/components/text-field';
 import { useSalon } from '@/hooks/use-account';
 import { useDebounced } from '@/hooks/use-debounced';
+import { shownName } from '@/i18n/shown-name';
+import { shownPhone } from '@/i18n/shown-phone';
 import { clientsApi } from '@/store/api/clients';
 import { useStaffNavigation } from '../routes';
 import { ClientSheet } from './client-sheet';
 
 function ClientRow({ client }: { client: ClientProfile }) {
   const navigation = useStaffNavigation();
+  const name = shownName(client.name);
   return (
     <ListRow
-      leading={<Avatar name={client.name} />}
-      title={client.name}
-      subtitle={client.phone ?? client.email ?? undefined}
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={shownPhone(client.phone) ?? client.email ?? undefined}
       onPress={() => navigation.navigate('ClientCard', { clientId: client.id })}
     />
   );

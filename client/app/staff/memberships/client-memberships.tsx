@@ -8,14 +8,12 @@ import { useSalon } from '@/hooks/use-account';
 import { colors } from '@/theme/tokens';
 import { DeskSaleSheet } from './desk-sale-sheet';
 import { styles } from './memberships-styles';
-import { RefundSheet } from './refund-sheet';
 import { RefundableCard } from './refundable-card';
 
 export function ClientMemberships({ client }: { client: ClientCard }) {
   const { t } = useTranslation('memberships');
   const salon = useSalon();
   const [selling, setSelling] = useState(false);
-  const [refundId, setRefundId] = useState<string>();
   const [showsPast, setShowsPast] = useState(false);
   const active = client.memberships.filter(({ status }) => status === 'active');
   const past = client.memberships.filter(
@@ -25,11 +23,7 @@ export function ClientMemberships({ client }: { client: ClientCard }) {
     salon.myRole === 'owner' && !salon.closedAt && !client.erasedAt;
 
   const card = (membership: Membership) => (
-    <RefundableCard
-      key={membership.id}
-      membership={membership}
-      onRefund={() => setRefundId(membership.id)}
-    />
+    <RefundableCard key={membership.id} membership={membership} />
   );
 
   return (
@@ -67,12 +61,6 @@ export function ClientMemberships({ client }: { client: ClientCard }) {
       {selling && (
         <DeskSaleSheet client={client} onClose={() => setSelling(false)} />
       )}
-      {refundId ? (
-        <RefundSheet
-          membershipId={refundId}
-          onClose={() => setRefundId(undefined)}
-        />
-      ) : null}
     </Stack>
   );
 }

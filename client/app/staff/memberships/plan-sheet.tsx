@@ -113,7 +113,6 @@ export function PlanSheet({ plan, services, onClose }: Props) {
     priceMinor: plan ? priceText(plan.priceMinor, currency) : '',
     active: plan?.active ?? true,
   });
-  const { control } = form;
   const save = form.submit(async (body) => {
     await (
       plan
@@ -132,44 +131,38 @@ export function PlanSheet({ plan, services, onClose }: Props) {
       onClose={onClose}
     >
       <FormField
-        control={control}
-        name="name"
+        {...form.field('name')}
         label={t('plans.name')}
         autoComplete="off"
       />
       <ChoicesField
-        control={control}
-        name="serviceIds"
+        {...form.field('serviceIds')}
         label={t('plans.services')}
         options={offered}
       />
       <Row gap="md" style={styles.fields}>
         <Stack grow>
           <NumberField
-            control={control}
-            name="visits"
+            {...form.field('visits', 'validityDays')}
             label={t('plans.visits')}
             hint={t('plans.visitsHint')}
           />
         </Stack>
         <Stack grow>
           <NumberField
-            control={control}
-            name="validityDays"
+            {...form.field('validityDays', 'priceMinor')}
             label={t('plans.validity')}
             hint={t('plans.validityHint')}
           />
         </Stack>
       </Row>
       <PriceField
-        control={control}
-        name="priceMinor"
+        {...form.field('priceMinor', save)}
         label={t('plans.price')}
         currency={currency}
       />
       <ToggleField
-        control={control}
-        name="active"
+        {...form.field('active')}
         label={t('plans.active')}
         hint={t('plans.activeHint')}
       />

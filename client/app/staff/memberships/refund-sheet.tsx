@@ -70,8 +70,7 @@ function RefundForm({ membership, onClose }: FormProps) {
     >
       <MembershipCard membership={membership} salon={salon} />
       <PriceField
-        control={form.control}
-        name="amountMinor"
+        {...form.field('amountMinor')}
         label={t('refund.amount')}
         currency={salon.currency}
         hint={t('refund.amountHint', {

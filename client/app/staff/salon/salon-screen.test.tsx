@@ -1,10 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
-import { api, everyDay, openSalon, renderApp } from '@/test';
-
-const press = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
+import { api, everyDay, openSalon, press, renderApp } from '@/test';
 
 // Android's picker is a system dialog, which has no view to find.
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
+import { RoundButton } from '@/components/round-button';
+import { SalonsSheet } from '@/components/salons-sheet';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
+import { useMySalons } from '@/hooks/use-salon-of';
 import { useLocale } from '@/i18n';
 import { useStaffNavigation } from '../routes';
 import {
@@ -17,7 +20,6 @@ import { zoneName } from './details/time-zone-picker';
 import { describeWeek } from './hours/week';
 import { InviteCard } from './invite-card';
 import { styles } from './salon-styles';
-import { SalonSwitcher } from './salon-switcher';
 import { useStrandedNotice } from './use-stranded-notice';
 
 const PAGES = [
@@ -30,25 +32,35 @@ const SHEETS = {
   details: DetailsSheet,
   hours: OpeningHoursSheet,
   rules: RulesSheet,
+  salons: SalonsSheet,
 };
 type SheetName = keyof typeof SHEETS;
 
 export function SalonScreen() {
-  const { t } = useTranslation(['salon', 'memberships']);
+  const { t } = useTranslation(['salon', 'memberships', 'common']);
   const salon = useSalon();
+  const hasOtherSalons = useMySalons().length > 1;
   const locale = useLocale();
   const navigation = useStaffNavigation();
   const strandedNotice = useStrandedNotice();
-  const [editing, setEditing] = useState<SheetName>();
+  const [sheet, setSheet] = useState<SheetName>();
   const isOwner = salon.myRole === 'owner';
   const edit = (name: SheetName) =>
-    isOwner ? () => setEditing(name) : undefined;
-  const EditSheet = editing && SHEETS[editing];
+    isOwner ? () => setSheet(name) : undefined;
+  const OpenSheet = sheet && SHEETS[sheet];
 
   return (
     <Screen
       title={salon.name}
-      actions={<SalonSwitcher />}
+      actions={
+        hasOtherSalons && (
+          <RoundButton
+            icon="repeat"
+            label={t('common:salons.switch')}
+            onPress={() => setSheet('salons')}
+          />
+        )
+      }
       footer={strandedNotice}
     >
       {salon.closedAt ? (
@@ -110,7 +122,7 @@ export function SalonScreen() {
         />
       </Stack>
       {!isOwner && <Text variant="caption">{t('readOnly')}</Text>}
-      {EditSheet && <EditSheet onClose={() => setEditing(undefined)} />}
+      {OpenSheet && <OpenSheet onClose={() => setSheet(undefined)} />}
     </Screen>
   );
 }

@@ -17,17 +17,13 @@ export function DetailsFields({
     <>
       <FormField
         {...inputKinds.name}
-        control={form.control}
-        name="name"
+        {...form.field('name', 'city')}
         label={t('details.name')}
         autoComplete="organization"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('city')}
       />
       <FormField
         {...inputKinds.name}
-        control={form.control}
-        name="city"
+        {...form.field('city')}
         label={t('details.city')}
       />
       <Controller
@@ -52,16 +48,12 @@ export function OpeningHoursFields({
 }) {
   const { t } = useTranslation('salon');
   return (
-    <HoursField
-      control={form.control}
-      name="openingHours"
-      offLabel={t('hours.closed')}
-    />
+    <HoursField {...form.field('openingHours')} offLabel={t('hours.closed')} />
   );
 }
 
 export function RulesFields({
-  form: { control },
+  form,
 }: {
   form: ReturnType<typeof useRulesForm>;
 }) {
@@ -70,28 +62,24 @@ export function RulesFields({
     <>
       <FormField
         {...inputKinds.code}
-        control={control}
-        name="currency"
+        {...form.field('currency')}
         label={t('rules.currency')}
         hint={t('rules.currencyHint')}
       />
       <FormField
         {...inputKinds.code}
-        control={control}
-        name="country"
+        {...form.field('country')}
         label={t('rules.country')}
         hint={t('rules.countryHint')}
       />
       <NumberField
-        control={control}
-        name="cancelCutoffHours"
+        {...form.field('cancelCutoffHours')}
         label={t('rules.cutoff')}
         hint={t('rules.cutoffHint')}
         unit={t('rules.hoursBefore')}
       />
       <NumberField
-        control={control}
-        name="reminderHoursBefore"
+        {...form.field('reminderHoursBefore')}
         label={t('rules.reminder')}
         hint={t('rules.reminderHint')}
         unit={t('rules.hoursBefore')}

@@ -13,7 +13,7 @@ interface Props {
 }
 
 function useSaveSalon(onSaved: () => void) {
-  const { t } = useTranslation('salon');
+  const { t } = useTranslation();
   const toast = useToast();
   const salonId = useSalon().id;
   const [update] = salonsApi.useUpdateSalonMutation();

@@ -1,16 +1,12 @@
 import { field, fieldMessages, type HoursRange } from '@barbershop/core';
-import {
-  useController,
-  type Control,
-  type FieldValues,
-  type Path,
-} from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Stack } from '@/components/layout';
 import { RoundButton } from '@/components/round-button';
 import { Toggle } from '@/components/toggle';
+import type { FieldBinding } from '@/hooks/use-api-form';
 import { useLocale } from '@/i18n';
 import { styles } from './hours-styles';
 import { ShiftRow } from './shift-row';
@@ -97,9 +93,10 @@ function Day({ weekday, hours, errors, offLabel, onChange }: DayProps) {
   );
 }
 
-interface Props<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
-  name: Path<Values>;
+interface Props<Values extends FieldValues, Output> extends FieldBinding<
+  Values,
+  Output
+> {
   /** What a day without hours is called. */
   offLabel: string;
 }

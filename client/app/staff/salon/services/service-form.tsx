@@ -35,28 +35,21 @@ export function ServiceFields({ form, onSubmit }: Props) {
   return (
     <>
       <FormField
-        control={form.control}
-        name="name"
+        {...form.field('name', 'durationMin')}
         label={t('services.name')}
         placeholder={t('services.example')}
         autoComplete="off"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('durationMin')}
       />
       <NumberField
-        control={form.control}
-        name="durationMin"
+        {...form.field('durationMin', 'priceMinor')}
         label={t('services.duration')}
         hint={t('services.durationHint')}
         unit={t('services.minutes')}
-        onSubmitEditing={() => form.setFocus('priceMinor')}
       />
       <PriceField
-        control={form.control}
-        name="priceMinor"
+        {...form.field('priceMinor', onSubmit)}
         label={t('services.price')}
         currency={currency}
-        onSubmitEditing={onSubmit}
       />
     </>
   );

@@ -21,7 +21,7 @@ export function ServiceSheet({
   catalogue: { services, staff },
   onClose,
 }: Props) {
-  const { t } = useTranslation('salon');
+  const { t } = useTranslation(['salon', 'common']);
   const toast = useToast();
   const salonId = useSalon().id;
   const [create] = salonsApi.useCreateServiceMutation();
@@ -44,7 +44,7 @@ export function ServiceSheet({
         : create({ salonId, body })
     ).unwrap();
     onClose();
-    toast({ text: t('saved') });
+    toast({ text: t('common:saved') });
   });
 
   return (
@@ -54,14 +54,12 @@ export function ServiceSheet({
     >
       <ServiceFields form={form} onSubmit={onSubmit} />
       <ChoicesField
-        control={form.control}
-        name="staffIds"
+        {...form.field('staffIds')}
         label={t('services.performers')}
         options={team}
       />
       <ToggleField
-        control={form.control}
-        name="active"
+        {...form.field('active')}
         label={t('services.active')}
         hint={t('services.activeHint')}
       />

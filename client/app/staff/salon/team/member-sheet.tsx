@@ -12,6 +12,7 @@ import { useToast } from '@/components/toast';
 import { ToggleField } from '@/components/toggle-field';
 import { useSalon } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
+import { shownName } from '@/i18n/shown-name';
 import { salonsApi } from '@/store/api/salons';
 import { HoursField } from '../hours/hours-field';
 import { takesClients } from '../use-catalogue';
@@ -44,14 +45,13 @@ interface Props {
 }
 
 export function MemberSheet({ member, services, onClose }: Props) {
-  const { t } = useTranslation('salon');
+  const { t } = useTranslation(['salon', 'common']);
   const toast = useToast();
   const salonId = useSalon().id;
   const [create] = salonsApi.useCreateStaffMutation();
   const [update] = salonsApi.useUpdateStaffMutation();
   const form = useMemberForm(member, services);
-  const { control } = form;
-  const hasColumn = useWatch({ control, name: 'hasColumn' });
+  const hasColumn = useWatch({ control: form.control, name: 'hasColumn' });
   const hasAccount = Boolean(member?.userId);
 
   const onSubmit = form.submit(async (body) => {
@@ -62,26 +62,26 @@ export function MemberSheet({ member, services, onClose }: Props) {
     ).unwrap();
     onClose();
     const isInvited = active && email && email !== member?.email;
-    toast({ text: isInvited ? t('team.invited', { email }) : t('saved') });
+    toast({
+      text: isInvited ? t('team.invited', { email }) : t('common:saved'),
+    });
   });
 
   return (
     <FormSheet
-      title={member?.name ?? t('team.new')}
+      title={member ? shownName(member.name) : t('team.new')}
       {...{ form, onSubmit, onClose }}
     >
       <FormField
         {...inputKinds.name}
-        control={control}
-        name="name"
+        {...form.field('name')}
         label={t('team.name')}
         autoComplete="off"
       />
       {member?.role !== 'owner' && (
         <FormField
           {...inputKinds.email}
-          control={control}
-          name="email"
+          {...form.field('email')}
           label={t('team.email')}
           hint={t(hasAccount ? 'team.emailLinked' : 'team.emailHint')}
           readOnly={hasAccount}
@@ -90,24 +90,21 @@ export function MemberSheet({ member, services, onClose }: Props) {
       )}
       {member?.role === 'barber' && (
         <ToggleField
-          control={control}
-          name="active"
+          {...form.field('active')}
           label={t('team.active')}
           hint={t('team.activeHint')}
         />
       )}
       {member?.role === 'owner' && services.length > 0 && (
         <ToggleField
-          control={control}
-          name="hasColumn"
+          {...form.field('hasColumn')}
           label={t('team.hasColumn')}
           hint={t('team.hasColumnHint')}
         />
       )}
       {hasColumn && services.length > 0 && (
         <ChoicesField
-          control={control}
-          name="serviceIds"
+          {...form.field('serviceIds')}
           label={t('pages.Services')}
           options={services}
         />
@@ -117,8 +114,7 @@ export function MemberSheet({ member, services, onClose }: Props) {
           <Text variant="section">{t('team.hours')}</Text>
           <Text variant="caption">{t('team.hoursHint')}</Text>
           <HoursField
-            control={control}
-            name="workingHours"
+            {...form.field('workingHours')}
             offLabel={t('hours.dayOff')}
           />
         </Stack>

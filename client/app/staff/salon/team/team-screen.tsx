@@ -11,6 +11,7 @@ import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useLocale } from '@/i18n';
+import { shownName } from '@/i18n/shown-name';
 import { describeWeek } from '../hours/week';
 import { takesClients, useCatalogue } from '../use-catalogue';
 import { useStrandedNotice } from '../use-stranded-notice';
@@ -41,8 +42,8 @@ function MemberRow({ member, services, onPress }: RowProps) {
     : t('team.noColumn');
   return (
     <ListRow
-      leading={<Avatar name={member.name} />}
-      title={member.name}
+      leading={<Avatar name={shownName(member.name)} />}
+      title={shownName(member.name)}
       subtitle={member.active ? work : undefined}
       trailing={<Standing member={member} />}
       onPress={onPress}

@@ -1,0 +1,47 @@
+/** The parts of the app that a browser downloads when it first needs them. */
+import { reloadAppAsync } from 'expo';
+import { useEffect, useState, type ComponentType } from 'react';
+import { NoData } from '@/components/query-state';
+import { useOnline } from '@/hooks/use-online';
+import { offlineError } from '@/services/http';
+
+// After an upgrade, the server no longer has the files that an open page asks for.
+const refetch = () => reloadAppAsync();
+
+/** Unlike `React.lazy`, it tries again when the connection is back. */
+function screensIn<Part>(download: () => Promise<Part>) {
+  let downloaded: Part | undefined;
+
+  return <Props extends object>(pick: (part: Part) => ComponentType<Props>) =>
+    function LazyScreen(props: Props) {
+      const online = useOnline();
+      const [part, setPart] = useState(downloaded);
+      const [failure, setFailure] = useState<unknown>();
+
+      useEffect(() => {
+        download().then(
+          (loaded) => setPart((downloaded = loaded)),
+          (error: unknown) => setFailure(online ? error : offlineError()),
+        );
+      }, [online]);
+
+      if (!part) return <NoData query={{ error: failure, refetch }} />;
+      const Screen = pick(part);
+      return <Screen {...props} />;
+    };
+}
+
+const customer = screensIn(() => import('./customer/customer-navigator'));
+const staff = screensIn(() => import('./staff/staff-navigator'));
+const office = screensIn(() => import('./staff/office'));
+
+export const CustomerNavigator = customer((part) => part.CustomerNavigator);
+export const StaffNavigator = staff((part) => part.StaffNavigator);
+export const SetupNavigator = office((part) => part.SetupNavigator);
+export const ClientsScreen = office((part) => part.ClientsScreen);
+export const ClientCardScreen = office((part) => part.ClientCardScreen);
+export const SalonScreen = office((part) => part.SalonScreen);
+export const ServicesScreen = office((part) => part.ServicesScreen);
+export const TeamScreen = office((part) => part.TeamScreen);
+export const PlansScreen = office((part) => part.PlansScreen);
+export const PayoutsScreen = office((part) => part.PayoutsScreen);
