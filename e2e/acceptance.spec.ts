@@ -1,10 +1,5 @@
 /** The product's twelve acceptance checks, each through the real screens. */
-import {
-  book,
-  grantMembership,
-  joinAsClient,
-  signUp,
-} from '../server/test/fixtures';
+import { book, joinAsClient, signUp } from '../server/test/fixtures';
 import { setUpSalon, signUpInApp } from './support/accounts';
 import { PHONE } from './support/browser';
 import {
@@ -14,49 +9,41 @@ import {
   act,
   appointmentsOf,
   askToCancel,
-  button,
   goToReview,
   goToTimes,
+  member,
   membershipsOf,
   openListening,
   openPaymentSheet,
-  openTab,
   pay,
-  radio,
   readyToBuy,
   requestBooking,
-  shown,
 } from './support/customer';
+import { button, openTab, radio, sheet, shown } from './support/locators';
 import { expect, test } from './support/test';
 
 const TUESDAY = '/calendar?date=2027-02-09';
 
-async function member(api, shop) {
-  const client = await joinAsClient(api, shop.salon);
-  const { id } = await grantMembership(shop, client.clientProfile.id);
-  return { client, membershipId: id };
-}
-
 async function openBooking(staffPage) {
-  await staffPage.getByRole('button', { name: /^Celina/ }).click();
-  return staffPage.getByRole('dialog');
+  await button(staffPage, /^Celina/).click();
+  return sheet(staffPage);
 }
 
 test('1. New owner setup', async ({ api, page, openElsewhere }) => {
   await signUpInApp(page, api, 'owner');
   await setUpSalon(page);
   await openTab(page, 'Salon');
-  await page.getByRole('button', { name: /^Services/ }).click();
+  await button(page, /^Services/).click();
   await expect(shown(page, /30 min/)).toBeVisible();
   await button(page, 'Back').click();
-  await page.getByRole('button', { name: /^Membership plans/ }).click();
+  await button(page, /^Membership plans/).click();
   await button(page, 'Add plan').click();
   await page.getByLabel('Name').fill('Five visits');
   await page.getByLabel('Visits').fill('5');
   await page.getByLabel('Valid for (days)').fill('30');
   await page.getByLabel('Price').fill('250');
   await button(page, 'Save').click();
-  const plan = page.getByRole('button', { name: /^Five visits/ });
+  const plan = button(page, /^Five visits/);
   await expect(plan).toContainText('5 visits · 30 days');
   await expect(plan).toContainText('0 sold');
 
@@ -66,7 +53,7 @@ test('1. New owner setup', async ({ api, page, openElsewhere }) => {
   await expect(button(phone, 'Buy membership')).toBeDisabled();
   await expect(shown(phone, /does not take card payments yet/)).toBeVisible();
 
-  await page.getByRole('button', { name: /^Clients cannot buy/ }).click();
+  await button(page, /^Clients cannot buy/).click();
   await button(page, 'Connect payouts').click();
   await button(page.frameLocator('iframe'), 'Finish onboarding').click();
   await expect(
@@ -103,7 +90,7 @@ test('3. Buying a membership', async ({ api, shop, page, openAs }) => {
 
   await expect(shown(page, 'Your membership is active')).toBeVisible();
   await button(page, 'Done').click();
-  const card = page.getByRole('button', { name: /^Five visits/ });
+  const card = button(page, /^Five visits/);
   await expect(card).toContainText('Active');
   await expect(card).toContainText('5/5 visits');
   await expect(card).toContainText('Ends 3 Mar');
@@ -135,11 +122,9 @@ test('5. Booking within a membership', async ({
   await openAs(client);
   await expect(shown(page, '5/5 visits left')).toBeVisible();
   await goToReview(page);
-  await expect(page.getByRole('radio', { name: /^Five visits/ })).toBeChecked();
+  await expect(radio(page, /^Five visits/)).toBeChecked();
   await requestBooking(page);
-  await expect(page.getByRole('button', { name: /^Cut/ })).toContainText(
-    'Pending',
-  );
+  await expect(button(page, /^Cut/)).toContainText('Pending');
   await expect(shown(page, '4/5 visits left')).toBeVisible();
 
   const other = await openElsewhere(
@@ -179,7 +164,7 @@ test('7. Confirmation', async ({ api, shop, page, openAs, openElsewhere }) => {
   const client = await joinAsClient(api, shop.salon);
   const booking = await book(client, shop, TUESDAY_AT_TEN);
   await openListening(page, () => openAs(client));
-  const card = page.getByRole('button', { name: /^Cut/ });
+  const card = button(page, /^Cut/);
   await expect(card).toContainText('Pending');
 
   const detail = await openBooking(
@@ -214,8 +199,8 @@ test('8. Salon cancellation', async ({
 
   await openTab(page, 'Appointments');
   await openTab(page, 'Past');
-  await page.getByRole('button', { name: /^Cut/ }).click();
-  await expect(page.getByRole('dialog')).toContainText('Reason: Barber is ill');
+  await button(page, /^Cut/).click();
+  await expect(sheet(page)).toContainText('Reason: Barber is ill');
 });
 
 test('9. Late client cancellation', async ({ api, shop, page, openAs }) => {
@@ -230,11 +215,10 @@ test('9. Late client cancellation', async ({ api, shop, page, openAs }) => {
   await expect(shown(page, 'No upcoming appointments')).toBeVisible();
 
   await openTab(page, 'Past');
-  await page.getByRole('button', { name: /^Cut/ }).click();
-  const sheet = page.getByRole('dialog');
-  await expect(sheet).toContainText('Cancelled');
-  await expect(sheet).toContainText('A membership visit was used');
-  await expect(sheet).toContainText('4/5 visits left');
+  await button(page, /^Cut/).click();
+  await expect(sheet(page)).toContainText('Cancelled');
+  await expect(sheet(page)).toContainText('A membership visit was used');
+  await expect(sheet(page)).toContainText('4/5 visits left');
   expect(await membershipsOf(client)).toMatchObject([
     { visitsUsed: 1, visitsReserved: 0 },
   ]);
@@ -252,7 +236,7 @@ test('10. Expiry reminder', async ({ api, shop, page, openAs }) => {
     { kind: 'membership_expiring', refId: membershipId },
   ]);
   await button(page, 'View').click();
-  await expect(page.getByRole('dialog')).toContainText('Ends 3 Mar');
+  await expect(sheet(page)).toContainText('Ends 3 Mar');
 });
 
 test('11. Offline', async ({ api, shop, page, context, openAs }) => {
@@ -284,18 +268,16 @@ test('12. Account deletion', async ({
   const client = await joinAsClient(api, shop.salon);
   const booking = await book(client, shop, TUESDAY_AT_TEN);
   await openAs(client, '/settings');
-  await page.getByRole('button', { name: /^Delete account/ }).click();
+  await button(page, /^Delete account/).click();
   await button(page, 'Delete my account').click();
-  await expect(
-    page.getByRole('button', { name: /I'm a client/ }),
-  ).toBeVisible();
+  await expect(button(page, /I'm a client/)).toBeVisible();
   expect((await client.api.get('/me')).status).toBe(401);
 
   const desk = await openElsewhere(
     shop.owner,
     `${TUESDAY}&booking=${booking.id}`,
   );
-  const detail = desk.getByRole('dialog', { name: 'Deleted client' });
+  const detail = sheet(desk, 'Deleted client');
   await expect(detail).toContainText('Cancelled');
   await expect(desk.getByText('Celina')).toHaveCount(0);
 });

@@ -1,6 +1,7 @@
 import { PASSWORD, newEmail, otherCode } from '../server/test/fixtures';
 import { startServerProcess } from '../server/test/launch';
-import { button, input, requestCode, signInInApp } from './support/accounts';
+import { requestCode, signInInApp } from './support/accounts';
+import { button, input, openTab } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
 test('the welcome screen switches language, and offers no sample where there is none', async ({
@@ -31,7 +32,7 @@ test('one tap opens the sample salon in each role, in the language chosen', asyn
     ]) {
       await button(page, role).click();
       await expect(page.getByRole('tab', { name: tab })).toBeVisible();
-      await page.getByRole('tab', { name: 'Ustawienia' }).click();
+      await openTab(page, 'Ustawienia');
       await button(page, 'Wyloguj się').click();
     }
   } finally {

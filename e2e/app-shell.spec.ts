@@ -1,3 +1,4 @@
+import { button, openTab, shown } from './support/locators';
 import { expect, test } from './support/test';
 
 const SCRIPT_BUDGET = 500_000;
@@ -26,19 +27,39 @@ test('the build holds only the fonts that the app uses', async ({
   request,
 }) => {
   const fileList = await (await request.get('/precache.js')).text();
-  expect(fileList.match(/\w+(?=\.\w+\.(ttf|otf|woff2?)")/g).sort()).toEqual([
+  expect(fileList.match(/[\w-]+(?=\.\w+\.(ttf|otf|woff2?)")/g).sort()).toEqual([
     'Feather',
-    'Inter_400Regular',
-    'Inter_500Medium',
-    'Inter_600SemiBold',
-    'Inter_700Bold',
+    'inter-latin-ext-wght-normal',
+    'inter-latin-wght-normal',
   ]);
+});
+
+test('a part of the app that could not be downloaded loads with the connection', async ({
+  page,
+  context,
+  shop,
+  openAs,
+}) => {
+  await openAs(shop.owner);
+  await expect(button(page, 'New booking')).toBeVisible();
+  await page.waitForFunction(() =>
+    [...document.fonts].some(
+      ({ family, status }) => family.includes('feather') && status === 'loaded',
+    ),
+  );
+  await context.setOffline(true);
+  await openTab(page, 'Salon');
+  await expect(
+    page.getByRole('heading', { name: 'Not loaded yet' }),
+  ).toBeVisible();
+  await context.setOffline(false);
+  await expect(shown(page, shop.salon.inviteCode)).toBeVisible();
 });
 
 test("the page's language follows the app's", async ({ page }) => {
   await page.goto('/');
   await expect(page.locator('html')).toHaveAttribute('lang', 'en');
-  await page.getByRole('button', { name: 'Polski' }).click();
+  await button(page, 'Polski').click();
   await expect(page.locator('html')).toHaveAttribute('lang', 'pl');
 });
 

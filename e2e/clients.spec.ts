@@ -1,6 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import { addClient, book, grantMembership } from '../server/test/fixtures';
-import { button, input } from './support/accounts';
+import {
+  addClient,
+  book,
+  grantMembership,
+  succeeds,
+} from '../server/test/fixtures';
+import { button, input, openTab, sheet } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
 test('the list loads more on scrolling, and finds names without accents and phones', async ({
@@ -48,7 +53,7 @@ test('a new client with a known phone gets a hint and a record of their own', as
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Jan Junior' })).toBeVisible();
   await button(page, 'Back').click();
-  await expect(button(page, /^Jan \w+ \+48500000001/)).toHaveCount(2);
+  await expect(button(page, /^Jan \w+ \+48 500 000 001/)).toHaveCount(2);
 });
 
 test('the card shows memberships, saves notes, and leads to the calendar', async ({
@@ -74,18 +79,14 @@ test('the card shows memberships, saves notes, and leads to the calendar', async
   });
   await button(page, 'Save').click();
   await expect(button(page, /No. 2 on the sides/)).toBeVisible();
-  await expect(page.getByText('+48500000003')).toBeVisible();
+  await expect(page.getByText('+48 500 000 003')).toBeVisible();
 
   await button(page, /^Tue 9 Feb 10:00/).click();
-  await expect(
-    page.getByRole('dialog').getByText('No. 2 on the sides'),
-  ).toBeVisible();
+  await expect(sheet(page).getByText('No. 2 on the sides')).toBeVisible();
   await page.goto(`/clients/${id}`);
   await button(page, 'Book').click();
   await expect(
-    page
-      .getByRole('dialog', { name: 'New booking' })
-      .getByText('Walter Walkin'),
+    sheet(page, 'New booking').getByText('Walter Walkin'),
   ).toBeVisible();
 });
 
@@ -122,6 +123,37 @@ test('only the owner exports and erases a record', async ({
   await expect(button(page, 'Book')).toHaveCount(0);
 });
 
+test('an erased client and a former barber have Polish names in Polish', async ({
+  page,
+  shop,
+  openAs,
+}) => {
+  const { id } = await addClient(shop);
+  await book(shop.owner, shop, '2027-02-09T09:00:00Z', { clientProfileId: id });
+  await succeeds(
+    shop.owner.api.delete(`/salons/${shop.salon.id}/clients/${id}`),
+  );
+  await succeeds(shop.a.account.api.delete('/me'));
+  await succeeds(shop.owner.api.patch('/me', { locale: 'pl' }));
+  await openAs(shop.owner, `/clients/${id}`);
+  await expect(
+    page.getByRole('heading', { name: 'Usunięty klient' }),
+  ).toBeVisible();
+  await expect(button(page, /Cut · Były barber/)).toBeVisible();
+});
+
+test('phones are grouped after their country code', async ({
+  page,
+  shop,
+  openAs,
+}) => {
+  const phones = ['+1 415 555 2671', '+353 851 234 567', '+47 412 345 67'];
+  for (const phone of phones) await addClient(shop, { phone });
+  await openAs(shop.owner, '/clients');
+  for (const phone of phones)
+    await expect(button(page, `Walter Walkin ${phone}`)).toBeVisible();
+});
+
 test('a list that could not load does so once the server is back', async ({
   page,
   api,
@@ -132,7 +164,7 @@ test('a list that could not load does so once the server is back', async ({
   await openAs(shop.owner, '/settings');
   await expect(button(page, 'Sign out')).toBeVisible();
   await api.fault('unreachable');
-  await page.getByRole('tab', { name: 'Clients' }).click();
+  await openTab(page, 'Clients');
   await expect(
     page.getByRole('heading', { name: 'Not loaded yet' }),
   ).toBeVisible();

@@ -4,6 +4,7 @@ import { text } from 'node:stream/consumers';
 import { succeeds } from '../server/test/fixtures';
 import { startCommand } from '../server/test/launch';
 import { seedSession } from './support/browser';
+import { button } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
 /** The app cannot draw this answer. */
@@ -28,7 +29,7 @@ test('a crashed screen leads back to the start', async ({
   await expectAccessible(page);
 
   await page.unrouteAll();
-  await page.getByRole('button', { name: 'Back to the start' }).click();
+  await button(page, 'Back to the start').click();
   await expect(
     page.getByRole('tab', { name: 'Calendar', selected: true }),
   ).toBeVisible();
@@ -43,9 +44,9 @@ test('an account that keeps crashing can sign out, in Polish too', async ({
   await succeeds(shop.owner.api.patch('/me', { locale: 'pl' }));
   await breakSalons(page);
   await openAs(shop.owner);
-  await page.getByRole('button', { name: 'Wróć na początek' }).click();
-  await page.getByRole('button', { name: 'Wyloguj się' }).click();
-  await expect(page.getByRole('button', { name: 'English' })).toBeVisible();
+  await button(page, 'Wróć na początek').click();
+  await button(page, 'Wyloguj się').click();
+  await expect(button(page, 'English')).toBeVisible();
 });
 
 /** Trial mode with a DSN that leads to a collector on this machine. */

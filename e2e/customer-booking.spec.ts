@@ -9,16 +9,12 @@ import {
   act,
   appointmentsOf,
   askToCancel,
-  button,
   goToReview,
   next,
-  radio,
   requestBooking,
-  shown,
 } from './support/customer';
+import { button, radio, sheet, shown } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
-
-const option = (page, name) => page.getByRole('radio', { name });
 
 let client;
 let grant;
@@ -42,10 +38,10 @@ test('books with any barber, opening on the first day that has a free time', asy
   );
   await openAs(client, '/book');
   await expect(button(page, 'Continue')).toBeDisabled();
-  await option(page, /^Combo/).click();
+  await radio(page, /^Combo/).click();
   await expectAccessible(page);
   await next(page);
-  await expect(option(page, /^Any barber/)).toBeChecked();
+  await expect(radio(page, /^Any barber/)).toBeChecked();
   await expectAccessible(page);
   await next(page);
   await expect(radio(page, 'Wednesday 3 February 2027')).toBeChecked();
@@ -53,7 +49,7 @@ test('books with any barber, opening on the first day that has a free time', asy
   await radio(page, '17:00').click();
   await expectAccessible(page);
   await next(page);
-  await expect(option(page, /^Pay in salon/)).toBeChecked();
+  await expect(radio(page, /^Pay in salon/)).toBeChecked();
   await expect(shown(page, 'Wed 3 Feb, 17:00–18:00')).toBeVisible();
   await expectAccessible(page);
   await requestBooking(page);
@@ -73,7 +69,7 @@ test('goes back one step at a time, with the choices kept', async ({
   await page.goBack();
   await expect(radio(page, 'B')).toBeChecked();
   await button(page, 'Back').click();
-  await expect(option(page, /^Cut/)).toBeChecked();
+  await expect(radio(page, /^Cut/)).toBeChecked();
   await button(page, 'Back').click();
   await expect(shown(page, 'Nothing booked')).toBeVisible();
 });
@@ -111,7 +107,7 @@ test('says why a membership that ends before the visit is not offered', async ({
   await grant({ validityDays: 7 });
   await openAs(client);
   await goToReview(page);
-  await expect(option(page, /^Pay in salon/)).toBeChecked();
+  await expect(radio(page, /^Pay in salon/)).toBeChecked();
   await expect(
     shown(page, 'Five visits ends 8 Feb, before this visit.'),
   ).toBeVisible();
@@ -146,7 +142,7 @@ test('keeps the service, barber and payment when the time is taken', async ({
   await grant();
   await openAs(client);
   await goToReview(page, { service: 'Combo', barber: 'B' });
-  await option(page, /^Pay in salon/).click();
+  await radio(page, /^Pay in salon/).click();
   await book(await joinAsClient(api, shop.salon), shop, TUESDAY_AT_TEN, {
     staffId: shop.b.id,
   });
@@ -202,9 +198,29 @@ test('asks again when the salon has moved the booking meanwhile', async ({
   await expect(page.getByRole('alert')).toContainText(
     'just changed this booking',
   );
-  await expect(page.getByRole('dialog')).toContainText('12:00–12:30');
+  await expect(sheet(page)).toContainText('12:00–12:30');
   await button(page, 'Yes, cancel').click();
   await expect(shown(page, 'No upcoming appointments')).toBeVisible();
+});
+
+test('warns of a late cancellation only once the cutoff has passed', async ({
+  api,
+  shop,
+  page,
+  openAs,
+}) => {
+  const { id: membershipId } = await grant();
+  await book(client, shop, TUESDAY_AT_TEN, { membershipId });
+  for (const [now, outcome] of [
+    ['2027-02-08T20:59:59.000Z', 'The visit goes back to your membership.'],
+    ['2027-02-08T21:00:01.000Z', 'This visit will count as used'],
+  ]) {
+    await api.setClock(now);
+    await page.clock.setFixedTime(now);
+    await openAs(client, '/appointments');
+    await askToCancel(page);
+    await expect(sheet(page)).toContainText(outcome);
+  }
 });
 
 test('offers no cancellation once the visit has started', async ({
@@ -216,8 +232,8 @@ test('offers no cancellation once the visit has started', async ({
   await book(client, shop, TUESDAY_AT_TEN);
   await api.setClock('2027-02-09T09:10:00.000Z');
   await openAs(client, '/appointments');
-  await page.getByRole('button', { name: /^Cut/ }).click();
-  await expect(page.getByRole('dialog')).toContainText('Today, 10:00–10:30');
+  await button(page, /^Cut/).click();
+  await expect(sheet(page)).toContainText('Today, 10:00–10:30');
   await expect(button(page, 'Cancel appointment')).toHaveCount(0);
   await expectAccessible(page);
 });
@@ -243,7 +259,7 @@ test('counts 5, 4 and 4 visits alike on Salon home, the client card and the appo
     await expect(shown(desk, count)).toBeVisible();
     const [latest] = await appointmentsOf(client);
     await desk.goto(`/calendar?booking=${latest.id}`);
-    await expect(desk.getByRole('dialog')).toContainText(count);
+    await expect(sheet(desk)).toContainText(count);
   }
   async function bookAndCancel(time) {
     await goToReview(page, { day, time });

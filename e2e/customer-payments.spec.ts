@@ -2,13 +2,12 @@ import { grantMembership, succeeds } from '../server/test/fixtures';
 import {
   DECLINED_CARD,
   GOOD_CARD,
-  button,
   membershipsOf,
   openPaymentSheet,
   pay,
   readyToBuy,
-  shown,
 } from './support/customer';
+import { button, sheet, shown } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
 let client;
@@ -34,7 +33,7 @@ test('tries three cards on one purchase, and sends their numbers only to the pro
 
   await openAs(client);
   await openPaymentSheet(page);
-  await expect(page.getByRole('dialog')).toContainText('Payments are tests');
+  await expect(sheet(page)).toContainText('Payments are tests');
   await expectAccessible(page);
   await pay(page, '4111 1111 1111 1111');
   await expect(page.getByRole('alert')).toContainText('test cards only');
@@ -94,7 +93,7 @@ test('charges nothing until a changed price has been shown', async ({
   expect(await membershipsOf(client)).toMatchObject([
     { payment: { status: 'requires_payment' } },
   ]);
-  await page.getByRole('button', { name: /^Pay PLN\s300/ }).click();
+  await button(page, /^Pay PLN\s300/).click();
   await expect(shown(page, 'Your membership is active')).toBeVisible();
 });
 
@@ -130,14 +129,14 @@ test('lists past memberships with their status and payment', async ({
   await grant({ name: 'Running' });
   await api.setClock('2027-02-10T09:00:00.000Z');
   await openAs(client, '/memberships');
-  await expect(page.getByRole('button', { name: /visits/ })).toHaveText([
+  await expect(button(page, /visits/)).toHaveText([
     /Running.*Active/,
     /Returned.*Refunded/,
     /One week.*Expired.*Ended 8 Feb/,
   ]);
   await expectAccessible(page);
-  await page.getByRole('button', { name: /^Returned/ }).click();
-  await expect(page.getByRole('dialog')).toContainText(
+  await button(page, /^Returned/).click();
+  await expect(sheet(page)).toContainText(
     /250.00 at the desk.*100.00 refunded/,
   );
   await expectAccessible(page);

@@ -5,13 +5,8 @@ import {
   openSalon,
   signUp,
 } from '../server/test/fixtures';
-import {
-  TUESDAY_AT_TEN,
-  act,
-  button,
-  openTab,
-  shown,
-} from './support/customer';
+import { TUESDAY_AT_TEN, act, member } from './support/customer';
+import { button, openTab, radio, sheet, shown } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
 const title = (page, name) => page.getByRole('heading', { name, level: 1 });
@@ -69,9 +64,7 @@ test('gives a client with no salon every tab', async ({
   await openTab(page, 'Memberships');
   await expect(shown(page, 'No memberships yet')).toBeVisible();
   await openTab(page, 'Settings');
-  await expect(
-    page.getByRole('button', { name: /^Delete account/ }),
-  ).toBeVisible();
+  await expect(button(page, /^Delete account/)).toBeVisible();
 });
 
 test('joins a second salon, and keeps each on its own clock', async ({
@@ -80,8 +73,7 @@ test('joins a second salon, and keeps each on its own clock', async ({
   page,
   openAs,
 }) => {
-  const client = await joinAsClient(api, shop.salon);
-  await grantMembership(shop, client.clientProfile.id);
+  const { client } = await member(api, shop);
   await book(client, shop, TUESDAY_AT_TEN);
   const london = await openSalon(api, {
     name: 'Soho Shave',
@@ -99,13 +91,13 @@ test('joins a second salon, and keeps each on its own clock', async ({
 
   await book(client, london, '2027-02-10T09:00:00.000Z');
   await openTab(page, 'Appointments');
-  await expect(page.getByRole('button', { name: /^Cut/ })).toHaveText([
+  await expect(button(page, /^Cut/)).toHaveText([
     /10:00–10:30.*Sharp Corner/,
     /09:00–09:30.*Soho Shave/,
   ]);
   await openTab(page, 'Home');
   await button(page, 'Switch salon').click();
-  await page.getByRole('radio', { name: /^Sharp Corner/ }).click();
+  await radio(page, /^Sharp Corner/).click();
   await expect(shown(page, '5/5 visits left')).toBeVisible();
 });
 
@@ -130,11 +122,7 @@ test('keeps memberships and appointments readable after a start with no connecti
   page,
   openAs,
 }) => {
-  const client = await joinAsClient(api, shop.salon);
-  const { id: membershipId } = await grantMembership(
-    shop,
-    client.clientProfile.id,
-  );
+  const { client, membershipId } = await member(api, shop);
   await book(client, shop, TUESDAY_AT_TEN, { membershipId });
   const dropped = await book(client, shop, '2027-02-10T09:00:00.000Z');
   await act(client, dropped, 'cancel');
@@ -152,14 +140,12 @@ test('keeps memberships and appointments readable after a start with no connecti
   await expect(page.getByRole('alert')).toContainText("You're offline");
   await expect(shown(page, '4/5 visits left')).toBeVisible();
   await openTab(page, 'Appointments');
-  await page.getByRole('button', { name: /^Cut/ }).click();
-  await expect(page.getByRole('dialog')).toContainText('10:00–10:30');
+  await button(page, /^Cut/).click();
+  await expect(sheet(page)).toContainText('10:00–10:30');
   await expect(button(page, 'Cancel appointment')).toBeDisabled();
   await button(page, 'Close').click();
   await openTab(page, 'Past');
-  await expect(page.getByRole('button', { name: /^Cut/ })).toContainText(
-    'Cancelled',
-  );
+  await expect(button(page, /^Cut/)).toContainText('Cancelled');
   await openTab(page, 'Memberships');
   await expect(shown(page, 'Ends 3 Mar')).toBeVisible();
 });

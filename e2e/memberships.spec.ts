@@ -3,20 +3,19 @@ import {
   addPlan,
   book,
   grantMembership,
-  joinAsClient,
   succeeds,
 } from '../server/test/fixtures';
 import {
   TUESDAY_AT_TEN,
   act,
   appointmentsOf,
-  button,
+  member,
   membershipsOf,
-  shown,
 } from './support/customer';
+import { button, sheet, shown } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
-const planCard = (page) => page.getByRole('button', { name: /^Five visits/ });
+const planCard = (page) => button(page, /^Five visits/);
 
 test('checks a plan, saves it, and deletes it while it has no sales', async ({
   shop,
@@ -50,10 +49,7 @@ test('checks a plan, saves it, and deletes it while it has no sales', async ({
 
   await planCard(page).click();
   await button(page, 'Delete plan').click();
-  await button(
-    page.getByRole('dialog', { name: 'Delete this plan?' }),
-    'Delete plan',
-  ).click();
+  await button(sheet(page, 'Delete this plan?'), 'Delete plan').click();
   await expect(shown(page, 'No plans yet')).toBeVisible();
 });
 
@@ -80,14 +76,10 @@ test('lets a barber read plans and memberships, and change neither', async ({
   await grantMembership(shop, id);
   await openAs(shop.a.account, '/salon/plans');
   await expect(shown(page, '1 sold')).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: /plan|Five visits/ }),
-  ).toHaveCount(0);
+  await expect(button(page, /plan|Five visits/)).toHaveCount(0);
   await page.goto(`/clients/${id}`);
   await expect(shown(page, '5/5 visits left')).toBeVisible();
-  await expect(page.getByRole('button', { name: /Refund|Sell/ })).toHaveCount(
-    0,
-  );
+  await expect(button(page, /Refund|Sell/)).toHaveCount(0);
 });
 
 test('takes payouts from not started, through pending, to active', async ({
@@ -105,7 +97,7 @@ test('takes payouts from not started, through pending, to active', async ({
   await button(page, 'Continue set-up').click();
   await button(page.frameLocator('iframe'), 'Finish onboarding').click();
   await expect(shown(page, /^Active$/)).toBeVisible();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(sheet(page)).toHaveCount(0);
 });
 
 test('sells a plan at the desk to a client with no account, with no payouts', async ({
@@ -121,9 +113,7 @@ test('sells a plan at the desk to a client with no account, with no payouts', as
   await expect(page.getByRole('radio')).toHaveText([/Five visits/]);
   await page.getByRole('radio').click();
   await expectAccessible(page);
-  await page
-    .getByRole('button', { name: /^Record PLN\s250.00 as paid/ })
-    .click();
+  await button(page, /^Record PLN\s250.00 as paid/).click();
   await expect(shown(page, '5/5 visits left')).toBeVisible();
   await expectAccessible(page);
 });
@@ -134,11 +124,7 @@ test('proposes the unused share, refunds another amount, and cancels future book
   page,
   openAs,
 }) => {
-  const client = await joinAsClient(api, shop.salon);
-  const { id: membershipId } = await grantMembership(
-    shop,
-    client.clientProfile.id,
-  );
+  const { client, membershipId } = await member(api, shop);
   const late = await book(client, shop, '2027-02-01T15:00:00.000Z', {
     membershipId,
   });
@@ -148,9 +134,7 @@ test('proposes the unused share, refunds another amount, and cancels future book
   await button(page, 'Refund Five visits').click();
   const amount = page.getByLabel('Amount to refund');
   await expect(amount).toHaveValue('200.00');
-  await expect(page.getByRole('dialog')).toContainText(
-    'Its future bookings are cancelled.',
-  );
+  await expect(sheet(page)).toContainText('Its future bookings are cancelled.');
   await expectAccessible(page);
 
   await amount.fill('250.01');
@@ -180,7 +164,7 @@ test('refunds the active memberships of a closed salon, one by one', async ({
     await grantMembership(shop, (await addClient(shop, { name })).id);
   await succeeds(shop.owner.api.post(`/salons/${shop.salon.id}/close`));
   await openAs(shop.owner, '/settings');
-  await page.getByRole('button', { name: /^Delete account/ }).click();
+  await button(page, /^Delete account/).click();
   await button(page, 'Refund Five visits, Ada').click();
   await page.getByLabel('Amount to refund').fill('0');
   await button(page, 'Refund membership').click();

@@ -1,11 +1,6 @@
 import { book, joinAsClient } from '../server/test/fixtures';
-import {
-  TUESDAY_AT_TEN,
-  act,
-  button,
-  openListening,
-  shown,
-} from './support/customer';
+import { TUESDAY_AT_TEN, act, openListening } from './support/customer';
+import { button, sheet, shown } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
 /** Stands in for the system's tray, which a test can neither read nor click. */
@@ -40,13 +35,11 @@ test('lists notifications as they come, and opens the booking of one', async ({
   await button(page, 'Notifications').click();
   await expect(shown(page, 'No notifications yet')).toBeVisible();
   await act(shop.owner, booking, 'confirm');
-  const entry = page.getByRole('button', { name: /^Appointment confirmed/ });
+  const entry = button(page, /^Appointment confirmed/);
   await expect(entry).toContainText('10:00');
   await expectAccessible(page);
   await entry.click();
-  await expect(page.getByRole('dialog')).toContainText(
-    /Confirmed.*Tue 9 Feb, 10:00–10:30/,
-  );
+  await expect(sheet(page)).toContainText(/Confirmed.*Tue 9 Feb, 10:00–10:30/);
   await button(page, 'Close').click();
   await expect(shown(page, 'My appointments')).toBeVisible();
 });
@@ -64,7 +57,7 @@ test('uses a system notification where allowed, whose tap opens the booking', as
   await expect.poll(() => trayTitles(page)).toEqual(['Appointment confirmed']);
   await expect(page.getByRole('status')).toHaveCount(0);
   await page.evaluate('tray[0].onclick()');
-  await expect(page.getByRole('dialog')).toHaveText([/Confirmed/]);
+  await expect(sheet(page)).toHaveText([/Confirmed/]);
   await expect(page.getByText('My salons')).toHaveCount(0);
 });
 
@@ -78,9 +71,7 @@ test('tells staff of a request by system notification', async ({
   await book(client, shop, TUESDAY_AT_TEN);
   await expect.poll(() => trayTitles(page)).toEqual(['New booking request']);
   await page.evaluate('tray[0].onclick()');
-  await expect(
-    page.getByRole('dialog', { name: 'Celina Client' }),
-  ).toBeVisible();
+  await expect(sheet(page, 'Celina Client')).toBeVisible();
 });
 
 test('shows staff no toast, and opens a request from their list', async ({
@@ -91,13 +82,11 @@ test('shows staff no toast, and opens a request from their list', async ({
   await fakeTray(page, 'denied');
   await openListening(page, () => openAs(shop.owner, '/notifications'));
   await book(client, shop, TUESDAY_AT_TEN);
-  const entry = page.getByRole('button', { name: /^New booking request/ });
+  const entry = button(page, /^New booking request/);
   await expect(entry).toBeVisible();
   await expect(page.getByRole('status')).toHaveCount(0);
   await entry.click();
-  await expect(
-    page.getByRole('dialog', { name: 'Celina Client' }),
-  ).toBeVisible();
+  await expect(sheet(page, 'Celina Client')).toBeVisible();
 });
 
 test('shows a banner in Settings when permission is denied', async ({

@@ -4,7 +4,7 @@ import {
   grantMembership,
   joinAsClient,
 } from '../server/test/fixtures';
-import { button, input } from './support/accounts';
+import { button, input } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
 const statusOf = async (account) => (await account.api.get('/me')).status;
@@ -26,7 +26,7 @@ test('a client changes their profile, a toggle and the language', async ({
   await expect(page.getByText(/Enter a phone number/)).toBeVisible();
   await input(page, 'Phone (optional)').fill('500 000 001');
   await button(page, 'Save').click();
-  await expect(button(page, /^Celina Nowak.*\+48500000001/)).toBeVisible();
+  await expect(button(page, /^Celina Nowak.*\+48 500 000 001/)).toBeVisible();
 
   await page.getByRole('switch', { name: 'Reminders' }).click();
   await page.getByRole('radio', { name: 'Polski' }).click();
@@ -85,15 +85,26 @@ test('signing out does not wait for the server, which still ends the token', asy
   await expect.poll(() => statusOf(shop.owner)).toBe(401);
 });
 
-test('signing out works offline', async ({ page, api, shop, openAs }) => {
+test('signing out works offline, and ends the token once the server is back', async ({
+  page,
+  api,
+  shop,
+  openAs,
+}) => {
   await openAs(shop.owner, '/settings');
   await expect(button(page, 'Export my data')).toBeEnabled();
   await api.fault('unreachable');
+  const lost = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/logout'),
+  );
   await button(page, 'Sign out').click();
+  await lost;
   await expect(button(page, /I run a salon/)).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => localStorage.getItem('session')))
     .toBeNull();
+  await api.fault('off');
+  await expect.poll(() => statusOf(shop.owner)).toBe(401);
 });
 
 test('a barber deletes their account', async ({ page, shop, openAs }) => {

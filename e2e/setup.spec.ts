@@ -6,16 +6,10 @@ import {
   openSalon,
   signUp,
 } from '../server/test/fixtures';
-import {
-  button,
-  chooseTimeZone,
-  input,
-  setUpSalon,
-  signUpInApp,
-} from './support/accounts';
+import { chooseTimeZone, setUpSalon, signUpInApp } from './support/accounts';
+import { button, input, openTab, radio, sheet } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
-const sheet = (page) => page.getByRole('dialog');
 const listOf = async ({ owner, salon }, name) =>
   (await owner.api.get(`/salons/${salon.id}/${name}`)).body.items;
 
@@ -127,7 +121,7 @@ test('an invited barber signs up and lands in their own column', async ({
   await expect(button(page, /Mine/)).toBeVisible();
   await expect(button(page, /Theirs/)).toHaveCount(0);
 
-  await page.getByRole('tab', { name: 'Salon' }).click();
+  await openTab(page, 'Salon');
   await expect(page.getByText(shop.salon.inviteCode)).toBeVisible();
   await expect(button(page, /Opening hours|Payouts/)).toHaveCount(0);
   await button(page, /^Services/).click();
@@ -248,7 +242,7 @@ test('a barber at two salons switches between them', async ({
   });
   await openAs(barber.account, '/salon');
   await button(page, 'Switch salon').click();
-  await page.getByRole('radio', { name: /Zenith/ }).click();
+  await radio(page, /Zenith/).click();
   await expect(page.getByText(other.salon.inviteCode)).toBeVisible();
 });
 

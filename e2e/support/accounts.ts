@@ -1,12 +1,7 @@
 /** Steps that several flows share, done in the app as a person would. */
 import { PASSWORD, newEmail } from '../../server/test/fixtures';
+import { button, input } from './locators';
 import { expect } from './test';
-
-/** A text is matched whole. */
-export const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
-export const input = (scope, label) =>
-  scope.getByLabel(label, { exact: true }).filter({ visible: true });
 
 const WAYS_IN = {
   owner: /I run a salon/,

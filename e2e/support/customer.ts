@@ -1,6 +1,11 @@
 /** Steps that many tests take in the client's part of the app. */
-import { addPlan, joinAsClient, succeeds } from '../../server/test/fixtures';
-import { button } from './accounts';
+import {
+  addPlan,
+  grantMembership,
+  joinAsClient,
+  succeeds,
+} from '../../server/test/fixtures';
+import { button, radio, shown } from './locators';
 import { expect } from './test';
 
 export const GOOD_CARD = '4242 4242 4242 4242';
@@ -9,24 +14,20 @@ export const DECLINED_CARD = '4000 0000 0000 0002';
 /** Tuesday 9 February, 10:00 in the salon. */
 export const TUESDAY_AT_TEN = '2027-02-09T09:00:00.000Z';
 
-export { button };
-
-export const radio = (scope, name) =>
-  scope.getByRole('radio', { name, exact: true });
-
-/** Text on the screen in front. Those behind it stay in the page, hidden from the reader. */
-export const shown = (page, text) =>
-  page.getByRole('main').getByText(text).filter({ visible: true });
-
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
-export async function activatePayouts({ salon, owner }) {
+async function activatePayouts({ salon, owner }) {
   const path = `/salons/${salon.id}`;
   const { url } = await succeeds(owner.api.post(`${path}/payouts`));
   await fetch(url, { method: 'POST' });
   await expect
     .poll(async () => (await owner.api.get(path)).body.payoutStatus)
     .toBe('active');
+}
+
+/** A client with a membership of five visits. */
+export async function member(api, shop) {
+  const client = await joinAsClient(api, shop.salon);
+  const { id } = await grantMembership(shop, client.clientProfile.id);
+  return { client, membershipId: id };
 }
 
 /** A client of a salon that sells "Five visits" by card. */
@@ -52,11 +53,10 @@ export async function openPaymentSheet(page) {
 
 export async function pay(page, cardNumber) {
   await page.getByLabel('Card number').fill(cardNumber);
-  await page.getByRole('button', { name: /^Pay / }).click();
+  await button(page, /^Pay /).click();
 }
 
-export const next = (page) =>
-  page.getByRole('button', { name: /^Continue/ }).click();
+export const next = (page) => button(page, /^Continue/).click();
 
 /** From Salon home to the free times of one day. */
 export async function goToTimes(
@@ -64,9 +64,9 @@ export async function goToTimes(
   { service = 'Cut', barber = 'A', day = 'Tuesday 9 February 2027' } = {},
 ) {
   await button(page, 'Book').click();
-  await page.getByRole('radio', { name: new RegExp(`^${service}`) }).click();
+  await radio(page, new RegExp(`^${service}`)).click();
   await next(page);
-  await page.getByRole('radio', { name: new RegExp(`^${barber}\\b`) }).click();
+  await radio(page, new RegExp(`^${barber}\\b`)).click();
   await next(page);
   await radio(page, day).click();
 }
@@ -85,7 +85,7 @@ export async function requestBooking(page) {
 
 /** From a list that shows one Cut, as far as the question. */
 export async function askToCancel(page) {
-  await page.getByRole('button', { name: /^Cut/ }).click();
+  await button(page, /^Cut/).click();
   await button(page, 'Cancel appointment').click();
 }
 
