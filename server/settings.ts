@@ -1,5 +1,6 @@
 import { join, resolve, sep } from 'node:path';
 import { z } from 'zod';
+import { isPostgresUrl } from './adapters/database';
 import { SetupError } from './setup-error';
 
 const url = (protocol: RegExp, error: string) => z.url({ protocol, error });
@@ -44,8 +45,8 @@ export const storageSettings = z.object({
     ),
   DATABASE_URL: z
     .string()
-    .regex(
-      /^postgres(ql)?:\/\//,
+    .refine(
+      isPostgresUrl,
       'must look like postgres://user:password@host/database',
     )
     .optional(),

@@ -1,4 +1,10 @@
-import { mkdirSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import {
+  createWriteStream,
+  mkdirSync,
+  readFileSync,
+  readdirSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { DAY } from '@barbershop/core';
@@ -15,7 +21,7 @@ import { scratchDatabaseUrl, scratchFolder } from '../test/scratch';
 import { useStandIn } from '../test/stand-in';
 import { readTables } from '../test/tables';
 import { keepDailyBackups } from './daily';
-import { writeBackup, writeBackupBetweenRequests } from './dump';
+import { streamBackup, writeBackup } from './dump';
 import { restoreBackup } from './restore';
 
 const standIn = useStandIn();
@@ -82,7 +88,7 @@ it.skipIf(POSTGRES_URL)(
       },
     };
     const file = join(scratchFolder(), 'backup.gz');
-    await writeBackupBetweenRequests(interrupted, file);
+    await streamBackup(interrupted, createWriteStream(file));
     expect((await contentsOf(db)).client_profiles).toHaveLength(1);
     expect(
       (await db.execute(sql`select from pg_cursors where is_holdable`)).rows,

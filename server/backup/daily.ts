@@ -2,8 +2,8 @@ import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MINUTE, toIso } from '@barbershop/core';
 import type { Context } from '../context';
-import { writeBackupBetweenRequests } from './dump';
-import { DRAFT_SUFFIX } from './save-whole';
+import { streamBackup } from './dump';
+import { DRAFT_SUFFIX, saveWhole } from './save-whole';
 
 const KEPT = 7;
 const CHECK_EVERY = 10 * MINUTE;
@@ -18,7 +18,7 @@ export async function keepDailyBackups(
   const today = `daily-${toIso(clock.now()).slice(0, 10)}.jsonl.gz`;
   const names = await readdir(folder);
   if (names.includes(today)) return;
-  await writeBackupBetweenRequests(db, join(folder, today));
+  await saveWhole(join(folder, today), (draft) => streamBackup(db, draft));
   const older = names.filter((name) => DAILY_NAME.test(name)).sort();
   const leftByKills = names.filter(
     (name) => name.startsWith('daily-') && name.endsWith(DRAFT_SUFFIX),

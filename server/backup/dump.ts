@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
@@ -66,11 +67,9 @@ async function* linesOf(
 }
 
 /** `db` must be the connection that took the snapshot. */
-async function writeSnapshot(db: Db, snapshot: Snapshot, file: string) {
+async function writeSnapshot(db: Db, snapshot: Snapshot, output: Writable) {
   try {
-    await saveWhole(file, (draft) =>
-      pipeline(linesOf(db, snapshot), createGzip({ level: 3 }), draft),
-    );
+    await pipeline(linesOf(db, snapshot), createGzip({ level: 3 }), output);
   } finally {
     for (const { cursor } of snapshot.tables)
       await db.execute(sql`close ${sql.identifier(cursor)}`);
@@ -79,11 +78,13 @@ async function writeSnapshot(db: Db, snapshot: Snapshot, file: string) {
 
 /** For either database. It keeps one connection to itself throughout. */
 export const writeBackup = (db: Db, file: string) =>
-  db.transaction(
-    async (tx) => writeSnapshot(tx, await takeSnapshot(tx), file),
-    { isolationLevel: 'repeatable read' },
+  saveWhole(file, (draft) =>
+    db.transaction(
+      async (tx) => writeSnapshot(tx, await takeSnapshot(tx), draft),
+      { isolationLevel: 'repeatable read' },
+    ),
   );
 
 /** For a server on the embedded database, whose requests need its one connection too. */
-export const writeBackupBetweenRequests = async (db: Db, file: string) =>
-  writeSnapshot(db, await db.transaction(takeSnapshot), file);
+export const streamBackup = async (db: Db, output: Writable) =>
+  writeSnapshot(db, await db.transaction(takeSnapshot), output);

@@ -5,7 +5,6 @@
  */
 import { randomUUID, timingSafeEqual } from 'node:crypto';
 import { once } from 'node:events';
-import { createReadStream } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { get, type RequestListener } from 'node:http';
 import { join } from 'node:path';
@@ -13,7 +12,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Context } from '../context';
 import { listen } from '../http/listen';
 import { SetupError } from '../setup-error';
-import { writeBackupBetweenRequests } from './dump';
+import { streamBackup } from './dump';
 import { saveWhole } from './save-whole';
 
 const addressFile = (folder: string) => join(folder, 'backup-address');
@@ -26,17 +25,10 @@ export async function offerBackups({ db, log }: Context, folder: string) {
   const send: RequestListener = async (request, response) => {
     if (!isSame(Buffer.from(request.url ?? ''), Buffer.from(secretPath)))
       return void response.writeHead(404).end();
-    // Through a file, so that a slow reader cannot keep the snapshot open.
-    const file = join(folder, `handover-${randomUUID()}`);
-    try {
-      await writeBackupBetweenRequests(db, file);
-      await pipeline(createReadStream(file), response);
-    } catch (err) {
+    await streamBackup(db, response).catch((err) => {
       log.error({ err }, 'A backup failed');
       response.destroy();
-    } finally {
-      await rm(file, { force: true });
-    }
+    });
   };
   const listener = await listen({ host: '127.0.0.1', port: 0 }, () => send);
   await writeFile(addressFile(folder), listener.url + secretPath, {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
+import type { Writable } from 'node:stream';
 import { codeOf } from '../adapters/database/failures';
 import { SetupError } from '../setup-error';
 
@@ -10,7 +11,7 @@ export const DRAFT_SUFFIX = '.partial';
 /** The file appears whole or not at all, and only its owner can read it. */
 export async function saveWhole(
   file: string,
-  write: (draft: NodeJS.WritableStream) => Promise<void>,
+  write: (draft: Writable) => Promise<void>,
 ): Promise<void> {
   const cannotWrite = (cause: unknown) => {
     throw new SetupError(`Cannot write ${file} (${codeOf(cause)}).`);
