@@ -16,7 +16,7 @@ import {
   type Place,
 } from './slot-search';
 
-export interface StrandedBooking {
+interface StrandedBooking {
   id: string;
   staffId: string;
   serviceId: string;

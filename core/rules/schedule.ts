@@ -36,7 +36,7 @@ export interface BarberDay {
   holds: Hold[];
 }
 
-export interface ScheduleSource {
+interface ScheduleSource {
   salon: Pick<Salon, 'timeZone' | 'openingHours'>;
   /** In the order in which they joined the team. */
   staff: readonly Barber[];

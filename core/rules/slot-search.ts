@@ -10,7 +10,7 @@ import {
   type Visit,
 } from './slot-check';
 
-export interface FreeSlot {
+interface FreeSlot {
   start: number;
   /** In team order. */
   staffIds: string[];

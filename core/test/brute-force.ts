@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 import { DAY, MINUTE, wallClock, zonedInstant } from './wall-clock';
 
-export const STEP = 15 * MINUTE;
+const STEP = 15 * MINUTE;
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const STAFF_IDS = ['a', 'b', 'c'];
 

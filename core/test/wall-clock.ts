@@ -4,7 +4,7 @@ import fc from 'fast-check';
 export const MINUTE = 60_000;
 export const DAY = 1440 * MINUTE;
 
-export const ZONES = [
+const ZONES = [
   'Europe/Warsaw',
   'Europe/London',
   'Australia/Lord_Howe', // changes by half an hour

@@ -17,7 +17,7 @@ interface Access {
 }
 
 /** A request that has passed its endpoint's access check and validation. */
-export type Call<E extends Endpoint> = Access[E['access']] & {
+type Call<E extends Endpoint> = Access[E['access']] & {
   context: Context;
   params: ParamsOf<E>;
   query: QueryOf<E>;

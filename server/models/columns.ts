@@ -9,10 +9,19 @@ import {
 
 export const primaryId = () => uuid().primaryKey().defaultRandom();
 
+const IN_UTC = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)\.?(\d*)\+00$/;
+
+/** `Date` is several times slower, so it is left for a database in another zone. */
+function isoOf(text: string): string {
+  const [, date, time, millis = ''] = IN_UTC.exec(text) ?? [];
+  if (!date) return new Date(text).toISOString();
+  return `${date}T${time}.${millis.slice(0, 3).padEnd(3, '0')}Z`;
+}
+
 /** Read and written as the API's ISO text, so that a row is already a record. */
 export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp(3) with time zone',
-  fromDriver: (value) => new Date(value).toISOString(),
+  fromDriver: isoOf,
 });
 
 /** The order of insertion, which timestamps cannot give when they tie. */

@@ -6,12 +6,13 @@ import { membershipRoutes } from './memberships';
 import { notificationRoutes } from './notifications';
 import { salonRoutes } from './salons';
 
+/** Express tries them in this order, so the busiest come first. */
 export const routes = [
-  ...accountRoutes,
-  ...salonRoutes,
-  ...clientRoutes,
   ...calendarRoutes,
   ...appointmentRoutes,
+  ...clientRoutes,
+  ...accountRoutes,
+  ...salonRoutes,
   ...membershipRoutes,
   ...notificationRoutes,
 ];

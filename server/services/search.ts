@@ -13,13 +13,15 @@ export const wordsOf = (query: string) =>
 /** A trigram index is of no use for less, yet a kept plan would read all of it. */
 export const isIndexed = (text: string) => text.length >= 3;
 
-/** `%` and `_` in the text are plain characters. */
+/** A `like` pattern, in which `%` and `_` of the text are plain characters. */
+export const holding = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+
 export function holds(column: Column, text: string) {
   if (!isIndexed(text)) return sql`strpos(${column}, ${text}) > 0`;
-  return like(column, `%${text.replace(/[\\%_]/g, '\\$&')}%`);
+  return like(column, holding(text));
 }
 
-const sortKey = z.tuple([z.string().regex(/^[^\0]*$/), field.id]);
+export const sortKey = z.tuple([z.string().regex(/^[^\0]*$/), field.id]);
 
 /** The rows past a cursor, in a list that is sorted by a folded text and the id. */
 export function pastCursor(text: Column, id: Column, cursor?: string) {

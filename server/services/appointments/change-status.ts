@@ -9,7 +9,7 @@ import type { SalonChange } from '../salon-change';
 import type { AppointmentRow } from './queries';
 import { updateBookings, type Deed } from './write';
 
-export interface StatusChange extends Deed {
+interface StatusChange extends Deed {
   action: StatusAction;
   reason?: string;
   isLateClientCancel?: boolean;

@@ -27,7 +27,7 @@ const ALTERNATIVES = 6;
 /** Days to either side. Most searches end with the first, which is the cheapest. */
 const REACHES = [0, 7, LIMITS.bookingWindowDays];
 
-export interface Claim {
+interface Claim {
   place: Place;
   visit: Visit;
   start: number;

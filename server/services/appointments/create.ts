@@ -24,7 +24,7 @@ import { byKey, insertBooking } from './insert';
 import {
   findMembership,
   findService,
-  isErased,
+  findStanding,
   type ServiceRow,
 } from './look-ups';
 import { hasStatus, toAppointment } from './queries';
@@ -62,7 +62,7 @@ export async function book(
   const { tx, salon, now } = change;
   const isClient = place.role === 'client';
   const start = Date.parse(input.startAt);
-  const clientProfileId = await clientFor(change, place, input);
+  const { id: clientProfileId, userId } = await clientFor(change, place, input);
   const service = await findService(change, input.serviceId);
   const membership = await findMembership(change, input.membershipId);
 
@@ -104,6 +104,7 @@ export async function book(
   await followUp(change, [{ before: undefined, after: booking }], {
     ...actorOf(place),
     action: 'create',
+    silent: !userId,
   });
   return booking;
 }
@@ -113,16 +114,15 @@ async function clientFor(
   change: SalonChange,
   place: Place,
   { clientProfileId, newClient }: BookingInput,
-): Promise<string> {
+) {
   const own = place.role === 'client' ? place.clientProfileId : undefined;
   const id = clientProfileId ?? own;
   if (own && (newClient || id !== own)) throw new Refusal('forbidden');
-  if (newClient && !id) {
-    return (await insertClient(change, newClient, 'newClient.')).id;
-  }
+  if (newClient && !id) return insertClient(change, newClient, 'newClient.');
   if (newClient || !id) throw invalidField('clientProfileId', 'client_needed');
-  if (await isErased(change, id)) throw new Refusal('not_found');
-  return id;
+  const client = await findStanding(change, id);
+  if (client.erasedAt) throw new Refusal('not_found');
+  return client;
 }
 
 interface Terms {

@@ -25,13 +25,14 @@ const serviceQuery = prepared((db) =>
     .prepare('service'),
 );
 
-const erasureQuery = prepared((db) =>
-  db
-    .select({ erasedAt: clientProfiles.erasedAt })
+const standingQuery = prepared((db) => {
+  const { id, userId, erasedAt } = clientProfiles;
+  return db
+    .select({ id, userId, erasedAt })
     .from(clientProfiles)
     .where(ofSalon(clientProfiles, ...WANTED))
-    .prepare('erasure'),
-);
+    .prepare('client_standing');
+});
 
 export const findService = async ({ tx, salon }: SalonChange, id: string) =>
   found(await serviceQuery(tx).execute({ salonId: salon.id, id }));
@@ -49,10 +50,9 @@ export const findMembership = async (
       )
     : null;
 
-export async function isErased({ tx, salon }: SalonChange, id: string) {
-  const rows = await erasureQuery(tx).execute({ salonId: salon.id, id });
-  return found(rows).erasedAt !== null;
-}
+/** Whether a client has an account, and whether they have been erased. */
+export const findStanding = async ({ tx, salon }: SalonChange, id: string) =>
+  found(await standingQuery(tx).execute({ salonId: salon.id, id }));
 
 /** The caller's place in the salon of an appointment. */
 export async function placeAt(db: Db, caller: Caller, appointmentId: string) {

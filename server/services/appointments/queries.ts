@@ -34,9 +34,7 @@ function withoutPrivateFields<
 export const toAppointment: (row: AppointmentRow) => Appointment =
   withoutPrivateFields;
 
-export const appointmentColumns = withoutPrivateFields(
-  getTableColumns(appointments),
-);
+const appointmentColumns = withoutPrivateFields(getTableColumns(appointments));
 
 // Statuses are literals: a kept plan cannot match a parameter to a partial index.
 export const IS_OPEN = sql`${appointments.status} in ('pending', 'confirmed')`;
@@ -48,7 +46,7 @@ export const hasStatus = (status: AppointmentStatus) =>
 export const anyOf = (column: Column, ids: readonly string[] | Placeholder) =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
-export type Instant = string | Placeholder;
+type Instant = string | Placeholder;
 
 /** No service is longer, which lets an index on the start find what ends after a time. */
 const LONGEST_BOOKING = sql.raw(

@@ -20,7 +20,7 @@ import { loadScheduleSource } from '../calendar/load-schedule';
 import type { SalonChange } from '../salon-change';
 import { columnFor } from './access';
 import { slotTaken } from './claim-slot';
-import { findMembership, isErased } from './look-ups';
+import { findMembership, findStanding } from './look-ups';
 import type { AppointmentRow } from './queries';
 import type { Patch } from './write';
 
@@ -51,7 +51,7 @@ export async function planUndo(
   if (
     !event?.before ||
     undoDeadline(event, now) === null ||
-    (await isErased(change, booking.clientProfileId))
+    (await findStanding(change, booking.clientProfileId)).erasedAt
   ) {
     throw new Refusal('invalid_transition');
   }

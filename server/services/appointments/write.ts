@@ -10,7 +10,7 @@ import { moveVisits } from './move-visits';
 import { announce } from './notices';
 import { anyOf, type AppointmentRow } from './queries';
 
-export interface Actor {
+interface Actor {
   by: HistoryEntry['by'];
   actorStaffId: string | null;
 }

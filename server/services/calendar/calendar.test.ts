@@ -48,6 +48,16 @@ describe('the calendar', () => {
     ]);
   });
 
+  test('shows a booking as its own route does, in every field', async () => {
+    await standIn.api.setClock('2027-02-01T09:00:00.120Z');
+    const booking = await desk.book(at('09:00'), await desk.cover());
+    await desk.act(booking, 'cancel', { reason: '{"Żółć" : \\ ill}' });
+    const { appointments } = endpoints.getCalendar.response.shape;
+    expect((await desk.calendar()).appointments).toStrictEqual(
+      appointments.parse([await desk.detail(booking)]),
+    );
+  });
+
   test("cuts days at the salon's midnight", async () => {
     const far = await openDesk(standIn.api, { timeZone: 'Pacific/Auckland' });
     const booking = await far.book('2027-02-08T20:00:00.000Z');

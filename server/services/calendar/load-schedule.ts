@@ -23,9 +23,9 @@ import {
   millisOf,
 } from './json-rows';
 
-export type SalonHours = Pick<Salon, 'id' | 'timeZone' | 'openingHours'>;
+type SalonHours = Pick<Salon, 'id' | 'timeZone' | 'openingHours'>;
 
-export interface Scope {
+interface Scope {
   from: string;
   to: string;
   /** One barber's column; all of them without it. */

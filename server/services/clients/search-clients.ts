@@ -1,12 +1,17 @@
 import { LIMITS, type ClientProfile, type Page } from '@barbershop/core';
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { maxBy, partition } from 'es-toolkit/array';
 import type { Db } from '../../context';
 import { clientProfiles } from '../../models';
-import { pageOf } from '../paging';
-import { holds, isIndexed, pastCursor, wordsOf } from '../search';
+import { decodeCursor, pageOf } from '../paging';
+import { prepared } from '../prepared';
+import { holding, isIndexed, sortKey, wordsOf } from '../search';
 import { toClientProfile } from './client-record';
 
-const { id, searchName, searchText, email, erasedAt } = clientProfiles;
+const { id, salonId, searchName, searchText, email, erasedAt } = clientProfiles;
+const { placeholder } = sql;
+
+const START = ['', '00000000-0000-0000-0000-000000000000'];
 
 const LOOKS_LIKE_PHONE = /^[+().-]*\d[\d+().-]*$/;
 
@@ -19,19 +24,55 @@ function digitRuns(typed: string): string[] {
   return [digits];
 }
 
-const has = (text: string) => holds(searchText, text);
+/** Only such a word is looked for in the mail domain too. */
+const isMailLike = (word: string) => /[@.]/.test(word);
 
-const hasWord = (word: string) =>
-  /[@.]/.test(word) ? or(has(word), holds(email, word)) : has(word);
-
-function matching(words: string[]) {
-  if (words.length === 0) return undefined;
+/** Every word must occur. Where there is a lead, the trigram indexes find it first. */
+function termsOf(words: string[]) {
   const typed = words.join('');
-  const matches = LOOKS_LIKE_PHONE.test(typed)
-    ? or(...digitRuns(typed).map(has))
-    : and(...words.map(hasWord));
-  return and(isNull(erasedAt), matches);
+  if (LOOKS_LIKE_PHONE.test(typed)) {
+    const [lead = '', otherLead] = digitRuns(typed);
+    return { plain: otherLead ? [] : [lead], mailLike: [], lead, otherLead };
+  }
+  const [mailLike, plain] = partition(words, isMailLike);
+  const lead = maxBy(words, (word) => word.length) ?? '';
+  return {
+    plain,
+    mailLike,
+    lead,
+    mailLead: isMailLike(lead) ? lead : undefined,
+  };
 }
+
+const clientsQuery = (name: string, where: SQL | undefined, order: SQL) =>
+  prepared((db) =>
+    db
+      .select()
+      .from(clientProfiles)
+      .where(
+        and(
+          eq(salonId, placeholder('salonId')),
+          sql`(${searchName}, ${id}) > (${placeholder('name')}, ${placeholder('id')})`,
+          sql`(${erasedAt} is null or ${placeholder('withErased')})`,
+          sql`${searchText} like all(${placeholder('plain')}::text[])`,
+          sql`concat(${searchText}, ' ', ${email}) like all(${placeholder('mailLike')}::text[])`,
+          where,
+        ),
+      )
+      .orderBy(order, id)
+      .limit(LIMITS.pageSize + 1)
+      .prepare(name),
+  );
+
+const inNameOrder = clientsQuery('clients', undefined, sql`${searchName}`);
+
+// Ordering by an expression keeps the planner from walking the whole salon.
+const byLead = clientsQuery(
+  'clients_by_lead',
+  sql`(${searchText} like ${placeholder('lead')} or ${searchText} like ${placeholder('otherLead')}
+    or ${email} like ${placeholder('mailLead')})`,
+  sql`${searchName} || ''`,
+);
 
 export async function searchClients(
   db: Db,
@@ -39,21 +80,19 @@ export async function searchClients(
   { q = '', cursor }: { q?: string; cursor?: string },
 ): Promise<Page<ClientProfile>> {
   const words = wordsOf(q);
-  // An expression keeps the planner from walking the whole salon in name order
-  // when the trigram index can go straight to the matches.
-  const order = words.some(isIndexed) ? sql`${searchName} || ''` : searchName;
-  const rows = await db
-    .select()
-    .from(clientProfiles)
-    .where(
-      and(
-        eq(clientProfiles.salonId, salonId),
-        pastCursor(searchName, id, cursor),
-        matching(words),
-      ),
-    )
-    .orderBy(order, id)
-    .limit(LIMITS.pageSize + 1);
+  const { plain, mailLike, lead, otherLead, mailLead } = termsOf(words);
+  const [name, id] = decodeCursor(cursor, sortKey) ?? START;
+  const rows = await (isIndexed(lead) ? byLead : inNameOrder)(db).execute({
+    salonId,
+    name,
+    id,
+    withErased: words.length === 0,
+    plain: plain.map(holding),
+    mailLike: mailLike.map(holding),
+    lead: holding(lead),
+    otherLead: otherLead ? holding(otherLead) : null,
+    mailLead: mailLead ? holding(mailLead) : null,
+  });
   const page = pageOf(rows, LIMITS.pageSize, (row) => [row.searchName, row.id]);
   return { ...page, items: page.items.map(toClientProfile) };
 }

@@ -5,7 +5,7 @@ import { CHANNELS, type NotificationTopic } from '../../models';
 import { preparedSql } from '../prepared';
 import type { SalonChange } from '../salon-change';
 
-export interface Notice {
+interface Notice {
   userId: string;
   topic: NotificationTopic;
   refId: string;

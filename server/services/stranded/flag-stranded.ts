@@ -5,11 +5,11 @@ import {
   staffWindow,
   type Range,
 } from '@barbershop/core';
-import { and, eq, sql } from 'drizzle-orm';
-import { found } from '../../errors';
-import { appointments, salons } from '../../models';
+import { and, eq, not } from 'drizzle-orm';
+import { appointments } from '../../models';
 import { anyOf } from '../appointments/queries';
 import { loadScheduleSource } from '../calendar/load-schedule';
+import { readSalon } from '../calendar/read-salon';
 import type { SalonChange } from '../salon-change';
 
 const ALWAYS: Range = { start: -Infinity, end: Infinity };
@@ -23,9 +23,8 @@ export async function flagStranded(
   { tx, salon: { id: salonId }, now }: SalonChange,
   within = ALWAYS,
 ): Promise<void> {
-  const salon = found(
-    await tx.select().from(salons).where(eq(salons.id, salonId)),
-  );
+  // The change may have been to the salon's own hours or zone.
+  const salon = await readSalon(tx, salonId);
   const from = dateAt(Math.max(within.start, now), salon.timeZone);
   const to = dateAt(
     Math.min(within.end, staffWindow(now).latest),
@@ -35,32 +34,26 @@ export async function flagStranded(
 
   const source = await loadScheduleSource(tx, salon, { from, to });
   const schedule = new Schedule(source);
-  const bookings = source.holds.filter(({ kind }) => kind === 'appointment');
-  const stranded = bookings.filter(
-    (booking) =>
-      booking.staffId &&
-      isStranded(schedule.barberDayAt(booking.staffId, booking.start), booking),
+  const rows = await tx
+    .select({ id: appointments.id })
+    .from(appointments)
+    .where(and(eq(appointments.salonId, salonId), appointments.stranded));
+  const flagged = new Set(rows.map(({ id }) => id));
+  const wrong = source.holds.filter(
+    (hold) =>
+      hold.kind === 'appointment' &&
+      hold.staffId &&
+      flagged.has(hold.id) !==
+        isStranded(schedule.barberDayAt(hold.staffId, hold.start), hold),
   );
-
-  const isListed = (list: typeof bookings) =>
-    anyOf(
-      appointments.id,
-      list.map(({ id }) => id),
-    );
-  const { stranded: flag } = appointments;
+  if (wrong.length === 0) return;
   await tx
     .update(appointments)
-    .set({ stranded: false })
+    .set({ stranded: not(appointments.stranded) })
     .where(
-      and(
-        eq(appointments.salonId, salonId),
-        flag,
-        isListed(bookings),
-        sql`not ${isListed(stranded)}`,
+      anyOf(
+        appointments.id,
+        wrong.map(({ id }) => id),
       ),
     );
-  await tx
-    .update(appointments)
-    .set({ stranded: true })
-    .where(and(isListed(stranded), sql`not ${flag}`));
 }
