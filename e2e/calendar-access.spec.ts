@@ -4,15 +4,8 @@ import {
   succeeds,
 } from '../server/test/fixtures';
 import { DESK, PHONE } from './support/browser';
-import {
-  at,
-  button,
-  card,
-  request,
-  sheet,
-  stored,
-  walkIn,
-} from './support/calendar';
+import { at, card, request, stored, walkIn } from './support/calendar';
+import { button, sheet } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
 /** A day with every status, a block, a stranded booking and a visit to close. */

@@ -6,15 +6,14 @@ import {
 import {
   TOMORROW,
   at,
-  button,
   card,
   request,
-  sheet,
   stored,
   storedDay,
   toast,
   walkIn,
 } from './support/calendar';
+import { button, sheet } from './support/locators';
 import { expect, test as base } from './support/test';
 
 const test = base.extend({
@@ -161,7 +160,7 @@ test('cancelling needs a reason, and says whom to call when the client has no ac
   await page.getByRole('radio', { name: 'Barber is ill' }).click();
   await button(page, 'Cancel booking').click();
   await expect(toast(page)).toContainText(
-    'Not notified: no account. Call +48500000002',
+    'Not notified: no account. Call +48 500 000 002',
   );
   await expect(card(page, 'Old School')).toHaveCount(0);
   expect(await stored(shop, booking)).toMatchObject({

@@ -3,13 +3,12 @@ import { DESK } from './support/browser';
 import {
   addBarbers,
   at,
-  button,
   card,
   column,
-  sheet,
   title,
   walkIn,
 } from './support/calendar';
+import { button, sheet } from './support/locators';
 import { expect, test } from './support/test';
 
 for (const [name, width, locale, date] of [

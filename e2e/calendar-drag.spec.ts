@@ -9,18 +9,17 @@ import { DESK, PHONE } from './support/browser';
 import {
   TODAY,
   at,
-  button,
   card,
   carry,
   gridScroller,
   hold,
   press,
-  sheet,
   slotPoint,
   stored,
   toast,
   walkIn,
 } from './support/calendar';
+import { button, sheet } from './support/locators';
 import { expect, test } from './support/test';
 
 const label = (page) => page.getByTestId('hold label');

@@ -8,19 +8,18 @@ import {
   TOMORROW,
   addBarbers,
   at,
-  button,
   card,
   column,
   gridScroller,
   longPress,
   press,
   request,
-  sheet,
   slotPoint,
   storedDay,
   title,
   walkIn,
 } from './support/calendar';
+import { button, sheet } from './support/locators';
 import { expect, test } from './support/test';
 
 test('four columns fit a phone, and a fifth scrolls in under its name', async ({

@@ -1,14 +1,13 @@
 import { everyDay, joinAsClient, succeeds } from '../server/test/fixtures';
 import {
   at,
-  button,
   card,
   gridScroller,
   request,
-  sheet,
   stored,
   walkIn,
 } from './support/calendar';
+import { button, sheet } from './support/locators';
 import { expect, test } from './support/test';
 
 const offlineNotice = (page) =>

@@ -6,16 +6,15 @@ import {
 import {
   TOMORROW,
   at,
-  button,
   card,
   longPress,
   request,
-  sheet,
   stored,
   storedDay,
   toast,
   walkIn,
 } from './support/calendar';
+import { button, sheet } from './support/locators';
 import { expect, test } from './support/test';
 
 const rows = (page) => sheet(page).getByTestId('queue row');
@@ -179,7 +178,7 @@ test('when a barber calls in sick, their bookings are settled in one step', asyn
   await moveChangedTo('17:00');
   await button(page, 'Apply 4 changes').click();
 
-  await expect(sheet(page, 'Clients to call')).toContainText('+48500000004');
+  await expect(sheet(page, 'Clients to call')).toContainText('+48 500 000 004');
   await expect(rows(page)).toHaveCount(3);
   expect(
     await Promise.all(

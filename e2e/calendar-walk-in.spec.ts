@@ -2,14 +2,13 @@ import { grantMembership, succeeds } from '../server/test/fixtures';
 import { DESK } from './support/browser';
 import {
   at,
-  button,
   card,
   longPress,
-  sheet,
   slotPoint,
   storedDay,
   walkIn,
 } from './support/calendar';
+import { button, sheet } from './support/locators';
 import { expect, test } from './support/test';
 
 const search = (page) => sheet(page).getByLabel('Client', { exact: true });
@@ -49,6 +48,27 @@ test('a regular takes a long press and three taps, with their usual service and 
     serviceId: shop.combo.id,
     membershipId: membership.id,
   });
+});
+
+test('a search puts names that start with it first, and says when more match', async ({
+  page,
+  shop,
+  openAs,
+}) => {
+  for (const name of [
+    ...[...'ABCDE'].map((first) => `${first} Jankowski`),
+    'Z Kowalski',
+  ])
+    await succeeds(
+      shop.owner.api.post(`/salons/${shop.salon.id}/clients`, { name }),
+    );
+  await openAs(shop.owner);
+  await longPress(page, 'A', '11:00');
+  await search(page).fill('kow');
+  await expect(sheet(page)).toContainText('More clients match');
+  await expect(button(page, /kowski|Kowalski/).first()).toHaveText(
+    'Z Kowalski',
+  );
 });
 
 test('a service that does not fit says so, and offers times at which it does', async ({

@@ -1,6 +1,7 @@
 /** Remakes the pictures in the docs from the sample salon. */
 import { DESK, PHONE } from './support/browser';
-import { button, hold, sheet } from './support/calendar';
+import { hold } from './support/calendar';
+import { button, sheet } from './support/locators';
 import { withSampleCalendar } from './support/sample';
 
 async function save(page, name, shows) {

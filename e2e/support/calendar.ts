@@ -49,9 +49,6 @@ export const card = (page, clientName) =>
   page
     .getByRole('main')
     .getByRole('button', { name: new RegExp(`^${clientName},`) });
-export const sheet = (page, name?) => page.getByRole('dialog', { name });
-export const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
 export const toast = (page) => page.getByRole('status');
 export const gridScroller = (page) =>
   page.getByRole('region', { name: 'Time grid' });

@@ -187,6 +187,7 @@ export const calendar = {
     day: 'Day',
     client: 'Client',
     search: 'Name or phone',
+    moreMatches: 'More clients match. Type more of the name or phone.',
     addClient: 'New client',
     addNamed: 'Add “{{name}}”',
     changeClient: 'Change the client',

@@ -195,6 +195,8 @@ export const calendar: Polish<typeof english> = {
     day: 'Dzień',
     client: 'Klient',
     search: 'Imię, nazwisko lub telefon',
+    moreMatches:
+      'Pasuje więcej klientów. Wpisz dalszą część nazwiska lub numeru.',
     addClient: 'Nowy klient',
     addNamed: 'Dodaj „{{name}}”',
     changeClient: 'Zmień klienta',

@@ -4,6 +4,7 @@ import {
   type Range,
 } from '@barbershop/core';
 import type { TFunction } from 'i18next';
+import { shownName } from '@/i18n/shown-name';
 import { offeredIn, type Column } from './data/columns';
 
 export type CalendarT = TFunction<['calendar', 'common']>;
@@ -26,7 +27,7 @@ export function bookingLabel(
   barber: string,
 ): string {
   return [
-    booking.clientName,
+    shownName(booking.clientName),
     booking.serviceName,
     t('withBarber', { when: times, barber }),
     t(`common:status.${booking.status}`),

@@ -1,9 +1,6 @@
 import { fireEventAsync, render, screen } from '@testing-library/react-native';
-import { api, joinAsClient, openSalon, renderApp } from '@/test';
+import { api, joinAsClient, openSalon, press, renderApp } from '@/test';
 import { HourRuling, pack, shadeBoxes } from './grid/timeline-parts';
-
-const press = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
 
 test('a barber confirms a request from the grid in two taps', async () => {
   const { salon, a, cut } = await openSalon(api);

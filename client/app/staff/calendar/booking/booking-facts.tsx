@@ -13,6 +13,8 @@ import { RoundButton } from '@/components/round-button';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
+import { shownName } from '@/i18n/shown-name';
+import { shownPhone } from '@/i18n/shown-phone';
 import { colors, tones } from '@/theme/tokens';
 import { useTeam } from '../data/use-team';
 
@@ -118,7 +120,7 @@ export function ClientSummary({
   const trackRecord = useTrackRecord();
   const { lastVisit } = client;
   const contact = [
-    client.phone,
+    shownPhone(client.phone),
     client.userId === null && t('untold.noAccount'),
   ]
     .filter(Boolean)
@@ -135,7 +137,7 @@ export function ClientSummary({
               {t('detail.lastVisit', {
                 date: format.shortDate(lastVisit.startAt),
                 service: lastVisit.serviceName,
-                barber: lastVisit.staffName,
+                barber: shownName(lastVisit.staffName),
               })}
             </Text>
           )}

@@ -13,6 +13,7 @@ import { StatusTag } from '@/components/tag';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { useWide } from '@/hooks/use-wide';
+import { shownName } from '@/i18n/shown-name';
 import type { ApiError } from '@/services/http';
 import { calendarApi } from '@/store/api/calendar';
 import { useStaffNavigation } from '../../routes';
@@ -133,7 +134,7 @@ export function BookingSheet({ id, seen, onLocated, onBack, onClose }: Props) {
       {(wide || !page) && (
         <Sheet
           docks
-          title={booking.clientName}
+          title={shownName(booking.clientName)}
           accessory={<StatusTag status={booking.status} />}
           {...{ onBack, onClose }}
           footer={

@@ -5,6 +5,7 @@ import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
+import { shownName } from '@/i18n/shown-name';
 import { useTeam } from '../data/use-team';
 
 /** "Today 10:40 · moved from Today 13:30 with Bartek · Adam". */
@@ -23,7 +24,7 @@ function useHistoryLine() {
       `history.${action === 'create' && by === 'client' ? 'request' : action}`,
       { from },
     );
-    return `${format.moment(at)} · ${what} · ${by === 'staff' ? actorName : t(`history.by.${by}`)}`;
+    return `${format.moment(at)} · ${what} · ${by === 'staff' ? shownName(actorName ?? '') : t(`history.by.${by}`)}`;
   };
 }
 

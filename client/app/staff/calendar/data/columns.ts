@@ -17,6 +17,7 @@ import {
   type Salon,
   type StaffMember,
 } from '@barbershop/core';
+import { shownName } from '@/i18n/shown-name';
 import { takesBookings } from './use-team';
 
 export interface Timed<Record> extends Range {
@@ -98,9 +99,9 @@ export function barbersIn({ staff, appointments }: Calendar): StaffMember[] {
       .filter(({ status }) => status !== 'cancelled')
       .map(({ staffId }) => staffId),
   );
-  return staff.filter(
-    (member) => takesBookings(member) || booked.has(member.id),
-  );
+  return staff
+    .filter((member) => takesBookings(member) || booked.has(member.id))
+    .map((member) => ({ ...member, name: shownName(member.name) }));
 }
 
 const USUAL_DAY = { start: 9 * 60, end: 18 * 60 };

@@ -4,6 +4,8 @@ import { useToast, type ToastMessage } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
 import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
+import { shownName } from '@/i18n/shown-name';
+import { shownPhone } from '@/i18n/shown-phone';
 import { asApiError, type ApiError } from '@/services/http';
 import { useAppDispatch } from '@/store';
 import { calendarApi, showChangedBooking } from '@/store/api/calendar';
@@ -50,7 +52,7 @@ export function useBookingAction() {
   ): ToastMessage {
     const { name, phone, userId } = detail.client;
     const text = t(`toasts.${action}`, {
-      name,
+      name: shownName(name),
       when: format.moment(detail.startAt),
       barber: detail.staffName,
     });
@@ -62,7 +64,7 @@ export function useBookingAction() {
     if (!goesUntold) return { text, actions };
     if (!phone) return { text: `${text}. ${t('untold.noPhone')}`, actions };
     return {
-      text: `${text}. ${t('untold.call', { phone })}`,
+      text: `${text}. ${t('untold.call', { phone: shownPhone(phone) ?? phone })}`,
       actions: [
         { label: t('untold.callAction'), onPress: () => call(phone) },
         ...actions,

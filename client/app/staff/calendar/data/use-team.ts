@@ -1,5 +1,6 @@
 import type { Service, StaffMember } from '@barbershop/core';
 import { useSalon } from '@/hooks/use-account';
+import { shownName } from '@/i18n/shown-name';
 import { salonsApi } from '@/store/api/salons';
 
 const NONE: never[] = [];
@@ -30,6 +31,6 @@ export function useTeam() {
         takesBookings(member) && (isOwner || member.id === salon.myStaffId),
     ),
     nameOf: (staffId: string) =>
-      team.find(({ id }) => id === staffId)?.name ?? '',
+      shownName(team.find(({ id }) => id === staffId)?.name ?? ''),
   };
 }

@@ -2,6 +2,7 @@ import { clockOfMinute, type CalendarAppointment } from '@barbershop/core';
 import { Text } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Touchable, type TouchableProps } from '@/components/touchable';
+import { shownName } from '@/i18n/shown-name';
 import { statusLooks } from '@/theme/status-looks';
 import { tones } from '@/theme/tokens';
 import { shortName } from '../booking-label';
@@ -73,7 +74,7 @@ export function BookingCard({
     >
       <Text {...oneLine} style={[look.name, narrow && styles.narrowText]}>
         {!iconBelow && icon}
-        {nameWithin(width, booking.clientName)}
+        {nameWithin(width, shownName(booking.clientName))}
       </Text>
       {lines > 2 && (
         <Text {...oneLine} style={detail}>

@@ -18,6 +18,7 @@ import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
+import { shownName } from '@/i18n/shown-name';
 import { colors, size, space, tones } from '@/theme/tokens';
 import { absenceLabel, bookingLabel, clocksOf } from '../booking-label';
 import { columnsOn } from '../data/columns';
@@ -110,7 +111,7 @@ export function DayList({
       >
         <Row wrap>
           <Stack gap="none" style={styles.names}>
-            <Text variant="name">{booking.clientName}</Text>
+            <Text variant="name">{shownName(booking.clientName)}</Text>
             <Text>
               {when} · {booking.serviceName}
             </Text>

@@ -4,14 +4,11 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/chip';
 import { FieldError } from '@/components/field-frame';
 import { Row, Stack } from '@/components/layout';
+import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
-import { useSalon } from '@/hooks/use-account';
-import { useDebounced } from '@/hooks/use-debounced';
-import { asApiError } from '@/services/http';
-import { itemsOf } from '@/store/api/base';
-import { clientsApi } from '@/store/api/clients';
 import { size } from '@/theme/tokens';
 import { ChosenRow } from './chosen-row';
+import { useMatches } from './use-matches';
 
 export type ClientChoice =
   | { kind: 'searching'; text: string }
@@ -27,27 +24,9 @@ interface Props {
   onChange: (choice: ClientChoice) => void;
 }
 
-const MATCHES_SHOWN = 5;
 const NOBODY = { kind: 'searching', text: '' } as const;
 
 const looksLikePhone = (text: string) => /^[\d\s()+-]{3,}$/.test(text);
-
-function useMatches(text: string, { skip = false } = {}) {
-  const q = useDebounced(text.trim());
-  const query = clientsApi.useListClientsInfiniteQuery(
-    { salonId: useSalon().id, query: { q } },
-    { skip },
-  );
-  const matches = skip
-    ? []
-    : itemsOf(query.data).filter(({ erasedAt }) => !erasedAt);
-  // Before any typing, the first few of a long list would be of no use.
-  const isArbitrary = q === '' && matches.length > MATCHES_SHOWN;
-  return {
-    matches: isArbitrary ? [] : matches.slice(0, MATCHES_SHOWN),
-    error: query.error && asApiError(query.error),
-  };
-}
 
 /** Namesakes are told apart by the end of their phone number. */
 function MatchChips({
@@ -79,7 +58,7 @@ function ClientSearch({
   onChange: Props['onChange'];
 }) {
   const { t } = useTranslation('calendar');
-  const { matches, error } = useMatches(text);
+  const { matches, hasMore, error } = useMatches(text);
   const typed = text.trim();
   const isPhone = looksLikePhone(typed);
   return (
@@ -111,6 +90,7 @@ function ClientSearch({
           }
         />
       </Row>
+      {hasMore && <Text variant="caption">{t('new.moreMatches')}</Text>}
       <FieldError
         message={error?.code === 'offline' ? undefined : error?.message}
       />

@@ -8,6 +8,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
+import { shownName } from '@/i18n/shown-name';
 import { space } from '@/theme/tokens';
 import { useTrackRecord } from '../booking/booking-facts';
 
@@ -30,13 +31,13 @@ export function QueueRow({ booking, tag, buttons, children, onOpen }: Props) {
     <>
       <Row wrap>
         <Text variant="name" style={styles.name}>
-          {booking.clientName}
+          {shownName(booking.clientName)}
         </Text>
         {tag}
       </Row>
       <Text>
         {format.moment(booking.startAt)} · {booking.serviceName} ·{' '}
-        {booking.staffName}
+        {shownName(booking.staffName)}
       </Text>
       <Text variant="caption">
         {booking.membershipName ?? t('payInSalon')} ·{' '}

@@ -1,20 +1,17 @@
 import type { ListedAppointment } from '@barbershop/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Stack } from '@/components/layout';
 import { Notice } from '@/components/notice';
-import { QueryState, type QueryLike } from '@/components/query-state';
+import { MoreButton, type PagedQuery } from '@/components/paged-list';
+import { QueryState } from '@/components/query-state';
 import { Sheet } from '@/components/sheet';
 import type { useQueue } from './use-queue';
 
 interface Props {
   name: 'requests' | 'unsettled';
-  query: QueryLike<unknown> & {
-    hasNextPage: boolean;
-    fetchNextPage: () => unknown;
-  };
+  query: PagedQuery<unknown>;
   queue: ReturnType<typeof useQueue>;
   renderRow: (booking: ListedAppointment) => ReactNode;
   /** The buttons that act on every row. */
@@ -30,7 +27,7 @@ export function QueueSheet({
   forAll,
   onClose,
 }: Props) {
-  const { t } = useTranslation(['calendar', 'common']);
+  const { t } = useTranslation('calendar');
   return (
     <Sheet
       docks
@@ -57,15 +54,7 @@ export function QueueSheet({
                 title={t(`queues.${name}.empty`)}
               />
             )}
-            {query.hasNextPage && (
-              <Button
-                label={t('common:actions.more')}
-                kind="plain"
-                compact
-                needsConnection
-                onPress={query.fetchNextPage}
-              />
-            )}
+            <MoreButton query={query} />
           </Stack>
         )}
       </QueryState>

@@ -16,6 +16,7 @@ import { StatusTag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
+import { shownPhone } from '@/i18n/shown-phone';
 import { asApiError } from '@/services/http';
 import { calendarApi } from '@/store/api/calendar';
 import { CancelPage } from '../booking/cancel-page';
@@ -50,7 +51,7 @@ function CallList({
           }
         >
           <Text variant="label" selectable>
-            {booking.clientPhone ?? t('untold.noNumber')}
+            {shownPhone(booking.clientPhone) ?? t('untold.noNumber')}
           </Text>
         </QueueRow>
       ))}
