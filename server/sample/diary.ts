@@ -9,12 +9,15 @@ import {
   Schedule,
   ceilToStep,
   checkSlot,
+  covers,
   holdOf,
   toIso,
   type BarberDay,
+  type Membership,
   type Range,
 } from '@barbershop/core';
 import { blocks } from '../models';
+import type { MembershipRow } from '../services/membership-record';
 import { MENU } from './content';
 import type { SampleClient, SampleSalon } from './found-salon';
 import { insertMany } from './insert-many';
@@ -114,8 +117,17 @@ export function bookedAt({ start }: Entry, now: number, random: Random) {
   return random.between(earliest, Math.max(earliest, latest));
 }
 
+/** Whether a membership had been sold by the time of booking, and covers the entry. */
+export const paysFor = (
+  membership: Membership | MembershipRow,
+  { service, start }: Entry,
+  bookedAt: number,
+) =>
+  membership.createdAt < toIso(bookedAt) &&
+  covers(membership, { serviceId: service.id, start }, bookedAt);
+
 /** Staff are about an hour behind with marking visits. */
-export const isSettled = ({ end }: Entry, now: number) => end + HOUR <= now;
+const isSettled = ({ end }: Entry, now: number) => end + HOUR <= now;
 
 export function drawOutcome(entry: Entry, now: number, random: Random) {
   if (random.chance(0.04)) return 'cancel';

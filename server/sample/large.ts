@@ -1,32 +1,10 @@
-/** Years of a busy salon. The rules place and count the bookings; SQL inserts them in bulk. */
-import { randomUUID } from 'node:crypto';
-import {
-  DAY,
-  LIMITS,
-  STATUS_AFTER,
-  covers,
-  dateAt,
-  datesBetween,
-  moveVisit,
-  shiftDate,
-  toIso,
-  visitStateAfter,
-  type Membership,
-} from '@barbershop/core';
-import { eq, sql } from 'drizzle-orm';
+/** Years of a busy salon. */
+import { LIMITS, dateAt, datesBetween, shiftDate } from '@barbershop/core';
 import type { Db } from '../context';
-import { appointments, memberships } from '../models';
-import { asIso } from '../services/calendar/json-rows';
-import { CANCEL_REASONS, hours } from './content';
-import {
-  blockLunches,
-  bookedAt,
-  diaryOf,
-  drawOutcome,
-  type Entry,
-} from './diary';
-import { foundSalon, type SampleSalon } from './found-salon';
-import { insertMany } from './insert-many';
+import { bookInBulk } from './bulk';
+import { hours } from './content';
+import { blockLunches, diaryOf } from './diary';
+import { foundSalon } from './found-salon';
 import { sellMemberships } from './memberships';
 import { Random } from './random';
 
@@ -35,7 +13,7 @@ const BARBERS =
     ' ',
   );
 
-export interface SampleSize {
+interface SampleSize {
   /** The last of them is 60 days ahead, so more of them make a longer history. */
   appointments: number;
   /** At most 12. */
@@ -84,87 +62,5 @@ export async function loadLargeSample(tx: Db, now: number, size = LARGE) {
   const dates = datesBetween(shiftDate(last, 1 - days), last);
   const fill = diaryOf(shop, await blockLunches(shop, dates), random);
   const entries = dates.flatMap((date) => fill(date, () => perDay));
-  const rows = entries
-    .slice(-size.appointments)
-    .map((entry) => rowOf(shop, entry, sold, random));
-  await insertMany(tx, appointments, rows);
-  await saveCounts(tx, sold);
-  await writeHistory(shop);
-}
-
-/** Also moves the visit, in `sold`. */
-function rowOf(
-  { salon, now }: SampleSalon,
-  entry: Entry,
-  sold: Map<string, Membership>,
-  random: Random,
-): typeof appointments.$inferInsert {
-  const { start, end, client, service, staffId } = entry;
-  const createdAt = bookedAt(entry, now, random);
-  const outcome = drawOutcome(entry, now, random);
-  const isSoon = start > now && start < now + 14 * DAY;
-  const isRequest = !outcome && isSoon && client.userId && random.chance(0.3);
-  const isCancelled = outcome === 'cancel';
-
-  const membership = sold.get(client.id);
-  const isCovered =
-    membership &&
-    membership.createdAt < toIso(createdAt) &&
-    covers(membership, { serviceId: service.id, start }, createdAt);
-  const visitState = isCovered
-    ? visitStateAfter(outcome ?? 'confirm', { isLateClientCancel: false })
-    : null;
-  if (isCovered)
-    sold.set(client.id, moveVisit(membership, null, visitState, now));
-
-  return {
-    id: randomUUID(),
-    salonId: salon.id,
-    clientProfileId: client.id,
-    staffId,
-    serviceId: service.id,
-    startAt: toIso(start),
-    endAt: toIso(end),
-    priceMinor: service.priceMinor,
-    status: isRequest ? 'pending' : STATUS_AFTER[outcome ?? 'confirm'],
-    membershipId: isCovered ? membership.id : null,
-    visitState,
-    cancelledBy: isCancelled ? 'salon' : null,
-    cancelReason: isCancelled ? random.pick(CANCEL_REASONS) : null,
-    source: isRequest ? 'client' : 'staff',
-    version: outcome ? 2 : 1,
-    announcedAt: toIso(createdAt),
-    createdAt: toIso(createdAt),
-    updatedAt: toIso(outcome && !isCancelled ? end : createdAt),
-  };
-}
-
-async function saveCounts(tx: Db, sold: Map<string, Membership>) {
-  for (const { id, visitsUsed, visitsReserved, status } of sold.values()) {
-    await tx
-      .update(memberships)
-      .set({ visitsUsed, visitsReserved, status })
-      .where(eq(memberships.id, id));
-  }
-}
-
-/** Each booking's making and, where it has a second version, its end. */
-async function writeHistory({ tx, salon }: SampleSalon) {
-  await tx.execute(sql`
-    insert into appointment_events
-      (appointment_id, version, action, by, actor_staff_id, before, salon_revision, at)
-    select id, step,
-      case when step = 1 then 'create'
-        when status = 'completed' then 'complete'
-        when status = 'no_show' then 'no-show'
-        else 'cancel' end,
-      source,
-      case when source = 'staff' then staff_id end,
-      case when step = 2 then jsonb_build_object(
-        'startAt', ${asIso(appointments.startAt)}, 'staffId', staff_id,
-        'serviceId', service_id, 'status', 'confirmed', 'membershipId', membership_id) end,
-      0,
-      case when step = 1 then created_at else updated_at end
-    from appointments, generate_series(1, version) step
-    where salon_id = ${salon.id}`);
+  await bookInBulk(shop, entries.slice(-size.appointments), sold, random);
 }

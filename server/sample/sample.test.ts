@@ -65,6 +65,19 @@ async function readLawfulMonth({ salon, read }) {
   };
 }
 
+async function readRegulars() {
+  const { rows } = await standIn.context.db.execute(`
+    select
+      sum(bookings - days)::int as "twiceADay",
+      percentile_disc(0.5) within group (order by visits)::int as "usualVisits"
+    from (
+      select count(*) as bookings,
+        count(distinct (start_at at time zone 'Europe/Warsaw')::date) as days,
+        count(*) filter (where status = 'completed') as visits
+      from appointments group by client_profile_id) clients`);
+  return rows[0];
+}
+
 test.each([
   ['on a Monday morning', '2027-02-01T09:20:00Z'],
   ['just after midnight', '2027-06-11T22:01:00Z'],
@@ -89,6 +102,10 @@ test.each([
   expect([5, 6, 7, 8]).toContain(requests);
   expect(unsettled).toBeLessThan(8);
   expect(stranded).toBe(0);
+  expect(await readRegulars()).toEqual({
+    twiceADay: 0,
+    usualVisits: expect.toSatisfy((visits) => visits >= 4),
+  });
   expect((await signIn('staff')).user.displayName).toBe('Bartek');
 
   const client = await signIn('client');

@@ -44,7 +44,7 @@ export const SMALL_SALON: Blueprint = {
       skips: ['Grey blending'],
     },
   ],
-  clients: 240,
+  clients: 640,
   accountEvery: 3,
-  ageDays: 90,
+  ageDays: 400,
 };

@@ -1,9 +1,8 @@
-/** A few weeks of a four-chair salon, played through the real services in time order. */
+/** A season of a four-chair salon. The days around today are played through the real services. */
 import {
   DAY,
   HOUR,
   MINUTE,
-  covers,
   dateAt,
   datesBetween,
   daysBetween,
@@ -12,6 +11,7 @@ import {
   type AppointmentChange,
 } from '@barbershop/core';
 import { eq, inArray, sql } from 'drizzle-orm';
+import { compact, partition } from 'es-toolkit/array';
 import type { Db } from '../context';
 import { deliveries, notifications } from '../models';
 import type { Place } from '../services/access';
@@ -19,18 +19,29 @@ import { act } from '../services/appointments/act';
 import { book } from '../services/appointments/create';
 import { findMembership } from '../services/appointments/look-ups';
 import type { SalonChange } from '../services/salon-change';
+import { bookInBulk } from './bulk';
 import { CANCEL_REASONS } from './content';
 import {
   blockLunches,
   bookedAt,
   diaryOf,
   drawOutcome,
+  paysFor,
   type Entry,
 } from './diary';
 import { foundSalon, type SampleSalon } from './found-salon';
 import { sellMemberships } from './memberships';
 import { Random, cycle } from './random';
 import { SMALL_SALON } from './small-salon';
+
+/** With this many clients, a regular comes about every four weeks. */
+const HISTORY_DAYS = 140;
+
+/** Days from now. Playing is slow, so bookings outside these are written in bulk. */
+const PLAYED = { from: -3, to: 14 };
+
+/** When the demo's client has had a haircut, and will have one, in days from now. */
+const DEMO_VISITS = [-97, -68, -40, -13, -5, 2];
 
 /** The share of a packed day that is booked, by days from today. */
 const fullness = (days: number) =>
@@ -47,11 +58,18 @@ interface Moment {
 export async function loadSmallSample(tx: Db, now: number): Promise<void> {
   const random = new Random(2027);
   const shop = await foundSalon(tx, now, SMALL_SALON);
-  const members = shop.clients.filter((_, index) => index % 8 === 0);
+  const members = shop.clients.filter((_, index) => index % 16 === 0);
   const sold = await sellMemberships(shop, members);
   const entries = await planEntries(shop, random);
   const fates = castFates(shop, entries);
-  const moments = entries.flatMap((entry) =>
+  const [played, rest] = partition(entries, (entry) => {
+    const days = (entry.start - now) / DAY;
+    return fates.has(entry) || (days > PLAYED.from && days < PLAYED.to);
+  });
+  await bookInBulk(shop, rest, sold, random);
+  // Or the queries that follow would be planned for empty tables.
+  await tx.execute(sql`analyze`);
+  const moments = played.flatMap((entry) =>
     momentsOf(shop, entry, random, {
       fate: fates.get(entry),
       membershipId: sold.get(entry.client.id)?.id,
@@ -65,7 +83,10 @@ export async function loadSmallSample(tx: Db, now: number): Promise<void> {
 
 async function planEntries(shop: SampleSalon, random: Random) {
   const today = dateAt(shop.now, shop.salon.timeZone);
-  const dates = datesBetween(shiftDate(today, -14), shiftDate(today, 21));
+  const dates = datesBetween(
+    shiftDate(today, -HISTORY_DAYS),
+    shiftDate(today, 21),
+  );
   const fill = diaryOf(shop, await blockLunches(shop, dates), random);
   return dates.flatMap((date) =>
     fill(date, (packed) => packed * fullness(daysBetween(today, date))),
@@ -89,7 +110,7 @@ function castFates(
     entry.client = client;
     fates.set(entry, fate);
   };
-  for (const days of [-13, -5, 2]) {
+  for (const days of DEMO_VISITS) {
     const haircut = entries.find(
       ({ start, service }) => start > now + days * DAY && service === menu[0],
     );
@@ -101,11 +122,18 @@ function castFates(
     ({ start }) =>
       dateAt(start, salon.timeZone) === dateAt(now, salon.timeZone),
   );
-  const withAccounts = clients.filter(({ userId }) => userId);
-  [lastToday, ...REQUEST_RANKS.map((rank) => coming[rank])].forEach(
-    (entry, index) =>
-      cast(entry, 'request', cycle(withAccounts, 4 + index * 6)),
-  );
+  const withAccounts = clients.slice(1).filter(({ userId }) => userId);
+  for (const entry of compact([
+    lastToday,
+    ...REQUEST_RANKS.map((rank) => coming[rank]),
+  ])) {
+    const nearby = entries.filter(
+      ({ start }) => Math.abs(start - entry.start) < 7 * DAY,
+    );
+    const isDue = (client: Entry['client']) =>
+      nearby.every((other) => other.client !== client);
+    cast(entry, 'request', withAccounts.find(isDue) ?? entry.client);
+  }
   return fates;
 }
 
@@ -131,8 +159,7 @@ function momentsOf(
     at: createdAt,
     async play(change) {
       const membership = await findMembership(change, membershipId);
-      const visit = { serviceId: service.id, start };
-      const isCovered = membership && covers(membership, visit, change.now);
+      const isCovered = membership && paysFor(membership, entry, change.now);
       ({ id } = await book(change, booker, {
         salonId,
         staffId,
