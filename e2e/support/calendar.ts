@@ -1,6 +1,6 @@
 /** Drives the calendar as a person does: by what is on the screen, with a finger or a mouse. */
 import { expect } from '@playwright/test';
-import { everyDay, succeeds } from '../../server/test/fixtures';
+import { book, everyDay, succeeds } from '../../server/test/fixtures';
 
 /** The Monday that the browser tests' clock stands on, and the day after it. */
 export const TODAY = '2027-02-01';
@@ -12,28 +12,14 @@ export const at = (clock, date = TODAY) =>
 
 /** A confirmed booking for a new client who has no account, unless `clientProfileId` is given. */
 export const walkIn = (shop, name, startAt, overrides = {}) =>
-  succeeds(
-    shop.owner.api.post('/appointments', {
-      salonId: shop.salon.id,
-      serviceId: shop.cut.id,
-      staffId: shop.a.id,
-      startAt,
-      ...(!overrides.clientProfileId && { newClient: { name } }),
-      ...overrides,
-    }),
-  );
+  book(shop.owner, shop, startAt, {
+    ...(!overrides.clientProfileId && { newClient: { name } }),
+    ...overrides,
+  });
 
 /** A client's own booking, which is pending. */
 export const request = (shop, client, startAt, overrides = {}) =>
-  succeeds(
-    client.api.post('/appointments', {
-      salonId: shop.salon.id,
-      serviceId: shop.cut.id,
-      staffId: shop.a.id,
-      startAt,
-      ...overrides,
-    }),
-  );
+  book(client, shop, startAt, overrides);
 
 export const stored = (shop, { id }) =>
   succeeds(shop.owner.api.get(`/appointments/${id}`));

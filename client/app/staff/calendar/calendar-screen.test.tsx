@@ -1,54 +1,85 @@
-import { fireEventAsync, render, screen } from '@testing-library/react-native';
-import { api, joinAsClient, openSalon, press, renderApp } from '@/test';
-import { HourRuling, pack, shadeBoxes } from './grid/timeline-parts';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import {
+  api,
+  book,
+  joinAsClient,
+  openSalon,
+  press,
+  renderApp,
+  succeeds,
+} from '@/test';
 
-test('a barber confirms a request from the grid in two taps', async () => {
-  const { salon, a, cut } = await openSalon(api);
-  const client = await joinAsClient(api, salon);
-  const { body: booking } = await client.api.post('/appointments', {
-    salonId: salon.id,
-    serviceId: cut.id,
-    staffId: a.id,
-    startAt: '2027-02-01T11:00:00Z',
-  });
-  await renderApp({ account: a.account, path: '/calendar' });
-  const grid = await screen.findByLabelText('Time grid');
-  for (const view of grid.findAll(
+/** Nothing has a size under jest until it is told one. */
+async function layOut() {
+  for (const view of screen.UNSAFE_root.findAll(
     ({ type, props }) => typeof type === 'string' && props.onLayout,
   )) {
     await fireEventAsync(view, 'layout', {
-      nativeEvent: { layout: { width: 346, height: 600 } },
+      nativeEvent: { layout: { x: 0, y: 0, width: 346, height: 600 } },
     });
   }
+}
+
+/** The calendar, with a client's request at 12:00 in A's column. */
+async function openCalendar(pickAccount) {
+  const shop = await openSalon(api);
+  const client = await joinAsClient(api, shop.salon);
+  const { id } = await book(client, shop, '2027-02-01T11:00:00Z');
+  await renderApp({ account: pickAccount(shop), path: '/calendar' });
+  await screen.findByLabelText('Time grid');
+  await layOut();
+  return () => succeeds(client.api.get(`/appointments/${id}`));
+}
+
+/** A long press in the first column that passes through these hours. The grid starts at 08:45. */
+const holdThrough = (...hours) =>
+  act(async () =>
+    fireGestureHandler(
+      getByGestureTestId('grid hold'),
+      [hours[0], ...hours].map((hour) => {
+        const y = (hour - 8.75) * 100 + 5;
+        return { x: 20, y, absoluteX: 20, absoluteY: y };
+      }),
+    ),
+  );
+
+test('a barber confirms a request from the grid in two taps', async () => {
+  const booking = await openCalendar(({ a }) => a.account);
   await press(/^Celina Client, Cut, 12:00–12:30 with A, Pending/);
   await press('Confirm');
   await screen.findByRole('button', { name: /^Celina Client.*Confirmed/ });
-  expect(
-    (await client.api.get(`/appointments/${booking.id}`)).body.status,
-  ).toBe('confirmed');
+  expect((await booking()).status).toBe('confirmed');
 });
 
-test("react-native-calendars' parts still lay out as the grid expects", () => {
-  const overlapping = [
-    { start: 600, end: 630 },
-    { start: 615, end: 675 },
-  ];
-  expect(pack(overlapping, 80, 9).map(({ box }) => box)).toEqual([
-    { top: 100, left: 0, width: 40, height: 50 },
-    { top: 125, left: 40, width: 40, height: 100 },
-  ]);
-  expect(shadeBoxes([{ start: 0, end: 600 }], 9, 18)).toEqual([
-    { top: 0, height: 100 },
-  ]);
-  render(
-    <HourRuling
-      topHour={8}
-      hours={{ start: 9, end: 18 }}
-      gutter={44}
-      width={300}
-    />,
-  );
-  expect(
-    screen.getByText('10:00', { includeHiddenElements: true }),
-  ).toHaveStyle({ top: 194, width: 44 });
+test('a drag moves a booking, with a haptic tick', async () => {
+  const tick = jest.spyOn(Haptics, 'selectionAsync');
+  const booking = await openCalendar(({ a }) => a.account);
+  await holdThrough(12, 13, 14);
+  await screen.findByText(/^Moved to Today 14:00/);
+  expect((await booking()).startAt).toBe('2027-02-01T13:00:00.000Z');
+  expect(tick).toHaveBeenCalledTimes(2);
+});
+
+test('a long press blocks a day, whose booking goes to a colleague', async () => {
+  const booking = await openCalendar(({ owner }) => owner);
+  const before = await booking();
+  await holdThrough(15);
+  await screen.findByText('Today 15:00 with A');
+  await press('Block time', 'tab');
+  await press('Day off', 'radio');
+  await press('Block this time');
+  await press('Apply 1 change');
+  await screen.findByRole('button', { name: /^Celina Client.*with B/ });
+  expect((await booking()).staffId).not.toBe(before.staffId);
+
+  await press('Week', 'tab');
+  await layOut();
+  await screen.findByRole('button', { name: 'A, Monday 1 February, Day off' });
+  await press('List', 'tab');
+  await screen.findByText('00:00–24:00 · Day off');
 });
