@@ -1,5 +1,5 @@
 import { DAY, toIso } from '@barbershop/core';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { startJobs } from '.';
 import { memberships } from '../models';
 import {
@@ -15,15 +15,11 @@ import {
   TUESDAY_AT_TEN,
 } from '../test/commerce';
 import { grantMembership, succeeds } from '../test/fixtures';
-import { START_OF_TESTS, useStandIn } from '../test/stand-in';
+import { START_OF_TESTS } from '../test/stand-in';
+import { useShop } from '../test/use-shop';
 import { NOTIFICATIONS_KEPT_DAYS } from './clean-up';
 
-const standIn = useStandIn();
-let shop;
-
-beforeEach(async () => {
-  shop = await openShop(standIn.api);
-});
+const { standIn, shop } = useShop({}, openShop);
 
 /** Runs the jobs twice, since a second run must add nothing. */
 async function pushesAt(now: string, kind = 'reminder') {

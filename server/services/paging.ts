@@ -1,6 +1,7 @@
 /** Keyset paging: a cursor is the sort key of the last row that was sent. */
-import type { Page } from '@barbershop/core';
-import type { z } from 'zod';
+import { field, type Page } from '@barbershop/core';
+import { sql, type Column } from 'drizzle-orm';
+import { z } from 'zod';
 import { invalidField } from '../errors';
 
 type Key = readonly (string | number | boolean | null)[];
@@ -19,6 +20,20 @@ export function decodeCursor<Shape extends z.ZodType>(
   } catch {
     throw invalidField('cursor', 'invalid');
   }
+}
+
+const timeKey = z.tuple([field.instant, field.id]);
+
+/** The rows past a cursor, in a list that is sorted by an instant and the id. */
+export function pastTime(
+  [instant, id]: readonly [Column, Column],
+  direction: '<' | '>',
+  cursor: string | undefined,
+) {
+  const key = decodeCursor(cursor, timeKey);
+  return (
+    key && sql`(${instant}, ${id}) ${sql.raw(direction)} (${key[0]}, ${key[1]})`
+  );
 }
 
 /** Query `size + 1` rows: the extra one tells that there is a next page. */

@@ -1,6 +1,5 @@
 import {
   LIMITS,
-  field,
   toIso,
   type ListedAppointment,
   type OwnAppointment,
@@ -8,7 +7,6 @@ import {
 } from '@barbershop/core';
 import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { z } from 'zod';
 import type { Context, Db } from '../../context';
 import {
   appointments,
@@ -18,9 +16,10 @@ import {
   staffMembers,
 } from '../../models';
 import type { Caller, StaffPlace } from '../access';
-import { decodeCursor, pageOf } from '../paging';
+import { pageOf, pastTime } from '../paging';
 import { visibleTo } from './access';
 import {
+  BY_START,
   IS_OPEN,
   ITS_BARBER,
   ITS_CLIENT,
@@ -31,20 +30,9 @@ import {
   endsAfter,
   hasStatus,
   isUnsettled,
+  startKeyOf,
 } from './queries';
 import { ownAppointments } from './read';
-
-const SOONEST_FIRST = [appointments.startAt, appointments.id];
-
-const keyOf = (row: { startAt: string; id: string }) => [row.startAt, row.id];
-
-function beyond(cursor: string | undefined, direction: '<' | '>') {
-  const key = decodeCursor(cursor, z.tuple([field.instant, field.id]));
-  return (
-    key &&
-    sql`(${appointments.startAt}, ${appointments.id}) ${sql.raw(direction)} (${key[0]}, ${key[1]})`
-  );
-}
 
 /** Soonest first, with what staff need to decide without opening each one. */
 export function listForStaff(
@@ -83,7 +71,7 @@ export function listForStaff(
     .leftJoin(memberships, ITS_MEMBERSHIP)
     .crossJoinLateral(record)
     .where(where)
-    .orderBy(...SOONEST_FIRST)
+    .orderBy(...BY_START)
     .limit(limit);
 }
 
@@ -91,10 +79,14 @@ const staffList =
   (matching: (now: number) => SQL) =>
   async ({ db, clock }: Context, place: StaffPlace, cursor?: string) => {
     const now = clock.now();
-    const where = and(visibleTo(place), matching(now), beyond(cursor, '>'));
+    const where = and(
+      visibleTo(place),
+      matching(now),
+      pastTime(BY_START, '>', cursor),
+    );
     const limit = LIMITS.batch + 1;
     const rows = await listForStaff(db, where, { now, limit });
-    return pageOf(rows, LIMITS.batch, keyOf);
+    return pageOf(rows, LIMITS.batch, startKeyOf);
   };
 
 export const listRequests = staffList(() => hasStatus('pending'));
@@ -118,10 +110,10 @@ export async function listMyAppointments(
       and(
         anyOf(appointments.clientProfileId, profileIds),
         when && (isForward ? upcoming : not(upcoming)),
-        beyond(cursor, isForward ? '>' : '<'),
+        pastTime(BY_START, isForward ? '>' : '<', cursor),
       ),
     )
-    .orderBy(...(isForward ? SOONEST_FIRST : SOONEST_FIRST.map(desc)))
+    .orderBy(...(isForward ? BY_START : BY_START.map(desc)))
     .limit(LIMITS.pageSize + 1);
-  return pageOf(rows, LIMITS.pageSize, keyOf);
+  return pageOf(rows, LIMITS.pageSize, startKeyOf);
 }

@@ -78,6 +78,13 @@ export const calendarColumns = (now: Instant) => ({
   needsAttention: needsAttention(now),
 });
 
+export const BY_START = [appointments.startAt, appointments.id] as const;
+
+export const startKeyOf = (row: Pick<AppointmentRow, 'startAt' | 'id'>) => [
+  row.startAt,
+  row.id,
+];
+
 export const ITS_CLIENT = eq(clientProfiles.id, appointments.clientProfileId);
 export const ITS_MEMBERSHIP = eq(memberships.id, appointments.membershipId);
 export const ITS_SERVICE = eq(services.id, appointments.serviceId);

@@ -1,10 +1,9 @@
-import { LIMITS, field, type Block, type Page } from '@barbershop/core';
-import { and, desc, eq, isNull, or, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { LIMITS, type Block, type Page } from '@barbershop/core';
+import { and, desc, eq, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { blocks } from '../../models';
 import { ownColumn, type StaffPlace } from '../access';
-import { decodeCursor, pageOf } from '../paging';
+import { pageOf, pastTime } from '../paging';
 import { publicBlockFields } from './queries';
 
 export async function listBlocks(
@@ -13,7 +12,6 @@ export async function listBlocks(
   cursor: string | undefined,
 ): Promise<Page<Block>> {
   const column = ownColumn(place);
-  const key = decodeCursor(cursor, z.tuple([field.instant, field.id]));
   const rows = await db
     .select()
     .from(blocks)
@@ -23,7 +21,7 @@ export async function listBlocks(
         column
           ? or(eq(blocks.staffId, column), isNull(blocks.staffId))
           : undefined,
-        key && sql`(${blocks.endAt}, ${blocks.id}) < (${key[0]}, ${key[1]})`,
+        pastTime([blocks.endAt, blocks.id], '<', cursor),
       ),
     )
     .orderBy(desc(blocks.endAt), desc(blocks.id))

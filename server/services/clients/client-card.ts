@@ -1,18 +1,20 @@
 import {
   LIMITS,
-  field,
   type ClientCard,
   type NamedAppointment,
   type Page,
 } from '@barbershop/core';
-import { and, count, desc, eq, max, ne, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, count, desc, eq, max, ne } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { appointments, memberships } from '../../models';
 import { ownColumn, type StaffPlace } from '../access';
-import { namedAppointments } from '../appointments/queries';
+import {
+  BY_START,
+  namedAppointments,
+  startKeyOf,
+} from '../appointments/queries';
 import { toMembership } from '../membership-record';
-import { decodeCursor, pageOf } from '../paging';
+import { pageOf, pastTime } from '../paging';
 import { findClient, toClientProfile } from './client-record';
 import { visitRecordOf } from './visit-record';
 
@@ -51,28 +53,24 @@ export async function listClientAppointments(
   return appointmentsOf(db, place, itemId, cursor);
 }
 
-const historyKey = z.tuple([field.instant, field.id]);
-
 async function appointmentsOf(
   db: Db,
   place: StaffPlace,
   clientProfileId: string,
   cursor?: string,
 ) {
-  const { id, startAt, staffId } = appointments;
-  const key = decodeCursor(cursor, historyKey);
   const column = ownColumn(place);
   const rows = await namedAppointments(db)
     .where(
       and(
         eq(appointments.clientProfileId, clientProfileId),
-        column ? eq(staffId, column) : undefined,
-        key && sql`(${startAt}, ${id}) < (${key[0]}, ${key[1]})`,
+        column ? eq(appointments.staffId, column) : undefined,
+        pastTime(BY_START, '<', cursor),
       ),
     )
-    .orderBy(desc(startAt), desc(id))
+    .orderBy(...BY_START.map(desc))
     .limit(LIMITS.pageSize + 1);
-  return pageOf(rows, LIMITS.pageSize, (row) => [row.startAt, row.id]);
+  return pageOf(rows, LIMITS.pageSize, startKeyOf);
 }
 
 const paidMembershipsOf = (db: Db, clientProfileId: string) =>

@@ -1,10 +1,11 @@
 import type { ClientProfile } from '@barbershop/core';
 import { toE164 } from '@barbershop/core/phone';
 import { foldForSearch } from '@barbershop/core/search';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { found, invalidField } from '../../errors';
 import { clientProfiles } from '../../models';
+import { ofSalon } from '../appointments/access';
 
 export type ClientRow = typeof clientProfiles.$inferSelect;
 
@@ -41,9 +42,7 @@ export async function findClient(db: Db, { salonId, itemId }: ClientRef) {
     await db
       .select()
       .from(clientProfiles)
-      .where(
-        and(eq(clientProfiles.id, itemId), eq(clientProfiles.salonId, salonId)),
-      ),
+      .where(ofSalon(clientProfiles, salonId, itemId)),
   );
 }
 

@@ -2,6 +2,7 @@ import type { VisitRecord } from '@barbershop/core';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { appointments, services, staffMembers } from '../../models';
+import { ITS_BARBER, ITS_SERVICE } from '../appointments/queries';
 
 const countOf = (status: 'completed' | 'no_show') =>
   sql<number>`(count(*) filter (where ${eq(appointments.status, status)}) over ())::int`;
@@ -20,8 +21,8 @@ export async function visitRecordOf(
       staffName: staffMembers.name,
     })
     .from(appointments)
-    .innerJoin(services, eq(services.id, appointments.serviceId))
-    .innerJoin(staffMembers, eq(staffMembers.id, appointments.staffId))
+    .innerJoin(services, ITS_SERVICE)
+    .innerJoin(staffMembers, ITS_BARBER)
     .where(
       and(
         eq(appointments.clientProfileId, clientProfileId),

@@ -1,5 +1,5 @@
 import { endpoints, LIMITS } from '@barbershop/core';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { NOTIFICATION_TOPICS } from '../../models';
 import {
   act,
@@ -13,17 +13,13 @@ import {
   TUESDAY_AT_TEN,
 } from '../../test/commerce';
 import { signUp, succeeds } from '../../test/fixtures';
-import { START_OF_TESTS, useStandIn } from '../../test/stand-in';
+import { START_OF_TESTS } from '../../test/stand-in';
+import { useShop } from '../../test/use-shop';
 import { changeSalon } from '../salon-change';
 import { TOKENS_PER_USER } from './push-tokens';
 import { queueNotifications } from './queue';
 
-const standIn = useStandIn();
-let shop;
-
-beforeEach(async () => {
-  shop = await openShop(standIn.api);
-});
+const { standIn, shop } = useShop({}, openShop);
 
 const queue = (notices) =>
   changeSalon(standIn.context, shop.salon.id, (change) =>

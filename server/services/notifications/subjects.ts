@@ -15,6 +15,7 @@ import {
   users,
   type NotificationTopic,
 } from '../../models';
+import { ITS_BARBER, ITS_CLIENT, ITS_SERVICE } from '../appointments/queries';
 
 const STAFF_TOPICS: NotificationTopic[] = ['requested', 'client_cancelled'];
 
@@ -63,12 +64,9 @@ export const selectSubjects = (db: Db, where: SQL | undefined) =>
     .innerJoin(users, eq(users.id, notifications.userId))
     .innerJoin(salons, eq(salons.id, notifications.salonId))
     .leftJoin(appointments, eq(appointments.id, notifications.refId))
-    .leftJoin(services, eq(services.id, appointments.serviceId))
-    .leftJoin(staffMembers, eq(staffMembers.id, appointments.staffId))
-    .leftJoin(
-      clientProfiles,
-      eq(clientProfiles.id, appointments.clientProfileId),
-    )
+    .leftJoin(services, ITS_SERVICE)
+    .leftJoin(staffMembers, ITS_BARBER)
+    .leftJoin(clientProfiles, ITS_CLIENT)
     .leftJoin(
       memberships,
       eq(

@@ -89,7 +89,9 @@ export async function anonymiseStaff(
   await tx
     .update(blocks)
     .set({ note: null })
-    .where(isChosen(blocks.salonId, blocks.staffId));
+    .where(
+      and(isChosen(blocks.salonId, blocks.staffId), isNotNull(blocks.note)),
+    );
   await tx
     .update(appointments)
     .set({ cancelReason: null })

@@ -1,11 +1,10 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import {
   addClient,
   book,
   grantMembership,
   hireBarber,
   joinAsClient,
-  openSalon,
   signUp,
   succeeds,
 } from '../../test/fixtures';
@@ -18,18 +17,10 @@ import {
   traces,
   unpaidPurchase,
 } from '../../test/person';
-import { useStandIn } from '../../test/stand-in';
 import { readTables } from '../../test/tables';
+import { useShop } from '../../test/use-shop';
 
-const standIn = useStandIn({ rateLimits: true });
-
-let shop;
-beforeEach(async () => {
-  shop = await openSalon(standIn.api);
-});
-
-const path = (rest) => `/salons/${shop.salon.id}/${rest}`;
-const asOwner = (url) => succeeds(shop.owner.api.get(url));
+const { standIn, shop, path, asOwner } = useShop({ rateLimits: true });
 
 describe('a barber who deletes their account', () => {
   it('leaves no trace, and their bookings wait for the owner', async () => {

@@ -18,17 +18,9 @@ import {
   traces,
   unpaidPurchase,
 } from '../../test/person';
-import { useStandIn } from '../../test/stand-in';
+import { useShop } from '../../test/use-shop';
 
-const standIn = useStandIn({ rateLimits: true });
-
-let shop;
-beforeEach(async () => {
-  shop = await openSalon(standIn.api);
-});
-
-const path = (rest) => `/salons/${shop.salon.id}/${rest}`;
-const asOwner = (url) => succeeds(shop.owner.api.get(url));
+const { standIn, shop, path, asOwner } = useShop({ rateLimits: true });
 
 async function giveHistory(clientProfileId) {
   await succeeds(
@@ -160,6 +152,20 @@ describe('a client whom the owner erases', () => {
     ]);
     expect(await traces(standIn)).toEqual([]);
     await expectErased(id, history);
+  });
+
+  it.each([
+    ['Işıl Yılmaz', 'IŞIL YILMAZ'],
+    ['Иван Петров', 'иван ПЕТРОВ'],
+    ["Anne-Marie O'Neil_%", "anne-marie o'neil_%"],
+    ['Jo Żu', 'JO ŻU'],
+  ])('is taken out of notes when called %s', async (name, written) => {
+    const { id } = await addClient(shop, { name });
+    const other = await addClient(shop, { notes: `Came with ${written}.` });
+    await succeeds(erase(id));
+    expect((await asOwner(path(`clients/${other.id}`))).notes).toBe(
+      'Came with […].',
+    );
   });
 
   it('stays in the list, but cannot be found, edited or booked', async () => {
