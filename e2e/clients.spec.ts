@@ -5,7 +5,7 @@ import {
   grantMembership,
   succeeds,
 } from '../server/test/fixtures';
-import { button, input, openTab, sheet } from './support/locators';
+import { button, input, openTab, sheet, shown } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
 test('the list loads more on scrolling, and finds names without accents and phones', async ({
@@ -152,6 +152,25 @@ test('phones are grouped after their country code', async ({
   await openAs(shop.owner, '/clients');
   for (const phone of phones)
     await expect(button(page, `Walter Walkin ${phone}`)).toBeVisible();
+});
+
+test('the list rests behind another tab, and is current on return', async ({
+  page,
+  shop,
+  openAs,
+}) => {
+  await openAs(shop.owner, '/clients');
+  await expect(shown(page, 'No clients yet')).toBeVisible();
+  await openTab(page, 'Calendar');
+  await expect(button(page, 'New booking')).toBeVisible();
+  const requested = [];
+  page.on('request', (request) => requested.push(request.url()));
+  const { id } = await addClient(shop);
+  await book(shop.owner, shop, '2027-02-01T10:00:00Z', { clientProfileId: id });
+  await expect(button(page, /^Walter Walkin,/)).toBeVisible();
+  expect(requested.join()).not.toContain('/clients');
+  await openTab(page, 'Clients');
+  await expect(button(page, 'Walter Walkin')).toBeVisible();
 });
 
 test('a list that could not load does so once the server is back', async ({

@@ -1,4 +1,5 @@
 import { field, type ClientProfile } from '@barbershop/core';
+import { useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/avatar';
@@ -43,10 +44,14 @@ export function ClientsScreen() {
   const [typed, setTyped] = useState('');
   const [adding, setAdding] = useState<Partial<ClientProfile>>();
   const q = useDebounced(typed.trim());
-  const query = clientsApi.useListClientsInfiniteQuery({
-    salonId,
-    query: { q },
-  });
+  // Each change in the salon reloads every page in use, and the calendar would wait for them.
+  const onOtherTab = useNavigationState(
+    ({ routes, index }) => routes[index]?.name !== 'Clients',
+  );
+  const query = clientsApi.useListClientsInfiniteQuery(
+    { salonId, query: { q } },
+    { skip: onOtherTab },
+  );
   // The last results stay while the next are on their way, so that typing does not flicker.
   const currentData =
     query.currentData ?? (query.isFetching ? query.data : undefined);
