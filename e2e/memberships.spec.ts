@@ -67,6 +67,14 @@ test('only deactivates a plan that has sales', async ({
   await expect(planCard(page)).toContainText(/1 sold.*Inactive/);
 });
 
+test('edits a price with a comma in Polish', async ({ shop, page, openAs }) => {
+  await addPlan(shop);
+  await succeeds(shop.owner.api.patch('/me', { locale: 'pl' }));
+  await openAs(shop.owner, '/salon/plans');
+  await planCard(page).click();
+  await expect(page.getByLabel('Cena')).toHaveValue('250,00');
+});
+
 test('lets a barber read plans and memberships, and change neither', async ({
   shop,
   page,

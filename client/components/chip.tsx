@@ -67,7 +67,7 @@ export function ChipGroup({
   return (
     <Stack gap="xs">
       <Text variant="label">{label}</Text>
-      <Row wrap role="group" aria-label={label} style={styles.group}>
+      <Row wrap gap="none" role="group" aria-label={label} style={styles.group}>
         {children}
       </Row>
     </Stack>
@@ -75,7 +75,7 @@ export function ChipGroup({
 }
 
 const styles = StyleSheet.create({
-  group: { rowGap: 0 },
+  group: { columnGap: space.sm },
   hitArea: {
     minHeight: size.touch,
     maxWidth: '100%',
@@ -95,9 +95,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: `inset 0 0 0 1px ${colors.hairline}`,
   },
-  label: {
-    flexShrink: 1,
-    fontFamily: fonts.medium,
-    fontVariant: ['tabular-nums'],
-  },
+  label: { flexShrink: 1, fontFamily: fonts.medium },
 });

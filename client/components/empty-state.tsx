@@ -25,7 +25,11 @@ export function EmptyState({ icon, title, message, children }: Props) {
           {message}
         </Text>
       ) : null}
-      {children}
+      {children ? (
+        <Stack gap="xs" style={styles.actions}>
+          {children}
+        </Stack>
+      ) : null}
     </Stack>
   );
 }
@@ -37,5 +41,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: space.xl,
   },
+  actions: { minWidth: 200, marginTop: space.sm },
   message: { maxWidth: 320 },
 });

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
@@ -12,11 +13,18 @@ export function IconLine({
 }) {
   if (!text) return null;
   return (
-    <Row>
-      <Icon name={icon} size={16} />
+    <Row style={styles.line}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={16} />
+      </View>
       <Stack grow>
         <Text>{text}</Text>
       </Stack>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  icon: { paddingTop: 2 },
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTone } from '@/theme/accent';
+import { space } from '@/theme/tokens';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Row, Stack } from './layout';
@@ -14,6 +15,8 @@ interface Props {
   leading?: ReactNode;
   /** Not a control: the whole row is one. */
   trailing?: ReactNode;
+  /** Under the subtitle, where it takes no width from a long title. */
+  tag?: ReactNode;
   onPress?: () => void;
 }
 
@@ -23,6 +26,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  tag,
   onPress,
 }: Props) {
   const { strong } = useTone();
@@ -34,6 +38,7 @@ export function ListRow({
         <Stack gap="none" grow>
           <Text variant="name">{title}</Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          {tag ? <Row style={styles.tag}>{tag}</Row> : null}
         </Stack>
         {trailing}
         {onPress && <Icon name="chevron-right" />}
@@ -42,4 +47,7 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 32 } });
+const styles = StyleSheet.create({
+  row: { minHeight: 32 },
+  tag: { marginTop: space.xs },
+});

@@ -1,9 +1,14 @@
-import { field, parsePrice } from '@barbershop/core';
+import { field, parsePrice, priceText } from '@barbershop/core';
 import type { FieldValues } from 'react-hook-form';
 import { z } from 'zod';
+import { currentLocale } from '@/i18n';
 import { colors } from '@/theme/tokens';
 import { Text } from './text';
 import { FormField, type FormFieldProps } from './text-field';
+
+/** The text that a `PriceField` starts with. */
+export const priceToEdit = (minor: number, currency: string) =>
+  priceText(minor, currency).replace('.', currentLocale() === 'pl' ? ',' : '.');
 
 /** Reads the text of a `PriceField` as minor units, and then checks it with `amount`. */
 export const typedPrice = (

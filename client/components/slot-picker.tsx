@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { bookingApi } from '@/store/api/booking';
-import { Chip, ChipGroup } from './chip';
 import { EmptyState } from './empty-state';
 import { MonthPicker } from './month-picker';
 import { QueryState } from './query-state';
 import { Text } from './text';
+import { TimeChoices } from './time-choices';
 
 export interface Slot {
   startAt: string;
@@ -74,19 +74,21 @@ export function SlotPicker({
               onSelect={pickDate}
             />
             <QueryState query={slots}>
-              {({ items }) => (
-                <ChipGroup label={`${t('slots.times')} · ${format.day(date)}`}>
-                  {items.map((slot) => (
-                    <Chip
-                      key={slot.startAt}
-                      label={format.time(slot.startAt)}
-                      selected={slot.startAt === selectedStart}
-                      onPress={() => onSelect(slot)}
-                    />
-                  ))}
-                  {items.length === 0 && <Text>{t('slots.noneThatDay')}</Text>}
-                </ChipGroup>
-              )}
+              {({ items }) =>
+                items.length === 0 ? (
+                  <Text>{t('slots.noneThatDay')}</Text>
+                ) : (
+                  <TimeChoices
+                    label={`${t('slots.times')} · ${format.day(date)}`}
+                    times={items.map((slot) => ({
+                      key: slot.startAt,
+                      clock: format.time(slot.startAt),
+                      selected: slot.startAt === selectedStart,
+                      onPress: () => onSelect(slot),
+                    }))}
+                  />
+                )
+              }
             </QueryState>
           </>
         )

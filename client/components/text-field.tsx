@@ -6,7 +6,7 @@ import { colors, space } from '@/theme/tokens';
 import { FieldFrame, inputText, type FieldProps } from './field-frame';
 import { Icon, type IconName } from './icon';
 
-export interface TextFieldProps extends FieldProps, TextInputProps {
+interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: IconName;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
 import { useTone } from '@/theme/accent';
 import { colors, size } from '@/theme/tokens';
 import { Row } from './layout';
@@ -12,8 +12,14 @@ interface Props {
   disabled?: boolean;
 }
 
-// react-native-web colours the thumb of a switch that is on by a prop of its own.
-const thumb = { thumbColor: colors.surface, activeThumbColor: colors.surface };
+// The web's thumb overhangs its track, where a white one would vanish into the card.
+const lookWhenOn = (strong: string) =>
+  Platform.OS === 'web'
+    ? {
+        activeThumbColor: strong,
+        trackColor: { true: `${strong}66`, false: colors.faint },
+      }
+    : { trackColor: { true: strong, false: colors.faint } };
 
 export function Toggle({ label, hint, value, onChange, disabled }: Props) {
   const { strong } = useTone();
@@ -30,12 +36,12 @@ export function Toggle({ label, hint, value, onChange, disabled }: Props) {
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </Pressable>
       <Switch
-        {...thumb}
+        {...lookWhenOn(strong)}
+        thumbColor={colors.surface}
         aria-label={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
-        trackColor={{ true: strong, false: colors.faint }}
       />
     </Row>
   );

@@ -15,7 +15,7 @@ import { sharing } from '@/services/sharing';
 import { useAppDispatch } from '@/store';
 import { accountsApi } from '@/store/api/accounts';
 import { signOut } from '@/store/session-actions';
-import { PushDeniedBanner } from '../notifications/push-banner';
+import { PushBanner } from '../notifications/push-banner';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { LanguageChoice, NotificationToggles } from './preferences';
 import { ProfileSheet } from './profile-sheet';
@@ -68,7 +68,7 @@ export function SettingsScreen({ pushed }: { pushed?: boolean }) {
       />
       <LanguageChoice />
       <Section title={t('notifications')}>
-        <PushDeniedBanner />
+        <PushBanner />
         {!pushed && (
           <ListRow
             icon="bell"

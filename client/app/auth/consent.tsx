@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Checkbox } from '@/components/checkbox';
 import { FieldError } from '@/components/field-frame';
+import { Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 
 interface Props {
@@ -16,10 +17,12 @@ export function Consent({ role, given, onChange, error }: Props) {
   const { t } = useTranslation('auth');
   return (
     <Card>
-      <Text variant="label">{t('consent.title')}</Text>
-      <Text>{t('consent.account')}</Text>
-      <Text>{t(`consent.${role}`)}</Text>
-      <Text>{t('consent.rights')}</Text>
+      <Stack gap="sm">
+        <Text variant="label">{t('consent.title')}</Text>
+        <Text>{t('consent.account')}</Text>
+        <Text>{t(`consent.${role}`)}</Text>
+        <Text>{t('consent.rights')}</Text>
+      </Stack>
       <Checkbox
         label={t('consent.agree')}
         checked={given}

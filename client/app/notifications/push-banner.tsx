@@ -7,7 +7,7 @@ import type { PushPermission } from '@/services/push-messages';
 import { onWake } from '@/services/wake-events';
 
 /** Says when this device may not show notifications, and leads to where that is changed. */
-export function PushDeniedBanner() {
+export function PushBanner() {
   const { t } = useTranslation('notifications');
   const [permission, setPermission] = useState<PushPermission>();
 

@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Barbershop',
   actions: {
-    add: 'Add',
     back: 'Back',
     call: 'Call {{name}}',
     change: 'Change',

@@ -90,7 +90,7 @@ export const salon = {
     add: 'Add barber',
     new: 'New barber',
     alone:
-      'You are bookable as it is. Add a barber with + when someone joins you.',
+      'Working alone needs no more set-up. Add a barber with + when someone joins you.',
     name: 'Name',
     email: 'E-mail (optional)',
     emailHint: 'We send an invitation, so they can see their own calendar.',

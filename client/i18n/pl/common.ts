@@ -4,7 +4,6 @@ import type { Polish } from '../translation';
 export const common: Polish<typeof english> = {
   appName: 'Barbershop',
   actions: {
-    add: 'Dodaj',
     back: 'Wstecz',
     call: 'Zadzwoń: {{name}}',
     change: 'Zmień',

@@ -99,7 +99,7 @@ export const salon: Polish<typeof english> = {
     add: 'Dodaj barbera',
     new: 'Nowy barber',
     alone:
-      'Klienci już mogą się do Ciebie umawiać. Gdy ktoś dołączy, dodaj go przyciskiem +.',
+      'Praca w pojedynkę nie wymaga dalszych ustawień. Gdy ktoś dołączy, dodaj go przyciskiem +.',
     name: 'Imię i nazwisko',
     email: 'E-mail (opcjonalnie)',
     emailHint: 'Wyślemy zaproszenie, które daje dostęp do własnego kalendarza.',

@@ -22,28 +22,26 @@ export function Contacts({ client }: { client: ClientCard }) {
   return (
     <Card>
       <Row>
-        <Stack gap="sm" grow>
-          <Stack gap="none">
-            <Text variant="name">{record.join(' · ')}</Text>
-            {lastVisit && (
-              <Text variant="caption">
-                {t('card.lastVisit', {
-                  date: format.shortDate(lastVisit.startAt),
-                  service: lastVisit.serviceName,
-                  barber: shownName(lastVisit.staffName),
-                })}
-              </Text>
-            )}
-          </Stack>
-          <IconLine icon="phone" text={shownPhone(client.phone)} />
-          <IconLine icon="mail" text={client.email ?? undefined} />
-          <IconLine
-            icon={client.userId ? 'smartphone' : 'bell-off'}
-            text={t(client.userId ? 'card.hasApp' : 'card.noApp')}
-          />
+        <Stack gap="none" grow>
+          <Text variant="name">{record.join(' · ')}</Text>
+          {lastVisit && (
+            <Text variant="caption">
+              {t('card.lastVisit', {
+                date: format.shortDate(lastVisit.startAt),
+                service: lastVisit.serviceName,
+                barber: shownName(lastVisit.staffName),
+              })}
+            </Text>
+          )}
         </Stack>
         <CallButton name={client.name} phone={client.phone} />
       </Row>
+      <IconLine icon="phone" text={shownPhone(client.phone)} />
+      <IconLine icon="mail" text={client.email ?? undefined} />
+      <IconLine
+        icon={client.userId ? 'smartphone' : 'bell-off'}
+        text={t(client.userId ? 'card.hasApp' : 'card.noApp')}
+      />
     </Card>
   );
 }

@@ -1,9 +1,4 @@
-import {
-  planInput,
-  priceText,
-  type Plan,
-  type Service,
-} from '@barbershop/core';
+import { planInput, type Plan, type Service } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
@@ -12,7 +7,7 @@ import { FormSheet } from '@/components/form-sheet';
 import { Row, Stack } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { NumberField, typedNumber } from '@/components/number-field';
-import { PriceField, typedPrice } from '@/components/price-field';
+import { PriceField, priceToEdit, typedPrice } from '@/components/price-field';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { FormField } from '@/components/text-field';
@@ -110,7 +105,7 @@ export function PlanSheet({ plan, services, onClose }: Props) {
     serviceIds: plan?.serviceIds ?? onlyService.map(({ id }) => id),
     visits: String(plan?.visits ?? ''),
     validityDays: String(plan?.validityDays ?? ''),
-    priceMinor: plan ? priceText(plan.priceMinor, currency) : '',
+    priceMinor: plan ? priceToEdit(plan.priceMinor, currency) : '',
     active: plan?.active ?? true,
   });
   const save = form.submit(async (body) => {

@@ -1,5 +1,4 @@
 import {
-  priceText,
   refundInput,
   unusedShare,
   type PaidMembership,
@@ -9,7 +8,7 @@ import { z } from 'zod';
 import { Button } from '@/components/button';
 import { MembershipCard } from '@/components/membership-card';
 import { Notice } from '@/components/notice';
-import { PriceField, typedPrice } from '@/components/price-field';
+import { PriceField, priceToEdit, typedPrice } from '@/components/price-field';
 import { NoData } from '@/components/query-state';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
@@ -38,7 +37,7 @@ function RefundForm({ membership, onClose }: FormProps) {
         refundInput.shape.amountMinor.unwrap(),
       ),
     }),
-    { amountMinor: priceText(share, salon.currency) },
+    { amountMinor: priceToEdit(share, salon.currency) },
   );
   const submit = form.submit(async (body) => {
     const { payment } = await refund({

@@ -1,7 +1,7 @@
-import { priceText, serviceInput, type Service } from '@barbershop/core';
+import { serviceInput, type Service } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
 import { NumberField, typedNumber } from '@/components/number-field';
-import { PriceField, typedPrice } from '@/components/price-field';
+import { PriceField, priceToEdit, typedPrice } from '@/components/price-field';
 import { FormField } from '@/components/text-field';
 import { useSalon } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
@@ -18,7 +18,7 @@ export function useServiceForm(service?: Service, staffIds?: string[]) {
   return useApiForm(schema, {
     name: service?.name ?? '',
     durationMin: String(service?.durationMin ?? USUAL_DURATION_MIN),
-    priceMinor: service ? priceText(service.priceMinor, currency) : '',
+    priceMinor: service ? priceToEdit(service.priceMinor, currency) : '',
     active: service?.active ?? true,
     staffIds,
   });

@@ -17,7 +17,7 @@ import { takesClients, useCatalogue } from '../use-catalogue';
 import { useStrandedNotice } from '../use-stranded-notice';
 import { MemberSheet } from './member-sheet';
 
-function Standing({ member }: { member: StaffMember }) {
+function useStandingTag(member: StaffMember) {
   const { t } = useTranslation('salon');
   if (!member.active) return <Tag tone="neutral" label={t('team.inactive')} />;
   if (member.role === 'owner') return <Tag label={t('team.owner')} />;
@@ -34,6 +34,7 @@ interface RowProps {
 function MemberRow({ member, services, onPress }: RowProps) {
   const { t } = useTranslation('salon');
   const locale = useLocale();
+  const tag = useStandingTag(member);
   const work = takesClients(member, services)
     ? [
         t('team.services', { count: member.serviceIds.length }),
@@ -45,7 +46,7 @@ function MemberRow({ member, services, onPress }: RowProps) {
       leading={<Avatar name={shownName(member.name)} />}
       title={shownName(member.name)}
       subtitle={member.active ? work : undefined}
-      trailing={<Standing member={member} />}
+      tag={tag}
       onPress={onPress}
     />
   );
@@ -89,7 +90,7 @@ export function TeamScreen() {
                 onPress={isOwner ? () => setEditing({ member }) : undefined}
               />
             ))}
-            {staff.length === 1 && (
+            {isOwner && staff.length === 1 && (
               <Text variant="caption">{t('team.alone')}</Text>
             )}
             {editing && (
