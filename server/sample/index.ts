@@ -18,5 +18,8 @@ export async function loadSample(
     await LOADERS[size](tx, clock.now());
     return true;
   });
-  if (isNew) await db.execute(sql`vacuum analyze`);
+  if (!isNew) return;
+  await db.execute(sql`vacuum analyze`);
+  // Frees the embedded database's log. PostgreSQL needs none, and may refuse it.
+  await db.execute(sql`checkpoint`).catch(() => {});
 }
