@@ -56,6 +56,19 @@ test('a part of the app that could not be downloaded loads with the connection',
   await expect(shown(page, shop.salon.inviteCode)).toBeVisible();
 });
 
+test('a part of the app that an upgrade has replaced offers a reload', async ({
+  page,
+  shop,
+  openAs,
+}) => {
+  await page.route('**/office-*.js', (route) => route.fulfill({ status: 404 }));
+  await openAs(shop.owner, '/salon');
+  await expect(page.getByText(/may have been updated/)).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(shown(page, shop.salon.inviteCode)).toBeVisible();
+});
+
 test("the page's language follows the app's", async ({ page }) => {
   await page.goto('/');
   await expect(page.locator('html')).toHaveAttribute('lang', 'en');

@@ -1,12 +1,23 @@
 /** The parts of the app that a browser downloads when it first needs them. */
 import { reloadAppAsync } from 'expo';
 import { useEffect, useState, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
 import { NoData } from '@/components/query-state';
 import { useOnline } from '@/hooks/use-online';
-import { offlineError } from '@/services/http';
+import { offlineError, type ApiError } from '@/services/http';
 
-// After an upgrade, the server no longer has the files that an open page asks for.
-const refetch = () => reloadAppAsync();
+/** After an upgrade, the server no longer has the files that an open page asks for. Only a reload helps. */
+function NotDownloaded({ failed }: { failed: boolean }) {
+  const { t } = useTranslation();
+  const error: ApiError = useOnline()
+    ? { code: 'not_found', message: t('states.outdated') }
+    : offlineError();
+  return (
+    <NoData
+      query={{ error: failed && error, refetch: () => reloadAppAsync() }}
+    />
+  );
+}
 
 /** Unlike `React.lazy`, it tries again when the connection is back. */
 function screensIn<Part>(download: () => Promise<Part>) {
@@ -16,16 +27,17 @@ function screensIn<Part>(download: () => Promise<Part>) {
     function LazyScreen(props: Props) {
       const online = useOnline();
       const [part, setPart] = useState(downloaded);
-      const [failure, setFailure] = useState<unknown>();
+      const [failedWhen, setFailedWhen] = useState<{ online: boolean }>();
 
       useEffect(() => {
         download().then(
           (loaded) => setPart((downloaded = loaded)),
-          (error: unknown) => setFailure(online ? error : offlineError()),
+          () => setFailedWhen({ online }),
         );
       }, [online]);
 
-      if (!part) return <NoData query={{ error: failure, refetch }} />;
+      if (!part)
+        return <NotDownloaded failed={failedWhen?.online === online} />;
       const Screen = pick(part);
       return <Screen {...props} />;
     };

@@ -17,7 +17,11 @@ export const common = {
     confirm: 'Discard',
     keep: 'Keep editing',
   },
-  states: { loading: 'Loading', failed: 'That did not work' },
+  states: {
+    loading: 'Loading',
+    failed: 'That did not work',
+    outdated: 'The app may have been updated. Trying again reloads it.',
+  },
   offline: {
     title: "You're offline",
     updated: 'Last updated {{when}}',

@@ -20,7 +20,12 @@ export const common: Polish<typeof english> = {
     confirm: 'Odrzuć',
     keep: 'Edytuj dalej',
   },
-  states: { loading: 'Wczytywanie', failed: 'Nie udało się' },
+  states: {
+    loading: 'Wczytywanie',
+    failed: 'Nie udało się',
+    outdated:
+      'Aplikacja mogła zostać zaktualizowana. Ponowna próba wczyta ją od nowa.',
+  },
   offline: {
     title: 'Jesteś offline',
     updated: 'Ostatnia aktualizacja: {{when}}',
