@@ -13,11 +13,7 @@ import {
   staffMembers,
 } from '../../models';
 import { ownColumn, type StaffPlace } from '../access';
-import {
-  ITS_CLIENT,
-  ITS_SERVICE,
-  needsAttention,
-} from '../appointments/queries';
+import { ITS_CLIENT, needsAttention } from '../appointments/queries';
 import { BLOCKS_IN_RANGE, publicBlockFields } from '../blocks/queries';
 import { prepared } from '../prepared';
 import { asBytes, jsonList, jsonObject } from './json-rows';
@@ -41,11 +37,15 @@ const team = jsonList(
   TEAM,
 );
 
+// Read once. With a join, a small salon's plan reads every service for each booking.
+const serviceNames = sql`(select jsonb_object_agg(${services.id}, ${services.name})
+  from ${services} where ${services.salonId} = ${sql.placeholder('salonId')})`;
+
 const booked = jsonList(
   jsonObject(
     {
       clientName: clientProfiles.name,
-      serviceName: services.name,
+      serviceName: sql`${serviceNames} -> ${appointments.serviceId}::text`,
       needsAttention: sql`${needsAttention(sql.placeholder('now'))}::text`,
       priceMinor: appointments.priceMinor,
       version: appointments.version,
@@ -54,7 +54,6 @@ const booked = jsonList(
   ),
   sql`${appointments}
     join ${clientProfiles} on ${ITS_CLIENT}
-    join ${services} on ${ITS_SERVICE}
     where ${BOOKED_IN_RANGE}
     order by ${appointments.startAt}, ${appointments.id}`,
 );
