@@ -28,14 +28,13 @@ export function Card({ tone, style, onPress, ...props }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    gap: space.xs,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.surface,
-  },
-});
+export const cardFrame = {
+  paddingHorizontal: space.lg,
+  paddingVertical: space.md,
+  borderRadius: radius.md,
+  borderWidth: 1,
+  borderColor: colors.hairline,
+  backgroundColor: colors.surface,
+};
+
+const styles = StyleSheet.create({ card: { ...cardFrame, gap: space.xs } });

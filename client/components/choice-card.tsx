@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTone } from '@/theme/accent';
-import { colors, radius, size, space } from '@/theme/tokens';
+import { colors, size, space } from '@/theme/tokens';
+import { cardFrame } from './card';
 import { Icon } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
@@ -54,15 +55,10 @@ export function ChoiceCard({
 
 const styles = StyleSheet.create({
   card: {
+    ...cardFrame,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     minHeight: size.control,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.surface,
   },
 });

@@ -4,14 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
+import { ExportButton } from '@/components/export-button';
 import { Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useUser } from '@/hooks/use-account';
-import { useAttempt } from '@/hooks/use-attempt';
 import { shownPhone } from '@/i18n/shown-phone';
-import { sharing } from '@/services/sharing';
 import { useAppDispatch } from '@/store';
 import { accountsApi } from '@/store/api/accounts';
 import { signOut } from '@/store/session-actions';
@@ -30,24 +29,6 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
   );
 }
 
-function ExportButton() {
-  const { t } = useTranslation('account');
-  const [fetchData] = accountsApi.useExportMeMutation();
-  const [exportData, busy] = useAttempt(async () =>
-    sharing.sendJson('my-data.json', await fetchData().unwrap()),
-  );
-  return (
-    <Button
-      label={t('export')}
-      icon="download"
-      kind="outlined"
-      busy={busy}
-      needsConnection
-      onPress={exportData}
-    />
-  );
-}
-
 /** A tab for staff and clients. It is `pushed` for staff who have no salon, and so no tabs. */
 export function SettingsScreen({ pushed }: { pushed?: boolean }) {
   const { t } = useTranslation(['account', 'common']);
@@ -55,6 +36,7 @@ export function SettingsScreen({ pushed }: { pushed?: boolean }) {
   const navigation =
     useNavigation<NativeStackNavigationProp<{ Notifications: undefined }>>();
   const { displayName, email, phone } = useUser();
+  const [fetchData] = accountsApi.useExportMeMutation();
   const [sheet, setSheet] = useState<'profile' | 'delete'>();
   const closeSheet = () => setSheet(undefined);
 
@@ -79,7 +61,11 @@ export function SettingsScreen({ pushed }: { pushed?: boolean }) {
         <NotificationToggles />
       </Section>
       <Section title={t('account')}>
-        <ExportButton />
+        <ExportButton
+          label={t('export')}
+          fileName="my-data.json"
+          load={() => fetchData().unwrap()}
+        />
         <Button
           label={t('signOut')}
           icon="log-out"

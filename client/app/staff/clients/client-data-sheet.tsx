@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Consequences } from '@/components/consequences';
+import { ExportButton } from '@/components/export-button';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
 import { useAttempt } from '@/hooks/use-attempt';
-import { sharing } from '@/services/sharing';
 import { clientsApi } from '@/store/api/clients';
 
 interface Props {
@@ -26,12 +26,6 @@ export function ClientDataSheet({ client, onClose }: Props) {
   const [fetchRecord] = clientsApi.useExportClientMutation();
   const [eraseRecord] = clientsApi.useEraseClientMutation();
 
-  const [exportData, exporting] = useAttempt(async () =>
-    sharing.sendJson(
-      `client-${client.id.slice(0, 8)}.json`,
-      await fetchRecord(record).unwrap(),
-    ),
-  );
   const [erase, erasing] = useAttempt(async () => {
     await eraseRecord(record).unwrap();
     onClose();
@@ -78,13 +72,10 @@ export function ClientDataSheet({ client, onClose }: Props) {
   return (
     <Sheet title={t('data.title')} onClose={onClose}>
       <Text>{t('data.intro')}</Text>
-      <Button
+      <ExportButton
         label={t('data.export')}
-        icon="download"
-        kind="outlined"
-        busy={exporting}
-        needsConnection
-        onPress={exportData}
+        fileName={`client-${client.id.slice(0, 8)}.json`}
+        load={() => fetchRecord(record).unwrap()}
       />
       <Button
         label={t('data.erase')}

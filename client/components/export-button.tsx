@@ -1,0 +1,26 @@
+import { useAttempt } from '@/hooks/use-attempt';
+import { sharing } from '@/services/sharing';
+import { Button } from './button';
+
+interface Props {
+  label: string;
+  fileName: string;
+  load: () => Promise<unknown>;
+}
+
+/** Hands data over as JSON: to the share sheet on a phone, and as a download on the web. */
+export function ExportButton({ label, fileName, load }: Props) {
+  const [send, busy] = useAttempt(async () =>
+    sharing.sendJson(fileName, await load()),
+  );
+  return (
+    <Button
+      label={label}
+      icon="download"
+      kind="outlined"
+      busy={busy}
+      needsConnection
+      onPress={send}
+    />
+  );
+}
