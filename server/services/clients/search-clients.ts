@@ -55,7 +55,8 @@ const clientsQuery = (name: string, where: SQL | undefined, order: SQL) =>
           sql`(${searchName}, ${id}) > (${placeholder('name')}, ${placeholder('id')})`,
           sql`(${erasedAt} is null or ${placeholder('withErased')})`,
           sql`${searchText} like all(${placeholder('plain')}::text[])`,
-          sql`concat(${searchText}, ' ', ${email}) like all(${placeholder('mailLike')}::text[])`,
+          sql`(${placeholder('mailLike')}::text[] is null
+            or concat(${searchText}, ' ', ${email}) like all(${placeholder('mailLike')}::text[]))`,
           where,
         ),
       )
@@ -88,7 +89,7 @@ export async function searchClients(
     id,
     withErased: words.length === 0,
     plain: plain.map(holding),
-    mailLike: mailLike.map(holding),
+    mailLike: mailLike.length > 0 ? mailLike.map(holding) : null,
     lead: holding(lead),
     otherLead: otherLead ? holding(otherLead) : null,
     mailLead: mailLead ? holding(mailLead) : null,
