@@ -93,12 +93,14 @@ function everyPlace(staff, holds, one) {
   return Array.from(
     { length: QUARTERS + 1 },
     (_, quarter) => FIRST + quarter * SLOT_STEP,
-  ).flatMap((start) =>
-    STAFF_IDS.filter(
-      (staffId) =>
-        !checkSlot(schedule.barberDayAt(staffId, start), visit, start),
-    ).map((staffId) => ({ start, staffId })),
-  );
+  )
+    .filter((start) => start >= FIRST + HOUR)
+    .flatMap((start) =>
+      STAFF_IDS.filter(
+        (staffId) =>
+          !checkSlot(schedule.barberDayAt(staffId, start), visit, start),
+      ).map((staffId) => ({ start, staffId })),
+    );
 }
 
 test('proposals are free, keep clear of each other, and are the best that was left', () => {
@@ -144,4 +146,32 @@ test('proposals are free, keep clear of each other, and are the best that was le
     }),
     { numRuns: 200 },
   );
+});
+
+test('a new time leaves the client an hour, and their own time needs none', () => {
+  const [start, end] = [FIRST + 30 * MINUTE, FIRST + HOUR];
+  const one = {
+    id: 'one',
+    staffId: 'a',
+    serviceId: 'cut',
+    startAt: toIso(start),
+    endAt: toIso(end),
+    membershipExpiresAt: null,
+  };
+  const colleague = {
+    id: 'b',
+    active: true,
+    serviceIds: ['cut'],
+    workingHours: salon.openingHours,
+  };
+  const propose = (holds) =>
+    proposePlaces(
+      new Schedule({ salon, staff: [colleague], holds }),
+      [one],
+      WINDOW,
+    ).get('one').start;
+  expect(propose([])).toBe(start);
+  expect(
+    propose([{ id: 'other', kind: 'appointment', staffId: 'b', start, end }]),
+  ).toBe(FIRST + HOUR);
 });

@@ -1,6 +1,7 @@
 /** New places for bookings that a block, new hours or a leaver has stranded. */
-import { MINUTE, daysBetween } from '../time/dates';
+import { HOUR, MINUTE, daysBetween } from '../time/dates';
 import { dateAt } from '../time/zone';
+import { LIMITS } from './limits';
 import type { Schedule } from './schedule';
 import {
   checkAnyBarber,
@@ -38,7 +39,10 @@ const colleagueAtSameTime: Search = (schedule, visit, { start }) => {
   return staffId === undefined ? undefined : { start, staffId };
 };
 
-const nearestFreeTime: Search = (schedule, visit, wanted) => {
+const nearestFreeTime: Search = (schedule, { window, ...rest }, wanted) => {
+  // A client needs notice of a new time, above all of an earlier one.
+  const earliest = window.earliest + LIMITS.clientLeadHours * HOUR;
+  const visit = { ...rest, window: { ...window, earliest } };
   const wantedDate = dateAt(wanted.start, schedule.timeZone);
   const daysAway = (date: string) => Math.abs(daysBetween(wantedDate, date));
   const dates = datesInWindow(visit.window, schedule.timeZone);
