@@ -6,6 +6,8 @@ import { withSampleCalendar } from './support/sample';
 
 async function save(page, name, shows) {
   await page.getByText(shows).first().waitFor();
+  // The tab's badge fades in.
+  await page.waitForTimeout(300);
   await page.screenshot({ path: `docs/images/${name}.png` });
 }
 

@@ -18,6 +18,9 @@ interface Props extends TouchableProps {
 
 const LINE_HEIGHT = 14;
 const ICON_SIZE = 11;
+const LETTER_WIDTH = 6.5;
+/** What a card's borders and padding take of its width. */
+const EDGES = 10;
 /** Below this only a first name fits, and from the next the whole name does. */
 const NARROW = 64;
 const ROOMY = 150;
@@ -26,7 +29,7 @@ const ROOMY = 150;
 const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 } as const;
 
 function nameWithin(width: number, name: string) {
-  if (width < NARROW) return name.split(' ')[0];
+  if (width < NARROW) return name.replace(/ .*/, '');
   return width < ROOMY ? shortName(name) : name;
 }
 
@@ -59,7 +62,9 @@ export function BookingCard({
       {'\u2009'}
     </>
   );
-  const iconBelow = narrow && lines > 1;
+  const name = nameWithin(width, shownName(booking.clientName));
+  const nameFillsLine = name.length * LETTER_WIDTH + ICON_SIZE > width - EDGES;
+  const iconBelow = lines > 1 && nameFillsLine;
 
   return (
     <Touchable
@@ -74,7 +79,7 @@ export function BookingCard({
     >
       <Text {...oneLine} style={[look.name, narrow && styles.narrowText]}>
         {!iconBelow && icon}
-        {nameWithin(width, shownName(booking.clientName))}
+        {name}
       </Text>
       {lines > 2 && (
         <Text {...oneLine} style={detail}>
