@@ -1,3 +1,4 @@
+import { REQUESTS_PER_MINUTE } from '../server/http/guards';
 import { everyDay, joinAsClient, succeeds } from '../server/test/fixtures';
 import {
   at,
@@ -35,6 +36,27 @@ test('a change on one device shows on another, which keeps its place and its she
   await expect(card(page, 'Celina Client')).toHaveAccessibleName(/Confirmed/);
   await expect(sheet(page, 'Being Read')).toBeVisible();
   expect(await gridScroller(page).evaluate((grid) => grid.scrollTop)).toBe(300);
+});
+
+test('twenty devices can follow twenty changes a minute within the rate limit', async ({
+  page,
+  shop,
+  openAs,
+}) => {
+  await openAs(shop.owner);
+  await expect(page.getByTestId('grid')).toBeVisible();
+  let requests = 0;
+  page.on(
+    'request',
+    (sent) => (requests += Number(sent.url().includes('/api/'))),
+  );
+  for (let change = 0; change < 20; change++) {
+    const clock = `${13 + Math.floor(change / 4)}:${change % 4 < 2 ? '00' : '30'}`;
+    const staffId = change % 2 ? shop.a.id : shop.b.id;
+    await walkIn(shop, `Client ${change}`, at(clock), { staffId });
+    await expect(card(page, `Client ${change}`)).toBeAttached();
+  }
+  expect(20 * requests).toBeLessThan(REQUESTS_PER_MINUTE);
 });
 
 test('earlier opening hours leave the time in view where it was', async ({
