@@ -142,6 +142,23 @@ test('an erased client and a former barber have Polish names in Polish', async (
   await expect(button(page, /Cut · Były barber/)).toBeVisible();
 });
 
+test("an erased client's visit under way is cancelled under their Polish name", async ({
+  page,
+  shop,
+  openAs,
+}) => {
+  const { id } = await addClient(shop);
+  await book(shop.owner, shop, '2027-02-01T09:00:00Z', { clientProfileId: id });
+  await succeeds(
+    shop.owner.api.delete(`/salons/${shop.salon.id}/clients/${id}`),
+  );
+  await succeeds(shop.owner.api.patch('/me', { locale: 'pl' }));
+  await openAs(shop.owner, '/calendar');
+  await button(page, /^Usunięty klient, Cut/).click();
+  await button(page, 'Odwołaj').click();
+  await expect(page.getByText(/^Usunięty klient · Cut/)).toBeVisible();
+});
+
 test('phones are grouped after their country code', async ({
   page,
   shop,

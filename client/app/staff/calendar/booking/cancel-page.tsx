@@ -10,6 +10,7 @@ import { FormField } from '@/components/text-field';
 import { useSalon } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useFormat } from '@/hooks/use-format';
+import { shownName } from '@/i18n/shown-name';
 import type { PageProps } from './page-props';
 
 const COMMON_REASONS = [
@@ -58,7 +59,7 @@ export function CancelPage({
       }
     >
       <Text>
-        {booking.clientName} · {booking.serviceName} ·{' '}
+        {shownName(booking.clientName)} · {booking.serviceName} ·{' '}
         {format.moment(booking.startAt)}
       </Text>
       <ChipGroup label={t('cancel.common')}>

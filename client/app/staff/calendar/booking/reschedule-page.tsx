@@ -8,6 +8,7 @@ import { SlotPicker } from '@/components/slot-picker';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
+import { shownName } from '@/i18n/shown-name';
 import { BarberChips } from '../barber-chips';
 import { useTeam } from '../data/use-team';
 import type { PageProps } from './page-props';
@@ -75,7 +76,7 @@ export function ReschedulePage({
       }
     >
       <Text>
-        {booking.clientName} · {booking.serviceName} ·{' '}
+        {shownName(booking.clientName)} · {booking.serviceName} ·{' '}
         {t('withBarber', {
           when: format.moment(booking.startAt),
           barber: nameOf(booking.staffId),

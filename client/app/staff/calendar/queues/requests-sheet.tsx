@@ -4,6 +4,7 @@ import { Button } from '@/components/button';
 import { Tag } from '@/components/tag';
 import { useSalon } from '@/hooks/use-account';
 import { useNow } from '@/hooks/use-now';
+import { shownName } from '@/i18n/shown-name';
 import { calendarApi } from '@/store/api/calendar';
 import { QueueRow } from './queue-row';
 import { QueueSheet } from './queue-sheet';
@@ -55,7 +56,7 @@ export function RequestsSheet({ onOpen, onClose }: QueueSheetProps) {
       buttons={
         <Button
           label={t('actions.confirm')}
-          aria-label={`${t('actions.confirm')}: ${booking.clientName}`}
+          aria-label={`${t('actions.confirm')}: ${shownName(booking.clientName)}`}
           kind="tinted"
           compact
           needsConnection

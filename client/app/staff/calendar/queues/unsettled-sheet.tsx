@@ -5,6 +5,7 @@ import { Button } from '@/components/button';
 import { RoundButton } from '@/components/round-button';
 import { useSalon } from '@/hooks/use-account';
 import { useOnline } from '@/hooks/use-online';
+import { shownName } from '@/i18n/shown-name';
 import { calendarApi } from '@/store/api/calendar';
 import { QueueRow } from './queue-row';
 import { QueueSheet } from './queue-sheet';
@@ -47,13 +48,13 @@ export function UnsettledSheet({ onOpen, onClose }: QueueSheetProps) {
             <RoundButton
               icon="user-x"
               tone="neutral"
-              label={`${t('actions.noShow')}: ${booking.clientName}`}
+              label={`${t('actions.noShow')}: ${shownName(booking.clientName)}`}
               disabled={disabled}
               onPress={() => queue.actOn(booking, { action: 'no-show' })}
             />
             <RoundButton
               icon="check"
-              label={`${t('actions.complete')}: ${booking.clientName}`}
+              label={`${t('actions.complete')}: ${shownName(booking.clientName)}`}
               disabled={disabled}
               onPress={() => queue.actOn(booking, { action: 'complete' })}
             />

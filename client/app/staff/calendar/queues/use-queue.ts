@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/toast';
 import { useLocale } from '@/i18n';
+import { shownName } from '@/i18n/shown-name';
 import { asApiError } from '@/services/http';
 import { useAppDispatch } from '@/store';
 import { itemsOf } from '@/store/api/base';
@@ -69,7 +70,10 @@ export function useQueue(
     async actOn(booking: ListedAppointment, change: AppointmentChange) {
       const { error } = await whileBusy([booking.id], act(booking, change));
       setProblem(
-        error && { message: booking.clientName, detail: error.message },
+        error && {
+          message: shownName(booking.clientName),
+          detail: error.message,
+        },
       );
     },
 
@@ -96,7 +100,7 @@ export function useQueue(
       const { skipped } = result;
       const lines = skipped.map(
         ({ id, code }) =>
-          `${batch.find((booking) => booking.id === id)?.clientName}: ${errorMessage(code, locale)}`,
+          `${shownName(batch.find((booking) => booking.id === id)?.clientName ?? '')}: ${errorMessage(code, locale)}`,
       );
       setProblem(
         lines.length > 0
