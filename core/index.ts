@@ -19,6 +19,7 @@ export type * from './api/views';
 export * from './input/money';
 export * from './messages';
 export * from './rules/appointment';
+export * from './rules/erased-names';
 export * from './rules/hours';
 export * from './rules/limits';
 export * from './rules/membership';

@@ -10,7 +10,7 @@ import { QueryState } from './query-state';
 import { Text } from './text';
 import { TimeChoices } from './time-choices';
 
-export interface Slot {
+interface Slot {
   startAt: string;
   staffIds: string[];
 }

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionClosed } from './session';
 
 /** One account's choices on this device. */
-export interface Preferences {
+interface Preferences {
   salonId: string | null;
   hiddenStaffIds: string[];
   /** The last membership paid for by card, which is "Processing" until the server confirms it. */

@@ -26,9 +26,16 @@ export const datesBetween = (from: string, to: string) =>
   );
 
 /** 1 is Monday and 7 is Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 export const weekdayOf = (date: string) => new Date(date).getUTCDay() || 7;
 
 export const mondayOf = (date: string) => shiftDate(date, 1 - weekdayOf(date));
+
+export const sundayOf = (date: string) => shiftDate(date, 7 - weekdayOf(date));
+
+export const weekOf = (date: string) =>
+  datesBetween(mondayOf(date), sundayOf(date));
 
 /** `"09:30"` is 570, and `"24:00"` is 1440. */
 export const minuteOfClock = (clock: string) =>

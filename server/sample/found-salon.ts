@@ -14,6 +14,7 @@ import {
 import { nameColumns } from '../services/clients/client-record';
 import type { SalonChange } from '../services/salon-change';
 import { newInviteCode } from '../services/salons/invite-code';
+import { searchTextOf } from '../services/salons/salon-record';
 import { DISTINCT_NAMES, MENU, NOTES, clientName } from './content';
 import { insertMany } from './insert-many';
 import { cycle } from './random';
@@ -43,7 +44,7 @@ export async function foundSalon(tx: Db, now: number, blueprint: Blueprint) {
       .values({
         name,
         city,
-        searchText: foldForSearch(`${name} ${city}`),
+        searchText: searchTextOf({ name, city }),
         timeZone: 'Europe/Warsaw',
         inviteCode: newInviteCode(),
         openingHours,

@@ -1,5 +1,11 @@
 /** Years of a busy salon. */
-import { LIMITS, dateAt, datesBetween, shiftDate } from '@barbershop/core';
+import {
+  LIMITS,
+  WEEKDAYS,
+  dateAt,
+  datesBetween,
+  shiftDate,
+} from '@barbershop/core';
 import type { Db } from '../context';
 import { bookInBulk } from './bulk';
 import { hours } from './content';
@@ -32,8 +38,6 @@ export const LARGE: SampleSize = {
   clients: 5000,
 };
 
-const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
-
 export async function loadLargeSample(tx: Db, now: number, size = LARGE) {
   const { branch, perDay } = size;
   const random = new Random(2027 + (branch ?? 0));
@@ -41,13 +45,13 @@ export async function loadLargeSample(tx: Db, now: number, size = LARGE) {
   const shop = await foundSalon(tx, now, {
     name: branch === undefined ? 'Large Sample Barbershop' : `Branch ${branch}`,
     branch,
-    openingHours: hours(EVERY_DAY, '08:00', '20:00'),
+    openingHours: hours(WEEKDAYS, '08:00', '20:00'),
     team: BARBERS.slice(0, size.barbers).map((name, index) => ({
       name,
       workingHours:
         index % 2 === 0
-          ? hours(EVERY_DAY, '08:00', '18:00')
-          : hours(EVERY_DAY, '10:00', '20:00'),
+          ? hours(WEEKDAYS, '08:00', '18:00')
+          : hours(WEEKDAYS, '10:00', '20:00'),
     })),
     clients: size.clients,
     accountEvery: 10,

@@ -116,9 +116,6 @@ export const calendar = {
       returned: 'This visit was given back',
     },
     firstVisit: 'First visit',
-    noShows_one: '{{count}} no-show',
-    noShows_other: '{{count}} no-shows',
-    lastVisit: 'Last: {{date}}, {{service}} with {{barber}}',
     openClient: 'Open the client card',
   },
   history: {

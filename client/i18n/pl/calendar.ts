@@ -120,11 +120,6 @@ export const calendar: Polish<typeof english> = {
       returned: 'Ta wizyta została zwrócona',
     },
     firstVisit: 'Pierwsza wizyta',
-    noShows_one: '{{count}} nieobecność',
-    noShows_few: '{{count}} nieobecności',
-    noShows_many: '{{count}} nieobecności',
-    noShows_other: '{{count}} nieobecności',
-    lastVisit: 'Ostatnio: {{date}}, {{service}}, {{barber}}',
     openClient: 'Otwórz kartę klienta',
   },
   history: {

@@ -53,7 +53,7 @@ export async function baseQuery(
 }
 
 /** What a write can put out of date. Each query names one. */
-export const TAGS = [
+const TAGS = [
   'Me',
   'Salon',
   'Bookings',

@@ -1,8 +1,9 @@
-import { and, eq, type Column, type Placeholder } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { Refusal, found } from '../../errors';
 import { appointments } from '../../models';
 import { ownColumn, type Place, type StaffPlace } from '../access';
+import { ofSalon } from '../of-salon';
 
 /** The column that a request is about: undefined for all of them. */
 export function columnFor(place: Place, asked?: string): string | undefined {
@@ -29,12 +30,6 @@ export function checkReach(
 export function refuseIf(code: Refusal['code'] | null): void {
   if (code) throw new Refusal(code);
 }
-
-export const ofSalon = (
-  table: { id: Column; salonId: Column },
-  salonId: string | Placeholder,
-  id: string | Placeholder,
-) => and(eq(table.id, id), eq(table.salonId, salonId));
 
 export async function findBooking(db: Db, place: Place, id: string) {
   const booking = found(

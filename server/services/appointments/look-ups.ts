@@ -9,9 +9,9 @@ import {
   services,
 } from '../../models';
 import { placeIn, type Caller } from '../access';
+import { ofSalon } from '../of-salon';
 import { prepared } from '../prepared';
 import type { SalonChange } from '../salon-change';
-import { ofSalon } from './access';
 
 export type ServiceRow = typeof services.$inferSelect;
 

@@ -9,7 +9,7 @@ import type { Context } from '../../context';
 import { Refusal, found, invalidField } from '../../errors';
 import { blocks, staffMembers } from '../../models';
 import type { StaffPlace } from '../access';
-import { ofSalon } from '../appointments/access';
+import { ofSalon } from '../of-salon';
 import { earlierResult, fingerprintOf, insertedOnce } from '../request-key';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 import { flagStranded } from '../stranded/flag-stranded';

@@ -10,12 +10,13 @@ import {
   type Visit,
   type VisitQuery,
 } from '@barbershop/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found } from '../../errors';
 import { memberships, salons, services } from '../../models';
 import { asStaff, type Place } from '../access';
 import { columnFor, findBooking } from '../appointments/access';
+import { ofSalon } from '../of-salon';
 import { prepared } from '../prepared';
 import { datesOf, loadSchedule } from './load-schedule';
 import { SALON_HOURS } from './read-salon';
@@ -57,9 +58,10 @@ const offerQuery = prepared((db) =>
     .from(services)
     .innerJoin(salons, eq(salons.id, services.salonId))
     .where(
-      and(
-        eq(services.id, sql.placeholder('serviceId')),
-        eq(services.salonId, sql.placeholder('salonId')),
+      ofSalon(
+        services,
+        sql.placeholder('salonId'),
+        sql.placeholder('serviceId'),
       ),
     )
     .prepare('offer'),

@@ -4,10 +4,11 @@ import {
   type Service,
   type ServiceInput,
 } from '@barbershop/core';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { found } from '../../errors';
 import { services, staffMembers } from '../../models';
+import { ofSalon } from '../of-salon';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { requireOwnIds, requireRoom } from '../salons/guards';
 
@@ -61,7 +62,7 @@ export function updateService(
         .update(services)
         // `salonId` keeps the statement valid when the input is empty.
         .set({ ...input, salonId })
-        .where(and(eq(services.id, itemId), eq(services.salonId, salonId)))
+        .where(ofSalon(services, salonId, itemId))
         .returning(),
     );
     if (staffIds) {

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { found, invalidField } from '../../errors';
 import { clientProfiles } from '../../models';
-import { ofSalon } from '../appointments/access';
+import { ofSalon } from '../of-salon';
 
 export type ClientRow = typeof clientProfiles.$inferSelect;
 

@@ -1,11 +1,12 @@
 /** The steps that a card purchase and a desk sale share. */
 import { randomUUID } from 'node:crypto';
 import { membershipExpiry, toIso } from '@barbershop/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { found, Refusal } from '../../errors';
 import { clientProfiles, memberships, payments, plans } from '../../models';
 import type { MembershipRow, PaymentRow } from '../membership-record';
+import { ofSalon } from '../of-salon';
 import { findPlan } from '../plans/find-plan';
 import { insertedOnce } from '../request-key';
 import type { SalonChange } from '../salon-change';
@@ -61,9 +62,7 @@ export async function hasClient({ tx, salon }: SalonChange, id: string) {
   const [client] = await tx
     .select({ erasedAt: clientProfiles.erasedAt })
     .from(clientProfiles)
-    .where(
-      and(eq(clientProfiles.id, id), eq(clientProfiles.salonId, salon.id)),
-    );
+    .where(ofSalon(clientProfiles, salon.id, id));
   return client?.erasedAt === null;
 }
 

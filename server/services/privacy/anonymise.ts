@@ -1,4 +1,4 @@
-import { toIso } from '@barbershop/core';
+import { DELETED_CLIENT, FORMER_BARBER, toIso } from '@barbershop/core';
 import {
   and,
   eq,
@@ -18,9 +18,6 @@ import {
 } from '../../models';
 import { nameColumns } from '../clients/client-record';
 import type { SalonChange } from '../salon-change';
-
-const DELETED_CLIENT = 'Deleted client';
-const FORMER_BARBER = 'Former barber';
 
 /** Anonymises the salon's clients that match, or all of them. Their payments stay. */
 export async function anonymiseClients(

@@ -1,6 +1,10 @@
 import type { JoinedSalon } from '@barbershop/core';
+import { foldForSearch } from '@barbershop/core/search';
 import type { Place } from '../access';
 import type { SalonRow } from '../salon-change';
+
+export const searchTextOf = ({ name, city }: Pick<SalonRow, 'name' | 'city'>) =>
+  foldForSearch(`${name} ${city}`);
 
 export function toJoinedSalon(row: SalonRow, place: Place): JoinedSalon {
   const { searchText, revision, isSample, ...salon } = row;

@@ -1,5 +1,6 @@
 import {
   LIMITS,
+  WEEKDAYS,
   minutesOn,
   toIso,
   type HoursRange,
@@ -7,7 +8,6 @@ import {
   type SalonInput,
 } from '@barbershop/core';
 import { isCountry } from '@barbershop/core/phone';
-import { foldForSearch } from '@barbershop/core/search';
 import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Context, Db } from '../../context';
@@ -18,10 +18,7 @@ import { lockUser } from '../account/transaction';
 import { changeSalon, type SalonChange, type SalonRow } from '../salon-change';
 import { flagStranded } from '../stranded/flag-stranded';
 import { newInviteCode } from './invite-code';
-import { toJoinedSalon } from './salon-record';
-
-const searchTextOf = ({ name, city }: Pick<SalonRow, 'name' | 'city'>) =>
-  foldForSearch(`${name} ${city}`);
+import { searchTextOf, toJoinedSalon } from './salon-record';
 
 function checkCountry({ country }: Partial<SalonInput>) {
   if (country && !isCountry(country)) {
@@ -119,8 +116,8 @@ async function requireNoSales({ tx, salon }: SalonChange) {
   if (sales > 0) throw new Refusal('currency_locked');
 }
 
-const weekOf = (hours: HoursRange[]) =>
-  [1, 2, 3, 4, 5, 6, 7].map((weekday) => minutesOn(hours, weekday));
+const minutesByDay = (hours: HoursRange[]) =>
+  WEEKDAYS.map((weekday) => minutesOn(hours, weekday));
 
 /** An owner who has not set hours of their own works whenever the salon is open. */
 async function carryOwnerHours(
@@ -130,7 +127,9 @@ async function carryOwnerHours(
 ) {
   const isOwner = eq(staffMembers.id, staffId);
   const owner = found(await tx.select().from(staffMembers).where(isOwner));
-  if (isEqual(weekOf(owner.workingHours), weekOf(salon.openingHours))) {
+  if (
+    isEqual(minutesByDay(owner.workingHours), minutesByDay(salon.openingHours))
+  ) {
     await tx.update(staffMembers).set({ workingHours }).where(isOwner);
   }
 }

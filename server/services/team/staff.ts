@@ -11,6 +11,7 @@ import { Refusal, found, invalidField } from '../../errors';
 import { services, staffMembers } from '../../models';
 import type { Caller, Place } from '../access';
 import { countAttempt } from '../auth/rate-limits';
+import { ofSalon } from '../of-salon';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { requireOwnIds, requireRoom } from '../salons/guards';
 import { flagStranded } from '../stranded/flag-stranded';
@@ -68,10 +69,7 @@ export async function updateStaff(
   { salonId, itemId }: { salonId: string; itemId: string },
   input: Partial<StaffInput>,
 ): Promise<StaffMember> {
-  const isMember = and(
-    eq(staffMembers.id, itemId),
-    eq(staffMembers.salonId, salonId),
-  );
+  const isMember = ofSalon(staffMembers, salonId, itemId);
   const member = await changeSalon(context, salonId, async (change) => {
     const { tx } = change;
     const before = found(await tx.select().from(staffMembers).where(isMember));

@@ -1,4 +1,4 @@
-import { datesBetween, mondayOf, shiftDate } from '@barbershop/core';
+import { mondayOf, shiftDate, weekOf } from '@barbershop/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -45,10 +45,7 @@ export function CalendarScreen() {
   const calendar = query.currentData ?? query.data;
 
   const monday = mondayOf(date);
-  const week = useMemo(
-    () => datesBetween(monday, shiftDate(monday, 6)),
-    [monday],
-  );
+  const week = useMemo(() => weekOf(monday), [monday]);
   const day = useMemo(() => [date], [date]);
   const team = useMemo(() => (calendar ? barbersIn(calendar) : []), [calendar]);
   const isTeam = team.length > 1;

@@ -17,7 +17,7 @@ export function Contacts({ client }: { client: ClientCard }) {
   const { visits, noShows, lastVisit } = client;
   const record = [
     visits > 0 ? t('common:visits', { count: visits }) : t('card.noVisits'),
-    ...(noShows > 0 ? [t('card.noShows', { count: noShows })] : []),
+    ...(noShows > 0 ? [t('common:noShows', { count: noShows })] : []),
   ];
   return (
     <Card>
@@ -26,7 +26,7 @@ export function Contacts({ client }: { client: ClientCard }) {
           <Text variant="name">{record.join(' · ')}</Text>
           {lastVisit && (
             <Text variant="caption">
-              {t('card.lastVisit', {
+              {t('common:lastVisit', {
                 date: format.shortDate(lastVisit.startAt),
                 service: lastVisit.serviceName,
                 barber: shownName(lastVisit.staffName),

@@ -102,7 +102,7 @@ export function useTrackRecord() {
       visits > 0
         ? t('common:visits', { count: visits })
         : t('detail.firstVisit'),
-      noShows > 0 && t('detail.noShows', { count: noShows }),
+      noShows > 0 && t('common:noShows', { count: noShows }),
     ]
       .filter(Boolean)
       .join(' · ');
@@ -115,7 +115,7 @@ export function ClientSummary({
   detail: AppointmentDetail;
   onOpenCard: () => void;
 }) {
-  const { t } = useTranslation('calendar');
+  const { t } = useTranslation(['calendar', 'common']);
   const format = useFormat(useSalon());
   const trackRecord = useTrackRecord();
   const { lastVisit } = client;
@@ -134,7 +134,7 @@ export function ClientSummary({
           </Text>
           {lastVisit && (
             <Text variant="caption">
-              {t('detail.lastVisit', {
+              {t('common:lastVisit', {
                 date: format.shortDate(lastVisit.startAt),
                 service: lastVisit.serviceName,
                 barber: shownName(lastVisit.staffName),

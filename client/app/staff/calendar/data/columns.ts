@@ -2,6 +2,7 @@
 import {
   MINUTE,
   MINUTES_PER_DAY,
+  WEEKDAYS,
   minuteAt,
   minutesOn,
   rangeOf,
@@ -109,9 +110,7 @@ const USUAL_DAY = { start: 9 * 60, end: 18 * 60 };
 /** The same on every day of the week, so that changing the day keeps the scroll position. */
 export function hoursShown(salon: Salon, columns: Column[]): Range {
   const ranges = [
-    ...[1, 2, 3, 4, 5, 6, 7].flatMap((weekday) =>
-      minutesOn(salon.openingHours, weekday),
-    ),
+    ...WEEKDAYS.flatMap((weekday) => minutesOn(salon.openingHours, weekday)),
     ...columns.flatMap((column) => column.bookings),
   ];
   if (ranges.length === 0) ranges.push(USUAL_DAY);

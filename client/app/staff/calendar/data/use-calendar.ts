@@ -3,7 +3,7 @@ import {
   holdOf,
   isOpen,
   mondayOf,
-  shiftDate,
+  sundayOf,
   type Calendar,
   type Salon,
 } from '@barbershop/core';
@@ -13,11 +13,10 @@ import { calendarApi } from '@/store/api/calendar';
 
 /** Fetches the week around `date`, and keeps it current for as long as it is in use. */
 export function useCalendarWeek(date: string) {
-  const from = mondayOf(date);
   return calendarApi.useGetCalendarQuery(
     {
       salonId: useSalon().id,
-      query: { from, to: shiftDate(from, 6) },
+      query: { from: mondayOf(date), to: sundayOf(date) },
     },
     // Without `isFetching`, a reload that changes nothing draws nothing.
     {

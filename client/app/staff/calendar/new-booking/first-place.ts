@@ -3,9 +3,8 @@ import {
   floorToStep,
   freeStarts,
   instantAt,
-  mondayOf,
-  shiftDate,
   staffWindow,
+  sundayOf,
   type Place,
   type Schedule,
   type Service,
@@ -25,7 +24,7 @@ export function firstPlace(
   now: number,
 ): Place {
   const window = staffWindow(now);
-  for (const day of datesBetween(date, shiftDate(mondayOf(date), 6))) {
+  for (const day of datesBetween(date, sundayOf(date))) {
     const places = staffIds.flatMap((staffId) => {
       const barberDay = schedule
         .on(day)

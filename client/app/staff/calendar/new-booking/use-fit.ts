@@ -2,14 +2,12 @@ import {
   MINUTE,
   checkSlot,
   dateAt,
-  datesBetween,
   distinctTimes,
-  mondayOf,
   nearestPlaces,
-  shiftDate,
   staffWindow,
   subtractRanges,
   walkInWindow,
+  weekOf,
   type Place,
   type Service,
 } from '@barbershop/core';
@@ -48,12 +46,11 @@ export function useFit({ start, staffId }: Place) {
     /** The nearest free times, each with the best barber for it. */
     alternativesFor({ id, durationMin }: Service): Place[] {
       if (!schedule) return [];
-      const week = datesBetween(mondayOf(date), shiftDate(mondayOf(date), 6));
       const places = nearestPlaces(
         schedule,
         { serviceId: id, durationMin, window: staffWindow(now) },
         { start, staffId },
-        week,
+        weekOf(date),
       );
       return distinctTimes(places).slice(0, ALTERNATIVES);
     },

@@ -1,4 +1,9 @@
-import { field, fieldMessages, type HoursRange } from '@barbershop/core';
+import {
+  WEEKDAYS,
+  field,
+  fieldMessages,
+  type HoursRange,
+} from '@barbershop/core';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +16,6 @@ import { useLocale } from '@/i18n';
 import { styles } from './hours-styles';
 import { ShiftRow } from './shift-row';
 import {
-  WEEKDAYS,
   copyToAllDays,
   nextShift,
   openDay,

@@ -1,6 +1,7 @@
 import {
   LIMITS,
   MINUTES_PER_DAY,
+  WEEKDAYS,
   clockOfMinute,
   formatDate,
   minuteOfClock,
@@ -8,8 +9,6 @@ import {
   type HoursRange,
   type Locale,
 } from '@barbershop/core';
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 const USUAL_DAY = { open: '09:00', close: '18:00' };
 const SHIFTS_PER_DAY = LIMITS.hoursRanges / WEEKDAYS.length;
