@@ -6,6 +6,7 @@ import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
+import { shownName } from '@/i18n/shown-name';
 import { colors, tones } from '@/theme/tokens';
 import { useTeam } from '../data/use-team';
 import { QueueRow } from './queue-row';
@@ -59,7 +60,7 @@ export function StrandedRow({
   const button = (label: string, onPress: () => void) => (
     <Button
       label={label}
-      aria-label={`${label}: ${booking.clientName}`}
+      aria-label={`${label}: ${shownName(booking.clientName)}`}
       kind="outlined"
       compact
       onPress={onPress}
