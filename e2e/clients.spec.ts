@@ -6,7 +6,7 @@ import {
   succeeds,
 } from '../server/test/fixtures';
 import { button, input, openTab, sheet, shown } from './support/locators';
-import { expect, expectAccessible, test } from './support/test';
+import { NOW, expect, expectAccessible, test } from './support/test';
 
 test('the list loads more on scrolling, and finds names without accents and phones', async ({
   page,
@@ -123,16 +123,21 @@ test('only the owner exports and erases a record', async ({
   await expect(button(page, 'Book')).toHaveCount(0);
 });
 
+async function bookAndErase(shop, startAt) {
+  const { id } = await addClient(shop);
+  await book(shop.owner, shop, startAt, { clientProfileId: id });
+  await succeeds(
+    shop.owner.api.delete(`/salons/${shop.salon.id}/clients/${id}`),
+  );
+  return id;
+}
+
 test('an erased client and a former barber have Polish names in Polish', async ({
   page,
   shop,
   openAs,
 }) => {
-  const { id } = await addClient(shop);
-  await book(shop.owner, shop, '2027-02-09T09:00:00Z', { clientProfileId: id });
-  await succeeds(
-    shop.owner.api.delete(`/salons/${shop.salon.id}/clients/${id}`),
-  );
+  const id = await bookAndErase(shop, '2027-02-09T09:00:00Z');
   await succeeds(shop.a.account.api.delete('/me'));
   await succeeds(shop.owner.api.patch('/me', { locale: 'pl' }));
   await openAs(shop.owner, `/clients/${id}`);
@@ -142,16 +147,12 @@ test('an erased client and a former barber have Polish names in Polish', async (
   await expect(button(page, /Cut · Były barber/)).toBeVisible();
 });
 
-test("an erased client's visit under way is cancelled under their Polish name", async ({
+test('the cancel page names an erased client in Polish', async ({
   page,
   shop,
   openAs,
 }) => {
-  const { id } = await addClient(shop);
-  await book(shop.owner, shop, '2027-02-01T09:00:00Z', { clientProfileId: id });
-  await succeeds(
-    shop.owner.api.delete(`/salons/${shop.salon.id}/clients/${id}`),
-  );
+  await bookAndErase(shop, NOW);
   await succeeds(shop.owner.api.patch('/me', { locale: 'pl' }));
   await openAs(shop.owner, '/calendar');
   await button(page, /^Usunięty klient, Cut/).click();

@@ -5,7 +5,7 @@ import { startServerProcess } from '../../server/test/launch';
 import { DESK, seedSession } from './browser';
 
 /** Monday, 10:00 in the salon. */
-const NOW = '2027-02-01T09:00:00.000Z';
+export const NOW = '2027-02-01T09:00:00.000Z';
 
 /** Each worker has a stand-in of its own; each test makes its own people and salon in it. */
 export const test = base.extend({

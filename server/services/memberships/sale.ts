@@ -4,9 +4,9 @@ import { membershipExpiry, toIso } from '@barbershop/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { found, Refusal } from '../../errors';
-import { clientProfiles, memberships, payments, plans } from '../../models';
+import { memberships, payments, plans } from '../../models';
+import { findStanding } from '../appointments/look-ups';
 import type { MembershipRow, PaymentRow } from '../membership-record';
-import { ofSalon } from '../of-salon';
 import { findPlan } from '../plans/find-plan';
 import { insertedOnce } from '../request-key';
 import type { SalonChange } from '../salon-change';
@@ -58,13 +58,8 @@ export async function planOnSale(change: SalonChange, request: SaleRequest) {
 }
 
 /** An erased client does not count. */
-export async function hasClient({ tx, salon }: SalonChange, id: string) {
-  const [client] = await tx
-    .select({ erasedAt: clientProfiles.erasedAt })
-    .from(clientProfiles)
-    .where(ofSalon(clientProfiles, salon.id, id));
-  return client?.erasedAt === null;
-}
+export const hasClient = async (change: SalonChange, id: string) =>
+  (await findStanding(change, id)).erasedAt === null;
 
 /** Records an unpaid membership on the plan's present terms, and its payment. */
 export async function openSale(

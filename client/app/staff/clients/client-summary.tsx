@@ -3,18 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { CallButton } from '@/components/call-button';
 import { Card } from '@/components/card';
 import { IconLine } from '@/components/icon-line';
+import { LastVisit } from '@/components/last-visit';
 import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
-import { useSalon } from '@/hooks/use-account';
-import { useFormat } from '@/hooks/use-format';
-import { shownName } from '@/i18n/shown-name';
 import { shownPhone } from '@/i18n/shown-phone';
 import { colors } from '@/theme/tokens';
 
 export function Contacts({ client }: { client: ClientCard }) {
   const { t } = useTranslation(['clients', 'common']);
-  const format = useFormat(useSalon());
-  const { visits, noShows, lastVisit } = client;
+  const { visits, noShows } = client;
   const record = [
     visits > 0 ? t('common:visits', { count: visits }) : t('card.noVisits'),
     ...(noShows > 0 ? [t('common:noShows', { count: noShows })] : []),
@@ -24,15 +21,7 @@ export function Contacts({ client }: { client: ClientCard }) {
       <Row>
         <Stack gap="none" grow>
           <Text variant="name">{record.join(' · ')}</Text>
-          {lastVisit && (
-            <Text variant="caption">
-              {t('common:lastVisit', {
-                date: format.shortDate(lastVisit.startAt),
-                service: lastVisit.serviceName,
-                barber: shownName(lastVisit.staffName),
-              })}
-            </Text>
-          )}
+          <LastVisit visit={client.lastVisit} />
         </Stack>
         <CallButton name={client.name} phone={client.phone} />
       </Row>

@@ -8,12 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { CallButton } from '@/components/call-button';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
+import { LastVisit } from '@/components/last-visit';
 import { Row, Stack } from '@/components/layout';
 import { RoundButton } from '@/components/round-button';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
-import { shownName } from '@/i18n/shown-name';
 import { shownPhone } from '@/i18n/shown-phone';
 import { colors, tones } from '@/theme/tokens';
 import { useTeam } from '../data/use-team';
@@ -115,10 +115,8 @@ export function ClientSummary({
   detail: AppointmentDetail;
   onOpenCard: () => void;
 }) {
-  const { t } = useTranslation(['calendar', 'common']);
-  const format = useFormat(useSalon());
+  const { t } = useTranslation('calendar');
   const trackRecord = useTrackRecord();
-  const { lastVisit } = client;
   const contact = [
     shownPhone(client.phone),
     client.userId === null && t('untold.noAccount'),
@@ -132,15 +130,7 @@ export function ClientSummary({
           <Text variant="label">
             {trackRecord(client.visits, client.noShows)}
           </Text>
-          {lastVisit && (
-            <Text variant="caption">
-              {t('common:lastVisit', {
-                date: format.shortDate(lastVisit.startAt),
-                service: lastVisit.serviceName,
-                barber: shownName(lastVisit.staffName),
-              })}
-            </Text>
-          )}
+          <LastVisit visit={client.lastVisit} />
           {contact ? <Text variant="caption">{contact}</Text> : null}
         </Stack>
         <CallButton name={client.name} phone={client.phone} />
