@@ -1,14 +1,17 @@
 import { errorMessage } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
+import type { Write } from '@/hooks/use-write';
 import { useLocale } from '@/i18n';
 import { Button } from './button';
 import { Notice } from './notice';
 import { Sheet, type SheetProps } from './sheet';
+import { WriteNotice } from './write-notice';
 
 /** What these parts read of a `useApiForm` form. */
 interface FormStatus {
   formError: string | undefined;
-  formState: { isDirty: boolean; isSubmitting: boolean; errors: object };
+  formState: { isDirty: boolean; errors: object };
+  write: Write;
 }
 
 interface SubmitProps {
@@ -22,7 +25,7 @@ interface SubmitProps {
 export function SubmitButton({ form, submitLabel, onSubmit }: SubmitProps) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { errors, isSubmitting } = form.formState;
+  const { errors } = form.formState;
   // A text field in error takes the focus, but a row of a list may be out of view.
   const hasBadRow = Object.values(errors).some(Array.isArray);
   return (
@@ -30,9 +33,10 @@ export function SubmitButton({ form, submitLabel, onSubmit }: SubmitProps) {
       <Notice
         message={hasBadRow ? errorMessage('invalid', locale) : form.formError}
       />
+      {form.write.unknown && <WriteNotice write={form.write} />}
       <Button
         label={submitLabel ?? t('actions.save')}
-        busy={isSubmitting}
+        busy={form.write.busy}
         needsConnection
         onPress={onSubmit}
       />

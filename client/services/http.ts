@@ -15,7 +15,10 @@ export const http = create({ baseURL: serverAddress, timeout: TIMEOUT_MS });
 
 /** A refusal by the server, or `offline` when it could not be reached. */
 export interface ApiError extends Omit<ErrorBody['error'], 'code'> {
-  code: ErrorBody['error']['code'] | 'offline';
+  code: ErrorBody['error']['code'] | 'offline' | 'still_saving';
+  current?: Record<string, unknown>;
+  /** A write that is safe to send again, and that may have taken effect all the same. */
+  mayBeSaved?: boolean;
 }
 
 export const offlineError = (): ApiError => ({
@@ -36,13 +39,17 @@ export function asApiError(failure: unknown): ApiError {
   return { code: 'internal', message: i18n.t('states.failed') };
 }
 
+/** The most precise words that a refusal has. */
+export const reasonOf = ({ fields = {}, message }: ApiError) =>
+  Object.values(fields)[0] ?? message;
+
 /** What to show for a query's or a mutation's `error`, if it has one. */
 export const errorText = (failure: unknown) =>
   failure ? asApiError(failure).message : undefined;
 
 export interface ApiCall {
   endpoint: Endpoint;
-  /** The path's ids, with `query`, `body` and `idempotencyKey` beside them. */
+  /** The path's ids, with `query`, `body`, `version`, `idempotencyKey` and `isRepeat` beside them. */
   request: Record<string, unknown>;
 }
 
@@ -51,11 +58,14 @@ export async function send(
   token: string | undefined,
   signal?: AbortSignal,
 ) {
+  const { query, body, version } = request;
+  const withVersion = (input: unknown) =>
+    version === undefined ? input : { ...(input ?? {}), version };
   const response = await http.request<unknown>({
     method: endpoint.method,
     url: `/api${endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(request[name])))}`,
-    params: request.query,
-    data: request.body,
+    params: body ? query : withVersion(query),
+    data: body && withVersion(body),
     headers: {
       'Accept-Language': currentLocale(),
       Authorization: token && `Bearer ${token}`,

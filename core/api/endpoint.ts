@@ -64,4 +64,4 @@ export type ResponseOf<E extends Endpoint> = E extends { response: z.ZodType }
 export type RequestOf<E extends Endpoint> = ParamsOf<E> &
   (E extends { query: z.ZodType } ? { query?: z.input<E['query']> } : unknown) &
   (E extends { body: z.ZodType } ? { body: z.input<E['body']> } : unknown) &
-  (E extends { idempotent: true } ? { idempotencyKey: string } : unknown);
+  (E extends { idempotent: true } ? { idempotencyKey?: string } : unknown);

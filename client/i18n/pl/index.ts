@@ -8,3 +8,4 @@ export { customer } from './customer';
 export { memberships } from './memberships';
 export { notifications } from './notifications';
 export { salon } from './salon';
+export { writes } from './writes';

@@ -1,4 +1,10 @@
-import type { Endpoint, Page, RequestOf, ResponseOf } from '@barbershop/core';
+import {
+  endpoints,
+  type Endpoint,
+  type Page,
+  type RequestOf,
+  type ResponseOf,
+} from '@barbershop/core';
 import { createAction } from '@reduxjs/toolkit';
 import {
   createApi,
@@ -25,6 +31,19 @@ const tokenIn = (state: unknown) =>
 
 type Caller = Pick<BaseQueryApi, 'dispatch' | 'getState' | 'signal'>;
 
+const LEAVES_DOUBT: ApiError['code'][] = ['offline', 'unavailable', 'internal'];
+
+const mayBeSaved = ({ endpoint }: ApiCall, { code }: ApiError) =>
+  endpoint.method !== 'GET' &&
+  endpoint.access !== 'public' &&
+  LEAVES_DOUBT.includes(code);
+
+/** A deletion whose first answer was lost finds its record, or its own account, gone. */
+const isDeletedAlready = ({ endpoint, request }: ApiCall, { code }: ApiError) =>
+  endpoint.method === 'DELETE' &&
+  request.isRepeat &&
+  code === (endpoint === endpoints.deleteMe ? 'unauthenticated' : 'not_found');
+
 /** Sends a request, and keeps the session and the connection in step with its answer. */
 export async function baseQuery(
   call: ApiCall,
@@ -32,6 +51,7 @@ export async function baseQuery(
 ): Promise<{ data: unknown } | { error: ApiError }> {
   const token = tokenIn(getState());
   const fail = (error: ApiError) => {
+    if (isDeletedAlready(call, error)) return { data: null };
     if (error.code === 'offline' && !signal.aborted) dispatch(serverLost());
     const isThisSession =
       call.endpoint.access !== 'public' &&
@@ -39,7 +59,7 @@ export async function baseQuery(
       token === tokenIn(getState());
     if (error.code === 'unauthenticated' && isThisSession)
       dispatch(sessionClosed({ expired: true }));
-    return { error };
+    return { error: { ...error, mayBeSaved: mayBeSaved(call, error) } };
   };
   try {
     const { data, serverTime } = await send(call, token, signal);

@@ -13,10 +13,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Chip, ChipGroup } from '@/components/chip';
-import { Notice } from '@/components/notice';
 import { NoData } from '@/components/query-state';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { WriteNotice } from '@/components/write-notice';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
@@ -44,7 +44,8 @@ export function BookAgainPage({ booking, onBooked, onClose }: Props) {
   const format = useFormat(salon);
   const now = useNow();
   const { nameOf } = useTeam();
-  const { book, busy, failure } = useBook(onBooked);
+  const write = useBook(onBooked);
+  const { book, busy } = write;
   const [weeks, setWeeks] = useState(4);
   const [pickedStart, setPickedStart] = useState<number>();
   const { serviceId, staffId, clientProfileId } = booking;
@@ -96,12 +97,8 @@ export function BookAgainPage({ booking, onBooked, onClose }: Props) {
     ),
   );
 
-  // With no answer it may have been booked, so only the very same request is safe to send.
-  const unanswered =
-    failure?.error.code === 'offline' ? failure.request : undefined;
   const request =
-    unanswered ??
-    (start && card.currentData
+    start && card.currentData
       ? {
           serviceId,
           staffId,
@@ -109,7 +106,7 @@ export function BookAgainPage({ booking, onBooked, onClose }: Props) {
           startAt: toIso(start),
           membershipId: payment.chosenId,
         }
-      : undefined);
+      : undefined;
 
   return (
     <Sheet
@@ -117,9 +114,7 @@ export function BookAgainPage({ booking, onBooked, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          <Notice
-            message={unanswered ? t('new.noAnswer') : failure?.error.message}
-          />
+          <WriteNotice write={write} />
           <Button
             label={
               request
@@ -137,7 +132,7 @@ export function BookAgainPage({ booking, onBooked, onClose }: Props) {
       <Text>
         {booking.clientName} · {booking.serviceName} · {nameOf(staffId)}
       </Text>
-      {!unanswered && (
+      {!write.unknown && (
         <>
           <ChipGroup label={t('again.when')}>
             {WEEKS.map((count) => (

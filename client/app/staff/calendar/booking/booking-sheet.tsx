@@ -10,11 +10,11 @@ import { Notice } from '@/components/notice';
 import { NoData } from '@/components/query-state';
 import { Sheet } from '@/components/sheet';
 import { StatusTag } from '@/components/tag';
+import { WriteNotice } from '@/components/write-notice';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { useWide } from '@/hooks/use-wide';
 import { shownName } from '@/i18n/shown-name';
-import type { ApiError } from '@/services/http';
 import { calendarApi } from '@/store/api/calendar';
 import { useStaffNavigation } from '../../routes';
 import { useBookingAction } from '../data/use-booking-action';
@@ -47,7 +47,8 @@ export function BookingSheet({ id, seen, onLocated, onBack, onClose }: Props) {
   const wide = useWide();
   const online = useOnline();
   const now = useNow();
-  const act = useBookingAction();
+  const write = useBookingAction({ inline: true });
+  const { busy, error } = write;
   const query = calendarApi.useGetBookingQuery({ appointmentId: id });
   const detail = query.currentData;
   const booking =
@@ -58,8 +59,6 @@ export function BookingSheet({ id, seen, onLocated, onBack, onClose }: Props) {
   const [page, setPage] = useState<{ name: PageName; version?: number } | null>(
     null,
   );
-  const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<ApiError>();
   if (knownVersion === undefined && detail) setKnownVersion(detail.version);
 
   const loaded = detail !== undefined;
@@ -80,22 +79,19 @@ export function BookingSheet({ id, seen, onLocated, onBack, onClose }: Props) {
     else if (!wide) onClose();
   };
 
-  const submit = async (change: AppointmentChange) => {
-    setBusy(true);
-    const outcome = await act(
-      { id, version: page?.version ?? booking.version },
-      change,
-    );
-    setBusy(false);
-    setError(outcome.error);
-    if (outcome.error?.code === 'stale' && page) setPage({ name: page.name });
-    if (!outcome.detail) return;
-    setKnownVersion(outcome.detail.version);
-    finish();
-  };
+  const submit = (change: AppointmentChange) =>
+    write.act({ id, version: page?.version ?? booking.version }, change, {
+      onDone({ version }) {
+        setKnownVersion(version);
+        finish();
+      },
+      onRefused({ code }) {
+        if (code === 'stale' && page) setPage({ name: page.name });
+      },
+    });
 
   const turnTo = (name: PageName | null) => {
-    setError(undefined);
+    write.reset();
     setPage(name && { name, version: booking.version });
   };
 
@@ -107,9 +103,11 @@ export function BookingSheet({ id, seen, onLocated, onBack, onClose }: Props) {
           version={knownVersion ?? detail.version}
         />
       )}
-      <Notice
-        message={error?.code === 'stale' ? t('detail.notDone') : error?.message}
-      />
+      {error?.code === 'stale' ? (
+        <Notice message={t('detail.notDone')} />
+      ) : (
+        <WriteNotice write={write} />
+      )}
     </>
   );
   const actions = {

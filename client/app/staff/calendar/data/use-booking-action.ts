@@ -1,12 +1,17 @@
 import type { AppointmentChange, AppointmentDetail } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
-import { useToast, type ToastMessage } from '@/components/toast';
+import { type ToastMessage } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
 import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
+import {
+  useWrite,
+  type Sequel,
+  type Steps,
+  type Write,
+} from '@/hooks/use-write';
 import { shownName } from '@/i18n/shown-name';
 import { shownPhone } from '@/i18n/shown-phone';
-import { asApiError, type ApiError } from '@/services/http';
 import { useAppDispatch } from '@/store';
 import { calendarApi, showChangedBooking } from '@/store/api/calendar';
 
@@ -16,35 +21,34 @@ export interface Seen {
   version: number;
 }
 
-export type Outcome =
-  | { detail: AppointmentDetail; error?: undefined }
-  | { error: ApiError; detail?: undefined };
-
 export const changeBooking = (
+  { send }: Steps,
   { id, version }: Seen,
   change: AppointmentChange,
 ) =>
-  calendarApi.endpoints.changeBooking.initiate(
-    { appointmentId: id, body: { ...change, version } },
-    { track: false },
-  );
+  send(calendarApi.endpoints.changeBooking, {
+    appointmentId: id,
+    body: { ...change, version },
+  });
 
 /** Takes an action on a booking, and confirms it in a toast that offers Undo. */
-export function useBookingAction() {
+export function useBookingAction({ inline = false } = {}) {
   const { t } = useTranslation(['calendar', 'common']);
   const dispatch = useAppDispatch();
-  const toast = useToast();
+  const write = useWrite({ inline });
+  // Its own, since Undo is pressed on a toast and answers in one.
+  const undoing = useWrite();
   const call = useCall();
   const format = useFormat(useSalon());
 
-  async function undo(detail: AppointmentDetail) {
-    const { error } = await act(detail, { action: 'undo' });
-    if (error)
-      toast({
-        text: t('toasts.notUndone', { reason: error.message }),
-        isError: true,
-      });
-  }
+  const undo = (detail: AppointmentDetail) =>
+    actWith(undoing)(
+      detail,
+      { action: 'undo' },
+      {
+        failed: ({ message }) => t('toasts.notUndone', { reason: message }),
+      },
+    );
 
   function confirmation(
     detail: AppointmentDetail,
@@ -72,13 +76,25 @@ export function useBookingAction() {
     };
   }
 
-  async function act(seen: Seen, change: AppointmentChange): Promise<Outcome> {
-    const { data: detail, error } = await dispatch(changeBooking(seen, change));
-    if (!detail) return { error: asApiError(error) };
-    dispatch(showChangedBooking(detail));
-    toast(confirmation(detail, change.action));
-    return { detail };
+  function actWith({ run }: Write) {
+    return (
+      seen: Seen,
+      change: AppointmentChange,
+      sequel?: Sequel<AppointmentDetail>,
+    ): Promise<void> =>
+      run(
+        async (steps) => {
+          const detail = await changeBooking(steps, seen, change);
+          dispatch(showChangedBooking(detail));
+          return detail;
+        },
+        {
+          id: seen.id,
+          done: (detail) => confirmation(detail, change.action),
+          ...sequel,
+        },
+      );
   }
 
-  return act;
+  return { ...write, act: actWith(write) };
 }

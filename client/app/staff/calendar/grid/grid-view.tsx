@@ -10,7 +10,6 @@ import {
 } from '@barbershop/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { serverClock } from '@/services/server-clock';
@@ -68,8 +67,7 @@ export function GridView({
   const { t } = useTranslation(['calendar', 'common']);
   const salon = useSalon();
   const format = useFormat(salon);
-  const toast = useToast();
-  const act = useBookingAction();
+  const { act } = useBookingAction();
   const [moving, setMoving] = useState<CalendarAppointment[]>([]);
 
   const calendar = useMemo(
@@ -126,14 +124,16 @@ export function GridView({
       endAt: toIso(startOf(column, minute) + end - start),
     };
     setMoving((others) => [...others, moved]);
-    const { error } = await act(booking, { action: 'reschedule', ...place });
+    await act(
+      booking,
+      { action: 'reschedule', ...place },
+      {
+        failed: ({ message }) => t('toasts.notMoved', { reason: message }),
+        onRefused: ({ code }) =>
+          code === 'stale' && props.onOpenBooking(booking),
+      },
+    );
     setMoving((all) => all.filter((other) => other !== moved));
-    if (error)
-      toast({
-        text: t('toasts.notMoved', { reason: error.message }),
-        isError: true,
-      });
-    if (error?.code === 'stale') props.onOpenBooking(booking);
   }
 
   return (

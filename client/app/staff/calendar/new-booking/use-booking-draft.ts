@@ -26,7 +26,7 @@ export function useBookingDraft(
   const salon = useSalon();
   const now = useNow();
   const allServices = useServices();
-  const { book, busy, failure } = useBook(onBooked);
+  const { book, busy, unknown, error, reset } = useBook(onBooked);
   const [place, setPlace] = useState(initial);
   const [client, setClient] = useState<ClientChoice>(
     clientId
@@ -61,14 +61,7 @@ export function useBookingDraft(
       .find(Boolean) ?? services[0];
   const payment = useMembershipChoice(service ? coveringFor(service.id) : []);
 
-  // With no answer it may have been booked, so the same request is sent again while the choices stand.
   const startAt = toIso(place.start);
-  const failed =
-    failure?.request.startAt === startAt &&
-    failure.request.staffId === place.staffId
-      ? failure
-      : undefined;
-  const isUnanswered = failed?.error.code === 'offline';
 
   function requestOf(): BookingRequest | undefined {
     if (!service) return undefined;
@@ -79,19 +72,20 @@ export function useBookingDraft(
         newClient: { name: client.name, phone: client.phone },
       };
     if (!card) return undefined;
-    const isRetry =
-      isUnanswered &&
-      failed.request.clientProfileId === card.id &&
-      (pickedId === undefined || pickedId === failed.request.serviceId);
-    return isRetry
-      ? failed.request
-      : { ...visit, clientProfileId: card.id, membershipId: payment.chosenId };
+    return {
+      ...visit,
+      clientProfileId: card.id,
+      membershipId: payment.chosenId,
+    };
   }
   const request = requestOf();
 
   return {
     place,
-    setPlace,
+    setPlace(next: typeof place) {
+      reset();
+      setPlace(next);
+    },
     client,
     setClient,
     card,
@@ -102,9 +96,9 @@ export function useBookingDraft(
     payment,
     fit,
     busy,
-    isUnanswered,
-    error: failed?.error,
-    refusal: service && !isUnanswered && !busy ? fit.refusalOf(service) : null,
+    isUnanswered: unknown,
+    error,
+    refusal: service && !busy ? fit.refusalOf(service) : null,
     times: service && {
       startAt,
       endAt: toIso(place.start + service.durationMin * MINUTE),

@@ -20,16 +20,17 @@ export function RequestsSheet({ onOpen, onClose }: QueueSheetProps) {
   const salonId = useSalon().id;
   const now = useNow();
   const query = calendarApi.useListRequestsInfiniteQuery({ salonId });
-  const [confirmRequests] = calendarApi.useConfirmRequestsMutation();
   const queue = useQueue(query.currentData);
 
-  async function confirmAll() {
-    const allDone = await queue.actOnAll(
-      (body) => confirmRequests({ salonId, body }),
-      (count) => t('queues.requests.done', { count }),
+  const confirmAll = () =>
+    queue.actOnAll(
+      (body, { send }) =>
+        send(calendarApi.endpoints.confirmRequests, { salonId, body }),
+      {
+        done: (count) => t('queues.requests.done', { count }),
+        onAllDone: () => query.hasNextPage || onClose(),
+      },
     );
-    if (allDone && !query.hasNextPage) onClose();
-  }
 
   const renderRow = (booking: ListedAppointment) => (
     <QueueRow

@@ -1,5 +1,6 @@
 import type {
   ListedAppointment,
+  Page,
   StrandedAppointment,
   StrandedChange,
 } from '@barbershop/core';
@@ -14,10 +15,10 @@ import { QueryState } from '@/components/query-state';
 import { Sheet } from '@/components/sheet';
 import { StatusTag } from '@/components/tag';
 import { Text } from '@/components/text';
-import { useToast } from '@/components/toast';
+import { WriteNotice } from '@/components/write-notice';
 import { useSalon } from '@/hooks/use-account';
+import { useWrite } from '@/hooks/use-write';
 import { shownPhone } from '@/i18n/shown-phone';
-import { asApiError } from '@/services/http';
 import { calendarApi } from '@/store/api/calendar';
 import { CancelPage } from '../booking/cancel-page';
 import { ReschedulePage } from '../booking/reschedule-page';
@@ -63,13 +64,11 @@ function CallList({
 export function StrandedSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('calendar');
   const salonId = useSalon().id;
-  const toast = useToast();
   const query = calendarApi.useListStrandedQuery(
     { salonId },
     { refetchOnMountOrArgChange: true },
   );
-  const [resolve, { isLoading, error: failure, reset }] =
-    calendarApi.useResolveStrandedMutation();
+  const write = useWrite({ inline: true });
   const [overrides, setOverrides] = useState<Overrides>({});
   const [page, setPage] = useState<{
     name: 'reschedule' | 'cancel';
@@ -78,24 +77,26 @@ export function StrandedSheet({ onClose }: { onClose: () => void }) {
   const [toCall, setToCall] = useState<ListedAppointment[]>();
   const plan = planFor(query.currentData?.items ?? [], overrides);
   const changes = plan.flatMap(({ change }) => change ?? []);
-  const error = failure && asApiError(failure);
+  const { error } = write;
 
   function override(id: string, change: StrandedChange | null) {
     setOverrides({ ...overrides, [id]: change });
     setPage(undefined);
-    reset();
+    write.reset();
   }
 
-  async function apply() {
-    const { data } = await resolve({ salonId, body: { changes } });
-    if (!data) return;
-    const untold = data.items.filter(
-      ({ clientHasAccount }) => !clientHasAccount,
+  const untoldIn = ({ items }: Page<ListedAppointment>) =>
+    items.filter(({ clientHasAccount }) => !clientHasAccount);
+  const apply = () =>
+    write.send(
+      calendarApi.endpoints.resolveStranded,
+      { salonId, body: { changes } },
+      {
+        done: ({ items }) => t('queues.stranded.done', { count: items.length }),
+        onDone: (answer) =>
+          untoldIn(answer).length > 0 ? setToCall(untoldIn(answer)) : onClose(),
+      },
     );
-    if (untold.length > 0) return setToCall(untold);
-    onClose();
-    toast({ text: t('queues.stranded.done', { count: data.items.length }) });
-  }
 
   if (toCall) return <CallList bookings={toCall} onClose={onClose} />;
   if (page) {
@@ -130,10 +131,11 @@ export function StrandedSheet({ onClose }: { onClose: () => void }) {
               message={error && t('queues.stranded.notApplied')}
               detail={error?.message}
             />
+            {write.unknown && <WriteNotice write={write} />}
             <Button
               label={t('queues.stranded.apply', { count: changes.length })}
               needsConnection
-              busy={isLoading}
+              busy={write.busy}
               disabled={
                 changes.length === 0 || plan.some(({ collides }) => collides)
               }

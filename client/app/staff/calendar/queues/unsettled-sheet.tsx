@@ -21,20 +21,25 @@ export function UnsettledSheet({ onOpen, onClose }: QueueSheetProps) {
     { salonId },
     { refetchOnMountOrArgChange: true },
   );
-  const [settle] = calendarApi.useSettleBookingsMutation();
   const queue = useQueue(query.currentData);
   // It goes on every client's record, so it takes a second tap.
   const [noShowsArmed, setNoShowsArmed] = useState(false);
   const count = queue.batchSize;
 
-  async function settleAll(action: 'complete' | 'no-show') {
+  function settleAll(action: 'complete' | 'no-show') {
     setNoShowsArmed(false);
-    const allDone = await queue.actOnAll(
-      (batch) => settle({ salonId, body: { ...batch, action } }),
-      (settled) => t('queues.unsettled.done', { count: settled }),
-      { undoable: true },
+    return queue.actOnAll(
+      (batch, { send }) =>
+        send(calendarApi.endpoints.settleBookings, {
+          salonId,
+          body: { ...batch, action },
+        }),
+      {
+        done: (settled) => t('queues.unsettled.done', { count: settled }),
+        onAllDone: () => query.hasNextPage || onClose(),
+        undoable: true,
+      },
     );
-    if (allDone && !query.hasNextPage) onClose();
   }
 
   const renderRow = (booking: ListedAppointment) => {

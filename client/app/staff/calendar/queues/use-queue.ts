@@ -9,24 +9,27 @@ import {
 } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/toast';
+import { useWrite, type Steps } from '@/hooks/use-write';
 import { useLocale } from '@/i18n';
 import { shownName } from '@/i18n/shown-name';
-import { asApiError } from '@/services/http';
-import { useAppDispatch } from '@/store';
 import { itemsOf } from '@/store/api/base';
 import { changeBooking, useBookingAction } from '../data/use-booking-action';
+
+interface BatchSequel {
+  done: (count: number) => string;
+  /** When nothing was skipped. */
+  onAllDone: () => void;
+  undoable?: boolean;
+}
 
 /** Acting on a list of bookings, one at a time or all that are shown. */
 export function useQueue(
   data: { pages: Page<ListedAppointment>[] } | undefined,
 ) {
-  const { t } = useTranslation(['calendar', 'common']);
-  const dispatch = useAppDispatch();
+  const { t } = useTranslation(['calendar', 'common', 'writes']);
   const locale = useLocale();
-  const toast = useToast();
-  const act = useBookingAction();
-  const [busyIds, setBusyIds] = useState<string[]>([]);
+  const write = useBookingAction({ inline: true });
+  const undoing = useWrite();
   const [problem, setProblem] = useState<{
     message: string;
     detail?: string;
@@ -34,94 +37,84 @@ export function useQueue(
   const bookings = itemsOf(data);
   const batch = bookings.slice(0, LIMITS.batch);
 
-  async function whileBusy<Result>(
-    ids: string[],
-    work: Promise<Result>,
-  ): Promise<Result> {
-    setBusyIds((others) => [...others, ...ids]);
-    const result = await work;
-    setBusyIds((all) => all.filter((id) => !ids.includes(id)));
-    return result;
-  }
-
-  async function undoAll(changed: ListedAppointment[]) {
-    const outcomes = await Promise.all(
-      // The batch raised each version by one.
-      changed.map(({ id, version }) =>
-        dispatch(
-          changeBooking({ id, version: version + 1 }, { action: 'undo' }),
+  const undoAll = (changed: ListedAppointment[]) =>
+    undoing.run(
+      (steps) =>
+        Promise.allSettled(
+          // The batch raised each version by one.
+          changed.map(({ id, version }) =>
+            changeBooking(
+              steps,
+              { id, version: version + 1 },
+              { action: 'undo' },
+            ),
+          ),
         ),
-      ),
+      {
+        done(outcomes) {
+          const total = outcomes.length;
+          const done = outcomes.filter(
+            ({ status }) => status === 'fulfilled',
+          ).length;
+          return {
+            text: t('queues.undone', { done, total }),
+            isError: done < total,
+          };
+        },
+      },
     );
-    const [done, total] = [
-      outcomes.filter(({ data }) => data).length,
-      changed.length,
-    ];
-    toast({ text: t('queues.undone', { done, total }), isError: done < total });
-  }
+
+  const lineOf = ({ id, code }: Skipped[number]) =>
+    `${shownName(batch.find((booking) => booking.id === id)?.clientName ?? '')}: ${errorMessage(code, locale)}`;
 
   return {
     bookings,
-    problem,
+    problem: write.unknown ? { message: t('writes:unknown') } : problem,
     batchSize: batch.length,
     isBusy: (booking?: ListedAppointment) =>
-      booking ? busyIds.includes(booking.id) : busyIds.length > 0,
+      booking ? write.isBusy(booking.id) || write.isBusy('all') : write.busy,
 
-    async actOn(booking: ListedAppointment, change: AppointmentChange) {
-      const { error } = await whileBusy([booking.id], act(booking, change));
-      setProblem(
-        error && {
-          message: shownName(booking.clientName),
-          detail: error.message,
-        },
-      );
+    actOn(booking: ListedAppointment, change: AppointmentChange) {
+      setProblem(undefined);
+      return write.act(booking, change, {
+        onRefused: ({ message: detail }) =>
+          setProblem({ message: shownName(booking.clientName), detail }),
+      });
     },
 
-    /** True when nothing was skipped. */
-    async actOnAll(
-      send: (
-        body: Batch,
-      ) => Promise<{ data?: { skipped: Skipped }; error?: unknown }>,
-      done: (count: number) => string,
-      { undoable = false } = {},
+    actOnAll(
+      send: (body: Batch, steps: Steps) => Promise<{ skipped: Skipped }>,
+      { done, onAllDone, undoable }: BatchSequel,
     ) {
       const ids = batch.map(({ id }) => id);
       const versions = Object.fromEntries(
         batch.map(({ id, version }) => [id, version]),
       );
-      const { data: result, error } = await whileBusy(
-        ids,
-        send({ ids, versions }),
-      );
-      if (!result) {
-        setProblem({ message: asApiError(error).message });
-        return false;
-      }
-      const { skipped } = result;
-      const lines = skipped.map(
-        ({ id, code }) =>
-          `${shownName(batch.find((booking) => booking.id === id)?.clientName ?? '')}: ${errorMessage(code, locale)}`,
-      );
-      setProblem(
-        lines.length > 0
-          ? {
-              message: t('queues.skipped', { count: lines.length }),
-              detail: lines.join('\n'),
-            }
-          : undefined,
-      );
-      const changed = batch.filter(
-        ({ id }) => !skipped.some((one) => one.id === id),
-      );
-      const undo = {
-        label: t('common:actions.undo'),
-        onPress: () => void undoAll(changed),
-      };
-      toast({
-        text: done(changed.length),
-        actions: undoable && changed.length > 0 ? [undo] : [],
+      setProblem(undefined);
+      return write.run((steps) => send({ ids, versions }, steps), {
+        id: 'all',
+        done({ skipped }) {
+          const changed = batch.filter(
+            ({ id }) => !skipped.some((one) => one.id === id),
+          );
+          const undo = {
+            label: t('common:actions.undo'),
+            onPress: () => void undoAll(changed),
+          };
+          return {
+            text: done(changed.length),
+            actions: undoable && changed.length > 0 ? [undo] : [],
+          };
+        },
+        onDone({ skipped }) {
+          if (skipped.length === 0) return onAllDone();
+          setProblem({
+            message: t('queues.skipped', { count: skipped.length }),
+            detail: skipped.map(lineOf).join('\n'),
+          });
+        },
+        onRefused: setProblem,
       });
-      return skipped.length === 0;
     },
   };
 }
