@@ -22,7 +22,7 @@ Settings, from the environment or a .env file in the current folder:
 For live mode:
   SMTP_URL      required: smtps://user:password@mail.example.com
   MAIL_FROM     the sender (the SMTP user)
-  DATABASE_URL  PostgreSQL, in place of the embedded database
+  DATABASE_URL  PostgreSQL, in actor of the embedded database
   CORS_ORIGINS  web apps on other origins that may call the API (none)`;
 
 function parsePort(text: string): number {

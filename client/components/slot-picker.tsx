@@ -35,7 +35,7 @@ export function SlotPicker({
   fromDate = '',
   selectedStart,
   onSelect,
-  ...visit
+  ...need
 }: Props) {
   const { t } = useTranslation();
   const salon = useSalon();
@@ -44,14 +44,14 @@ export function SlotPicker({
     selectedStart && format.dateOf(selectedStart),
   );
   const openDays = bookingApi.useListOpenDaysQuery(
-    { salonId: salon.id, query: visit },
+    { salonId: salon.id, query: need },
     alwaysFresh,
   );
   const dates = openDays.currentData?.items ?? [];
   const date =
     pickedDate ?? dates.find((open) => open >= fromDate) ?? dates.at(-1);
   const slots = bookingApi.useListSlotsQuery(
-    date ? { salonId: salon.id, query: { ...visit, date } } : skipToken,
+    date ? { salonId: salon.id, query: { ...need, date } } : skipToken,
     alwaysFresh,
   );
 

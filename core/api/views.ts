@@ -11,7 +11,7 @@ import {
   staffMember,
 } from './records';
 
-/** A salon with the caller's place in it. */
+/** A salon with the caller's role in it. */
 export const joinedSalon = salon.extend({
   myRole: z.enum(['owner', 'barber', 'client']),
   myStaffId: z.string().nullable(),
@@ -19,7 +19,7 @@ export const joinedSalon = salon.extend({
 });
 
 /** All that someone who has not joined may see. */
-export const foundSalon = salon.pick({ id: true, name: true, city: true });
+export const publicSalon = salon.pick({ id: true, name: true, city: true });
 
 const calendarAppointment = appointment.extend({
   clientName: z.string(),
@@ -90,7 +90,7 @@ const historyEntry = z.object({
     .nullable(),
 });
 
-const visitRecord = z.object({
+const attendance = z.object({
   /** Completed appointments. */
   visits: z.int(),
   noShows: z.int(),
@@ -106,7 +106,7 @@ const visitRecord = z.object({
 /** What staff get for one appointment. */
 export const appointmentDetail = calendarAppointment.extend({
   staffName: z.string(),
-  client: clientProfile.extend(visitRecord.shape),
+  client: clientProfile.extend(attendance.shape),
   membership: membership.nullable(),
   /** Oldest first. */
   history: z.array(historyEntry),
@@ -130,7 +130,7 @@ export const ownAppointment = namedAppointment.extend({
 });
 
 export const clientCard = clientProfile.extend({
-  ...visitRecord.shape,
+  ...attendance.shape,
   /** The service booked most often of late. */
   usualServiceId: z.string().nullable(),
   memberships: z.array(membership),
@@ -149,14 +149,14 @@ export const paidMembership = membership.extend({
 });
 
 export type JoinedSalon = z.infer<typeof joinedSalon>;
-export type FoundSalon = z.infer<typeof foundSalon>;
+export type PublicSalon = z.infer<typeof publicSalon>;
 export type CalendarAppointment = z.infer<typeof calendarAppointment>;
 export type Calendar = z.infer<typeof calendar>;
 export type Workload = z.infer<typeof workload>;
 export type ListedAppointment = z.infer<typeof listedAppointment>;
 export type StrandedAppointment = z.infer<typeof strandedAppointment>;
 export type HistoryEntry = z.infer<typeof historyEntry>;
-export type VisitRecord = z.infer<typeof visitRecord>;
+export type Attendance = z.infer<typeof attendance>;
 export type AppointmentDetail = z.infer<typeof appointmentDetail>;
 export type NamedAppointment = z.infer<typeof namedAppointment>;
 export type OwnAppointment = z.infer<typeof ownAppointment>;

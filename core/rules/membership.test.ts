@@ -51,8 +51,8 @@ it.each([
     { expiresAt: toIso(now) },
     { start: now - 1 },
   ],
-])('does not cover %s', (_, standing, visit) => {
-  expect(covers(membership(standing), { ...booking, ...visit }, now)).toBe(
+])('does not cover %s', (_, balance, visit) => {
+  expect(covers(membership(balance), { ...booking, ...visit }, now)).toBe(
     false,
   );
 });

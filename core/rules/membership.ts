@@ -2,18 +2,18 @@ import type { Membership, MembershipStatus, VisitState } from '../api/records';
 import { shiftWallDays } from '../time/zone';
 
 type Counts = Pick<Membership, 'visitsTotal' | 'visitsUsed' | 'visitsReserved'>;
-type Standing = Counts & Pick<Membership, 'status' | 'expiresAt'>;
-type Coverage = Standing & Pick<Membership, 'planSnapshot'>;
+type Balance = Counts & Pick<Membership, 'status' | 'expiresAt'>;
+type Coverage = Balance & Pick<Membership, 'planSnapshot'>;
 
 export const visitsLeft = (membership: Counts) =>
   membership.visitsTotal - membership.visitsUsed - membership.visitsReserved;
 
-const expiryOf = ({ expiresAt }: Standing) =>
+const expiryOf = ({ expiresAt }: Balance) =>
   expiresAt === null ? Infinity : Date.parse(expiresAt);
 
 /** The status by the counts and the clock, whether or not a job has stored it. */
 export function membershipStatusAt(
-  membership: Standing,
+  membership: Balance,
   now: number,
 ): MembershipStatus {
   const { status, visitsUsed, visitsTotal } = membership;
@@ -22,7 +22,7 @@ export function membershipStatusAt(
   return now >= expiryOf(membership) ? 'expired' : 'active';
 }
 
-export const outlasts = (membership: Standing, start: number) =>
+export const outlasts = (membership: Balance, start: number) =>
   expiryOf(membership) > start;
 
 export function covers(
@@ -50,7 +50,7 @@ export function coveringMemberships<M extends Coverage>(
 }
 
 /** The membership once one booking's visit has gone from one state to another. */
-export function moveVisit<M extends Standing>(
+export function moveVisit<M extends Balance>(
   membership: M,
   from: VisitState | null,
   to: VisitState | null,

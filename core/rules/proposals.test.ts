@@ -4,12 +4,7 @@ import { HOUR, MINUTE, toIso } from '../time/dates';
 import { overlaps } from '../time/ranges';
 import { proposePlaces } from './proposals';
 import { Schedule } from './schedule';
-import {
-  SLOT_STEP,
-  checkSlot,
-  visitOfBooking,
-  windowUntil,
-} from './slot-check';
+import { SLOT_STEP, checkSlot, needOfBooking, windowUntil } from './slot-check';
 
 // Five days around a change of the clocks.
 const FIRST = Date.parse('2027-03-26T00:00:00Z');
@@ -74,22 +69,19 @@ const situations = fc
           membershipHours && toIso(one.start + membershipHours * HOUR),
       }),
     );
-    const holds = blocks.map(({ hours, ...one }) => ({
+    const busyTimes = blocks.map(({ hours, ...one }) => ({
       ...one,
       id: 'block',
       kind: 'block',
       end: one.start + hours * HOUR,
     }));
-    return { staff, bookings, holds: [...holds, ...bookings] };
+    return { staff, bookings, busyTimes: [...busyTimes, ...bookings] };
   });
 
 /** Every place where the booking could go, found by trying them all. */
-function everyPlace(staff, holds, one) {
-  const schedule = new Schedule({ salon, staff, holds });
-  const visit = visitOfBooking(
-    one,
-    windowUntil(WINDOW, one.membershipExpiresAt),
-  );
+function everyPlace(staff, busyTimes, one) {
+  const schedule = new Schedule({ salon, staff, busyTimes });
+  const need = needOfBooking(one, windowUntil(WINDOW, one.membershipExpiresAt));
   return Array.from(
     { length: QUARTERS + 1 },
     (_, quarter) => FIRST + quarter * SLOT_STEP,
@@ -98,16 +90,16 @@ function everyPlace(staff, holds, one) {
     .flatMap((start) =>
       STAFF_IDS.filter(
         (staffId) =>
-          !checkSlot(schedule.barberDayAt(staffId, start), visit, start),
+          !checkSlot(schedule.barberDayAt(staffId, start), need, start),
       ).map((staffId) => ({ start, staffId })),
     );
 }
 
 test('proposals are free, keep clear of each other, and are the best that was left', () => {
   fc.assert(
-    fc.property(situations, ({ staff, bookings, holds }) => {
+    fc.property(situations, ({ staff, bookings, busyTimes }) => {
       const proposals = proposePlaces(
-        new Schedule({ salon, staff, holds }),
+        new Schedule({ salon, staff, busyTimes }),
         bookings,
         WINDOW,
       );
@@ -123,7 +115,7 @@ test('proposals are free, keep clear of each other, and are the best that was le
       for (const one of bookings) {
         const own = proposed.find(({ id }) => id === one.id);
         const others = proposed.filter((other) => other !== own);
-        const left = everyPlace(staff, [...holds, ...others], one);
+        const left = everyPlace(staff, [...busyTimes, ...others], one);
         const distance = ({ start }) => Math.abs(start - one.start);
         if (!own) {
           expect(left).toEqual([]);
@@ -140,7 +132,7 @@ test('proposals are free, keep clear of each other, and are the best that was le
         // No displaced booking has taken the colleague who could have kept this time.
         const keepers = others.filter(({ keepsTime }) => keepsTime);
         expect(
-          everyPlace(staff, [...holds, ...keepers], one).map(distance),
+          everyPlace(staff, [...busyTimes, ...keepers], one).map(distance),
         ).not.toContain(0);
       }
     }),
@@ -164,9 +156,9 @@ test('a new time leaves the client an hour, and their own time needs none', () =
     serviceIds: ['cut'],
     workingHours: salon.openingHours,
   };
-  const propose = (holds) =>
+  const propose = (busyTimes) =>
     proposePlaces(
-      new Schedule({ salon, staff: [colleague], holds }),
+      new Schedule({ salon, staff: [colleague], busyTimes }),
       [one],
       WINDOW,
     ).get('one').start;

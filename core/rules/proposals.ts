@@ -5,10 +5,10 @@ import { LIMITS } from './limits';
 import type { Schedule } from './schedule';
 import {
   checkAnyBarber,
-  visitOfBooking,
+  needOfBooking,
   windowUntil,
   type BookingWindow,
-  type Visit,
+  type SlotNeed,
 } from './slot-check';
 import {
   datesInWindow,
@@ -28,33 +28,35 @@ interface StrandedBooking {
 
 type Search = (
   schedule: Schedule,
-  visit: Visit,
+  need: SlotNeed,
   wanted: Place,
 ) => Place | undefined;
 
-const colleagueAtSameTime: Search = (schedule, visit, { start }) => {
+const colleagueAtSameTime: Search = (schedule, need, { start }) => {
   const days = schedule.on(dateAt(start, schedule.timeZone));
-  const load = new Map(days.map((day) => [day.barber.id, day.holds.length]));
-  const staffId = leastBusy(checkAnyBarber(days, visit, start).free, load);
+  const load = new Map(
+    days.map((day) => [day.barber.id, day.busyTimes.length]),
+  );
+  const staffId = leastBusy(checkAnyBarber(days, need, start).free, load);
   return staffId === undefined ? undefined : { start, staffId };
 };
 
 const nearestFreeTime: Search = (schedule, { window, ...rest }, wanted) => {
   // A client needs notice of a new time, above all of an earlier one.
   const earliest = window.earliest + LIMITS.clientLeadHours * HOUR;
-  const visit = { ...rest, window: { ...window, earliest } };
+  const need = { ...rest, window: { ...window, earliest } };
   const wantedDate = dateAt(wanted.start, schedule.timeZone);
   const daysAway = (date: string) => Math.abs(daysBetween(wantedDate, date));
-  const dates = datesInWindow(visit.window, schedule.timeZone);
+  const dates = datesInWindow(need.window, schedule.timeZone);
   const nearestOpen = dates
     .sort((a, b) => daysAway(a) - daysAway(b))
-    .find((date) => nearestPlaces(schedule, visit, wanted, [date]).length > 0);
+    .find((date) => nearestPlaces(schedule, need, wanted, [date]).length > 0);
   if (!nearestOpen) return undefined;
   // The morning of a date further off can be nearer than this date's evening.
   const rivals = dates.filter(
     (date) => Math.abs(daysAway(date) - daysAway(nearestOpen)) <= 1,
   );
-  return nearestPlaces(schedule, visit, wanted, rivals)[0];
+  return nearestPlaces(schedule, need, wanted, rivals)[0];
 };
 
 /**
@@ -73,17 +75,17 @@ export function proposePlaces(
     for (const booking of bookings) {
       const { id, staffId, startAt, membershipExpiresAt } = booking;
       if (proposals.has(id)) continue;
-      const visit = visitOfBooking(
+      const need = needOfBooking(
         booking,
         windowUntil(window, membershipExpiresAt),
       );
-      const place = search(schedule, visit, {
+      const place = search(schedule, need, {
         start: Date.parse(startAt),
         staffId,
       });
       if (!place) continue;
       proposals.set(id, place);
-      const end = place.start + visit.durationMin * MINUTE;
+      const end = place.start + need.durationMin * MINUTE;
       schedule.add({ ...place, end, id, kind: 'appointment' });
     }
   }

@@ -19,8 +19,8 @@ export type Barber = Pick<
   'id' | 'active' | 'serviceIds' | 'workingHours'
 >;
 
-/** Time held by a pending or confirmed appointment, or by a block. */
-export interface Hold extends Range {
+/** Time taken by a pending or confirmed appointment, or by a block. */
+export interface BusyTime extends Range {
   id: string;
   /** Null for a block on the whole salon. */
   staffId: string | null;
@@ -33,50 +33,50 @@ export interface Hold extends Range {
 export interface BarberDay {
   barber: Barber;
   working: Range[];
-  holds: Hold[];
+  busyTimes: BusyTime[];
 }
 
 interface ScheduleSource {
   salon: Pick<Salon, 'timeZone' | 'openingHours'>;
   /** In the order in which they joined the team. */
   staff: readonly Barber[];
-  holds: readonly Hold[];
+  busyTimes: readonly BusyTime[];
 }
 
-export const holdOf = (
+export const busyTimeOf = (
   record: {
     id: string;
     staffId: string | null;
     startAt: string;
     endAt: string;
   },
-  kind: Hold['kind'],
-): Hold => ({
+  kind: BusyTime['kind'],
+): BusyTime => ({
   id: record.id,
   staffId: record.staffId,
   kind,
   ...rangeOf(record),
 });
 
-/** A salon's hours and held time, cut into barber days as they are asked for. */
+/** A salon's hours and busy time, cut into barber days as they are asked for. */
 export class Schedule {
   readonly timeZone: string;
   private readonly days = new Map<number, BarberDay[]>();
   /** By their start. A zone look-up for each would cost more than the rest. */
-  private readonly appointmentsByUtcDay = new Map<number, Hold[]>();
-  private readonly blocks: Hold[] = [];
+  private readonly appointmentsByUtcDay = new Map<number, BusyTime[]>();
+  private readonly blocks: BusyTime[] = [];
   private readonly shiftsByWeekday: Range[][][] = [];
 
   constructor(private readonly source: ScheduleSource) {
     this.timeZone = source.salon.timeZone;
-    for (const hold of source.holds) this.file(hold);
+    for (const busy of source.busyTimes) this.file(busy);
   }
 
-  /** Holds more time, as when one proposal must keep clear of the last. */
-  add(hold: Hold): void {
-    this.file(hold);
-    if (hold.kind === 'block') this.days.clear();
-    for (const instant of [hold.start, hold.end - 1])
+  /** Takes more time, as when one proposal must keep clear of the last. */
+  add(busy: BusyTime): void {
+    this.file(busy);
+    if (busy.kind === 'block') this.days.clear();
+    for (const instant of [busy.start, busy.end - 1])
       this.days.delete(dayNumberAt(instant, this.timeZone));
   }
 
@@ -91,12 +91,12 @@ export class Schedule {
     );
   }
 
-  private file(hold: Hold): void {
-    if (hold.kind === 'block') return void this.blocks.push(hold);
-    const utcDay = Math.floor(hold.start / DAY);
-    const holds = this.appointmentsByUtcDay.get(utcDay);
-    if (holds) holds.push(hold);
-    else this.appointmentsByUtcDay.set(utcDay, [hold]);
+  private file(busy: BusyTime): void {
+    if (busy.kind === 'block') return void this.blocks.push(busy);
+    const utcDay = Math.floor(busy.start / DAY);
+    const busyTimes = this.appointmentsByUtcDay.get(utcDay);
+    if (busyTimes) busyTimes.push(busy);
+    else this.appointmentsByUtcDay.set(utcDay, [busy]);
   }
 
   private day(dayNumber: number): BarberDay[] {
@@ -112,7 +112,11 @@ export class Schedule {
     });
     const shifts = this.shiftsOn(weekdayOf(dateOfDayNumber(dayNumber)));
     const days = this.source.staff.map((barber, index): BarberDay => {
-      return { barber, working: (shifts[index] ?? []).map(onDay), holds: [] };
+      return {
+        barber,
+        working: (shifts[index] ?? []).map(onDay),
+        busyTimes: [],
+      };
     });
     const columns = new Map(days.map((day) => [day.barber.id, day]));
     const wholeDay = onDay({ start: 0, end: MINUTES_PER_DAY });
@@ -121,11 +125,12 @@ export class Schedule {
     const first = Math.floor((wholeDay.start - LONGEST_BOOKING) / DAY);
     for (let utcDay = first; utcDay * DAY < wholeDay.end; utcDay++)
       lists.push(this.appointmentsByUtcDay.get(utcDay) ?? []);
-    for (const holds of lists) {
-      for (const hold of holds) {
-        if (!overlaps(hold, wholeDay)) continue;
-        if (hold.staffId === null) days.forEach((day) => day.holds.push(hold));
-        else columns.get(hold.staffId)?.holds.push(hold);
+    for (const busyTimes of lists) {
+      for (const busy of busyTimes) {
+        if (!overlaps(busy, wholeDay)) continue;
+        if (busy.staffId === null)
+          days.forEach((day) => day.busyTimes.push(busy));
+        else columns.get(busy.staffId)?.busyTimes.push(busy);
       }
     }
     return days;

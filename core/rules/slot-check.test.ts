@@ -33,11 +33,11 @@ describe('a booking', () => {
   const day = {
     barber: { active: true },
     working: [{ start: 0, end: 20 }],
-    holds: [],
+    busyTimes: [],
   };
 
   it.each([
-    ['a block', { holds: [{ kind: 'block', start: 19, end: 30 }] }],
+    ['a block', { busyTimes: [{ kind: 'block', start: 19, end: 30 }] }],
     ['shorter hours', { working: [{ start: 0, end: 19 }] }],
     ['a deactivated barber', { barber: { active: false } }],
   ])('is stranded by %s', (_, change) => {
@@ -45,10 +45,10 @@ describe('a booking', () => {
   });
 
   it('is not stranded by its own time or a block that only touches it', () => {
-    const holds = [
+    const busyTimes = [
       { kind: 'appointment', ...booking },
       { kind: 'block', start: 0, end: 10 },
     ];
-    expect(isStranded({ ...day, holds }, booking)).toBe(false);
+    expect(isStranded({ ...day, busyTimes }, booking)).toBe(false);
   });
 });

@@ -50,8 +50,8 @@ export const windowUntil = (
     ? { ...window, latest: Math.min(window.latest, Date.parse(expiresAt) - 1) }
     : window;
 
-/** What is looking for a place. */
-export interface Visit {
+/** What a booking needs from a slot. */
+export interface SlotNeed {
   serviceId: string;
   durationMin: number;
   window: BookingWindow;
@@ -70,30 +70,34 @@ export const SLOT_REFUSALS = [
 export type SlotRefusal = (typeof SLOT_REFUSALS)[number];
 
 /**
- * Why `visit` cannot start at `start`, or null when it can. Slot lists, the
+ * Why `need` cannot start at `start`, or null when it can. Slot lists, the
  * drag preview, booking and moving all decide here.
  */
 export function checkSlot(
   day: BarberDay | undefined,
-  visit: Visit,
+  need: SlotNeed,
   start: number,
 ): SlotRefusal | null {
-  if (!day?.barber.active || !day.barber.serviceIds.includes(visit.serviceId)) {
+  if (!day?.barber.active || !day.barber.serviceIds.includes(need.serviceId)) {
     return 'staff_unavailable';
   }
-  if (start < visit.window.earliest || start > visit.window.latest) {
+  if (start < need.window.earliest || start > need.window.latest) {
     return 'outside_window';
   }
-  const range = { start, end: start + visit.durationMin * MINUTE };
+  const range = { start, end: start + need.durationMin * MINUTE };
   if (!isWorking(day, range)) return 'outside_hours';
-  return holdInTheWay(day, visit, start) ? 'slot_taken' : null;
+  return busyTimeInTheWay(day, need, start) ? 'slot_taken' : null;
 }
 
-export function holdInTheWay(day: BarberDay, visit: Visit, start: number) {
-  const end = start + visit.durationMin * MINUTE;
-  for (const hold of day.holds) {
-    if (hold.end > start && hold.start < end && hold.id !== visit.appointmentId)
-      return hold;
+export function busyTimeInTheWay(
+  day: BarberDay,
+  need: SlotNeed,
+  start: number,
+) {
+  const end = start + need.durationMin * MINUTE;
+  for (const busy of day.busyTimes) {
+    if (busy.end > start && busy.start < end && busy.id !== need.appointmentId)
+      return busy;
   }
   return undefined;
 }
@@ -104,10 +108,10 @@ export function holdInTheWay(day: BarberDay, visit: Visit, start: number) {
  */
 export function checkAnyBarber(
   days: readonly BarberDay[],
-  visit: Visit,
+  need: SlotNeed,
   start: number,
 ): { free: string[]; refusal: SlotRefusal | null } {
-  const refusals = days.map((day) => checkSlot(day, visit, start));
+  const refusals = days.map((day) => checkSlot(day, need, start));
   const free = days
     .filter((_, index) => !refusals[index])
     .map(({ barber }) => barber.id);
@@ -129,15 +133,17 @@ export function isStranded(
   return (
     !day?.barber.active ||
     !isWorking(day, booking) ||
-    day.holds.some((hold) => hold.kind === 'block' && overlaps(hold, booking))
+    day.busyTimes.some(
+      (busy) => busy.kind === 'block' && overlaps(busy, booking),
+    )
   );
 }
 
-/** The visit that an existing booking makes when it moves. */
-export function visitOfBooking(
+/** What an existing booking needs from the slot that it moves to. */
+export function needOfBooking(
   booking: { id: string; serviceId: string; startAt: string; endAt: string },
   window: BookingWindow,
-): Visit {
+): SlotNeed {
   return {
     appointmentId: booking.id,
     serviceId: booking.serviceId,

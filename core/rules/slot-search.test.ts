@@ -14,7 +14,7 @@ describe('against a minute-by-minute check, across zones and clock changes', () 
       const verdicts = judgeEveryStart(source);
       return {
         schedule: new Schedule(source),
-        visit: source.visit,
+        need: source.need,
         verdicts,
         free: verdicts.filter(({ refusal }) => !refusal),
         dates: datesBetween(verdicts[0].date, verdicts.at(-1).date),
@@ -29,10 +29,10 @@ describe('against a minute-by-minute check, across zones and clock changes', () 
   });
 
   it('gives the same verdict on every start', () => {
-    for (const { schedule, visit, verdicts } of cases) {
+    for (const { schedule, need, verdicts } of cases) {
       const wrong = verdicts.filter(
         ({ staffId, start, refusal }) =>
-          checkSlot(schedule.barberDayAt(staffId, start), visit, start) !==
+          checkSlot(schedule.barberDayAt(staffId, start), need, start) !==
           refusal,
       );
       expect(wrong).toEqual([]);
@@ -40,9 +40,9 @@ describe('against a minute-by-minute check, across zones and clock changes', () 
   });
 
   it('lists every start that can be booked, and no other', () => {
-    for (const { schedule, visit, free, dates } of cases) {
+    for (const { schedule, need, free, dates } of cases) {
       const listed = dates.flatMap((date) =>
-        freeSlots(schedule.on(date), visit).flatMap(({ start, staffIds }) =>
+        freeSlots(schedule.on(date), need).flatMap(({ start, staffIds }) =>
           staffIds.map((staffId) => ({ staffId, start, date, refusal: null })),
         ),
       );
@@ -51,17 +51,17 @@ describe('against a minute-by-minute check, across zones and clock changes', () 
   });
 
   it('lists just the dates that have a free start', () => {
-    for (const { schedule, visit, free } of cases) {
-      expect(openDates(schedule, visit)).toEqual(
+    for (const { schedule, need, free } of cases) {
+      expect(openDates(schedule, need)).toEqual(
         [...new Set(free.map(({ date }) => date))].sort(),
       );
     }
   });
 
   it('offers every free place, nearest first', () => {
-    for (const { schedule, visit, verdicts, free, dates } of cases) {
+    for (const { schedule, need, verdicts, free, dates } of cases) {
       const wanted = verdicts[Math.floor(verdicts.length / 2)];
-      const places = nearestPlaces(schedule, visit, wanted, dates);
+      const places = nearestPlaces(schedule, need, wanted, dates);
       const keys = (list) => list.map((p) => p.staffId + p.start).sort();
       expect(keys(places)).toEqual(keys(free));
       const distances = places.map(({ start }) =>
@@ -77,7 +77,7 @@ describe('in a Warsaw salon', () => {
     [1, 2, 3, 4, 5, 6, 7].flatMap((weekday) =>
       shifts.map(([open, close]) => ({ weekday, open, close })),
     );
-  const scheduleOf = (workingHours, holds = []) =>
+  const scheduleOf = (workingHours, busyTimes = []) =>
     new Schedule({
       salon: {
         timeZone: 'Europe/Warsaw',
@@ -89,15 +89,15 @@ describe('in a Warsaw salon', () => {
         serviceIds: ['cut'],
         workingHours,
       })),
-      holds,
+      busyTimes,
     });
-  const visit = (durationMin) => ({
+  const need = (durationMin) => ({
     serviceId: 'cut',
     durationMin,
     window: ANY_TIME,
   });
   const clocks = (shifts, date, durationMin) =>
-    freeSlots(scheduleOf(daily(...shifts)).on(date), visit(durationMin)).map(
+    freeSlots(scheduleOf(daily(...shifts)).on(date), need(durationMin)).map(
       ({ start }) => clockAt(start, 'Europe/Warsaw'),
     );
 
@@ -144,7 +144,7 @@ describe('in a Warsaw salon', () => {
     };
     const places = nearestPlaces(
       scheduleOf(daily(['09:45', '10:30']), [lunch]),
-      visit(15),
+      need(15),
       { start, staffId: 'b' },
       ['2027-02-09'],
     );

@@ -5,9 +5,9 @@ import {
   SLOT_STEP,
   ceilToStep,
   checkSlot,
-  holdInTheWay,
+  busyTimeInTheWay,
   type BookingWindow,
-  type Visit,
+  type SlotNeed,
 } from './slot-check';
 
 interface FreeSlot {
@@ -21,15 +21,15 @@ export interface Place {
   staffId: string;
 }
 
-/** The starts at which one barber can take the visit, in time order. */
-export function freeStarts(day: BarberDay, visit: Visit): number[] {
+/** The starts at which one barber can meet the need, in time order. */
+export function freeStarts(day: BarberDay, need: SlotNeed): number[] {
   const starts: number[] = [];
   for (const shift of day.working) {
     for (let start = ceilToStep(shift.start); start < shift.end;) {
-      // Most of a busy day is taken, and no start before a hold's end can be free.
-      const hold = holdInTheWay(day, visit, start);
-      if (!hold && !checkSlot(day, visit, start)) starts.push(start);
-      start = hold ? ceilToStep(hold.end) : start + SLOT_STEP;
+      // Most of a busy day is taken, and no start before a busy time's end can be free.
+      const busy = busyTimeInTheWay(day, need, start);
+      if (!busy && !checkSlot(day, need, start)) starts.push(start);
+      start = busy ? ceilToStep(busy.end) : start + SLOT_STEP;
     }
   }
   return starts;
@@ -37,11 +37,11 @@ export function freeStarts(day: BarberDay, visit: Visit): number[] {
 
 export function freeSlots(
   days: readonly BarberDay[],
-  visit: Visit,
+  need: SlotNeed,
 ): FreeSlot[] {
   const slots = new Map<number, FreeSlot>();
   for (const day of days) {
-    for (const start of freeStarts(day, visit)) {
+    for (const start of freeStarts(day, need)) {
       const slot = slots.get(start);
       if (slot) slot.staffIds.push(day.barber.id);
       else slots.set(start, { start, staffIds: [day.barber.id] });
@@ -53,10 +53,10 @@ export function freeSlots(
 export const datesInWindow = (window: BookingWindow, zone: string) =>
   datesBetween(dateAt(window.earliest, zone), dateAt(window.latest, zone));
 
-/** The dates of the visit's window that have a free slot. */
-export function openDates(schedule: Schedule, visit: Visit): string[] {
-  return datesInWindow(visit.window, schedule.timeZone).filter((date) =>
-    schedule.on(date).some((day) => freeStarts(day, visit).length > 0),
+/** The dates of the need's window that have a free slot. */
+export function openDates(schedule: Schedule, need: SlotNeed): string[] {
+  return datesInWindow(need.window, schedule.timeZone).filter((date) =>
+    schedule.on(date).some((day) => freeStarts(day, need).length > 0),
   );
 }
 
@@ -67,7 +67,7 @@ export function openDates(schedule: Schedule, visit: Visit): string[] {
  */
 export function nearestPlaces(
   schedule: Schedule,
-  visit: Visit,
+  need: SlotNeed,
   wanted: { start: number; staffId?: string },
   dates: readonly string[],
 ): Place[] {
@@ -76,7 +76,7 @@ export function nearestPlaces(
   return dates
     .flatMap((date) => schedule.on(date))
     .flatMap((day) =>
-      freeStarts(day, visit).map((start) => ({
+      freeStarts(day, need).map((start) => ({
         start,
         staffId: day.barber.id,
       })),

@@ -4,7 +4,7 @@ import { MINUTE } from '../time/dates';
 import { overlaps } from '../time/ranges';
 import { LIMITS } from './limits';
 import { visitsLeft } from './membership';
-import type { Hold } from './schedule';
+import type { BusyTime } from './schedule';
 
 const UNDOABLE: readonly HistoryEntry['action'][] = [
   'reschedule',
@@ -28,16 +28,16 @@ export function undoDeadline(
  * block from before the undone change does not count: the booking sat under it.
  */
 export function isPlaceLost(
-  holds: readonly Hold[],
-  place: Hold,
+  busyTimes: readonly BusyTime[],
+  place: BusyTime,
   undoneRevision: number,
 ): boolean {
-  return holds.some(
-    (hold) =>
-      hold.id !== place.id &&
-      (hold.staffId === null || hold.staffId === place.staffId) &&
-      overlaps(hold, place) &&
-      (hold.revision ?? Infinity) > undoneRevision,
+  return busyTimes.some(
+    (busy) =>
+      busy.id !== place.id &&
+      (busy.staffId === null || busy.staffId === place.staffId) &&
+      overlaps(busy, place) &&
+      (busy.revision ?? Infinity) > undoneRevision,
   );
 }
 

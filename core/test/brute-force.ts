@@ -68,7 +68,7 @@ const barber = (id) =>
     workingHours: weeklyHours,
   });
 
-const holdNear = (instant) =>
+const busyTimeNear = (instant) =>
   fc
     .tuple(
       mostly(fc.constantFrom(...STAFF_IDS), fc.constant(null)),
@@ -90,12 +90,12 @@ export const scenario = zonedInstant.chain(({ zone, instant }) =>
       openingHours: weeklyHours,
     }),
     staff: fc.tuple(...STAFF_IDS.map(barber)),
-    holds: fc
-      .array(holdNear(instant), { maxLength: 20, size: 'max' })
-      .map((holds) =>
-        holds.map((hold, index) => ({ ...hold, id: `${index}` })),
+    busyTimes: fc
+      .array(busyTimeNear(instant), { maxLength: 20, size: 'max' })
+      .map((busyTimes) =>
+        busyTimes.map((busy, index) => ({ ...busy, id: `${index}` })),
       ),
-    visit: fc.record({
+    need: fc.record({
       serviceId: fc.constant('cut'),
       durationMin: between(3, 48).map((fives) => fives * 5),
       appointmentId: fc.constantFrom(undefined, '0'),
@@ -135,8 +135,8 @@ function isWithin(hours, reading) {
 }
 
 /** Every quarter hour in and around the window, for each barber, with its verdict. */
-export function judgeEveryStart({ salon, staff, holds, visit }) {
-  const { earliest, latest } = visit.window;
+export function judgeEveryStart({ salon, staff, busyTimes, need }) {
+  const { earliest, latest } = need.window;
   const first = Math.floor(earliest / STEP) * STEP - 2 * STEP;
   const last = latest + 2 * STEP;
   const readingAt = readings(salon.timeZone, first - DAY / 8, last + DAY / 4);
@@ -150,20 +150,20 @@ export function judgeEveryStart({ salon, staff, holds, visit }) {
           isWithin(member.workingHours, reading),
       ]),
     );
-    const inTheWay = holds.filter(
+    const inTheWay = busyTimes.filter(
       ({ id, staffId }) =>
-        id !== visit.appointmentId && (staffId ?? member.id) === member.id,
+        id !== need.appointmentId && (staffId ?? member.id) === member.id,
     );
     const isHeld = (minute) =>
       inTheWay.some(({ start, end }) => start <= minute && minute < end);
 
     function verdictOn(start) {
-      if (!member.active || !member.serviceIds.includes(visit.serviceId)) {
+      if (!member.active || !member.serviceIds.includes(need.serviceId)) {
         return 'staff_unavailable';
       }
       if (start < earliest || start > latest) return 'outside_window';
       const minutes = Array.from(
-        { length: visit.durationMin },
+        { length: need.durationMin },
         (_, minute) => start + minute * MINUTE,
       );
       const fits = (minute) =>

@@ -6,14 +6,14 @@ import type {
   ResponseOf,
 } from '@barbershop/core';
 import type { Context } from '../context';
-import type { Caller, Place, StaffPlace } from '../services/access';
+import type { Caller, Actor, StaffActor } from '../services/access';
 
 interface Access {
   public: unknown;
   user: { caller: Caller };
-  member: { caller: Caller; place: Place };
-  staff: { caller: Caller; place: StaffPlace };
-  owner: { caller: Caller; place: StaffPlace };
+  member: { caller: Caller; actor: Actor };
+  staff: { caller: Caller; actor: StaffActor };
+  owner: { caller: Caller; actor: StaffActor };
 }
 
 /** A request that has passed its endpoint's access check and validation. */

@@ -2,7 +2,7 @@ import { LONG_POLL_SECONDS, type Endpoint } from '@barbershop/core';
 import { Router, type Request, type Response } from 'express';
 import type { Context } from '../context';
 import { Refusal } from '../errors';
-import { asOwner, asStaff, placeIn, type Caller } from '../services/access';
+import { asOwner, asStaff, actorIn, type Caller } from '../services/access';
 import { authenticate } from '../services/auth/authenticate';
 import { answer, localeOf } from './answer';
 import { readBody, readIdempotencyKey, readIds, validate } from './input';
@@ -21,11 +21,11 @@ function tokenOf(request: Request): string {
   return token[1];
 }
 
-function placeFor({ access }: Endpoint, caller?: Caller, salonId?: string) {
+function actorFor({ access }: Endpoint, caller?: Caller, salonId?: string) {
   if (!caller || !salonId || access === 'user') return undefined;
-  const place = placeIn(caller, salonId);
-  if (access === 'owner') return asOwner(place);
-  return access === 'staff' ? asStaff(place) : place;
+  const actor = actorIn(caller, salonId);
+  if (access === 'owner') return asOwner(actor);
+  return access === 'staff' ? asStaff(actor) : actor;
 }
 
 function longPollSignal(response: Response, stopping: AbortSignal) {
@@ -60,12 +60,12 @@ export function createRouter(
         ? undefined
         : await authenticate(context, tokenOf(request));
     const params = readIds(request);
-    const place = placeFor(endpoint, caller, params.salonId);
+    const actor = actorFor(endpoint, caller, params.salonId);
     const key = endpoint.idempotent && readIdempotencyKey(request);
     const call = {
       context,
       caller,
-      place,
+      actor,
       params,
       query: endpoint.query && validate(endpoint.query, request.query),
       body: endpoint.body && (await readBody(endpoint.body, request, response)),

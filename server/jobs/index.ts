@@ -3,10 +3,10 @@ import { MINUTE } from '@barbershop/core';
 import type { Context } from '../context';
 import { CHANNELS } from '../models';
 import { deleteExpiredCredentials } from '../services/auth/expired-credentials';
+import { sendInvitations } from '../services/auth/invitations';
 import { deliver } from '../services/notifications/deliver';
 import { settleOwedRefunds } from '../services/payments/refunds';
 import { OUTBOX_TOPIC } from '../services/salon-change';
-import { sendInvitations } from '../services/team/invitations';
 import {
   expireMemberships,
   pruneNotifications,

@@ -10,8 +10,8 @@ import {
   salons,
   type NotificationTopic,
 } from '../models';
-import { hasStatus } from '../services/appointments/queries';
-import { isRunning } from '../services/membership-record';
+import { hasStatus } from '../models/queries/appointments';
+import { isRunning } from '../models/queries/memberships';
 import { insertNotices } from '../services/notifications/queue';
 
 interface Due {

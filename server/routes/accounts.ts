@@ -3,13 +3,13 @@ import { sql } from 'drizzle-orm';
 import { route, type Route } from '../http/route';
 import { getProfile, updateProfile } from '../services/account/profile';
 import { offersDemo, signInToDemo } from '../services/auth/demo';
+import { acceptInvitations } from '../services/auth/invitations';
 import { sendCode } from '../services/auth/mailed-codes';
 import { signOut } from '../services/auth/sessions';
 import { resetPassword, signIn } from '../services/auth/sign-in';
 import { signUp } from '../services/auth/sign-up';
 import { deleteAccount } from '../services/privacy/delete-account';
 import { exportAccount } from '../services/privacy/export';
-import { acceptInvitations } from '../services/team/invitations';
 
 export const accountRoutes: Route[] = [
   route(endpoints.health, async ({ context }) => {

@@ -25,29 +25,29 @@ export const appointmentRoutes = [
   route(endpoints.listMyAppointments, ({ context, caller, query }) =>
     listMyAppointments(context, caller, query),
   ),
-  route(endpoints.listRequests, ({ context, place, query }) =>
-    listRequests(context, place, query.cursor),
+  route(endpoints.listRequests, ({ context, actor, query }) =>
+    listRequests(context, actor, query.cursor),
   ),
-  route(endpoints.confirmRequests, async ({ context, place, body }) => {
-    const { done, skipped } = await actOnBatch(context, place, 'confirm', body);
+  route(endpoints.confirmRequests, async ({ context, actor, body }) => {
+    const { done, skipped } = await actOnBatch(context, actor, 'confirm', body);
     return { confirmed: done, skipped };
   }),
-  route(endpoints.listUnsettled, ({ context, place, query }) =>
-    listUnsettled(context, place, query.cursor),
+  route(endpoints.listUnsettled, ({ context, actor, query }) =>
+    listUnsettled(context, actor, query.cursor),
   ),
-  route(endpoints.settleAppointments, async ({ context, place, body }) => {
+  route(endpoints.settleAppointments, async ({ context, actor, body }) => {
     const { done, skipped } = await actOnBatch(
       context,
-      place,
+      actor,
       body.action,
       body,
     );
     return { settled: done, skipped };
   }),
-  route(endpoints.listStranded, async ({ context, place }) => ({
-    items: await listStranded(context, place),
+  route(endpoints.listStranded, async ({ context, actor }) => ({
+    items: await listStranded(context, actor),
   })),
-  route(endpoints.resolveStranded, async ({ context, place, body }) => ({
-    items: await resolveStranded(context, place, body.changes),
+  route(endpoints.resolveStranded, async ({ context, actor, body }) => ({
+    items: await resolveStranded(context, actor, body.changes),
   })),
 ];

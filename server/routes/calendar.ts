@@ -12,39 +12,39 @@ import { listOpenDays, listSlots } from '../services/calendar/slots';
 import { readWorkload } from '../services/calendar/workload';
 
 export const calendarRoutes = [
-  route(endpoints.getCalendar, ({ context, place, query }) =>
-    readCalendar(context, place, query),
+  route(endpoints.getCalendar, ({ context, actor, query }) =>
+    readCalendar(context, actor, query),
   ),
-  route(endpoints.getWorkload, ({ context, place }) =>
-    readWorkload(context, place),
+  route(endpoints.getWorkload, ({ context, actor }) =>
+    readWorkload(context, actor),
   ),
   route(
     endpoints.waitForChanges,
-    async ({ context, place, query, signal }) => ({
+    async ({ context, actor, query, signal }) => ({
       revision: await waitForRevision(
         context,
-        place.salonId,
+        actor.salonId,
         query.since,
         signal,
       ),
     }),
   ),
-  route(endpoints.listSlots, async ({ context, place, query }) => ({
-    items: await listSlots(context, place, query),
+  route(endpoints.listSlots, async ({ context, actor, query }) => ({
+    items: await listSlots(context, actor, query),
   })),
-  route(endpoints.listOpenDays, async ({ context, place, query }) => ({
-    items: await listOpenDays(context, place, query),
+  route(endpoints.listOpenDays, async ({ context, actor, query }) => ({
+    items: await listOpenDays(context, actor, query),
   })),
-  route(endpoints.listBlocks, ({ context, place, query }) =>
-    listBlocks(context, place, query.cursor),
+  route(endpoints.listBlocks, ({ context, actor, query }) =>
+    listBlocks(context, actor, query.cursor),
   ),
-  route(endpoints.createBlock, ({ context, place, body, requestKey }) =>
-    createBlock(context, place, body, requestKey),
+  route(endpoints.createBlock, ({ context, actor, body, requestKey }) =>
+    createBlock(context, actor, body, requestKey),
   ),
-  route(endpoints.updateBlock, ({ context, place, params, body }) =>
-    updateBlock(context, place, params.itemId, body),
+  route(endpoints.updateBlock, ({ context, actor, params, body }) =>
+    updateBlock(context, actor, params.itemId, body),
   ),
-  route(endpoints.deleteBlock, ({ context, place, params }) =>
-    deleteBlock(context, place, params.itemId),
+  route(endpoints.deleteBlock, ({ context, actor, params }) =>
+    deleteBlock(context, actor, params.itemId),
   ),
 ];

@@ -10,23 +10,23 @@ import { eraseClient } from '../services/privacy/erase-client';
 import { exportClient } from '../services/privacy/export';
 
 export const clientRoutes: Route[] = [
-  route(endpoints.listClients, ({ context, place, query }) =>
-    searchClients(context.db, place.salonId, query),
+  route(endpoints.listClients, ({ context, actor, query }) =>
+    searchClients(context.db, actor.salonId, query),
   ),
-  route(endpoints.createClient, ({ context, place, body }) =>
-    createClient(context, place.salonId, body),
+  route(endpoints.createClient, ({ context, actor, body }) =>
+    createClient(context, actor.salonId, body),
   ),
-  route(endpoints.getClient, ({ context, place, params }) =>
-    getClientCard(context, place, params.itemId),
+  route(endpoints.getClient, ({ context, actor, params }) =>
+    getClientCard(context, actor, params.itemId),
   ),
-  route(endpoints.listClientAppointments, ({ context, place, params, query }) =>
-    listClientAppointments(context.db, place, params.itemId, query.cursor),
+  route(endpoints.listClientAppointments, ({ context, actor, params, query }) =>
+    listClientAppointments(context.db, actor, params.itemId, query.cursor),
   ),
   route(endpoints.updateClient, ({ context, params, body }) =>
     updateClient(context, params, body),
   ),
-  route(endpoints.eraseClient, ({ context, place, params }) =>
-    eraseClient(context, place, params.itemId),
+  route(endpoints.eraseClient, ({ context, actor, params }) =>
+    eraseClient(context, actor, params.itemId),
   ),
   route(endpoints.exportClient, ({ context, params }) =>
     exportClient(context, params),

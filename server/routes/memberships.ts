@@ -1,6 +1,6 @@
 import { endpoints } from '@barbershop/core';
 import { route, type Route } from '../http/route';
-import { placeIn } from '../services/access';
+import { actorIn } from '../services/access';
 import { buyMembership } from '../services/memberships/card-purchase';
 import { sellAtDesk } from '../services/memberships/desk-sale';
 import {
@@ -18,35 +18,35 @@ import {
 } from '../services/plans/plans';
 
 export const membershipRoutes: Route[] = [
-  route(endpoints.listPlans, ({ context, place }) => listPlans(context, place)),
-  route(endpoints.createPlan, ({ context, place, body }) =>
-    createPlan(context, place.salonId, body),
+  route(endpoints.listPlans, ({ context, actor }) => listPlans(context, actor)),
+  route(endpoints.createPlan, ({ context, actor, body }) =>
+    createPlan(context, actor.salonId, body),
   ),
-  route(endpoints.updatePlan, ({ context, place, params, body }) =>
-    updatePlan(context, place.salonId, params.itemId, body),
+  route(endpoints.updatePlan, ({ context, actor, params, body }) =>
+    updatePlan(context, actor.salonId, params.itemId, body),
   ),
-  route(endpoints.deletePlan, ({ context, place, params }) =>
-    deletePlan(context, place.salonId, params.itemId),
+  route(endpoints.deletePlan, ({ context, actor, params }) =>
+    deletePlan(context, actor.salonId, params.itemId),
   ),
-  route(endpoints.connectPayouts, ({ context, place, caller, origin }) =>
+  route(endpoints.connectPayouts, ({ context, actor, caller, origin }) =>
     connectPayouts(context, {
-      salonId: place.salonId,
+      salonId: actor.salonId,
       origin,
       locale: caller.locale,
     }),
   ),
-  route(endpoints.listSalonMemberships, ({ context, place, query }) =>
-    listSalonMemberships(context, place.salonId, query.cursor),
+  route(endpoints.listSalonMemberships, ({ context, actor, query }) =>
+    listSalonMemberships(context, actor.salonId, query.cursor),
   ),
-  route(endpoints.sellAtDesk, ({ context, place, params, body, requestKey }) =>
-    sellAtDesk(context, place, {
+  route(endpoints.sellAtDesk, ({ context, actor, params, body, requestKey }) =>
+    sellAtDesk(context, actor, {
       clientProfileId: params.itemId,
       planId: body.planId,
       requestKey,
     }),
   ),
   route(endpoints.buyMembership, ({ context, caller, body, requestKey }) =>
-    buyMembership(context, placeIn(caller, body.salonId), {
+    buyMembership(context, actorIn(caller, body.salonId), {
       planId: body.planId,
       requestKey,
     }),

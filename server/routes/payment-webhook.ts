@@ -1,6 +1,6 @@
 import express, { Router } from 'express';
 import type { Context } from '../context';
-import { takeProcessorEvent } from '../services/payments/events';
+import { takeProcessorEvent } from '../services/memberships/payment-events';
 
 export const PAYMENT_WEBHOOK_PATH = '/webhooks/payments';
 

@@ -27,29 +27,29 @@ export const salonRoutes: Route[] = [
   route(endpoints.joinSalon, ({ context, caller, body }) =>
     joinSalon(context, caller, body),
   ),
-  route(endpoints.getSalon, ({ context, place }) =>
-    getSalon(context.db, place),
+  route(endpoints.getSalon, ({ context, actor }) =>
+    getSalon(context.db, actor),
   ),
-  route(endpoints.updateSalon, ({ context, place, body }) =>
-    updateSalon(context, place, body),
+  route(endpoints.updateSalon, ({ context, actor, body }) =>
+    updateSalon(context, actor, body),
   ),
-  route(endpoints.closeSalon, ({ context, place }) =>
-    closeSalon(context, place),
+  route(endpoints.closeSalon, ({ context, actor }) =>
+    closeSalon(context, actor),
   ),
-  route(endpoints.listServices, ({ context, place }) =>
-    listServices(context.db, place.salonId),
+  route(endpoints.listServices, ({ context, actor }) =>
+    listServices(context.db, actor.salonId),
   ),
-  route(endpoints.createService, ({ context, place, body }) =>
-    createService(context, place.salonId, body),
+  route(endpoints.createService, ({ context, actor, body }) =>
+    createService(context, actor.salonId, body),
   ),
   route(endpoints.updateService, ({ context, params, body }) =>
     updateService(context, params, body),
   ),
-  route(endpoints.listStaff, ({ context, place }) =>
-    listStaff(context.db, place),
+  route(endpoints.listStaff, ({ context, actor }) =>
+    listStaff(context.db, actor),
   ),
-  route(endpoints.createStaff, ({ context, caller, place, body }) =>
-    createStaff(context, caller, place.salonId, body),
+  route(endpoints.createStaff, ({ context, caller, actor, body }) =>
+    createStaff(context, caller, actor.salonId, body),
   ),
   route(endpoints.updateStaff, ({ context, caller, params, body }) =>
     updateStaff(context, caller, params, body),

@@ -11,12 +11,12 @@ import {
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../context';
 import { appointments, memberships } from '../models';
-import { asIso } from '../services/calendar/json-rows';
+import { asIso } from '../models/queries/json-rows';
 import { CANCEL_REASONS } from './content';
 import { bookedAt, drawOutcome, paysFor, type Entry } from './diary';
-import type { SampleSalon } from './found-salon';
 import { insertMany } from './insert-many';
 import type { Random } from './random';
+import type { SampleSalon } from './set-up-salon';
 
 /** For a salon that has no bookings yet. `sold` are its memberships, by client id. */
 export async function bookInBulk(

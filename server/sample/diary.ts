@@ -10,18 +10,18 @@ import {
   ceilToStep,
   checkSlot,
   covers,
-  holdOf,
+  busyTimeOf,
   toIso,
   type BarberDay,
   type Membership,
   type Range,
 } from '@barbershop/core';
 import { blocks } from '../models';
-import type { MembershipRow } from '../services/membership-record';
+import type { MembershipRow } from '../models/queries/memberships';
 import { MENU } from './content';
-import type { SampleClient, SampleSalon } from './found-salon';
 import { insertMany } from './insert-many';
 import { cycle, type Random } from './random';
+import type { SampleClient, SampleSalon } from './set-up-salon';
 
 export interface Entry extends Range {
   staffId: string;
@@ -40,7 +40,7 @@ export const usualService = (shop: SampleSalon, clientIndex: number) =>
 /** Blocks half an hour in every long shift, and gives the schedule with them. */
 export async function blockLunches(shop: SampleSalon, dates: string[]) {
   const { tx, salon, staff } = shop;
-  const empty = new Schedule({ salon, staff, holds: [] });
+  const empty = new Schedule({ salon, staff, busyTimes: [] });
   const lunches = dates.flatMap((date) =>
     empty.on(date).flatMap(({ barber, working }, index) =>
       working
@@ -58,8 +58,8 @@ export async function blockLunches(shop: SampleSalon, dates: string[]) {
     ),
   );
   await insertMany(tx, blocks, lunches);
-  const holds = lunches.map((lunch) => holdOf(lunch, 'block'));
-  return new Schedule({ salon, staff, holds });
+  const busyTimes = lunches.map((lunch) => busyTimeOf(lunch, 'block'));
+  return new Schedule({ salon, staff, busyTimes });
 }
 
 /**
@@ -83,9 +83,9 @@ export function diaryOf(shop: SampleSalon, schedule: Schedule, random: Random) {
       for (let start = shift.start; start < shift.end;) {
         const turn = cycle(turns, random.pick(DEMAND));
         const { id: serviceId, durationMin } = turn.service;
-        const visit = { serviceId, durationMin, window: ANY_TIME };
+        const need = { serviceId, durationMin, window: ANY_TIME };
         const end = start + durationMin * MINUTE;
-        const fits = !checkSlot(day, visit, start);
+        const fits = !checkSlot(day, need, start);
         if (fits) packed.push({ start, end, staffId: day.barber.id, turn });
         start = fits ? ceilToStep(end) : start + SLOT_STEP;
       }

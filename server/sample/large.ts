@@ -10,9 +10,9 @@ import type { Db } from '../context';
 import { bookInBulk } from './bulk';
 import { hours } from './content';
 import { blockLunches, diaryOf } from './diary';
-import { foundSalon } from './found-salon';
 import { sellMemberships } from './memberships';
 import { Random } from './random';
+import { setUpSampleSalon } from './set-up-salon';
 
 const BARBERS =
   'Adam Bartek Celina Darek Emil Franek Gosia Henryk Iga Janek Kuba Leon'.split(
@@ -42,7 +42,7 @@ export async function loadLargeSample(tx: Db, now: number, size = LARGE) {
   const { branch, perDay } = size;
   const random = new Random(2027 + (branch ?? 0));
   const days = Math.ceil(size.appointments / perDay);
-  const shop = await foundSalon(tx, now, {
+  const shop = await setUpSampleSalon(tx, now, {
     name: branch === undefined ? 'Large Sample Barbershop' : `Branch ${branch}`,
     branch,
     openingHours: hours(WEEKDAYS, '08:00', '20:00'),

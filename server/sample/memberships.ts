@@ -3,8 +3,8 @@ import { plans } from '../models';
 import { recordDeskSale } from '../services/memberships/desk-sale';
 import { PLANS } from './content';
 import { usualService } from './diary';
-import type { SampleClient, SampleSalon } from './found-salon';
 import { cycle } from './random';
+import type { SampleClient, SampleSalon } from './set-up-salon';
 
 /** Adds the plans and sells each member one, about a month ago. By client id. */
 export async function sellMemberships(

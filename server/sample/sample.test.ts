@@ -3,18 +3,18 @@ import {
   Schedule,
   checkSlot,
   dateAt,
-  holdOf,
+  busyTimeOf,
   rangeOf,
   shiftDate,
   toIso,
   totalLength,
-  visitOfBooking,
+  needOfBooking,
 } from '@barbershop/core';
 import { expect, test } from 'vitest';
-import { loadSample } from '.';
 import { succeeds } from '../test/fixtures';
 import { brokenInvariants } from '../test/invariants';
 import { useStandIn } from '../test/stand-in';
+import { loadSample } from '.';
 import { LARGE, loadLargeSample } from './large';
 
 const standIn = useStandIn();
@@ -39,16 +39,16 @@ async function readLawfulMonth({ salon, read }) {
   const schedule = new Schedule({
     salon,
     staff,
-    holds: [
-      ...blocks.map((block) => holdOf(block, 'block')),
-      ...appointments.map((booking) => holdOf(booking, 'appointment')),
+    busyTimes: [
+      ...blocks.map((block) => busyTimeOf(block, 'block')),
+      ...appointments.map((booking) => busyTimeOf(booking, 'appointment')),
     ],
   });
   const unlawful = appointments.filter((booking) => {
     const start = Date.parse(booking.startAt);
     const day = schedule.barberDayAt(booking.staffId, start);
     return (
-      checkSlot(day, visitOfBooking(booking, ANY_TIME), start) ||
+      checkSlot(day, needOfBooking(booking, ANY_TIME), start) ||
       booking.updatedAt > toIso(now)
     );
   });

@@ -1,5 +1,5 @@
 import { hours } from './content';
-import type { Blueprint } from './found-salon';
+import type { Blueprint } from './set-up-salon';
 
 /** Open every day, so that it is at work whenever it is first seen. */
 export const SMALL_SALON: Blueprint = {

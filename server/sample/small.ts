@@ -14,7 +14,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import { compact, partition } from 'es-toolkit/array';
 import type { Db } from '../context';
 import { deliveries, notifications } from '../models';
-import type { Place } from '../services/access';
+import type { Actor } from '../services/access';
 import { act } from '../services/appointments/act';
 import { book } from '../services/appointments/create';
 import { findMembership } from '../services/appointments/look-ups';
@@ -29,9 +29,9 @@ import {
   paysFor,
   type Entry,
 } from './diary';
-import { foundSalon, type SampleSalon } from './found-salon';
 import { sellMemberships } from './memberships';
 import { Random, cycle } from './random';
+import { setUpSampleSalon, type SampleSalon } from './set-up-salon';
 import { SMALL_SALON } from './small-salon';
 
 /** With this many clients, a regular comes about every four weeks. */
@@ -41,7 +41,7 @@ const HISTORY_DAYS = 140;
 const PLAYED = { from: -3, to: 14 };
 
 /** When the demo's client has had a haircut, and will have one, in days from now. */
-const DEMO_VISITS = [-97, -68, -40, -13, -5, 2];
+const DEMO_BOOKING_DAYS = [-97, -68, -40, -13, -5, 2];
 
 /** The share of a packed day that is booked, by days from today. */
 const fullness = (days: number) =>
@@ -57,7 +57,7 @@ interface Moment {
 
 export async function loadSmallSample(tx: Db, now: number): Promise<void> {
   const random = new Random(2027);
-  const shop = await foundSalon(tx, now, SMALL_SALON);
+  const shop = await setUpSampleSalon(tx, now, SMALL_SALON);
   const members = shop.clients.filter((_, index) => index % 16 === 0);
   const sold = await sellMemberships(shop, members);
   const entries = await planEntries(shop, random);
@@ -110,7 +110,7 @@ function castFates(
     entry.client = client;
     fates.set(entry, fate);
   };
-  for (const days of DEMO_VISITS) {
+  for (const days of DEMO_BOOKING_DAYS) {
     const haircut = entries.find(
       ({ start, service }) => start > now + days * DAY && service === menu[0],
     );
@@ -146,8 +146,8 @@ function momentsOf(
   const { start, end, client, service, staffId } = entry;
   const { id: salonId } = shop.salon;
   const role = staffId === shop.owner.id ? 'owner' : 'barber';
-  const barber: Place = { salonId, role, staffId };
-  const booker: Place = client.userId
+  const barber: Actor = { salonId, role, staffId };
+  const booker: Actor = client.userId
     ? { salonId, role: 'client', clientProfileId: client.id }
     : barber;
   const createdAt = bookedAt(entry, shop.now, random);
@@ -170,9 +170,9 @@ function momentsOf(
       }));
     },
   };
-  const action = (at: number, place: Place, request: AppointmentChange) => ({
+  const action = (at: number, actor: Actor, request: AppointmentChange) => ({
     at,
-    play: (change: SalonChange) => act(change, place, id, request),
+    play: (change: SalonChange) => act(change, actor, id, request),
   });
   if (fate === 'request') return [creation];
 

@@ -2,12 +2,12 @@ import type { ActorRole } from '@barbershop/core';
 import { Refusal } from '../errors';
 import type { users } from '../models';
 
-/** A user's place in one salon. A deactivated barber has none. */
-export type Place =
+/** Who a user is in one salon. A deactivated barber is nobody there. */
+export type Actor =
   | { salonId: string; role: 'owner' | 'barber'; staffId: string }
   | { salonId: string; role: 'client'; clientProfileId: string };
 
-export type StaffPlace = Extract<Place, { staffId: string }>;
+export type StaffActor = Extract<Actor, { staffId: string }>;
 
 /** The signed-in user behind a request. */
 export interface Caller extends Pick<
@@ -15,33 +15,33 @@ export interface Caller extends Pick<
   'id' | 'role' | 'locale'
 > {
   sessionId: string;
-  places: Place[];
+  actors: Actor[];
 }
 
 /** Outsiders get "not found", so that they cannot tell what exists. */
-export function placeIn(caller: Caller, salonId: string): Place {
-  const place = caller.places.find(
+export function actorIn(caller: Caller, salonId: string): Actor {
+  const actor = caller.actors.find(
     (candidate) => candidate.salonId === salonId,
   );
-  if (!place) throw new Refusal('not_found');
-  return place;
+  if (!actor) throw new Refusal('not_found');
+  return actor;
 }
 
-function asRole(place: Place, roles: ActorRole[]): StaffPlace {
-  if (place.role === 'client' || !roles.includes(place.role))
+function asRole(actor: Actor, roles: ActorRole[]): StaffActor {
+  if (actor.role === 'client' || !roles.includes(actor.role))
     throw new Refusal('forbidden');
-  return place;
+  return actor;
 }
 
-export const asStaff = (place: Place) => asRole(place, ['owner', 'barber']);
-export const asOwner = (place: Place) => asRole(place, ['owner']);
+export const asStaff = (actor: Actor) => asRole(actor, ['owner', 'barber']);
+export const asOwner = (actor: Actor) => asRole(actor, ['owner']);
 
 /** The one column that a barber is limited to; undefined for the owner. */
-export const ownColumn = (place: StaffPlace) =>
-  place.role === 'barber' ? place.staffId : undefined;
+export const ownColumn = (actor: StaffActor) =>
+  actor.role === 'barber' ? actor.staffId : undefined;
 
 export const salonIdsOf = (caller: Caller) =>
-  caller.places.map((place) => place.salonId);
+  caller.actors.map((actor) => actor.salonId);
 
 /** For what an account's role decides, outside any one salon. */
 export function requireRole(caller: Caller, role: Caller['role']): void {

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context, Db } from '../context';
 import { found } from '../errors';
 import { salons } from '../models';
-import { prepared } from './prepared';
+import { prepared } from '../models/queries/prepared';
 
 export type SalonRow = typeof salons.$inferSelect;
 

@@ -16,7 +16,7 @@ export const isIndexed = (text: string) => text.length >= 3;
 /** A `like` pattern, in which `%` and `_` of the text are plain characters. */
 export const holding = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
-export function holds(column: Column, text: string) {
+export function containsText(column: Column, text: string) {
   if (!isIndexed(text)) return sql`strpos(${column}, ${text}) > 0`;
   return like(column, holding(text));
 }

@@ -75,7 +75,7 @@ const booking = (id) => ({
   staffId: id.barber,
   startAt: FREE_TIME,
 });
-const visit = (id) => ({ serviceId: id.service, staffId: id.barber });
+const slotQuery = (id) => ({ serviceId: id.service, staffId: id.barber });
 const card = (id) => ({ itemId: id.client });
 const onRequest = (body) => (id) => ({ itemId: id.request, body: body(id) });
 
@@ -151,12 +151,16 @@ export const ACCESS = {
       query: { serviceId: id.service, date: '2027-02-09' },
     })),
     allow(COLUMN, (id) => ({
-      query: { ...visit(id), date: '2027-02-09', appointmentId: id.request },
+      query: {
+        ...slotQuery(id),
+        date: '2027-02-09',
+        appointmentId: id.request,
+      },
     })),
   ],
   listOpenDays: [
     allow(MEMBERS, (id) => ({ query: { serviceId: id.service } })),
-    allow([...COLUMN, ...HOME_CLIENTS], (id) => ({ query: visit(id) })),
+    allow([...COLUMN, ...HOME_CLIENTS], (id) => ({ query: slotQuery(id) })),
   ],
   listBlocks: allow(STAFF),
   createBlock: [

@@ -1,6 +1,6 @@
 import {
   endpoints,
-  type FoundSalon,
+  type PublicSalon,
   type OwnAppointment,
   type Page,
 } from '@barbershop/core';
@@ -8,7 +8,7 @@ import { api, from } from './base';
 
 export const customerApi = api.injectEndpoints({
   endpoints: (build) => ({
-    searchSalons: from(build, endpoints.listSalons).pages<Page<FoundSalon>>(),
+    searchSalons: from(build, endpoints.listSalons).pages<Page<PublicSalon>>(),
     joinSalon: from(build, endpoints.joinSalon).write('Salon'),
     listMyAppointments: from(build, endpoints.listMyAppointments).pages(
       'Bookings',

@@ -15,7 +15,7 @@ const calendarQuery = z
     { ...problem('calendar_range'), path: ['to'] },
   );
 
-const visitQuery = z.object({
+const slotQuery = z.object({
   serviceId: field.id,
   staffId: z.union([field.id, z.literal('any')]).optional(),
   /** Asks where this booking can move. */
@@ -29,7 +29,7 @@ const blockFields = z.object({
   note: field.blockNote.optional(),
 });
 
-export type VisitQuery = z.output<typeof visitQuery>;
+export type SlotQuery = z.output<typeof slotQuery>;
 export type BlockInput = z.output<typeof blockFields>;
 
 /** Apart from the schema, since a change may send one end and keep the other. */
@@ -74,7 +74,7 @@ export const calendarEndpoints = {
     path: '/salons/:salonId/slots',
     summary: "Lists a day's free slots for the caller's role",
     access: 'member',
-    query: visitQuery.extend({ date: field.date }),
+    query: slotQuery.extend({ date: field.date }),
     response: listOf(
       z.object({ startAt: z.string(), staffIds: z.array(z.string()) }),
     ),
@@ -84,7 +84,7 @@ export const calendarEndpoints = {
     path: '/salons/:salonId/open-days',
     summary: 'Lists the dates in the booking window that have a free slot',
     access: 'member',
-    query: visitQuery,
+    query: slotQuery,
     response: listOf(z.string()),
   },
   listBlocks: {

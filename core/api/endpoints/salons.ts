@@ -4,7 +4,7 @@ import { LIMITS } from '../../rules/limits';
 import { listOf, type Endpoints } from '../endpoint';
 import * as field from '../fields';
 import { clientProfile, service, staffMember } from '../records';
-import { foundSalon, joinedSalon } from '../views';
+import { publicSalon, joinedSalon } from '../views';
 
 export const salonInput = z.object({
   name: field.name,
@@ -57,7 +57,7 @@ export const salonEndpoints = {
     summary: "Lists the caller's salons or, with `q`, searches by name or city",
     access: 'user',
     query: field.paging.extend({ q: field.searchText.optional() }),
-    response: listOf(z.union([joinedSalon, foundSalon])),
+    response: listOf(z.union([joinedSalon, publicSalon])),
   },
   createSalon: {
     method: 'POST',

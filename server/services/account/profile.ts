@@ -3,15 +3,15 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { found } from '../../errors';
 import { DEFAULT_COUNTRY, clientProfiles, salons, users } from '../../models';
-import { salonIdsOf, type Caller } from '../access';
 import {
   nameColumns,
   profilesOfUser,
   storedPhone,
-} from '../clients/client-record';
+} from '../../models/queries/clients';
+import { toUser, type UserRow } from '../../models/queries/users';
+import { salonIdsOf, type Caller } from '../access';
 import { changeSalon } from '../salon-change';
 import { inOneTransaction, isLiveUser, lockUser } from './transaction';
-import { toUser, type UserRow } from './user-record';
 
 export async function getProfile(db: Db, caller: Caller): Promise<User> {
   return toUser(

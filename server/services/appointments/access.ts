@@ -2,28 +2,28 @@ import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { Refusal, found } from '../../errors';
 import { appointments } from '../../models';
-import { ownColumn, type Place, type StaffPlace } from '../access';
-import { ofSalon } from '../of-salon';
+import { ofSalon } from '../../models/queries/of-salon';
+import { ownColumn, type Actor, type StaffActor } from '../access';
 
 /** The column that a request is about: undefined for all of them. */
-export function columnFor(place: Place, asked?: string): string | undefined {
+export function columnFor(actor: Actor, asked?: string): string | undefined {
   const named = asked === 'any' ? undefined : asked;
-  if (place.role !== 'barber') return named;
-  if (named && named !== place.staffId) throw new Refusal('forbidden');
-  return place.staffId;
+  if (actor.role !== 'barber') return named;
+  if (named && named !== actor.staffId) throw new Refusal('forbidden');
+  return actor.staffId;
 }
 
 /** Why a booking of their salon is out of someone's reach, or null. */
 export function checkReach(
-  place: Place,
+  actor: Actor,
   booking: { staffId: string; clientProfileId: string },
 ): 'not_found' | 'forbidden' | null {
-  if (place.role === 'client') {
-    return booking.clientProfileId === place.clientProfileId
+  if (actor.role === 'client') {
+    return booking.clientProfileId === actor.clientProfileId
       ? null
       : 'not_found';
   }
-  const isOwn = place.role === 'owner' || booking.staffId === place.staffId;
+  const isOwn = actor.role === 'owner' || booking.staffId === actor.staffId;
   return isOwn ? null : 'forbidden';
 }
 
@@ -31,22 +31,22 @@ export function refuseIf(code: Refusal['code'] | null): void {
   if (code) throw new Refusal(code);
 }
 
-export async function findBooking(db: Db, place: Place, id: string) {
+export async function findBooking(db: Db, actor: Actor, id: string) {
   const booking = found(
     await db
       .select()
       .from(appointments)
-      .where(ofSalon(appointments, place.salonId, id)),
+      .where(ofSalon(appointments, actor.salonId, id)),
   );
-  refuseIf(checkReach(place, booking));
+  refuseIf(checkReach(actor, booking));
   return booking;
 }
 
 /** The appointments that a member of staff may see. */
-export function visibleTo(place: StaffPlace) {
-  const column = ownColumn(place);
+export function visibleTo(actor: StaffActor) {
+  const column = ownColumn(actor);
   return and(
-    eq(appointments.salonId, place.salonId),
+    eq(appointments.salonId, actor.salonId),
     column ? eq(appointments.staffId, column) : undefined,
   );
 }

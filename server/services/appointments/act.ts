@@ -7,17 +7,17 @@ import {
 } from '@barbershop/core';
 import type { Context } from '../../context';
 import { Refusal, invalidField } from '../../errors';
-import type { Caller, Place } from '../access';
+import type { AppointmentRow } from '../../models/queries/appointments';
+import type { Caller, Actor } from '../access';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 import { findBooking, refuseIf } from './access';
 import { changeStatus } from './change-status';
 import { planEdit } from './edit';
-import { placeAt } from './look-ups';
-import type { AppointmentRow } from './queries';
+import { actorAt } from './look-ups';
 import { readAppointment } from './read';
 import { planMove } from './reschedule';
 import { latestEvent, planUndo } from './undo';
-import { actorOf, updateBookings, type Patch } from './write';
+import { authorOf, updateBookings, type Patch } from './write';
 
 export async function changeAppointment(
   context: Context,
@@ -25,10 +25,10 @@ export async function changeAppointment(
   id: string,
   request: AppointmentChange,
 ) {
-  const place = await placeAt(context.db, caller, id);
-  return changeSalon(context, place.salonId, async (change) => {
-    const hasChanged = await act(change, place, id, request);
-    const view = await readAppointment(change.tx, place, id, change.now);
+  const actor = await actorAt(context.db, caller, id);
+  return changeSalon(context, actor.salonId, async (change) => {
+    const hasChanged = await act(change, actor, id, request);
+    const view = await readAppointment(change.tx, actor, id, change.now);
     return hasChanged ? view : new NoChange(view);
   });
 }
@@ -39,15 +39,15 @@ export async function changeAppointment(
  */
 export async function act(
   change: SalonChange,
-  place: Place,
+  actor: Actor,
   id: string,
   request: AppointmentChange,
 ): Promise<boolean> {
-  const booking = await findBooking(change.tx, place, id);
-  if (!mayTake(request.action, place.role)) throw new Refusal('forbidden');
+  const booking = await findBooking(change.tx, actor, id);
+  if (!mayTake(request.action, actor.role)) throw new Refusal('forbidden');
   if (
     request.action === 'cancel' &&
-    place.role !== 'client' &&
+    actor.role !== 'client' &&
     !request.reason
   ) {
     throw invalidField('reason', 'reason_length');
@@ -55,9 +55,9 @@ export async function act(
   if (await isRepeat(change, booking, request)) return false;
   refuseIf(checkVersion(booking, request.version));
   if (request.action !== 'undo') {
-    refuseIf(checkAction(booking, request.action, place.role, change.now));
+    refuseIf(checkAction(booking, request.action, actor.role, change.now));
   }
-  await apply(change, place, booking, request);
+  await apply(change, actor, booking, request);
   return true;
 }
 
@@ -75,34 +75,34 @@ async function isRepeat(
 
 async function apply(
   change: SalonChange,
-  place: Place,
+  actor: Actor,
   booking: AppointmentRow,
   request: AppointmentChange,
 ) {
-  const actor = actorOf(place);
+  const author = authorOf(actor);
   const save = (patch: Patch) =>
     updateBookings(
       change,
       [booking],
-      { ...actor, action: request.action },
+      { ...author, action: request.action },
       patch,
     );
   switch (request.action) {
     case 'reschedule':
-      return save(await planMove(change, place, booking, request));
+      return save(await planMove(change, actor, booking, request));
     case 'edit':
-      return save(await planEdit(change, place, booking, request));
+      return save(await planEdit(change, actor, booking, request));
     case 'undo':
-      return save(await planUndo(change, place, booking));
+      return save(await planUndo(change, actor, booking));
     case 'return-visit':
       return save({ visitState: 'returned' });
     case 'cancel':
       return changeStatus(change, [booking], {
-        ...actor,
+        ...author,
         action: request.action,
         reason: request.reason,
         isLateClientCancel:
-          place.role === 'client' &&
+          actor.role === 'client' &&
           isPastCutoff(
             booking.startAt,
             change.salon.cancelCutoffHours,
@@ -111,7 +111,7 @@ async function apply(
       });
     default:
       return changeStatus(change, [booking], {
-        ...actor,
+        ...author,
         action: request.action,
       });
   }

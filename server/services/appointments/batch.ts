@@ -8,13 +8,13 @@ import {
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { appointments } from '../../models';
-import type { StaffPlace } from '../access';
+import { anyOf, type AppointmentRow } from '../../models/queries/appointments';
+import type { StaffActor } from '../access';
 import { NoChange, changeSalon } from '../salon-change';
 import { checkReach } from './access';
 import { checkVersion } from './act';
 import { changeStatus } from './change-status';
-import { anyOf, type AppointmentRow } from './queries';
-import { actorOf } from './write';
+import { authorOf } from './write';
 
 type BatchAction = 'confirm' | 'complete' | 'no-show';
 
@@ -26,17 +26,17 @@ interface Outcome {
 /** Takes one action on every booking that allows it. A repeat counts as done. */
 export function actOnBatch(
   context: Context,
-  place: StaffPlace,
+  actor: StaffActor,
   action: BatchAction,
   { ids, versions }: Batch,
 ): Promise<Outcome> {
-  return changeSalon(context, place.salonId, async (change) => {
+  return changeSalon(context, actor.salonId, async (change) => {
     const bookings = await change.tx
       .select()
       .from(appointments)
       .where(
         and(
-          eq(appointments.salonId, place.salonId),
+          eq(appointments.salonId, actor.salonId),
           anyOf(appointments.id, ids),
         ),
       );
@@ -44,11 +44,11 @@ export function actOnBatch(
       isAlreadyDone(booking, { action });
     const check = (booking: AppointmentRow | undefined): ErrorCode | null => {
       if (!booking) return 'not_found';
-      if (isRepeat(booking)) return checkReach(place, booking);
+      if (isRepeat(booking)) return checkReach(actor, booking);
       return (
-        checkReach(place, booking) ??
+        checkReach(actor, booking) ??
         checkVersion(booking, versions?.[booking.id]) ??
-        checkAction(booking, action, place.role, change.now)
+        checkAction(booking, action, actor.role, change.now)
       );
     };
 
@@ -60,7 +60,7 @@ export function actOnBatch(
     }
     const due = bookings.filter((one) => !check(one) && !isRepeat(one));
     if (due.length === 0) return new NoChange(result);
-    await changeStatus(change, due, { ...actorOf(place), action });
+    await changeStatus(change, due, { ...authorOf(actor), action });
     return result;
   });
 }

@@ -1,9 +1,9 @@
 import { LIMITS } from '@barbershop/core';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { appointments } from '../../models';
+import { IS_OPEN } from '../../models/queries/appointments';
 import type { SalonChange } from '../salon-change';
 import { changeStatus } from './change-status';
-import { IS_OPEN } from './queries';
 
 interface Cancellation {
   cancelledBy: 'client' | 'salon';

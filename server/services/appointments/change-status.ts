@@ -5,8 +5,8 @@ import {
 } from '@barbershop/core';
 import { sql } from 'drizzle-orm';
 import { appointments } from '../../models';
+import type { AppointmentRow } from '../../models/queries/appointments';
 import type { SalonChange } from '../salon-change';
-import type { AppointmentRow } from './queries';
 import { updateBookings, type Deed } from './write';
 
 interface StatusChange extends Deed {

@@ -11,16 +11,16 @@ import {
   toIso,
   type BookingWindow,
   type PlaceRecord,
-  type Visit,
+  type SlotNeed,
 } from '@barbershop/core';
 import { and, count, eq, gte, lt, not } from 'drizzle-orm';
 import { Refusal, found } from '../../errors';
 import { appointments } from '../../models';
-import type { Place } from '../access';
-import { loadSchedule } from '../calendar/load-schedule';
+import { hasStatus } from '../../models/queries/appointments';
+import { loadSchedule } from '../../models/queries/load-schedule';
+import type { Actor } from '../access';
 import type { SalonChange } from '../salon-change';
 import { columnFor } from './access';
-import { hasStatus } from './queries';
 
 const ALTERNATIVES = 6;
 
@@ -28,8 +28,8 @@ const ALTERNATIVES = 6;
 const REACHES = [0, 7, LIMITS.bookingWindowDays];
 
 interface Claim {
-  place: Place;
-  visit: Visit;
+  actor: Actor;
+  need: SlotNeed;
   start: number;
   /** An id, or "any". */
   staffId: string;
@@ -37,7 +37,7 @@ interface Claim {
   alternativesIn: BookingWindow;
 }
 
-/** The barber who takes the visit at that time. Throws why nobody can. */
+/** The barber who takes the booking at that time. Throws why nobody can. */
 export async function claimSlot(
   change: SalonChange,
   claim: Claim,
@@ -47,11 +47,11 @@ export async function claimSlot(
   const schedule = await loadSchedule(tx, salon, {
     from: date,
     to: date,
-    staffId: columnFor(claim.place, claim.staffId),
+    staffId: columnFor(claim.actor, claim.staffId),
   });
   const { free, refusal } = checkAnyBarber(
     schedule.on(date),
-    claim.visit,
+    claim.need,
     claim.start,
   );
   if (refusal === 'slot_taken') throw await slotTaken(change, claim);
@@ -87,14 +87,14 @@ async function findAlternatives(
   claim: Claim,
 ): Promise<PlaceRecord[]> {
   const date = dateAt(claim.start, salon.timeZone);
-  const visit = { ...claim.visit, window: claim.alternativesIn };
+  const need = { ...claim.need, window: claim.alternativesIn };
   let places: PlaceRecord[] = [];
   for (const reach of REACHES) {
     const [from, to] = [shiftDate(date, -reach), shiftDate(date, reach)];
-    const staffId = columnFor(claim.place);
+    const staffId = columnFor(claim.actor);
     const schedule = await loadSchedule(tx, salon, { from, to, staffId });
     places = distinctTimes(
-      nearestPlaces(schedule, visit, claim, datesBetween(from, to)),
+      nearestPlaces(schedule, need, claim, datesBetween(from, to)),
     )
       .slice(0, ALTERNATIVES)
       .map(({ start, staffId }) => ({ startAt: toIso(start), staffId }));

@@ -12,23 +12,19 @@ import {
 } from '@barbershop/core';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { Refusal, invalidField } from '../../errors';
+import { Refusal, found, invalidField } from '../../errors';
 import { appointments } from '../../models';
-import { placeIn, type Caller, type Place } from '../access';
+import { hasStatus, toAppointment } from '../../models/queries/appointments';
+import { unerasedClient } from '../../models/queries/clients';
+import type { MembershipRow } from '../../models/queries/memberships';
+import { actorIn, type Caller, type Actor } from '../access';
 import { insertClient } from '../clients/create-client';
-import type { MembershipRow } from '../membership-record';
 import { earlierResult, fingerprintOf, insertedOnce } from '../request-key';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 import { claimSlot } from './claim-slot';
 import { byKey, insertBooking } from './insert';
-import {
-  findMembership,
-  findService,
-  findStanding,
-  type ServiceRow,
-} from './look-ups';
-import { hasStatus, toAppointment } from './queries';
-import { actorOf, followUp } from './write';
+import { findMembership, findService, type ServiceRow } from './look-ups';
+import { authorOf, followUp } from './write';
 
 export function createAppointment(
   context: Context,
@@ -36,11 +32,11 @@ export function createAppointment(
   input: BookingInput,
   requestKey: string | null,
 ): Promise<Appointment> {
-  const place = placeIn(caller, input.salonId);
-  return changeSalon(context, place.salonId, async (change) => {
+  const actor = actorIn(caller, input.salonId);
+  return changeSalon(context, actor.salonId, async (change) => {
     const earlier = await findEarlier(change, requestKey, input);
     if (earlier) return new NoChange(toAppointment(earlier));
-    return toAppointment(await book(change, place, input, requestKey));
+    return toAppointment(await book(change, actor, input, requestKey));
   });
 }
 
@@ -55,23 +51,23 @@ async function findEarlier(
 
 export async function book(
   change: SalonChange,
-  place: Place,
+  actor: Actor,
   input: BookingInput,
   requestKey: string | null = null,
 ) {
   const { tx, salon, now } = change;
-  const isClient = place.role === 'client';
+  const isClient = actor.role === 'client';
   const start = Date.parse(input.startAt);
-  const { id: clientProfileId, userId } = await clientFor(change, place, input);
+  const { id: clientProfileId, userId } = await clientFor(change, actor, input);
   const service = await findService(change, input.serviceId);
   const membership = await findMembership(change, input.membershipId);
 
   const listed = isClient ? clientWindow(now) : staffWindow(now);
   const staffId = await claimSlot(change, {
-    place,
+    actor,
     start,
     staffId: input.staffId,
-    visit: {
+    need: {
       serviceId: service.id,
       durationMin: service.durationMin,
       window: isClient ? listed : walkInWindow(now, salon.timeZone),
@@ -102,7 +98,7 @@ export async function book(
     }),
   );
   await followUp(change, [{ before: undefined, after: booking }], {
-    ...actorOf(place),
+    ...authorOf(actor),
     action: 'create',
     silent: !userId,
   });
@@ -112,17 +108,15 @@ export async function book(
 /** A client added here is rolled back with the booking, should that be refused. */
 async function clientFor(
   change: SalonChange,
-  place: Place,
+  actor: Actor,
   { clientProfileId, newClient }: BookingInput,
 ) {
-  const own = place.role === 'client' ? place.clientProfileId : undefined;
+  const own = actor.role === 'client' ? actor.clientProfileId : undefined;
   const id = clientProfileId ?? own;
   if (own && (newClient || id !== own)) throw new Refusal('forbidden');
   if (newClient && !id) return insertClient(change, newClient, 'newClient.');
   if (newClient || !id) throw invalidField('clientProfileId', 'client_needed');
-  const client = await findStanding(change, id);
-  if (client.erasedAt) throw new Refusal('not_found');
-  return client;
+  return found(await unerasedClient(change.tx, actor.salonId, id));
 }
 
 interface Terms {

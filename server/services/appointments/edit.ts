@@ -7,17 +7,17 @@ import {
   type ChangeOf,
 } from '@barbershop/core';
 import { Refusal } from '../../errors';
-import type { Place } from '../access';
-import type { MembershipRow } from '../membership-record';
+import type { AppointmentRow } from '../../models/queries/appointments';
+import type { MembershipRow } from '../../models/queries/memberships';
+import type { Actor } from '../access';
 import type { SalonChange } from '../salon-change';
 import { claimSlot } from './claim-slot';
 import { findMembership, findService, type ServiceRow } from './look-ups';
-import type { AppointmentRow } from './queries';
 import type { Patch } from './write';
 
 export async function planEdit(
   change: SalonChange,
-  place: Place,
+  actor: Actor,
   booking: AppointmentRow,
   request: ChangeOf<'edit'>,
 ): Promise<Patch> {
@@ -27,7 +27,7 @@ export async function planEdit(
   const membership = await findMembership(change, membershipId);
   const isNewService = serviceId !== booking.serviceId;
   const servicePatch =
-    isNewService && (await planService(change, place, booking, service));
+    isNewService && (await planService(change, actor, booking, service));
   if (membership && !paysFor(membership, booking, serviceId, change.now)) {
     throw new Refusal('membership_not_valid');
   }
@@ -43,16 +43,16 @@ export async function planEdit(
 
 async function planService(
   change: SalonChange,
-  place: Place,
+  actor: Actor,
   { id, staffId, startAt }: AppointmentRow,
   { id: serviceId, durationMin, priceMinor }: ServiceRow,
 ): Promise<Patch> {
   const start = Date.parse(startAt);
   await claimSlot(change, {
-    place,
+    actor,
     start,
     staffId,
-    visit: { appointmentId: id, serviceId, durationMin, window: ANY_TIME },
+    need: { appointmentId: id, serviceId, durationMin, window: ANY_TIME },
     alternativesIn: staffWindow(change.now),
   });
   const endAt = toIso(start + durationMin * MINUTE);

@@ -2,8 +2,8 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { mapValues } from 'es-toolkit/object';
 import type { Db } from '../../context';
 import { appointments } from '../../models';
-import { prepared } from '../prepared';
-import type { AppointmentRow } from './queries';
+import type { AppointmentRow } from '../../models/queries/appointments';
+import { prepared } from '../../models/queries/prepared';
 
 const { id, version, stranded, cancelledBy, cancelReason, ...given } =
   getTableColumns(appointments);

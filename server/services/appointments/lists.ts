@@ -15,9 +15,6 @@ import {
   services,
   staffMembers,
 } from '../../models';
-import type { Caller, StaffPlace } from '../access';
-import { pageOf, pastTime } from '../paging';
-import { visibleTo } from './access';
 import {
   BY_START,
   IS_OPEN,
@@ -31,7 +28,10 @@ import {
   hasStatus,
   isUnsettled,
   startKeyOf,
-} from './queries';
+} from '../../models/queries/appointments';
+import type { Caller, StaffActor } from '../access';
+import { pageOf, pastTime } from '../paging';
+import { visibleTo } from './access';
 import { ownAppointments } from './read';
 
 /** Soonest first, with what staff need to decide without opening each one. */
@@ -77,10 +77,10 @@ export function listForStaff(
 
 const staffList =
   (matching: (now: number) => SQL) =>
-  async ({ db, clock }: Context, place: StaffPlace, cursor?: string) => {
+  async ({ db, clock }: Context, actor: StaffActor, cursor?: string) => {
     const now = clock.now();
     const where = and(
-      visibleTo(place),
+      visibleTo(actor),
       matching(now),
       pastTime(BY_START, '>', cursor),
     );
@@ -98,9 +98,9 @@ export async function listMyAppointments(
   query: { when?: 'upcoming' | 'past'; salonId?: string; cursor?: string },
 ): Promise<Page<OwnAppointment>> {
   const { when, salonId, cursor } = query;
-  const profileIds = caller.places.flatMap((place) =>
-    place.role === 'client' && (!salonId || place.salonId === salonId)
-      ? [place.clientProfileId]
+  const profileIds = caller.actors.flatMap((actor) =>
+    actor.role === 'client' && (!salonId || actor.salonId === salonId)
+      ? [actor.clientProfileId]
       : [],
   );
   const upcoming = sql`(${IS_OPEN} and ${endsAfter(toIso(clock.now()))})`;

@@ -2,15 +2,10 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { found } from '../../errors';
-import {
-  appointments,
-  clientProfiles,
-  memberships,
-  services,
-} from '../../models';
-import { placeIn, type Caller } from '../access';
-import { ofSalon } from '../of-salon';
-import { prepared } from '../prepared';
+import { appointments, memberships, services } from '../../models';
+import { ofSalon } from '../../models/queries/of-salon';
+import { prepared } from '../../models/queries/prepared';
+import { actorIn, type Caller } from '../access';
 import type { SalonChange } from '../salon-change';
 
 export type ServiceRow = typeof services.$inferSelect;
@@ -24,15 +19,6 @@ const serviceQuery = prepared((db) =>
     .where(ofSalon(services, ...WANTED))
     .prepare('service'),
 );
-
-const standingQuery = prepared((db) => {
-  const { id, userId, erasedAt } = clientProfiles;
-  return db
-    .select({ id, userId, erasedAt })
-    .from(clientProfiles)
-    .where(ofSalon(clientProfiles, ...WANTED))
-    .prepare('client_standing');
-});
 
 export const findService = async ({ tx, salon }: SalonChange, id: string) =>
   found(await serviceQuery(tx).execute({ salonId: salon.id, id }));
@@ -50,17 +36,13 @@ export const findMembership = async (
       )
     : null;
 
-/** Whether a client has an account, and whether they have been erased. */
-export const findStanding = async ({ tx, salon }: SalonChange, id: string) =>
-  found(await standingQuery(tx).execute({ salonId: salon.id, id }));
-
-/** The caller's place in the salon of an appointment. */
-export async function placeAt(db: Db, caller: Caller, appointmentId: string) {
+/** Who the caller is in the salon of an appointment. */
+export async function actorAt(db: Db, caller: Caller, appointmentId: string) {
   const { salonId } = found(
     await db
       .select({ salonId: appointments.salonId })
       .from(appointments)
       .where(eq(appointments.id, appointmentId)),
   );
-  return placeIn(caller, salonId);
+  return actorIn(caller, salonId);
 }

@@ -1,10 +1,10 @@
 import { moveVisit, type VisitState } from '@barbershop/core';
 import { and, eq } from 'drizzle-orm';
 import { clientProfiles, memberships, notifications } from '../../models';
-import type { MembershipRow } from '../membership-record';
+import { anyOf, type AppointmentRow } from '../../models/queries/appointments';
+import type { MembershipRow } from '../../models/queries/memberships';
 import { queueNotifications } from '../notifications/queue';
 import type { SalonChange } from '../salon-change';
-import { anyOf, type AppointmentRow } from './queries';
 import type { Step } from './write';
 
 const stateOn = (

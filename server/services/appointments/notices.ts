@@ -1,9 +1,9 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 import { clientProfiles, staffMembers } from '../../models';
+import { anyOf, type AppointmentRow } from '../../models/queries/appointments';
+import { prepared } from '../../models/queries/prepared';
 import { queueNotifications } from '../notifications/queue';
-import { prepared } from '../prepared';
 import type { SalonChange } from '../salon-change';
-import { anyOf, type AppointmentRow } from './queries';
 import type { Deed } from './write';
 
 const CLIENT_TOPICS = {

@@ -18,12 +18,6 @@ import {
   services,
   staffMembers,
 } from '../../models';
-import type { Caller, Place, StaffPlace } from '../access';
-import { toClientProfile } from '../clients/client-record';
-import { visitRecordOf } from '../clients/visit-record';
-import { toMembership } from '../membership-record';
-import { checkReach, refuseIf } from './access';
-import { placeAt } from './look-ups';
 import {
   ITS_BARBER,
   ITS_CLIENT,
@@ -31,26 +25,32 @@ import {
   ITS_SERVICE,
   calendarColumns,
   namedColumns,
-} from './queries';
+} from '../../models/queries/appointments';
+import { attendanceOf } from '../../models/queries/attendance';
+import { toClientProfile } from '../../models/queries/clients';
+import { toMembership } from '../../models/queries/memberships';
+import type { Caller, Actor, StaffActor } from '../access';
+import { checkReach, refuseIf } from './access';
+import { actorAt } from './look-ups';
 
 export async function getAppointment(
   { db, clock }: Context,
   caller: Caller,
   id: string,
 ) {
-  return readAppointment(db, await placeAt(db, caller, id), id, clock.now());
+  return readAppointment(db, await actorAt(db, caller, id), id, clock.now());
 }
 
-/** `place` must be in the appointment's salon. */
+/** `actor` must be in the appointment's salon. */
 export async function readAppointment(
   db: Db,
-  place: Place,
+  actor: Actor,
   id: string,
   now: number,
 ): Promise<AppointmentDetail | OwnAppointment> {
-  if (place.role !== 'client') return readDetail(db, place, id, now);
+  if (actor.role !== 'client') return readDetail(db, actor, id, now);
   const own = found(await ownAppointments(db).where(eq(appointments.id, id)));
-  refuseIf(checkReach(place, own));
+  refuseIf(checkReach(actor, own));
   return own;
 }
 
@@ -70,7 +70,7 @@ export function ownAppointments(db: Db) {
 
 async function readDetail(
   db: Db,
-  place: StaffPlace,
+  actor: StaffActor,
   id: string,
   now: number,
 ): Promise<AppointmentDetail> {
@@ -89,20 +89,20 @@ async function readDetail(
       .leftJoin(memberships, ITS_MEMBERSHIP)
       .where(eq(appointments.id, id)),
   );
-  refuseIf(checkReach(place, booking));
+  refuseIf(checkReach(actor, booking));
   const history = await readHistory(db, id);
   const latest = history.find(({ version }) => version === booking.version);
   const mayUndo =
     latest?.before &&
     !client.erasedAt &&
     (!membership || canReserveAgain(membership, booking.visitState)) &&
-    !checkReach(place, { ...booking, ...latest.before });
+    !checkReach(actor, { ...booking, ...latest.before });
   const deadline = mayUndo ? undoDeadline(latest, now) : null;
   return {
     ...booking,
     client: {
       ...toClientProfile(client),
-      ...(await visitRecordOf(db, client.id)),
+      ...(await attendanceOf(db, client.id)),
     },
     membership: membership && toMembership(membership, now),
     history,

@@ -3,21 +3,21 @@ import {
   outlasts,
   staffWindow,
   toIso,
-  visitOfBooking,
+  needOfBooking,
   windowUntil,
   type ChangeOf,
 } from '@barbershop/core';
 import { Refusal } from '../../errors';
-import type { Place } from '../access';
+import type { AppointmentRow } from '../../models/queries/appointments';
+import type { Actor } from '../access';
 import type { SalonChange } from '../salon-change';
 import { claimSlot } from './claim-slot';
 import { findMembership } from './look-ups';
-import type { AppointmentRow } from './queries';
 import type { Patch } from './write';
 
 export async function planMove(
   change: SalonChange,
-  place: Place,
+  actor: Actor,
   booking: AppointmentRow,
   { startAt, staffId = booking.staffId, payInSalon }: ChangeOf<'reschedule'>,
 ): Promise<Patch> {
@@ -25,13 +25,13 @@ export async function planMove(
   const membership = payInSalon
     ? null
     : await findMembership(change, booking.membershipId);
-  const visit = visitOfBooking(booking, staffWindow(change.now));
+  const need = needOfBooking(booking, staffWindow(change.now));
   await claimSlot(change, {
-    place,
-    visit,
+    actor,
+    need,
     start,
     staffId,
-    alternativesIn: windowUntil(visit.window, membership?.expiresAt),
+    alternativesIn: windowUntil(need.window, membership?.expiresAt),
   });
   // A refund leaves past bookings open, and moving one ahead would revive its visit.
   if (
@@ -43,7 +43,7 @@ export async function planMove(
   return {
     staffId,
     startAt,
-    endAt: toIso(start + visit.durationMin * MINUTE),
+    endAt: toIso(start + need.durationMin * MINUTE),
     stranded: false,
     ...(payInSalon && { membershipId: null, visitState: null }),
   };

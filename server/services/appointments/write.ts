@@ -3,19 +3,19 @@ import { toIso, type HistoryEntry } from '@barbershop/core';
 import { sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { appointmentEvents, appointments } from '../../models';
-import type { Place } from '../access';
-import { preparedSql } from '../prepared';
+import { anyOf, type AppointmentRow } from '../../models/queries/appointments';
+import { preparedSql } from '../../models/queries/prepared';
+import type { Actor } from '../access';
 import type { SalonChange } from '../salon-change';
 import { moveVisits } from './move-visits';
 import { announce } from './notices';
-import { anyOf, type AppointmentRow } from './queries';
 
-interface Actor {
+interface Author {
   by: HistoryEntry['by'];
   actorStaffId: string | null;
 }
 
-export interface Deed extends Actor {
+export interface Deed extends Author {
   action: HistoryEntry['action'];
   /** Tells nobody. */
   silent?: boolean;
@@ -29,10 +29,10 @@ export interface Step {
 
 export type Patch = PgUpdateSetSource<typeof appointments>;
 
-export const actorOf = (place: Place): Actor =>
-  place.role === 'client'
+export const authorOf = (actor: Actor): Author =>
+  actor.role === 'client'
     ? { by: 'client', actorStaffId: null }
-    : { by: 'staff', actorStaffId: place.staffId };
+    : { by: 'staff', actorStaffId: actor.staffId };
 
 /** After these, a booking inside the reminder window gets no reminder. */
 const ANNOUNCING: readonly Deed['action'][] = ['confirm', 'reschedule', 'undo'];

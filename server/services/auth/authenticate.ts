@@ -2,11 +2,11 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { Refusal } from '../../errors';
 import { sessions, users } from '../../models';
-import type { Caller, Place } from '../access';
-import { prepared } from '../prepared';
+import { prepared } from '../../models/queries/prepared';
+import type { Caller, Actor } from '../access';
 import { sessionIdOf } from './sessions';
 
-const places = sql<Place[]>`to_json(case when ${users.role} = 'client'
+const actors = sql<Actor[]>`to_json(case when ${users.role} = 'client'
   then array(
     select json_build_object('salonId', salon_id, 'role', 'client', 'clientProfileId', id)
     from client_profiles where user_id = ${users.id})
@@ -22,7 +22,7 @@ const callerQuery = prepared((db) =>
       role: users.role,
       locale: users.locale,
       sessionId: sessions.id,
-      places,
+      actors,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))

@@ -4,7 +4,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { Refusal, invalidField } from '../../errors';
 import { mailedCodes } from '../../models';
-import { findUser } from '../account/user-record';
+import { findUser } from '../../models/queries/users';
 import { keyedHash } from './keyed-hash';
 import { CODE_MAIL } from './mail-texts';
 import {

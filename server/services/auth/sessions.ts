@@ -5,8 +5,8 @@ import { systemClock } from '../../adapters/clock';
 import type { Context, Db } from '../../context';
 import { found } from '../../errors';
 import { sessions, users } from '../../models';
+import { toUser, type UserRow } from '../../models/queries/users';
 import type { Caller } from '../access';
-import { toUser, type UserRow } from '../account/user-record';
 
 const ALGORITHM = 'HS256';
 

@@ -2,9 +2,9 @@ import type { ResetInput, Session, SignInInput } from '@barbershop/core';
 import type { Context } from '../../context';
 import { Refusal, invalidField } from '../../errors';
 import { users } from '../../models';
+import { findUser, hasEmail } from '../../models/queries/users';
 import { inOneTransaction, lockUser } from '../account/transaction';
-import { findUser, hasEmail } from '../account/user-record';
-import { acceptInvitations } from '../team/invitations';
+import { acceptInvitations } from './invitations';
 import { checkCode, spendCode } from './mailed-codes';
 import { hashPassword, passwordMatches } from './passwords';
 import {

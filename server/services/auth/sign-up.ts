@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { Refusal } from '../../errors';
 import { users } from '../../models';
 import { inOneTransaction } from '../account/transaction';
-import { acceptInvitations } from '../team/invitations';
+import { acceptInvitations } from './invitations';
 import { checkCode, spendCode } from './mailed-codes';
 import { hashPassword } from './passwords';
 import type { Visitor } from './rate-limits';

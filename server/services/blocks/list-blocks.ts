@@ -2,22 +2,22 @@ import { LIMITS, type Block, type Page } from '@barbershop/core';
 import { and, desc, eq, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { blocks } from '../../models';
-import { ownColumn, type StaffPlace } from '../access';
+import { publicBlockFields } from '../../models/queries/blocks';
+import { ownColumn, type StaffActor } from '../access';
 import { pageOf, pastTime } from '../paging';
-import { publicBlockFields } from './queries';
 
 export async function listBlocks(
   { db }: Context,
-  place: StaffPlace,
+  actor: StaffActor,
   cursor: string | undefined,
 ): Promise<Page<Block>> {
-  const column = ownColumn(place);
+  const column = ownColumn(actor);
   const rows = await db
     .select()
     .from(blocks)
     .where(
       and(
-        eq(blocks.salonId, place.salonId),
+        eq(blocks.salonId, actor.salonId),
         column
           ? or(eq(blocks.staffId, column), isNull(blocks.staffId))
           : undefined,

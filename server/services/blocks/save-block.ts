@@ -8,20 +8,20 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { Refusal, found, invalidField } from '../../errors';
 import { blocks, staffMembers } from '../../models';
-import type { StaffPlace } from '../access';
-import { ofSalon } from '../of-salon';
+import { publicBlockFields } from '../../models/queries/blocks';
+import { ofSalon } from '../../models/queries/of-salon';
+import type { StaffActor } from '../access';
 import { earlierResult, fingerprintOf, insertedOnce } from '../request-key';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 import { flagStranded } from '../stranded/flag-stranded';
-import { publicBlockFields } from './queries';
 
 export function createBlock(
   context: Context,
-  place: StaffPlace,
+  actor: StaffActor,
   input: BlockInput,
   requestKey: string | null,
 ): Promise<Block> {
-  return changeSalon(context, place.salonId, async (change) => {
+  return changeSalon(context, actor.salonId, async (change) => {
     const { tx, salon } = change;
     const sameKey = requestKey
       ? await tx.select().from(blocks).where(eq(blocks.requestKey, requestKey))
@@ -29,7 +29,7 @@ export function createBlock(
     const earlier = earlierResult(sameKey, input);
     if (earlier) return new NoChange(publicBlockFields(earlier));
 
-    await checkBlock(change, place, input);
+    await checkBlock(change, actor, input);
     const block = insertedOnce(
       await tx
         .insert(blocks)
@@ -50,14 +50,14 @@ export function createBlock(
 
 export function updateBlock(
   context: Context,
-  place: StaffPlace,
+  actor: StaffActor,
   id: string,
   input: Partial<BlockInput>,
 ): Promise<Block> {
-  return changeSalon(context, place.salonId, async (change) => {
-    const before = await findOwnBlock(change, place, id);
+  return changeSalon(context, actor.salonId, async (change) => {
+    const before = await findOwnBlock(change, actor, id);
     const after = { ...before, ...input };
-    await checkBlock(change, place, after);
+    await checkBlock(change, actor, after);
     const hasMoved = (['staffId', 'startAt', 'endAt'] as const).some(
       (name) => before[name] !== after[name],
     );
@@ -76,44 +76,44 @@ export function updateBlock(
   });
 }
 
-export function deleteBlock(context: Context, place: StaffPlace, id: string) {
-  return changeSalon(context, place.salonId, async (change) => {
-    const block = await findOwnBlock(change, place, id);
+export function deleteBlock(context: Context, actor: StaffActor, id: string) {
+  return changeSalon(context, actor.salonId, async (change) => {
+    const block = await findOwnBlock(change, actor, id);
     await change.tx.delete(blocks).where(eq(blocks.id, id));
     await flagStranded(change, rangeOf(block));
   });
 }
 
-function checkMayManage(place: StaffPlace, { staffId }: BlockInput) {
-  if (place.role === 'barber' && staffId !== place.staffId) {
+function checkMayManage(actor: StaffActor, { staffId }: BlockInput) {
+  if (actor.role === 'barber' && staffId !== actor.staffId) {
     throw new Refusal('forbidden');
   }
 }
 
 async function findOwnBlock(
   { tx }: SalonChange,
-  place: StaffPlace,
+  actor: StaffActor,
   id: string,
 ) {
   const block = found(
     await tx
       .select()
       .from(blocks)
-      .where(ofSalon(blocks, place.salonId, id)),
+      .where(ofSalon(blocks, actor.salonId, id)),
   );
-  checkMayManage(place, block);
+  checkMayManage(actor, block);
   return block;
 }
 
 async function checkBlock(
   { tx }: SalonChange,
-  place: StaffPlace,
+  actor: StaffActor,
   block: BlockInput,
 ) {
-  checkMayManage(place, block);
+  checkMayManage(actor, block);
   const problem = checkBlockLength(block);
   if (problem) throw invalidField('endAt', problem);
   if (block.staffId === null) return;
-  const barber = ofSalon(staffMembers, place.salonId, block.staffId);
+  const barber = ofSalon(staffMembers, actor.salonId, block.staffId);
   if (!(await tx.$count(staffMembers, barber))) throw new Refusal('not_found');
 }

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
+import { readSalon } from '../../models/queries/read-salon';
 import { salonTopic } from '../salon-change';
 import { waitFor } from '../wait-for';
-import { readSalon } from './read-salon';
 
 /** Any other revision counts, a lower one too: a restored backup goes back. */
 export async function waitForRevision(

@@ -12,13 +12,20 @@ import {
   services,
   staffMembers,
 } from '../../models';
-import { ownColumn, type StaffPlace } from '../access';
-import { ITS_CLIENT, needsAttention } from '../appointments/queries';
-import { BLOCKS_IN_RANGE, publicBlockFields } from '../blocks/queries';
-import { prepared } from '../prepared';
-import { asBytes, jsonList, jsonObject } from './json-rows';
-import { BOOKED_IN_RANGE, TEAM, valuesOf } from './load-schedule';
-import { readSalon } from './read-salon';
+import { ITS_CLIENT, needsAttention } from '../../models/queries/appointments';
+import {
+  BLOCKS_IN_RANGE,
+  publicBlockFields,
+} from '../../models/queries/blocks';
+import { asBytes, jsonList, jsonObject } from '../../models/queries/json-rows';
+import {
+  BOOKED_IN_RANGE,
+  TEAM,
+  valuesOf,
+} from '../../models/queries/load-schedule';
+import { prepared } from '../../models/queries/prepared';
+import { readSalon } from '../../models/queries/read-salon';
+import { ownColumn, type StaffActor } from '../access';
 
 const { id, salonId, userId, role, name, serviceIds, workingHours, active } =
   staffMembers;
@@ -79,13 +86,13 @@ const calendarQuery = prepared((db) =>
 
 export async function readCalendar(
   { db, clock }: Context,
-  place: StaffPlace,
+  actor: StaffActor,
   dates: { from: string; to: string },
 ): Promise<RawJson> {
-  const salon = await readSalon(db, place.salonId);
+  const salon = await readSalon(db, actor.salonId);
   const { json } = found(
     await calendarQuery(db).execute({
-      ...valuesOf(salon, { ...dates, staffId: ownColumn(place) }),
+      ...valuesOf(salon, { ...dates, staffId: ownColumn(actor) }),
       now: toIso(clock.now()),
     }),
   );

@@ -5,33 +5,34 @@ import {
   openDates,
   staffWindow,
   toIso,
-  visitOfBooking,
+  needOfBooking,
   windowUntil,
-  type Visit,
-  type VisitQuery,
+  type SlotNeed,
+  type SlotQuery,
 } from '@barbershop/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found } from '../../errors';
-import { memberships, salons, services } from '../../models';
-import { asStaff, type Place } from '../access';
+import { salons, services } from '../../models';
+import { datesOf, loadSchedule } from '../../models/queries/load-schedule';
+import { membershipsOf } from '../../models/queries/memberships';
+import { ofSalon } from '../../models/queries/of-salon';
+import { prepared } from '../../models/queries/prepared';
+import { SALON_HOURS } from '../../models/queries/read-salon';
+import { asStaff, type Actor } from '../access';
 import { columnFor, findBooking } from '../appointments/access';
-import { ofSalon } from '../of-salon';
-import { prepared } from '../prepared';
-import { datesOf, loadSchedule } from './load-schedule';
-import { SALON_HOURS } from './read-salon';
 
 export async function listSlots(
   context: Context,
-  place: Place,
-  query: VisitQuery & { date: string },
+  actor: Actor,
+  query: SlotQuery & { date: string },
 ) {
   const { date } = query;
-  const { salon, staffId, visit } = await findVisit(context, place, query);
+  const { salon, staffId, need } = await findNeed(context, actor, query);
   const scope = { from: date, to: date, staffId };
   const schedule = await loadSchedule(context.db, salon, scope);
-  if (!visit) return [];
-  return freeSlots(schedule.on(date), visit).map(({ start, staffIds }) => ({
+  if (!need) return [];
+  return freeSlots(schedule.on(date), need).map(({ start, staffIds }) => ({
     startAt: toIso(start),
     staffIds,
   }));
@@ -39,13 +40,13 @@ export async function listSlots(
 
 export async function listOpenDays(
   context: Context,
-  place: Place,
-  query: VisitQuery,
+  actor: Actor,
+  query: SlotQuery,
 ) {
-  const { salon, staffId, visit } = await findVisit(context, place, query);
-  if (!visit) return [];
-  const scope = { ...datesOf(visit.window, salon), staffId };
-  return openDates(await loadSchedule(context.db, salon, scope), visit);
+  const { salon, staffId, need } = await findNeed(context, actor, query);
+  if (!need) return [];
+  const scope = { ...datesOf(need.window, salon), staffId };
+  return openDates(await loadSchedule(context.db, salon, scope), need);
 }
 
 const offerQuery = prepared((db) =>
@@ -67,44 +68,39 @@ const offerQuery = prepared((db) =>
     .prepare('offer'),
 );
 
-/** The visit is undefined when the caller could book it at no time. */
-async function findVisit(
+/** The need is undefined when the caller could book it at no time. */
+async function findNeed(
   context: Context,
-  place: Place,
-  { serviceId, appointmentId, ...query }: VisitQuery,
+  actor: Actor,
+  { serviceId, appointmentId, ...query }: SlotQuery,
 ) {
   const { db, clock } = context;
-  const staffId = columnFor(place, query.staffId);
+  const staffId = columnFor(actor, query.staffId);
   const { salon, durationMin, active } = found(
-    await offerQuery(db).execute({ serviceId, salonId: place.salonId }),
+    await offerQuery(db).execute({ serviceId, salonId: actor.salonId }),
   );
   const now = clock.now();
-  const isClient = place.role === 'client';
+  const isClient = actor.role === 'client';
   const window = isClient ? clientWindow(now) : staffWindow(now);
-  let visit: Visit | undefined = { serviceId, durationMin, window };
+  let need: SlotNeed | undefined = { serviceId, durationMin, window };
   if (appointmentId) {
-    const booking = await findBooking(db, place, appointmentId);
-    asStaff(place);
-    visit = visitOfBooking(booking, window);
+    const booking = await findBooking(db, actor, appointmentId);
+    asStaff(actor);
+    need = needOfBooking(booking, window);
   } else if (isClient && (!active || salon.closedAt)) {
-    visit = await whileCovered(context, place.clientProfileId, visit);
+    need = await whileCovered(context, actor.clientProfileId, need);
   }
-  return { salon, staffId, visit };
+  return { salon, staffId, need };
 }
 
-/** Narrows a visit that only a membership can book to the life of the last one. */
+/** For a service that only a membership can book: the window ends when the last one expires. */
 async function whileCovered(
   { db, clock }: Context,
   clientProfileId: string,
-  visit: Visit,
-): Promise<Visit | undefined> {
-  const held = await db
-    .select()
-    .from(memberships)
-    .where(eq(memberships.clientProfileId, clientProfileId));
-  const soonest = { serviceId: visit.serviceId, start: visit.window.earliest };
-  const last = coveringMemberships(held, soonest, clock.now()).at(-1);
-  return (
-    last && { ...visit, window: windowUntil(visit.window, last.expiresAt) }
-  );
+  need: SlotNeed,
+): Promise<SlotNeed | undefined> {
+  const owned = await membershipsOf(db, clientProfileId);
+  const soonest = { serviceId: need.serviceId, start: need.window.earliest };
+  const last = coveringMemberships(owned, soonest, clock.now()).at(-1);
+  return last && { ...need, window: windowUntil(need.window, last.expiresAt) };
 }

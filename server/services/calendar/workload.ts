@@ -4,22 +4,22 @@ import { countBy } from 'es-toolkit/array';
 import type { Context } from '../../context';
 import { found } from '../../errors';
 import { appointments, salons } from '../../models';
-import type { StaffPlace } from '../access';
-import { visibleTo } from '../appointments/access';
 import {
   hasStatus,
   isUnsettled,
   needsAttention,
-} from '../appointments/queries';
-import { jsonList, millisOf } from './json-rows';
+} from '../../models/queries/appointments';
+import { jsonList, millisOf } from '../../models/queries/json-rows';
+import type { StaffActor } from '../access';
+import { visibleTo } from '../appointments/access';
 
 export async function readWorkload(
   { db, clock }: Context,
-  place: StaffPlace,
+  actor: StaffActor,
 ): Promise<Workload> {
   const now = clock.now();
   const matching = (condition: SQL) =>
-    sql`${appointments} where ${and(visibleTo(place), condition)}`;
+    sql`${appointments} where ${and(visibleTo(actor), condition)}`;
   const countOf = (condition: SQL) =>
     sql<number>`(select count(*)::int from ${matching(condition)})`;
   const { timeZone, pending, ...counts } = found(
@@ -34,7 +34,7 @@ export async function readWorkload(
         unsettled: countOf(isUnsettled(now)),
       })
       .from(salons)
-      .where(eq(salons.id, place.salonId)),
+      .where(eq(salons.id, actor.salonId)),
   );
   const requests: number[] = JSON.parse(pending);
   return {

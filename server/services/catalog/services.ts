@@ -8,7 +8,7 @@ import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { found } from '../../errors';
 import { services, staffMembers } from '../../models';
-import { ofSalon } from '../of-salon';
+import { ofSalon } from '../../models/queries/of-salon';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { requireOwnIds, requireRoom } from '../salons/guards';
 

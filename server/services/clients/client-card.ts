@@ -7,37 +7,37 @@ import {
 import { and, count, desc, eq, max, ne } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { appointments, memberships } from '../../models';
-import { ownColumn, type StaffPlace } from '../access';
 import {
   BY_START,
   namedAppointments,
   startKeyOf,
-} from '../appointments/queries';
-import { toMembership } from '../membership-record';
+} from '../../models/queries/appointments';
+import { attendanceOf } from '../../models/queries/attendance';
+import { findClient, toClientProfile } from '../../models/queries/clients';
+import { membershipsOf, toMembership } from '../../models/queries/memberships';
+import { ownColumn, type StaffActor } from '../access';
 import { pageOf, pastTime } from '../paging';
-import { findClient, toClientProfile } from './client-record';
-import { visitRecordOf } from './visit-record';
 
 /** The usual service is the commonest among this many of the latest bookings. */
 const RECENT_BOOKINGS = 5;
 
 export async function getClientCard(
   { db, clock }: Context,
-  place: StaffPlace,
+  actor: StaffActor,
   itemId: string,
 ): Promise<ClientCard> {
-  const client = await findClient(db, { salonId: place.salonId, itemId });
-  const [record, usualServiceId, held, history] = await Promise.all([
-    visitRecordOf(db, itemId),
+  const client = await findClient(db, { salonId: actor.salonId, itemId });
+  const [record, usualServiceId, owned, history] = await Promise.all([
+    attendanceOf(db, itemId),
     usualServiceOf(db, itemId),
-    paidMembershipsOf(db, itemId),
-    appointmentsOf(db, place, itemId),
+    membershipsOf(db, itemId),
+    appointmentsOf(db, actor, itemId),
   ]);
   return {
     ...toClientProfile(client),
     ...record,
     usualServiceId,
-    memberships: held.map((row) => toMembership(row, clock.now())),
+    memberships: owned.map((row) => toMembership(row, clock.now())),
     appointments: history.items,
     appointmentsNext: history.next,
   };
@@ -45,21 +45,21 @@ export async function getClientCard(
 
 export async function listClientAppointments(
   db: Db,
-  place: StaffPlace,
+  actor: StaffActor,
   itemId: string,
   cursor?: string,
 ): Promise<Page<NamedAppointment>> {
-  await findClient(db, { salonId: place.salonId, itemId });
-  return appointmentsOf(db, place, itemId, cursor);
+  await findClient(db, { salonId: actor.salonId, itemId });
+  return appointmentsOf(db, actor, itemId, cursor);
 }
 
 async function appointmentsOf(
   db: Db,
-  place: StaffPlace,
+  actor: StaffActor,
   clientProfileId: string,
   cursor?: string,
 ) {
-  const column = ownColumn(place);
+  const column = ownColumn(actor);
   const rows = await namedAppointments(db)
     .where(
       and(
@@ -72,18 +72,6 @@ async function appointmentsOf(
     .limit(LIMITS.pageSize + 1);
   return pageOf(rows, LIMITS.pageSize, startKeyOf);
 }
-
-const paidMembershipsOf = (db: Db, clientProfileId: string) =>
-  db
-    .select()
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.clientProfileId, clientProfileId),
-        ne(memberships.status, 'pending_payment'),
-      ),
-    )
-    .orderBy(desc(memberships.position));
 
 async function usualServiceOf(db: Db, clientProfileId: string) {
   const { serviceId, startAt, status } = appointments;

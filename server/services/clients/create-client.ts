@@ -1,8 +1,12 @@
 import { toIso, type ClientInput } from '@barbershop/core';
 import { found } from '../../errors';
 import { clientProfiles } from '../../models';
+import {
+  nameColumns,
+  storedPhone,
+  type ClientRow,
+} from '../../models/queries/clients';
 import type { SalonChange } from '../salon-change';
-import { nameColumns, storedPhone, type ClientRow } from './client-record';
 
 /** `fieldPrefix`, such as `newClient.`, goes before the name of a refused field. */
 export async function insertClient(

@@ -3,7 +3,6 @@ import { and, eq, ne, or } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { Refusal, found } from '../../errors';
 import { clientProfiles } from '../../models';
-import { changeSalon } from '../salon-change';
 import {
   findClient,
   nameColumns,
@@ -11,7 +10,8 @@ import {
   toClientProfile,
   type ClientRef,
   type ClientRow,
-} from './client-record';
+} from '../../models/queries/clients';
+import { changeSalon } from '../salon-change';
 import { insertClient } from './create-client';
 
 const MOST_HINTS = 5;

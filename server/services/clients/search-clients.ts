@@ -3,10 +3,10 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { maxBy, partition } from 'es-toolkit/array';
 import type { Db } from '../../context';
 import { clientProfiles } from '../../models';
+import { toClientProfile } from '../../models/queries/clients';
+import { prepared } from '../../models/queries/prepared';
 import { decodeCursor, pageOf } from '../paging';
-import { prepared } from '../prepared';
 import { holding, isIndexed, sortKey, wordsOf } from '../search';
-import { toClientProfile } from './client-record';
 
 const { id, salonId, searchName, searchText, email, erasedAt } = clientProfiles;
 const { placeholder } = sql;

@@ -2,8 +2,8 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found, Refusal } from '../../errors';
 import { payments } from '../../models';
-import type { Place } from '../access';
-import { toPaidMembership } from '../membership-record';
+import { toPaidMembership } from '../../models/queries/memberships';
+import type { Actor } from '../access';
 import { asOutage, requireProcessor } from '../payments/require-processor';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { openSale, planOnSale, repeatedSale, type SaleRequest } from './sale';
@@ -38,7 +38,7 @@ async function attachIntent(
  */
 export async function buyMembership(
   context: Context,
-  buyer: Place,
+  buyer: Actor,
   request: Omit<SaleRequest, 'clientProfileId'>,
 ) {
   if (buyer.role !== 'client') throw new Refusal('forbidden');

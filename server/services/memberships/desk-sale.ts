@@ -1,7 +1,7 @@
 import type { PaidMembership } from '@barbershop/core';
 import type { Context } from '../../context';
-import type { StaffPlace } from '../access';
-import { toPaidMembership } from '../membership-record';
+import { toPaidMembership } from '../../models/queries/memberships';
+import type { StaffActor } from '../access';
 import { changeSalon, type SalonChange } from '../salon-change';
 import {
   activateSale,
@@ -27,7 +27,7 @@ export async function recordDeskSale(
 
 export const sellAtDesk = (
   context: Context,
-  owner: StaffPlace,
+  owner: StaffActor,
   request: SaleRequest,
 ) =>
   changeSalon(context, owner.salonId, (change) =>

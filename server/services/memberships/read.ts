@@ -1,15 +1,16 @@
 import { field, LIMITS, type Api, type QueryOf } from '@barbershop/core';
-import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { found, Refusal } from '../../errors';
 import { clientProfiles, memberships } from '../../models';
-import { placeIn, type Caller } from '../access';
 import {
   isRunning,
+  ownedBy,
   toMembership,
   toPaidMembership,
-} from '../membership-record';
+} from '../../models/queries/memberships';
+import { actorIn, type Caller } from '../access';
 import { decodeCursor, pageOf } from '../paging';
 import { selectSales } from './sale';
 
@@ -26,10 +27,10 @@ export async function findVisibleSale(
     await selectSales(db).where(eq(memberships.id, membershipId)),
   );
   const { salonId, clientProfileId } = sale.membership;
-  const place = placeIn(caller, salonId);
-  if (place.role === 'client' && place.clientProfileId !== clientProfileId)
+  const actor = actorIn(caller, salonId);
+  if (actor.role === 'client' && actor.clientProfileId !== clientProfileId)
     throw new Refusal('not_found');
-  return { sale, place };
+  return { sale, actor };
 }
 
 export async function getMembership(
@@ -46,15 +47,15 @@ export async function listMyMemberships(
   caller: Caller,
   { salonId, cursor }: QueryOf<Api['listMyMemberships']>,
 ) {
-  const places = salonId ? [placeIn(caller, salonId)] : caller.places;
-  const profileIds = places.flatMap((place) =>
-    place.role === 'client' ? [place.clientProfileId] : [],
+  const actors = salonId ? [actorIn(caller, salonId)] : caller.actors;
+  const profileIds = actors.flatMap((actor) =>
+    actor.role === 'client' ? [actor.clientProfileId] : [],
   );
   const before = decodeCursor(cursor, POSITION);
   const rows = await selectSales(db)
     .where(
       and(
-        inArray(memberships.clientProfileId, profileIds),
+        ownedBy(...profileIds),
         before && lt(memberships.position, before[0]),
       ),
     )

@@ -3,9 +3,9 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found, invalidField, Refusal } from '../../errors';
 import { appointments, memberships } from '../../models';
+import { toPaidMembership } from '../../models/queries/memberships';
 import { asOwner, type Caller } from '../access';
 import { cancelBookings } from '../appointments/cancel-bookings';
-import { toPaidMembership } from '../membership-record';
 import { markRefunded, settleRefund } from '../payments/refunds';
 import { requireProcessor } from '../payments/require-processor';
 import { changeSalon, type SalonChange } from '../salon-change';
@@ -41,8 +41,8 @@ export async function refundMembership(
   membershipId: string,
   amountMinor: number | undefined,
 ): Promise<PaidMembership> {
-  const { place } = await findVisibleSale(context, caller, membershipId);
-  const owner = asOwner(place);
+  const { actor } = await findVisibleSale(context, caller, membershipId);
+  const owner = asOwner(actor);
   const refunded = await changeSalon(context, owner.salonId, async (change) => {
     const sale = found(
       await selectSales(change.tx).where(eq(memberships.id, membershipId)),

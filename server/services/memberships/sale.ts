@@ -5,9 +5,12 @@ import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { found, Refusal } from '../../errors';
 import { memberships, payments, plans } from '../../models';
-import { findStanding } from '../appointments/look-ups';
-import type { MembershipRow, PaymentRow } from '../membership-record';
-import { findPlan } from '../plans/find-plan';
+import { unerasedClient } from '../../models/queries/clients';
+import type {
+  MembershipRow,
+  PaymentRow,
+} from '../../models/queries/memberships';
+import { findPlan } from '../../models/queries/plans';
 import { insertedOnce } from '../request-key';
 import type { SalonChange } from '../salon-change';
 
@@ -59,7 +62,7 @@ export async function planOnSale(change: SalonChange, request: SaleRequest) {
 
 /** An erased client does not count. */
 export const hasClient = async (change: SalonChange, id: string) =>
-  (await findStanding(change, id)).erasedAt === null;
+  (await unerasedClient(change.tx, change.salon.id, id)).length > 0;
 
 /** Records an unpaid membership on the plan's present terms, and its payment. */
 export async function openSale(

@@ -7,7 +7,7 @@ import {
 } from '@barbershop/core';
 import type { Context } from '../../context';
 import { notifications, type Channel } from '../../models';
-import { anyOf } from '../appointments/queries';
+import { anyOf } from '../../models/queries/appointments';
 import { pushTopic } from './inbox';
 import { claim, endOfQueue, settle, type Outcome } from './outbox';
 import { selectSubjects, type Subject } from './subjects';

@@ -20,7 +20,7 @@ import {
   pushPositions,
   type Channel,
 } from '../../models';
-import { anyOf } from '../appointments/queries';
+import { anyOf } from '../../models/queries/appointments';
 
 /** How long a process that has died while sending keeps others from its claim. */
 export const LEASE = 5 * MINUTE;

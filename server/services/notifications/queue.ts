@@ -2,7 +2,7 @@ import { toIso, type Notification } from '@barbershop/core';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { CHANNELS, type NotificationTopic } from '../../models';
-import { preparedSql } from '../prepared';
+import { preparedSql } from '../../models/queries/prepared';
 import type { SalonChange } from '../salon-change';
 
 interface Notice {

@@ -15,7 +15,11 @@ import {
   users,
   type NotificationTopic,
 } from '../../models';
-import { ITS_BARBER, ITS_CLIENT, ITS_SERVICE } from '../appointments/queries';
+import {
+  ITS_BARBER,
+  ITS_CLIENT,
+  ITS_SERVICE,
+} from '../../models/queries/appointments';
 
 const STAFF_TOPICS: NotificationTopic[] = ['requested', 'client_cancelled'];
 

@@ -6,7 +6,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found } from '../../errors';
 import { payments } from '../../models';
-import type { PaymentRow } from '../membership-record';
+import type { PaymentRow } from '../../models/queries/memberships';
 import type { SalonChange } from '../salon-change';
 
 export async function markRefunded(

@@ -3,18 +3,18 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found, Refusal } from '../../errors';
 import { memberships, plans, salons, services } from '../../models';
-import type { Place } from '../access';
+import { findPlan } from '../../models/queries/plans';
+import type { Actor } from '../access';
 import { discardUnpaid } from '../memberships/unpaid';
 import { changeSalon } from '../salon-change';
 import { requireOwnIds, requireRoom } from '../salons/guards';
-import { findPlan } from './find-plan';
 
 function toPlan(row: typeof plans.$inferSelect): Plan {
   const { position, ...record } = row;
   return record;
 }
 
-export async function listPlans({ db }: Context, { salonId, role }: Place) {
+export async function listPlans({ db }: Context, { salonId, role }: Actor) {
   const isOnSale = and(eq(plans.active, true), isNull(salons.closedAt));
   const rows = await db
     .select({ plan: plans })

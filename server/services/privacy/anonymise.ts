@@ -4,7 +4,6 @@ import {
   eq,
   inArray,
   isNotNull,
-  isNull,
   or,
   type Column,
   type SQL,
@@ -16,7 +15,7 @@ import {
   memberships,
   staffMembers,
 } from '../../models';
-import { nameColumns } from '../clients/client-record';
+import { NOT_ERASED, nameColumns } from '../../models/queries/clients';
 import type { SalonChange } from '../salon-change';
 
 /** Anonymises the salon's clients that match, or all of them. Their payments stay. */
@@ -24,11 +23,7 @@ export async function anonymiseClients(
   { tx, salon, now }: SalonChange,
   where?: SQL,
 ): Promise<void> {
-  const isChosen = and(
-    eq(clientProfiles.salonId, salon.id),
-    isNull(clientProfiles.erasedAt),
-    where,
-  );
+  const isChosen = and(eq(clientProfiles.salonId, salon.id), NOT_ERASED, where);
   const ids = tx
     .select({ id: clientProfiles.id })
     .from(clientProfiles)

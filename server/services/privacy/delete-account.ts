@@ -1,21 +1,21 @@
 import { toIso } from '@barbershop/core';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { Refusal } from '../../errors';
 import { mailedCodes, memberships, notifications, users } from '../../models';
+import { profilesOfUser } from '../../models/queries/clients';
+import { isRunning, ownedBy } from '../../models/queries/memberships';
+import { staffRecordsOfUser, type StaffRow } from '../../models/queries/staff';
+import type { UserRow } from '../../models/queries/users';
 import type { Caller } from '../access';
 import { inOneTransaction, lockUser } from '../account/transaction';
-import type { UserRow } from '../account/user-record';
 import { cancelBookings } from '../appointments/cancel-bookings';
 import { forgetAttempts } from '../auth/rate-limits';
 import { endSessions } from '../auth/sessions';
-import { profilesOfUser } from '../clients/client-record';
-import { isRunning } from '../membership-record';
 import { discardUnpaid } from '../memberships/unpaid';
 import { deleteNotifications } from '../notifications/outbox';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { flagStranded } from '../stranded/flag-stranded';
-import { staffRecordsOfUser, type StaffRow } from '../team/staff-record';
 import { anonymiseClients, anonymiseStaff } from './anonymise';
 import { isAhead, leaveAsClient } from './erase-client';
 import { removeMentions } from './mentions';
@@ -28,10 +28,7 @@ export async function deleteAccount(
   const profileIds = await inOneTransaction(context, (inner) =>
     leaveEverything(inner, caller.id),
   );
-  await discardUnpaid(
-    context,
-    inArray(memberships.clientProfileId, profileIds),
-  );
+  await discardUnpaid(context, ownedBy(...profileIds));
 }
 
 /** Gives the ids of the client profiles that the account had. */

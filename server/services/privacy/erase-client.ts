@@ -1,16 +1,12 @@
 import { toIso } from '@barbershop/core';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context';
-import {
-  appointments,
-  clientProfiles,
-  memberships,
-  notifications,
-} from '../../models';
-import type { StaffPlace } from '../access';
-import type { UserRow } from '../account/user-record';
+import { appointments, clientProfiles, notifications } from '../../models';
+import { findClient, type ClientRow } from '../../models/queries/clients';
+import { ownedBy } from '../../models/queries/memberships';
+import type { UserRow } from '../../models/queries/users';
+import type { StaffActor } from '../access';
 import { cancelBookings } from '../appointments/cancel-bookings';
-import { findClient, type ClientRow } from '../clients/client-record';
 import { discardUnpaid } from '../memberships/unpaid';
 import { deleteNotifications } from '../notifications/outbox';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
@@ -22,7 +18,7 @@ export const isAhead = (now: number) => gt(appointments.startAt, toIso(now));
 /** The owner does it on request. A client's account stays, and can join again. */
 export async function eraseClient(
   context: Context,
-  { salonId, staffId }: StaffPlace,
+  { salonId, staffId }: StaffActor,
   itemId: string,
 ): Promise<void> {
   await changeSalon(context, salonId, async (change) => {
@@ -35,7 +31,7 @@ export async function eraseClient(
     });
     await forgetClient(change, client);
   });
-  await discardUnpaid(context, eq(memberships.clientProfileId, itemId));
+  await discardUnpaid(context, ownedBy(itemId));
 }
 
 /** A client's part of deleting their account, in one salon. */

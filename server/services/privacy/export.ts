@@ -10,21 +10,28 @@ import {
   services,
   sessions,
 } from '../../models';
-import type { Caller } from '../access';
-import { getProfile } from '../account/profile';
-import { ITS_SERVICE, namedAppointments } from '../appointments/queries';
+import {
+  ITS_SERVICE,
+  namedAppointments,
+} from '../../models/queries/appointments';
 import {
   findClient,
   profilesOfUser,
   toClientProfile,
   type ClientRef,
-} from '../clients/client-record';
-import { toMembership, toPayment } from '../membership-record';
-import { notificationsOf } from '../notifications/inbox';
+} from '../../models/queries/clients';
+import {
+  ownedBy,
+  toMembership,
+  toPayment,
+} from '../../models/queries/memberships';
 import {
   staffRecordsOfUser,
   toStaffMemberForOwner,
-} from '../team/staff-record';
+} from '../../models/queries/staff';
+import type { Caller } from '../access';
+import { getProfile } from '../account/profile';
+import { notificationsOf } from '../notifications/inbox';
 
 const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
 
@@ -77,7 +84,7 @@ async function clientRecords({ db, clock }: Context, profileIds: string[]) {
   const held = await db
     .select()
     .from(memberships)
-    .where(inArray(memberships.clientProfileId, profileIds))
+    .where(ownedBy(...profileIds))
     .orderBy(memberships.position);
   const paid = await db
     .select()

@@ -2,14 +2,14 @@ import { toIso, type JoinedSalon } from '@barbershop/core';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { memberships, salons } from '../../models';
-import type { StaffPlace } from '../access';
+import type { StaffActor } from '../access';
 import { discardUnpaid } from '../memberships/unpaid';
 import { changeSalon } from '../salon-change';
 import { toJoinedSalon } from './salon-record';
 
 export async function closeSalon(
   context: Context,
-  owner: StaffPlace,
+  owner: StaffActor,
 ): Promise<JoinedSalon> {
   const closed = await changeSalon(
     context,

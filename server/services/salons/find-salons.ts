@@ -1,6 +1,6 @@
 import {
   LIMITS,
-  type FoundSalon,
+  type PublicSalon,
   type JoinedSalon,
   type Page,
 } from '@barbershop/core';
@@ -8,18 +8,18 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { found } from '../../errors';
 import { salons } from '../../models';
-import { placeIn, salonIdsOf, type Caller, type Place } from '../access';
+import { actorIn, salonIdsOf, type Caller, type Actor } from '../access';
+import { acceptInvitations } from '../auth/invitations';
 import { pageOf } from '../paging';
-import { holds, pastCursor, wordsOf } from '../search';
-import { acceptInvitations } from '../team/invitations';
+import { containsText, pastCursor, wordsOf } from '../search';
 import { toJoinedSalon } from './salon-record';
 
-export async function getSalon(db: Db, place: Place): Promise<JoinedSalon> {
+export async function getSalon(db: Db, actor: Actor): Promise<JoinedSalon> {
   const rows = await db
     .select()
     .from(salons)
-    .where(eq(salons.id, place.salonId));
-  return toJoinedSalon(found(rows), place);
+    .where(eq(salons.id, actor.salonId));
+  return toJoinedSalon(found(rows), actor);
 }
 
 /** The app asks for this as it opens, which is when a signed-in barber joins a new team. */
@@ -30,14 +30,14 @@ export async function listOwnSalons(
   const joined = (await acceptInvitations(context, caller))
     .filter(({ active }) => active)
     .map(({ id, salonId, role }) => ({ staffId: id, salonId, role }));
-  const member = { ...caller, places: [...caller.places, ...joined] };
+  const member = { ...caller, actors: [...caller.actors, ...joined] };
   const rows = await context.db
     .select()
     .from(salons)
     .where(inArray(salons.id, salonIdsOf(member)))
     .orderBy(salons.searchText, salons.id);
   return {
-    items: rows.map((row) => toJoinedSalon(row, placeIn(member, row.id))),
+    items: rows.map((row) => toJoinedSalon(row, actorIn(member, row.id))),
   };
 }
 
@@ -45,7 +45,7 @@ export async function searchSalons(
   db: Db,
   query: string,
   cursor?: string,
-): Promise<Page<FoundSalon>> {
+): Promise<Page<PublicSalon>> {
   const { id, name, city, searchText, closedAt } = salons;
   const rows = await db
     .select({ id, name, city, searchText })
@@ -54,7 +54,7 @@ export async function searchSalons(
       and(
         isNull(closedAt),
         pastCursor(searchText, id, cursor),
-        ...wordsOf(query).map((word) => holds(searchText, word)),
+        ...wordsOf(query).map((word) => containsText(searchText, word)),
       ),
     )
     .orderBy(searchText, id)

@@ -3,14 +3,14 @@ import { eq } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { Refusal, found } from '../../errors';
 import { clientProfiles, salons } from '../../models';
-import { requireRole, type Caller } from '../access';
-import { inOneTransaction, lockUser } from '../account/transaction';
-import type { UserRow } from '../account/user-record';
 import {
   nameColumns,
   profilesOfUser,
   toClientProfile,
-} from '../clients/client-record';
+} from '../../models/queries/clients';
+import type { UserRow } from '../../models/queries/users';
+import { requireRole, type Caller } from '../access';
+import { inOneTransaction, lockUser } from '../account/transaction';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { toJoinedSalon } from './salon-record';
 

@@ -13,7 +13,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import type { Context, Db } from '../../context';
 import { Refusal, found, invalidField } from '../../errors';
 import { payments, salons, staffMembers } from '../../models';
-import { requireRole, type Caller, type StaffPlace } from '../access';
+import { requireRole, type Caller, type StaffActor } from '../access';
 import { lockUser } from '../account/transaction';
 import { changeSalon, type SalonChange, type SalonRow } from '../salon-change';
 import { flagStranded } from '../stranded/flag-stranded';
@@ -80,7 +80,7 @@ async function insertSalon(
 
 export function updateSalon(
   context: Context,
-  owner: StaffPlace,
+  owner: StaffActor,
   input: Partial<SalonInput>,
 ): Promise<JoinedSalon> {
   checkCountry(input);

@@ -7,9 +7,9 @@ import {
 } from '@barbershop/core';
 import { and, eq, not } from 'drizzle-orm';
 import { appointments } from '../../models';
-import { anyOf } from '../appointments/queries';
-import { loadScheduleSource } from '../calendar/load-schedule';
-import { readSalon } from '../calendar/read-salon';
+import { anyOf } from '../../models/queries/appointments';
+import { loadScheduleSource } from '../../models/queries/load-schedule';
+import { readSalon } from '../../models/queries/read-salon';
 import type { SalonChange } from '../salon-change';
 
 const ALWAYS: Range = { start: -Infinity, end: Infinity };
@@ -39,12 +39,12 @@ export async function flagStranded(
     .from(appointments)
     .where(and(eq(appointments.salonId, salonId), appointments.stranded));
   const flagged = new Set(rows.map(({ id }) => id));
-  const wrong = source.holds.filter(
-    (hold) =>
-      hold.kind === 'appointment' &&
-      hold.staffId &&
-      flagged.has(hold.id) !==
-        isStranded(schedule.barberDayAt(hold.staffId, hold.start), hold),
+  const wrong = source.busyTimes.filter(
+    (busy) =>
+      busy.kind === 'appointment' &&
+      busy.staffId &&
+      flagged.has(busy.id) !==
+        isStranded(schedule.barberDayAt(busy.staffId, busy.start), busy),
   );
   if (wrong.length === 0) return;
   await tx

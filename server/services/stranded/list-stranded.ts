@@ -7,38 +7,38 @@ import {
 } from '@barbershop/core';
 import { and } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { ownColumn, type StaffPlace } from '../access';
+import { needsAttention } from '../../models/queries/appointments';
+import { datesOf, loadSchedule } from '../../models/queries/load-schedule';
+import { readSalon } from '../../models/queries/read-salon';
+import { ownColumn, type StaffActor } from '../access';
 import { visibleTo } from '../appointments/access';
 import { listForStaff } from '../appointments/lists';
-import { needsAttention } from '../appointments/queries';
-import { datesOf, loadSchedule } from '../calendar/load-schedule';
-import { readSalon } from '../calendar/read-salon';
 
 export async function listStranded(
   { db, clock }: Context,
-  place: StaffPlace,
+  actor: StaffActor,
 ): Promise<StrandedAppointment[]> {
   const now = clock.now();
   const bookings = await listForStaff(
     db,
-    and(visibleTo(place), needsAttention(toIso(now))),
+    and(visibleTo(actor), needsAttention(toIso(now))),
     { now, limit: LIMITS.batch },
   );
   if (bookings.length === 0) return [];
 
-  const salon = await readSalon(db, place.salonId);
+  const salon = await readSalon(db, actor.salonId);
   const window = staffWindow(now);
   const schedule = await loadSchedule(db, salon, {
     ...datesOf(window, salon),
-    staffId: ownColumn(place),
+    staffId: ownColumn(actor),
   });
   const proposals = proposePlaces(schedule, bookings, window);
   return bookings.map((booking) => {
-    const place = proposals.get(booking.id);
+    const proposal = proposals.get(booking.id);
     return {
       ...booking,
-      proposal: place
-        ? { startAt: toIso(place.start), staffId: place.staffId }
+      proposal: proposal
+        ? { startAt: toIso(proposal.start), staffId: proposal.staffId }
         : null,
     };
   });

@@ -2,26 +2,26 @@ import type { ListedAppointment, StrandedChange } from '@barbershop/core';
 import type { Context } from '../../context';
 import { Refusal } from '../../errors';
 import { appointments } from '../../models';
-import type { StaffPlace } from '../access';
+import { anyOf } from '../../models/queries/appointments';
+import type { StaffActor } from '../access';
 import { act } from '../appointments/act';
 import { listForStaff } from '../appointments/lists';
-import { anyOf } from '../appointments/queries';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 
 /** Applies every change or, when one is refused, none. */
 export function resolveStranded(
   context: Context,
-  place: StaffPlace,
+  actor: StaffActor,
   requests: StrandedChange[],
 ): Promise<ListedAppointment[]> {
   // Cancellations go first, so that a move can take the time that one frees.
   const isMove = ({ action }: StrandedChange) => Number(action !== 'cancel');
   const inOrder = requests.toSorted((a, b) => isMove(a) - isMove(b));
   const ids = requests.map(({ id }) => id);
-  return changeSalon(context, place.salonId, async (change) => {
+  return changeSalon(context, actor.salonId, async (change) => {
     const changed: boolean[] = [];
     for (const request of inOrder) {
-      changed.push(await actOrName(change, place, request));
+      changed.push(await actOrName(change, actor, request));
     }
     const bookings = await listForStaff(
       change.tx,
@@ -34,11 +34,11 @@ export function resolveStranded(
 
 async function actOrName(
   change: SalonChange,
-  place: StaffPlace,
+  actor: StaffActor,
   request: StrandedChange,
 ) {
   try {
-    return await act(change, place, request.id, request);
+    return await act(change, actor, request.id, request);
   } catch (error) {
     if (error instanceof Refusal) error.details.appointmentId = request.id;
     throw error;

@@ -9,35 +9,35 @@ import { and, eq } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { Refusal, found, invalidField } from '../../errors';
 import { services, staffMembers } from '../../models';
-import type { Caller, Place } from '../access';
-import { countAttempt } from '../auth/rate-limits';
-import { ofSalon } from '../of-salon';
-import { changeSalon, type SalonChange } from '../salon-change';
-import { requireOwnIds, requireRoom } from '../salons/guards';
-import { flagStranded } from '../stranded/flag-stranded';
-import { sendInvitations } from './invitations';
+import { ofSalon } from '../../models/queries/of-salon';
 import {
   toStaffMember,
   toStaffMemberForOwner,
   type StaffRow,
-} from './staff-record';
+} from '../../models/queries/staff';
+import type { Caller, Actor } from '../access';
+import { sendInvitations } from '../auth/invitations';
+import { countAttempt } from '../auth/rate-limits';
+import { changeSalon, type SalonChange } from '../salon-change';
+import { requireOwnIds, requireRoom } from '../salons/guards';
+import { flagStranded } from '../stranded/flag-stranded';
 
 export async function listStaff(
   db: Db,
-  place: Place,
+  actor: Actor,
 ): Promise<Page<StaffMember>> {
   const rows = await db
     .select()
     .from(staffMembers)
     .where(
       and(
-        eq(staffMembers.salonId, place.salonId),
-        place.role === 'client' ? eq(staffMembers.active, true) : undefined,
+        eq(staffMembers.salonId, actor.salonId),
+        actor.role === 'client' ? eq(staffMembers.active, true) : undefined,
       ),
     )
     .orderBy(staffMembers.position);
   const toRecord =
-    place.role === 'owner' ? toStaffMemberForOwner : toStaffMember;
+    actor.role === 'owner' ? toStaffMemberForOwner : toStaffMember;
   return { items: rows.map(toRecord) };
 }
 

@@ -1,4 +1,4 @@
-import { LIMITS, type FoundSalon } from '@barbershop/core';
+import { LIMITS, type PublicSalon } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -20,7 +20,7 @@ import { styles } from './find-salon-styles';
 import { InviteForm } from './invite-form';
 import { useJoin } from './use-join';
 
-function FoundSalonCard({ salon }: { salon: FoundSalon }) {
+function PublicSalonCard({ salon }: { salon: PublicSalon }) {
   const { t } = useTranslation('customer');
   const [join, busy] = useAttempt(useJoin());
   const action = useMySalons().some(({ id }) => id === salon.id)
@@ -54,7 +54,7 @@ function Results({ search }: { search: string }) {
   return (
     <PagedList
       query={query}
-      renderItem={(salon) => <FoundSalonCard salon={salon} />}
+      renderItem={(salon) => <PublicSalonCard salon={salon} />}
       header={<Text variant="caption">{t('find.shares')}</Text>}
       empty={
         <EmptyState

@@ -92,7 +92,7 @@ export function ClientCardScreen({
       </Text>
     </Stack>
   );
-  const visitRow = ({
+  const bookingRow = ({
     id,
     startAt,
     serviceName,
@@ -119,7 +119,7 @@ export function ClientCardScreen({
       <PagedList
         query={history}
         header={header}
-        renderItem={visitRow}
+        renderItem={bookingRow}
         empty={<Text color={colors.secondary}>{t('card.noHistory')}</Text>}
       />
       {sheet === 'edit' && (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CallButton } from '@/components/call-button';
 import { Card } from '@/components/card';
 import { IconLine } from '@/components/icon-line';
-import { LastVisit } from '@/components/last-visit';
+import { LastAttended } from '@/components/last-attended';
 import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { shownPhone } from '@/i18n/shown-phone';
@@ -21,7 +21,7 @@ export function Contacts({ client }: { client: ClientCard }) {
       <Row>
         <Stack gap="none" grow>
           <Text variant="name">{record.join(' · ')}</Text>
-          <LastVisit visit={client.lastVisit} />
+          <LastAttended booking={client.lastVisit} />
         </Stack>
         <CallButton name={client.name} phone={client.phone} />
       </Row>

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { CallButton } from '@/components/call-button';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { LastVisit } from '@/components/last-visit';
+import { LastAttended } from '@/components/last-attended';
 import { Row, Stack } from '@/components/layout';
 import { RoundButton } from '@/components/round-button';
 import { Text } from '@/components/text';
@@ -19,7 +19,7 @@ import { colors, tones } from '@/theme/tokens';
 import { useTeam } from '../data/use-team';
 
 /** All that the calendar itself knows, so it shows at once and offline. */
-export function VisitCard({ booking }: { booking: CalendarAppointment }) {
+export function ServiceCard({ booking }: { booking: CalendarAppointment }) {
   const { t } = useTranslation(['calendar', 'common']);
   const format = useFormat(useSalon());
   const { nameOf } = useTeam();
@@ -130,7 +130,7 @@ export function ClientSummary({
           <Text variant="label">
             {trackRecord(client.visits, client.noShows)}
           </Text>
-          <LastVisit visit={client.lastVisit} />
+          <LastAttended booking={client.lastVisit} />
           {contact ? <Text variant="caption">{contact}</Text> : null}
         </Stack>
         <CallButton name={client.name} phone={client.phone} />

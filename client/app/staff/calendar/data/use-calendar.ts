@@ -1,6 +1,6 @@
 import {
   Schedule,
-  holdOf,
+  busyTimeOf,
   isOpen,
   mondayOf,
   sundayOf,
@@ -43,11 +43,11 @@ export const scheduleOf = (
   new Schedule({
     salon,
     staff,
-    holds: [
+    busyTimes: [
       ...appointments
         .filter(isOpen)
-        .map((booking) => holdOf(booking, 'appointment')),
-      ...blocks.map((block) => holdOf(block, 'block')),
+        .map((booking) => busyTimeOf(booking, 'appointment')),
+      ...blocks.map((block) => busyTimeOf(block, 'block')),
     ],
   });
 

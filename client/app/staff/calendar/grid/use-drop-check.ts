@@ -8,7 +8,7 @@ import {
   outlasts,
   overlaps,
   staffWindow,
-  visitOfBooking,
+  needOfBooking,
   type CalendarAppointment,
   type Range,
   type Schedule,
@@ -44,7 +44,7 @@ export function useDropCheck(
   return useMemo(() => {
     if (!booking) return undefined;
     const zone = schedule.timeZone;
-    const visit = visitOfBooking(booking, staffWindow(now));
+    const need = needOfBooking(booking, staffWindow(now));
     const isCovered = (start: number) =>
       !membership || outlasts(membership, start);
     const dayOf = ({ barber, date }: Column) =>
@@ -53,11 +53,11 @@ export function useDropCheck(
     const fits = columns.map((column) => {
       const day = dayOf(column);
       const starts =
-        day && online ? freeStarts(day, visit).filter(isCovered) : [];
+        day && online ? freeStarts(day, need).filter(isCovered) : [];
       return mergeRanges(
         starts
           .map((start) => minuteAt(start, zone))
-          .map((start) => ({ start, end: start + visit.durationMin })),
+          .map((start) => ({ start, end: start + need.durationMin })),
       );
     });
 
@@ -65,8 +65,8 @@ export function useDropCheck(
       if (!online) return t('common:offline.title');
       const day = dayOf(column);
       const start = instantAt(column.date, minute, zone);
-      const range = { start, end: start + visit.durationMin * MINUTE };
-      switch (checkSlot(day, visit, start)) {
+      const range = { start, end: start + need.durationMin * MINUTE };
+      switch (checkSlot(day, need, start)) {
         case 'staff_unavailable':
           return t('refusals.notOffered', { barber: column.barber.name });
         case 'outside_window':
@@ -75,8 +75,8 @@ export function useDropCheck(
           return t('refusals.offHours');
         case 'slot_taken':
           return t(
-            day?.holds.some(
-              (hold) => hold.kind === 'block' && overlaps(hold, range),
+            day?.busyTimes.some(
+              (busy) => busy.kind === 'block' && overlaps(busy, range),
             )
               ? 'refusals.blocked'
               : 'refusals.taken',

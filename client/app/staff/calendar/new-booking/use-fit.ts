@@ -26,7 +26,7 @@ export function useFit({ start, staffId }: Place) {
   const day = schedule?.barberDayAt(staffId, start);
   const gap =
     day &&
-    subtractRanges(day.working, day.holds).find(
+    subtractRanges(day.working, day.busyTimes).find(
       (free) => free.start <= start && start < free.end,
     );
 

@@ -17,7 +17,7 @@ import { takesClients, useCatalogue } from '../use-catalogue';
 import { useStrandedNotice } from '../use-stranded-notice';
 import { MemberSheet } from './member-sheet';
 
-function useStandingTag(member: StaffMember) {
+function useStatusTag(member: StaffMember) {
   const { t } = useTranslation('salon');
   if (!member.active) return <Tag tone="neutral" label={t('team.inactive')} />;
   if (member.role === 'owner') return <Tag label={t('team.owner')} />;
@@ -34,7 +34,7 @@ interface RowProps {
 function MemberRow({ member, services, onPress }: RowProps) {
   const { t } = useTranslation('salon');
   const locale = useLocale();
-  const tag = useStandingTag(member);
+  const tag = useStatusTag(member);
   const work = takesClients(member, services)
     ? [
         t('team.services', { count: member.serviceIds.length }),

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { blocks } from '../../models';
-import { inColumn } from '../calendar/json-rows';
+import { blocks } from '..';
+import { inColumn } from './json-rows';
 
 export function publicBlockFields<
   Row extends Record<keyof typeof blocks.$inferSelect, unknown>,

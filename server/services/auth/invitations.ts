@@ -4,12 +4,12 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { found } from '../../errors';
 import { salons, staffMembers, users } from '../../models';
+import type { StaffRow } from '../../models/queries/staff';
+import { findUser } from '../../models/queries/users';
 import type { Caller } from '../access';
 import { inOneTransaction, lockUser } from '../account/transaction';
-import { findUser } from '../account/user-record';
-import { INVITATION_MAIL } from '../auth/mail-texts';
 import { changeSalon } from '../salon-change';
-import type { StaffRow } from './staff-record';
+import { INVITATION_MAIL } from './mail-texts';
 
 /** How long a process that is sending an invitation keeps others from it. */
 const SENDING_LEASE = 5 * MINUTE;

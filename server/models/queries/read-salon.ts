@@ -1,8 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
+import { salons } from '..';
 import type { Db } from '../../context';
 import { found } from '../../errors';
-import { salons } from '../../models';
-import { prepared } from '../prepared';
+import { prepared } from './prepared';
 
 const { id, timeZone, openingHours, revision, closedAt } = salons;
 

@@ -5,16 +5,15 @@ import {
   toIso,
   type Barber,
   type BookingWindow,
-  type Hold,
+  type BusyTime,
   type Salon,
 } from '@barbershop/core';
 import { eq, sql } from 'drizzle-orm';
+import { appointments, blocks, salons, staffMembers } from '..';
 import type { Db } from '../../context';
 import { found } from '../../errors';
-import { appointments, blocks, salons, staffMembers } from '../../models';
-import { IS_OPEN, overlapping } from '../appointments/queries';
-import { BLOCKS_IN_RANGE } from '../blocks/queries';
-import { prepared } from '../prepared';
+import { IS_OPEN, overlapping } from './appointments';
+import { BLOCKS_IN_RANGE } from './blocks';
 import {
   inColumn,
   jsonList,
@@ -22,6 +21,7 @@ import {
   jsonTuple,
   millisOf,
 } from './json-rows';
+import { prepared } from './prepared';
 
 type SalonHours = Pick<Salon, 'id' | 'timeZone' | 'openingHours'>;
 
@@ -45,7 +45,7 @@ export const BOOKED_IN_RANGE = sql`${appointments.salonId} = ${salonId}
   and ${inColumn(appointments.staffId)}`;
 
 /** Tuples, since two months of a busy salon are ten thousand of them. */
-type Held = [
+type BusyTuple = [
   id: string,
   staffId: string | null,
   start: number,
@@ -53,16 +53,16 @@ type Held = [
   revision?: number,
 ];
 
-const heldFields = (table: typeof appointments | typeof blocks) => [
+const busyFields = (table: typeof appointments | typeof blocks) => [
   table.id,
   table.staffId,
   millisOf(table.startAt),
   millisOf(table.endAt),
 ];
 
-const holdsIn = (list: string, kind: Hold['kind']) =>
-  (JSON.parse(list) as Held[]).map(
-    ([id, staffId, start, end, revision]): Hold => ({
+const busyTimesIn = (list: string, kind: BusyTime['kind']) =>
+  (JSON.parse(list) as BusyTuple[]).map(
+    ([id, staffId, start, end, revision]): BusyTime => ({
       id,
       staffId,
       start,
@@ -81,11 +81,11 @@ const scheduleQuery = prepared((db) => {
         TEAM,
       ),
       booked: jsonList(
-        jsonTuple(...heldFields(appointments)),
+        jsonTuple(...busyFields(appointments)),
         sql`${appointments} where ${BOOKED_IN_RANGE} and ${IS_OPEN}`,
       ),
       blocked: jsonList(
-        jsonTuple(...heldFields(blocks), blocks.salonRevision),
+        jsonTuple(...busyFields(blocks), blocks.salonRevision),
         BLOCKS_IN_RANGE,
       ),
     })
@@ -117,10 +117,10 @@ export async function loadScheduleSource(
   const staff: Barber[] = JSON.parse(lists.staff);
   // A barber who is not on this team belongs to another salon, or to none.
   if (scope.staffId) found(staff);
-  const holds = holdsIn(lists.blocked, 'block').concat(
-    holdsIn(lists.booked, 'appointment'),
+  const busyTimes = busyTimesIn(lists.blocked, 'block').concat(
+    busyTimesIn(lists.booked, 'appointment'),
   );
-  return { salon, staff, holds };
+  return { salon, staff, busyTimes };
 }
 
 export async function loadSchedule(db: Db, salon: SalonHours, scope: Scope) {

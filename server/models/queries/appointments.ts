@@ -12,14 +12,14 @@ import {
   type Column,
   type Placeholder,
 } from 'drizzle-orm';
-import type { Db } from '../../context';
 import {
   appointments,
   clientProfiles,
   memberships,
   services,
   staffMembers,
-} from '../../models';
+} from '..';
+import type { Db } from '../../context';
 
 export type AppointmentRow = typeof appointments.$inferSelect;
 

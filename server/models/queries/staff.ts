@@ -1,7 +1,7 @@
 import type { StaffMember } from '@barbershop/core';
 import { eq } from 'drizzle-orm';
+import { staffMembers } from '..';
 import type { Db } from '../../context';
-import { staffMembers } from '../../models';
 
 export type StaffRow = typeof staffMembers.$inferSelect;
 

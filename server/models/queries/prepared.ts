@@ -1,6 +1,6 @@
 import type { SQL } from 'drizzle-orm';
 import { PgDatabase, PgDialect, type PgSession } from 'drizzle-orm/pg-core';
-import type { Db } from '../context';
+import type { Db } from '../../context';
 
 const dialect = new PgDialect({ casing: 'snake_case' });
 

@@ -3,11 +3,11 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found, Refusal } from '../../errors';
 import { memberships, payments } from '../../models';
-import type { PaymentRow } from '../membership-record';
-import { activateSale, hasClient } from '../memberships/sale';
+import type { PaymentRow } from '../../models/queries/memberships';
+import { activatePayouts } from '../payments/payouts';
+import { markRefunded, settleRefund } from '../payments/refunds';
 import { changeSalon, type SalonChange } from '../salon-change';
-import { activatePayouts } from './payouts';
-import { markRefunded, settleRefund } from './refunds';
+import { activateSale, hasClient } from './sale';
 
 /** A decline that arrives after the success must not undo it. */
 async function recordDecline({ tx }: SalonChange, paymentId: string) {

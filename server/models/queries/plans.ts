@@ -1,7 +1,7 @@
+import { plans } from '..';
 import type { Db } from '../../context';
 import { found } from '../../errors';
-import { plans } from '../../models';
-import { ofSalon } from '../of-salon';
+import { ofSalon } from './of-salon';
 
 export async function findPlan(db: Db, salonId: string, planId: string) {
   return found(

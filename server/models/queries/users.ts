@@ -1,7 +1,7 @@
 import type { User } from '@barbershop/core';
 import { and, eq, isNull } from 'drizzle-orm';
+import { users } from '..';
 import type { Db } from '../../context';
-import { users } from '../../models';
 
 export type UserRow = typeof users.$inferSelect;
 

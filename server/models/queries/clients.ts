@@ -1,11 +1,12 @@
 import type { ClientProfile } from '@barbershop/core';
 import { toE164 } from '@barbershop/core/phone';
 import { foldForSearch } from '@barbershop/core/search';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { clientProfiles } from '..';
 import type { Db } from '../../context';
 import { found, invalidField } from '../../errors';
-import { clientProfiles } from '../../models';
-import { ofSalon } from '../of-salon';
+import { ofSalon } from './of-salon';
+import { prepared } from './prepared';
 
 export type ClientRow = typeof clientProfiles.$inferSelect;
 
@@ -53,3 +54,26 @@ export const profilesOfUser = (db: Db, userId: string) =>
     .from(clientProfiles)
     .where(eq(clientProfiles.userId, userId))
     .orderBy(clientProfiles.salonId);
+
+export const NOT_ERASED = isNull(clientProfiles.erasedAt);
+
+const unerasedClientQuery = prepared((db) =>
+  db
+    .select({ id: clientProfiles.id, userId: clientProfiles.userId })
+    .from(clientProfiles)
+    .where(
+      and(
+        ofSalon(
+          clientProfiles,
+          sql.placeholder('salonId'),
+          sql.placeholder('id'),
+        ),
+        NOT_ERASED,
+      ),
+    )
+    .prepare('unerased_client'),
+);
+
+/** One row, or none for a client who is erased or belongs to another salon. */
+export const unerasedClient = (db: Db, salonId: string, id: string) =>
+  unerasedClientQuery(db).execute({ salonId, id });

@@ -1,17 +1,17 @@
-import type { VisitRecord } from '@barbershop/core';
+import type { Attendance } from '@barbershop/core';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { appointments, services, staffMembers } from '..';
 import type { Db } from '../../context';
-import { appointments, services, staffMembers } from '../../models';
-import { ITS_BARBER, ITS_SERVICE } from '../appointments/queries';
+import { ITS_BARBER, ITS_SERVICE } from './appointments';
 
 const countOf = (status: 'completed' | 'no_show') =>
   sql<number>`(count(*) filter (where ${eq(appointments.status, status)}) over ())::int`;
 
-export async function visitRecordOf(
+export async function attendanceOf(
   db: Db,
   clientProfileId: string,
-): Promise<VisitRecord> {
-  const isVisit = eq(appointments.status, 'completed');
+): Promise<Attendance> {
+  const isAttended = eq(appointments.status, 'completed');
   const [latest] = await db
     .select({
       visits: countOf('completed'),
@@ -29,7 +29,7 @@ export async function visitRecordOf(
         inArray(appointments.status, ['completed', 'no_show']),
       ),
     )
-    .orderBy(desc(isVisit), desc(appointments.startAt))
+    .orderBy(desc(isAttended), desc(appointments.startAt))
     .limit(1);
   if (!latest) return { visits: 0, noShows: 0, lastVisit: null };
   const { visits, noShows, ...lastVisit } = latest;

@@ -6,8 +6,9 @@ import {
   type PaidMembership,
   type Payment,
 } from '@barbershop/core';
-import { and, gt, inArray, lt } from 'drizzle-orm';
-import { memberships, type payments } from '../models';
+import { and, desc, gt, inArray, lt, ne } from 'drizzle-orm';
+import { memberships, type payments } from '..';
+import { type Db } from '../../context';
 
 export type MembershipRow = typeof memberships.$inferSelect;
 export type PaymentRow = typeof payments.$inferSelect;
@@ -46,3 +47,17 @@ export const isRunning = (now: number) =>
     gt(memberships.expiresAt, toIso(now)),
     lt(memberships.visitsUsed, memberships.visitsTotal),
   );
+
+/** The memberships of these clients, as a condition. */
+export const ownedBy = (...clientProfileIds: string[]) =>
+  inArray(memberships.clientProfileId, clientProfileIds);
+
+/** Those that a client has paid for, newest first. */
+export const membershipsOf = (db: Db, clientProfileId: string) =>
+  db
+    .select()
+    .from(memberships)
+    .where(
+      and(ownedBy(clientProfileId), ne(memberships.status, 'pending_payment')),
+    )
+    .orderBy(desc(memberships.position));

@@ -11,7 +11,7 @@ import {
   staffMembers,
   users,
 } from '../models';
-import { nameColumns } from '../services/clients/client-record';
+import { nameColumns } from '../models/queries/clients';
 import type { SalonChange } from '../services/salon-change';
 import { newInviteCode } from '../services/salons/invite-code';
 import { searchTextOf } from '../services/salons/salon-record';
@@ -32,10 +32,14 @@ export interface Blueprint {
   ageDays: number;
 }
 
-export type SampleSalon = Awaited<ReturnType<typeof foundSalon>>;
+export type SampleSalon = Awaited<ReturnType<typeof setUpSampleSalon>>;
 export type SampleClient = SampleSalon['clients'][number];
 
-export async function foundSalon(tx: Db, now: number, blueprint: Blueprint) {
+export async function setUpSampleSalon(
+  tx: Db,
+  now: number,
+  blueprint: Blueprint,
+) {
   const { name, openingHours, branch } = blueprint;
   const city = 'Warszawa';
   const salon = found(
