@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
@@ -6,6 +7,48 @@ const forbidImports = (files, group) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
 });
+
+const NOT_IN_SERVER = ['@barbershop/client', '../**/client/**'];
+
+/** A folder of `server/services` may import only those before it. */
+const SERVICE_ORDER = [
+  'writes',
+  'account',
+  'payments',
+  'notifications',
+  'auth',
+  'clients',
+  'appointments',
+  'calendar',
+  'stranded',
+  'blocks',
+  'memberships',
+  'salons',
+  'catalog',
+  'plans',
+  'team',
+  'privacy',
+];
+
+const serviceFolders = readdirSync(
+  new URL('server/services', import.meta.url),
+).filter((name) => !name.includes('.'));
+
+/** A folder that is not listed may import none, so that it gets listed. */
+function keepServiceOrder(folder) {
+  const allowed = SERVICE_ORDER.slice(0, SERVICE_ORDER.indexOf(folder) + 1);
+  const later = serviceFolders.filter((other) => !allowed.includes(other));
+  return {
+    ...forbidImports(
+      [`server/services/${folder}/**`],
+      [
+        ...NOT_IN_SERVER,
+        ...later.flatMap((other) => [`../${other}/*`, `../../${other}/*`]),
+      ],
+    ),
+    ignores: ['**/*.test.ts'],
+  };
+}
 
 /** Node and Chromium have these, so no test would notice. A phone's engine does not. */
 const NOT_IN_HERMES = [
@@ -56,7 +99,9 @@ export default defineConfig(
     ['core/**'],
     ['node:*', 'react*', '**/server/**', '**/client/**'],
   ),
-  forbidImports(['server/**'], ['@barbershop/client', '../**/client/**']),
+  forbidImports(['server/**'], NOT_IN_SERVER),
+  forbidImports(['server/models/**'], [...NOT_IN_SERVER, '../**/services/**']),
+  serviceFolders.map(keepServiceOrder),
   {
     ...forbidImports(['client/**'], ['@barbershop/server', '../**/server/**']),
     ignores: ['client/test/**'],

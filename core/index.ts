@@ -23,6 +23,7 @@ export * from './rules/erased-names';
 export * from './rules/hours';
 export * from './rules/limits';
 export * from './rules/membership';
+export * from './rules/permissions';
 export * from './rules/proposals';
 export * from './rules/schedule';
 export * from './rules/slot-check';

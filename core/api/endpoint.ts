@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Permission } from '../rules/permissions';
 
 /**
  * One route of the API. The server's router, the app's queries and the OpenAPI
@@ -9,8 +10,8 @@ export interface Endpoint {
   /** Under `/api`. Every `:parameter` is a record's id. */
   path: string;
   summary: string;
-  /** `member`, `staff` and `owner` are places in the salon of `:salonId`. */
-  access: 'public' | 'user' | 'member' | 'staff' | 'owner';
+  /** Anyone, any signed-in user, or those with a permission in the salon of `:salonId`. */
+  access: 'public' | 'user' | Permission;
   query?: z.ZodObject;
   body?: z.ZodType;
   /** Without one, the answer is 204. */

@@ -1,5 +1,6 @@
 /** Records joined with what a screen shows beside them. */
 import { z } from 'zod';
+import { ACTOR_ROLES } from '../rules/permissions';
 import { place } from './errors';
 import {
   appointment,
@@ -13,7 +14,7 @@ import {
 
 /** A salon with the caller's role in it. */
 export const joinedSalon = salon.extend({
-  myRole: z.enum(['owner', 'barber', 'client']),
+  myRole: z.enum(ACTOR_ROLES),
   myStaffId: z.string().nullable(),
   myClientProfileId: z.string().nullable(),
 });

@@ -5,6 +5,7 @@ import type {
   VisitState,
 } from '../api/records';
 import { HOUR } from '../time/dates';
+import { can, type ActorRole } from './permissions';
 
 /** Only pending and confirmed appointments hold time, and a reserved visit. */
 export const isOpen = ({ status }: { status: AppointmentStatus }) =>
@@ -31,8 +32,6 @@ export const STATUS_AFTER = {
 
 export type StatusAction = keyof typeof STATUS_AFTER;
 
-export type ActorRole = 'owner' | 'barber' | 'client';
-
 /** Undo is left out: it depends on the history, which only the server has. */
 export type GuardedAction =
   StatusAction | 'reschedule' | 'edit' | 'return-visit';
@@ -53,8 +52,8 @@ export function checkAction(
 }
 
 export function mayTake(action: GuardedAction | 'undo', role: ActorRole) {
-  if (role === 'client') return action === 'cancel';
-  return action !== 'return-visit' || role === 'owner';
+  if (action === 'return-visit') return can(role, 'manageMemberships');
+  return action === 'cancel' || can(role, 'workCalendar');
 }
 
 function isPossible(
@@ -68,7 +67,7 @@ function isPossible(
     case 'confirm':
       return appointment.status === 'pending';
     case 'cancel':
-      return isOpen(appointment) && !(role === 'client' && hasStarted);
+      return isOpen(appointment) && (!hasStarted || can(role, 'workCalendar'));
     case 'complete':
     case 'no-show':
       return appointment.status === 'confirmed' && hasStarted;

@@ -3,7 +3,13 @@ import {
   OpenApiGeneratorV31,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
-import { endpoints, errorBody, field, type Endpoint } from '@barbershop/core';
+import {
+  PERMISSIONS,
+  endpoints,
+  errorBody,
+  field,
+  type Endpoint,
+} from '@barbershop/core';
 import { Router } from 'express';
 import { z } from 'zod';
 import { version } from '../../package.json';
@@ -14,13 +20,11 @@ import { VERBS, successStatus } from './router';
 
 const PARAMETER = /:(\w+)/g;
 
-const ACCESS = {
-  public: 'Needs no token.',
-  user: 'For any signed-in user.',
-  member: "For the salon's staff and clients.",
-  staff: "For the salon's staff.",
-  owner: "For the salon's owner.",
-};
+function whoMayCall(access: Endpoint['access']) {
+  if (access === 'public') return 'Needs no token.';
+  if (access === 'user') return 'For any signed-in user.';
+  return `For these roles in the salon: ${PERMISSIONS[access].join(', ')}.`;
+}
 
 const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
 
@@ -35,7 +39,7 @@ function describe(operationId: string, endpoint: Endpoint): RouteConfig {
     method: VERBS[endpoint.method],
     path: path.replace(PARAMETER, '{$1}'),
     summary,
-    description: ACCESS[access],
+    description: whoMayCall(access),
     security: access === 'public' ? [] : [{ token: [] }],
     request: {
       params: z.object(Object.fromEntries(ids)),

@@ -2,19 +2,16 @@ import type {
   BodyOf,
   Endpoint,
   ParamsOf,
+  Permission,
   QueryOf,
   ResponseOf,
 } from '@barbershop/core';
 import type { Context } from '../context';
-import type { Caller, Actor, StaffActor } from '../services/access';
+import type { ActorWho, Caller } from '../services/access';
 
-interface Access {
-  public: unknown;
-  user: { caller: Caller };
-  member: { caller: Caller; actor: Actor };
-  staff: { caller: Caller; actor: StaffActor };
-  owner: { caller: Caller; actor: StaffActor };
-}
+type Access = { public: unknown; user: { caller: Caller } } & {
+  [P in Permission]: { caller: Caller; actor: ActorWho<P> };
+};
 
 /** A request that has passed its endpoint's access check and validation. */
 type Call<E extends Endpoint> = Access[E['access']] & {

@@ -2,7 +2,7 @@ import { LONG_POLL_SECONDS, type Endpoint } from '@barbershop/core';
 import { Router, type Request, type Response } from 'express';
 import type { Context } from '../context';
 import { Refusal } from '../errors';
-import { asOwner, asStaff, actorIn, type Caller } from '../services/access';
+import { actorIn, permitted, type Caller } from '../services/access';
 import { authenticate } from '../services/auth/authenticate';
 import { answer, localeOf } from './answer';
 import { readBody, readIdempotencyKey, readIds, validate } from './input';
@@ -22,10 +22,9 @@ function tokenOf(request: Request): string {
 }
 
 function actorFor({ access }: Endpoint, caller?: Caller, salonId?: string) {
-  if (!caller || !salonId || access === 'user') return undefined;
-  const actor = actorIn(caller, salonId);
-  if (access === 'owner') return asOwner(actor);
-  return access === 'staff' ? asStaff(actor) : actor;
+  if (!caller || !salonId || access === 'public' || access === 'user')
+    return undefined;
+  return permitted(actorIn(caller, salonId), access);
 }
 
 function longPollSignal(response: Response, stopping: AbortSignal) {

@@ -1,13 +1,20 @@
-import type { ActorRole } from '@barbershop/core';
+import {
+  can,
+  canWorkColumn,
+  type Permission,
+  type RoleThatCan,
+} from '@barbershop/core';
 import { Refusal } from '../errors';
 import type { users } from '../models';
 
 /** Who a user is in one salon. A deactivated barber is nobody there. */
 export type Actor =
-  | { salonId: string; role: 'owner' | 'barber'; staffId: string }
+  | { salonId: string; role: RoleThatCan<'workCalendar'>; staffId: string }
   | { salonId: string; role: 'client'; clientProfileId: string };
 
 export type StaffActor = Extract<Actor, { staffId: string }>;
+
+export const isClient = (actor: Actor) => actor.role === 'client';
 
 /** The signed-in user behind a request. */
 export interface Caller extends Pick<
@@ -27,18 +34,19 @@ export function actorIn(caller: Caller, salonId: string): Actor {
   return actor;
 }
 
-function asRole(actor: Actor, roles: ActorRole[]): StaffActor {
-  if (actor.role === 'client' || !roles.includes(actor.role))
-    throw new Refusal('forbidden');
-  return actor;
+export type ActorWho<P extends Permission> = Actor & { role: RoleThatCan<P> };
+
+export function permitted<P extends Permission>(actor: Actor, permission: P) {
+  if (!can(actor.role, permission)) throw new Refusal('forbidden');
+  return actor as ActorWho<P>;
 }
 
-export const asStaff = (actor: Actor) => asRole(actor, ['owner', 'barber']);
-export const asOwner = (actor: Actor) => asRole(actor, ['owner']);
+export function requireColumn(actor: StaffActor, column: string | null): void {
+  if (!canWorkColumn(actor, column)) throw new Refusal('forbidden');
+}
 
-/** The one column that a barber is limited to; undefined for the owner. */
-export const ownColumn = (actor: StaffActor) =>
-  actor.role === 'barber' ? actor.staffId : undefined;
+export const ownProfileIds = (actors: Actor[]) =>
+  actors.flatMap((actor) => (isClient(actor) ? [actor.clientProfileId] : []));
 
 export const salonIdsOf = (caller: Caller) =>
   caller.actors.map((actor) => actor.salonId);

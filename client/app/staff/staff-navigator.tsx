@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSalon } from '@/hooks/use-account';
+import { useCan } from '@/hooks/use-can';
 import {
   ClientCardScreen,
   PayoutsScreen,
@@ -40,7 +40,7 @@ const Notifications = () => (
 );
 
 export function StaffNavigator() {
-  const isOwner = useSalon().myRole === 'owner';
+  const hasPayouts = useCan('manageSalon');
   return (
     <GestureHandlerRootView>
       <Navigation<StaffRoutes> paths={PATHS}>
@@ -50,7 +50,9 @@ export function StaffNavigator() {
           <Stack.Screen name="Services" component={ServicesScreen} />
           <Stack.Screen name="Team" component={TeamScreen} />
           <Stack.Screen name="Plans" component={PlansScreen} />
-          {isOwner && <Stack.Screen name="Payouts" component={PayoutsScreen} />}
+          {hasPayouts && (
+            <Stack.Screen name="Payouts" component={PayoutsScreen} />
+          )}
           <Stack.Screen name="Notifications" component={Notifications} />
         </Stack.Navigator>
       </Navigation>

@@ -8,7 +8,7 @@ import {
 } from '@barbershop/core';
 import { and, desc, gt, inArray, lt, ne } from 'drizzle-orm';
 import { memberships, type payments } from '..';
-import { type Db } from '../../context';
+import type { Db } from '../../context';
 
 export type MembershipRow = typeof memberships.$inferSelect;
 export type PaymentRow = typeof payments.$inferSelect;

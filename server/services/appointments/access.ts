@@ -1,16 +1,22 @@
+import { canWorkColumn, ownColumn } from '@barbershop/core';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { Refusal, found } from '../../errors';
 import { appointments } from '../../models';
 import { ofSalon } from '../../models/queries/of-salon';
-import { ownColumn, type Actor, type StaffActor } from '../access';
+import {
+  isClient,
+  requireColumn,
+  type Actor,
+  type StaffActor,
+} from '../access';
 
 /** The column that a request is about: undefined for all of them. */
 export function columnFor(actor: Actor, asked?: string): string | undefined {
   const named = asked === 'any' ? undefined : asked;
-  if (actor.role !== 'barber') return named;
-  if (named && named !== actor.staffId) throw new Refusal('forbidden');
-  return actor.staffId;
+  if (isClient(actor)) return named;
+  if (named) requireColumn(actor, named);
+  return named ?? ownColumn(actor);
 }
 
 /** Why a booking of their salon is out of someone's reach, or null. */
@@ -18,13 +24,12 @@ export function checkReach(
   actor: Actor,
   booking: { staffId: string; clientProfileId: string },
 ): 'not_found' | 'forbidden' | null {
-  if (actor.role === 'client') {
+  if (isClient(actor)) {
     return booking.clientProfileId === actor.clientProfileId
       ? null
       : 'not_found';
   }
-  const isOwn = actor.role === 'owner' || booking.staffId === actor.staffId;
-  return isOwn ? null : 'forbidden';
+  return canWorkColumn(actor, booking.staffId) ? null : 'forbidden';
 }
 
 export function refuseIf(code: Refusal['code'] | null): void {

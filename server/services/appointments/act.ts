@@ -8,7 +8,7 @@ import {
 import type { Context } from '../../context';
 import { Refusal, invalidField } from '../../errors';
 import type { AppointmentRow } from '../../models/queries/appointments';
-import type { Caller, Actor } from '../access';
+import { isClient, type Actor, type Caller } from '../access';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 import { findBooking, refuseIf } from './access';
 import { changeStatus } from './change-status';
@@ -45,11 +45,7 @@ export async function act(
 ): Promise<boolean> {
   const booking = await findBooking(change.tx, actor, id);
   if (!mayTake(request.action, actor.role)) throw new Refusal('forbidden');
-  if (
-    request.action === 'cancel' &&
-    actor.role !== 'client' &&
-    !request.reason
-  ) {
+  if (request.action === 'cancel' && !isClient(actor) && !request.reason) {
     throw invalidField('reason', 'reason_length');
   }
   if (await isRepeat(change, booking, request)) return false;
@@ -102,7 +98,7 @@ async function apply(
         action: request.action,
         reason: request.reason,
         isLateClientCancel:
-          actor.role === 'client' &&
+          isClient(actor) &&
           isPastCutoff(
             booking.startAt,
             change.salon.cancelCutoffHours,

@@ -17,7 +17,7 @@ import { appointments } from '../../models';
 import { hasStatus, toAppointment } from '../../models/queries/appointments';
 import { unerasedClient } from '../../models/queries/clients';
 import type { MembershipRow } from '../../models/queries/memberships';
-import { actorIn, type Caller, type Actor } from '../access';
+import { actorIn, isClient, type Actor, type Caller } from '../access';
 import { insertClient } from '../clients/create-client';
 import { earlierResult, fingerprintOf, insertedOnce } from '../request-key';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
@@ -56,13 +56,13 @@ export async function book(
   requestKey: string | null = null,
 ) {
   const { tx, salon, now } = change;
-  const isClient = actor.role === 'client';
+  const byClient = isClient(actor);
   const start = Date.parse(input.startAt);
   const { id: clientProfileId, userId } = await clientFor(change, actor, input);
   const service = await findService(change, input.serviceId);
   const membership = await findMembership(change, input.membershipId);
 
-  const listed = isClient ? clientWindow(now) : staffWindow(now);
+  const listed = byClient ? clientWindow(now) : staffWindow(now);
   const staffId = await claimSlot(change, {
     actor,
     start,
@@ -70,12 +70,12 @@ export async function book(
     need: {
       serviceId: service.id,
       durationMin: service.durationMin,
-      window: isClient ? listed : walkInWindow(now, salon.timeZone),
+      window: byClient ? listed : walkInWindow(now, salon.timeZone),
     },
     alternativesIn: windowUntil(listed, membership?.expiresAt),
   });
   checkTerms(change, { clientProfileId, service, membership, start });
-  if (isClient && !membership) await checkPending(change, clientProfileId);
+  if (byClient && !membership) await checkPending(change, clientProfileId);
 
   const booking = insertedOnce(
     await insertBooking(tx, {
@@ -86,10 +86,10 @@ export async function book(
       startAt: input.startAt,
       endAt: toIso(start + service.durationMin * MINUTE),
       priceMinor: service.priceMinor,
-      status: isClient ? 'pending' : 'confirmed',
+      status: byClient ? 'pending' : 'confirmed',
       membershipId: membership?.id ?? null,
       visitState: membership ? 'reserved' : null,
-      source: isClient ? 'client' : 'staff',
+      source: byClient ? 'client' : 'staff',
       requestKey,
       requestFingerprint: requestKey && fingerprintOf(input),
       announcedAt: toIso(now),
@@ -111,7 +111,7 @@ async function clientFor(
   actor: Actor,
   { clientProfileId, newClient }: BookingInput,
 ) {
-  const own = actor.role === 'client' ? actor.clientProfileId : undefined;
+  const own = isClient(actor) ? actor.clientProfileId : undefined;
   const id = clientProfileId ?? own;
   if (own && (newClient || id !== own)) throw new Refusal('forbidden');
   if (newClient && !id) return insertClient(change, newClient, 'newClient.');

@@ -29,7 +29,7 @@ import {
   isUnsettled,
   startKeyOf,
 } from '../../models/queries/appointments';
-import type { Caller, StaffActor } from '../access';
+import { ownProfileIds, type Caller, type StaffActor } from '../access';
 import { pageOf, pastTime } from '../paging';
 import { visibleTo } from './access';
 import { ownAppointments } from './read';
@@ -98,10 +98,8 @@ export async function listMyAppointments(
   query: { when?: 'upcoming' | 'past'; salonId?: string; cursor?: string },
 ): Promise<Page<OwnAppointment>> {
   const { when, salonId, cursor } = query;
-  const profileIds = caller.actors.flatMap((actor) =>
-    actor.role === 'client' && (!salonId || actor.salonId === salonId)
-      ? [actor.clientProfileId]
-      : [],
+  const profileIds = ownProfileIds(
+    caller.actors.filter((actor) => !salonId || actor.salonId === salonId),
   );
   const upcoming = sql`(${IS_OPEN} and ${endsAfter(toIso(clock.now()))})`;
   const isForward = when === 'upcoming';

@@ -29,7 +29,7 @@ import {
 import { attendanceOf } from '../../models/queries/attendance';
 import { toClientProfile } from '../../models/queries/clients';
 import { toMembership } from '../../models/queries/memberships';
-import type { Caller, Actor, StaffActor } from '../access';
+import { isClient, type Actor, type Caller, type StaffActor } from '../access';
 import { checkReach, refuseIf } from './access';
 import { actorAt } from './look-ups';
 
@@ -48,7 +48,7 @@ export async function readAppointment(
   id: string,
   now: number,
 ): Promise<AppointmentDetail | OwnAppointment> {
-  if (actor.role !== 'client') return readDetail(db, actor, id, now);
+  if (!isClient(actor)) return readDetail(db, actor, id, now);
   const own = found(await ownAppointments(db).where(eq(appointments.id, id)));
   refuseIf(checkReach(actor, own));
   return own;

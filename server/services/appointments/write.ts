@@ -5,7 +5,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { appointmentEvents, appointments } from '../../models';
 import { anyOf, type AppointmentRow } from '../../models/queries/appointments';
 import { preparedSql } from '../../models/queries/prepared';
-import type { Actor } from '../access';
+import { isClient, type Actor } from '../access';
 import type { SalonChange } from '../salon-change';
 import { moveVisits } from './move-visits';
 import { announce } from './notices';
@@ -30,7 +30,7 @@ export interface Step {
 export type Patch = PgUpdateSetSource<typeof appointments>;
 
 export const authorOf = (actor: Actor): Author =>
-  actor.role === 'client'
+  isClient(actor)
     ? { by: 'client', actorStaffId: null }
     : { by: 'staff', actorStaffId: actor.staffId };
 

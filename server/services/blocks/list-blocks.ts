@@ -1,9 +1,9 @@
-import { LIMITS, type Block, type Page } from '@barbershop/core';
+import { LIMITS, ownColumn, type Block, type Page } from '@barbershop/core';
 import { and, desc, eq, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { blocks } from '../../models';
 import { publicBlockFields } from '../../models/queries/blocks';
-import { ownColumn, type StaffActor } from '../access';
+import type { StaffActor } from '../access';
 import { pageOf, pastTime } from '../paging';
 
 export async function listBlocks(

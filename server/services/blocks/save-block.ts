@@ -10,7 +10,7 @@ import { Refusal, found, invalidField } from '../../errors';
 import { blocks, staffMembers } from '../../models';
 import { publicBlockFields } from '../../models/queries/blocks';
 import { ofSalon } from '../../models/queries/of-salon';
-import type { StaffActor } from '../access';
+import { requireColumn, type StaffActor } from '../access';
 import { earlierResult, fingerprintOf, insertedOnce } from '../request-key';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 import { flagStranded } from '../stranded/flag-stranded';
@@ -84,12 +84,6 @@ export function deleteBlock(context: Context, actor: StaffActor, id: string) {
   });
 }
 
-function checkMayManage(actor: StaffActor, { staffId }: BlockInput) {
-  if (actor.role === 'barber' && staffId !== actor.staffId) {
-    throw new Refusal('forbidden');
-  }
-}
-
 async function findOwnBlock(
   { tx }: SalonChange,
   actor: StaffActor,
@@ -101,7 +95,7 @@ async function findOwnBlock(
       .from(blocks)
       .where(ofSalon(blocks, actor.salonId, id)),
   );
-  checkMayManage(actor, block);
+  requireColumn(actor, block.staffId);
   return block;
 }
 
@@ -110,7 +104,7 @@ async function checkBlock(
   actor: StaffActor,
   block: BlockInput,
 ) {
-  checkMayManage(actor, block);
+  requireColumn(actor, block.staffId);
   const problem = checkBlockLength(block);
   if (problem) throw invalidField('endAt', problem);
   if (block.staffId === null) return;

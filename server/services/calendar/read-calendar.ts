@@ -1,4 +1,4 @@
-import { toIso } from '@barbershop/core';
+import { ownColumn, toIso } from '@barbershop/core';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found } from '../../errors';
@@ -25,7 +25,7 @@ import {
 } from '../../models/queries/load-schedule';
 import { prepared } from '../../models/queries/prepared';
 import { readSalon } from '../../models/queries/read-salon';
-import { ownColumn, type StaffActor } from '../access';
+import type { StaffActor } from '../access';
 
 const { id, salonId, userId, role, name, serviceIds, workingHours, active } =
   staffMembers;

@@ -19,7 +19,7 @@ import { membershipsOf } from '../../models/queries/memberships';
 import { ofSalon } from '../../models/queries/of-salon';
 import { prepared } from '../../models/queries/prepared';
 import { SALON_HOURS } from '../../models/queries/read-salon';
-import { asStaff, type Actor } from '../access';
+import { isClient, permitted, type Actor } from '../access';
 import { columnFor, findBooking } from '../appointments/access';
 
 export async function listSlots(
@@ -80,14 +80,13 @@ async function findNeed(
     await offerQuery(db).execute({ serviceId, salonId: actor.salonId }),
   );
   const now = clock.now();
-  const isClient = actor.role === 'client';
-  const window = isClient ? clientWindow(now) : staffWindow(now);
+  const window = isClient(actor) ? clientWindow(now) : staffWindow(now);
   let need: SlotNeed | undefined = { serviceId, durationMin, window };
   if (appointmentId) {
     const booking = await findBooking(db, actor, appointmentId);
-    asStaff(actor);
+    permitted(actor, 'workCalendar');
     need = needOfBooking(booking, window);
-  } else if (isClient && (!active || salon.closedAt)) {
+  } else if (isClient(actor) && (!active || salon.closedAt)) {
     need = await whileCovered(context, actor.clientProfileId, need);
   }
   return { salon, staffId, need };

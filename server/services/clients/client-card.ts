@@ -1,5 +1,6 @@
 import {
   LIMITS,
+  ownColumn,
   type ClientCard,
   type NamedAppointment,
   type Page,
@@ -15,7 +16,7 @@ import {
 import { attendanceOf } from '../../models/queries/attendance';
 import { findClient, toClientProfile } from '../../models/queries/clients';
 import { membershipsOf, toMembership } from '../../models/queries/memberships';
-import { ownColumn, type StaffActor } from '../access';
+import type { StaffActor } from '../access';
 import { pageOf, pastTime } from '../paging';
 
 /** The usual service is the commonest among this many of the latest bookings. */

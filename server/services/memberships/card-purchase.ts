@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { found, Refusal } from '../../errors';
 import { payments } from '../../models';
 import { toPaidMembership } from '../../models/queries/memberships';
-import type { Actor } from '../access';
+import { isClient, type Actor } from '../access';
 import { asOutage, requireProcessor } from '../payments/require-processor';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { openSale, planOnSale, repeatedSale, type SaleRequest } from './sale';
@@ -41,7 +41,7 @@ export async function buyMembership(
   buyer: Actor,
   request: Omit<SaleRequest, 'clientProfileId'>,
 ) {
-  if (buyer.role !== 'client') throw new Refusal('forbidden');
+  if (!isClient(buyer)) throw new Refusal('forbidden');
   const { salonId, clientProfileId } = buyer;
   const processor = requireProcessor(context);
   const { sale, accountId } = await changeSalon(

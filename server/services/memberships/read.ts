@@ -10,7 +10,7 @@ import {
   toMembership,
   toPaidMembership,
 } from '../../models/queries/memberships';
-import { actorIn, type Caller } from '../access';
+import { actorIn, isClient, ownProfileIds, type Caller } from '../access';
 import { decodeCursor, pageOf } from '../paging';
 import { selectSales } from './sale';
 
@@ -28,7 +28,7 @@ export async function findVisibleSale(
   );
   const { salonId, clientProfileId } = sale.membership;
   const actor = actorIn(caller, salonId);
-  if (actor.role === 'client' && actor.clientProfileId !== clientProfileId)
+  if (isClient(actor) && actor.clientProfileId !== clientProfileId)
     throw new Refusal('not_found');
   return { sale, actor };
 }
@@ -48,9 +48,7 @@ export async function listMyMemberships(
   { salonId, cursor }: QueryOf<Api['listMyMemberships']>,
 ) {
   const actors = salonId ? [actorIn(caller, salonId)] : caller.actors;
-  const profileIds = actors.flatMap((actor) =>
-    actor.role === 'client' ? [actor.clientProfileId] : [],
-  );
+  const profileIds = ownProfileIds(actors);
   const before = decodeCursor(cursor, POSITION);
   const rows = await selectSales(db)
     .where(

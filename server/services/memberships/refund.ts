@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { found, invalidField, Refusal } from '../../errors';
 import { appointments, memberships } from '../../models';
 import { toPaidMembership } from '../../models/queries/memberships';
-import { asOwner, type Caller } from '../access';
+import { permitted, type Caller } from '../access';
 import { cancelBookings } from '../appointments/cancel-bookings';
 import { markRefunded, settleRefund } from '../payments/refunds';
 import { requireProcessor } from '../payments/require-processor';
@@ -42,7 +42,7 @@ export async function refundMembership(
   amountMinor: number | undefined,
 ): Promise<PaidMembership> {
   const { actor } = await findVisibleSale(context, caller, membershipId);
-  const owner = asOwner(actor);
+  const owner = permitted(actor, 'manageMemberships');
   const refunded = await changeSalon(context, owner.salonId, async (change) => {
     const sale = found(
       await selectSales(change.tx).where(eq(memberships.id, membershipId)),

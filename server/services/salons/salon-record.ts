@@ -1,6 +1,6 @@
-import type { JoinedSalon } from '@barbershop/core';
+import { can, type JoinedSalon } from '@barbershop/core';
 import { foldForSearch } from '@barbershop/core/search';
-import type { Actor } from '../access';
+import { isClient, type Actor } from '../access';
 import type { SalonRow } from '../salon-change';
 
 export const searchTextOf = ({ name, city }: Pick<SalonRow, 'name' | 'city'>) =>
@@ -10,9 +10,11 @@ export function toJoinedSalon(row: SalonRow, actor: Actor): JoinedSalon {
   const { searchText, revision, isSample, ...salon } = row;
   return {
     ...salon,
-    payoutAccountId: actor.role === 'owner' ? row.payoutAccountId : null,
+    payoutAccountId: can(actor.role, 'manageSalon')
+      ? row.payoutAccountId
+      : null,
     myRole: actor.role,
-    myStaffId: actor.role === 'client' ? null : actor.staffId,
-    myClientProfileId: actor.role === 'client' ? actor.clientProfileId : null,
+    myStaffId: isClient(actor) ? null : actor.staffId,
+    myClientProfileId: isClient(actor) ? actor.clientProfileId : null,
   };
 }

@@ -1,5 +1,6 @@
 import {
   LIMITS,
+  ownColumn,
   proposePlaces,
   staffWindow,
   toIso,
@@ -10,7 +11,7 @@ import type { Context } from '../../context';
 import { needsAttention } from '../../models/queries/appointments';
 import { datesOf, loadSchedule } from '../../models/queries/load-schedule';
 import { readSalon } from '../../models/queries/read-salon';
-import { ownColumn, type StaffActor } from '../access';
+import type { StaffActor } from '../access';
 import { visibleTo } from '../appointments/access';
 import { listForStaff } from '../appointments/lists';
 

@@ -1,5 +1,6 @@
 import {
   LIMITS,
+  can,
   toIso,
   type Page,
   type StaffInput,
@@ -15,7 +16,7 @@ import {
   toStaffMemberForOwner,
   type StaffRow,
 } from '../../models/queries/staff';
-import type { Caller, Actor } from '../access';
+import { isClient, type Actor, type Caller } from '../access';
 import { sendInvitations } from '../auth/invitations';
 import { countAttempt } from '../auth/rate-limits';
 import { changeSalon, type SalonChange } from '../salon-change';
@@ -32,12 +33,13 @@ export async function listStaff(
     .where(
       and(
         eq(staffMembers.salonId, actor.salonId),
-        actor.role === 'client' ? eq(staffMembers.active, true) : undefined,
+        isClient(actor) ? eq(staffMembers.active, true) : undefined,
       ),
     )
     .orderBy(staffMembers.position);
-  const toRecord =
-    actor.role === 'owner' ? toStaffMemberForOwner : toStaffMember;
+  const toRecord = can(actor.role, 'manageTeam')
+    ? toStaffMemberForOwner
+    : toStaffMember;
   return { items: rows.map(toRecord) };
 }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '@/components/chip';
+import { useCan } from '@/hooks/use-can';
 import { useTeam } from './data/use-team';
 
 interface Props {
@@ -19,8 +20,9 @@ export function BarberChips({
   nobody,
 }: Props) {
   const { t } = useTranslation('calendar');
-  const { isOwner, barbers } = useTeam();
-  if (!isOwner || (barbers.length < 2 && !nobody)) return null;
+  const { barbers } = useTeam();
+  const canChoose = useCan('workEveryColumn');
+  if (!canChoose || (barbers.length < 2 && !nobody)) return null;
   return (
     <ChipGroup label={t('barber')}>
       {nobody && (

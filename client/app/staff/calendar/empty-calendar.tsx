@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
+import { useCan } from '@/hooks/use-can';
 import { useStaffNavigation } from '../routes';
-import { useServices, useTeam } from './data/use-team';
+import { useServices } from './data/use-team';
 
 /** Nobody can be booked yet, so it says what is missing. */
 export function EmptyCalendar({ onLeave }: { onLeave?: () => void }) {
   const { t } = useTranslation('calendar');
   const navigation = useStaffNavigation();
-  const { isOwner } = useTeam();
+  const canSetUp = useCan('manageSalon');
   const step = useServices().length === 0 ? 'Services' : 'Team';
-  if (!isOwner)
+  if (!canSetUp)
     return (
       <EmptyState
         icon="calendar"

@@ -13,6 +13,7 @@ import { Screen } from '@/components/screen';
 import { StatusTag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
+import { useCan } from '@/hooks/use-can';
 import { useFormat } from '@/hooks/use-format';
 import { shownName } from '@/i18n/shown-name';
 import { clientsApi } from '@/store/api/clients';
@@ -36,7 +37,8 @@ export function ClientCardScreen({
   const history = clientsApi.useListClientAppointmentsInfiniteQuery(record);
   const [sheet, setSheet] = useState<'edit' | 'data'>();
   const client = card.currentData;
-  const isOwner = salon.myRole === 'owner';
+  const seesEveryColumn = useCan('workEveryColumn');
+  const managesData = useCan('manageClientData');
 
   if (!client) {
     return (
@@ -53,7 +55,7 @@ export function ClientCardScreen({
         label={t('form.edit')}
         onPress={() => setSheet('edit')}
       />
-      {isOwner && (
+      {managesData && (
         <RoundButton
           icon="shield"
           label={t('data.title')}
@@ -88,7 +90,7 @@ export function ClientCardScreen({
       )}
       <ClientMemberships client={client} />
       <Text variant="section" style={styles.heading}>
-        {t(isOwner ? 'card.history' : 'card.ownHistory')}
+        {t(seesEveryColumn ? 'card.history' : 'card.ownHistory')}
       </Text>
     </Stack>
   );

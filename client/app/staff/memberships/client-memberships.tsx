@@ -1,4 +1,4 @@
-import type { ClientCard, Membership } from '@barbershop/core';
+import { can, type ClientCard, type Membership } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
@@ -20,7 +20,7 @@ export function ClientMemberships({ client }: { client: ClientCard }) {
     ({ status }) => status !== 'active' && status !== 'pending_payment',
   );
   const canSell =
-    salon.myRole === 'owner' && !salon.closedAt && !client.erasedAt;
+    can(salon.myRole, 'sellAtDesk') && !salon.closedAt && !client.erasedAt;
 
   const card = (membership: Membership) => (
     <RefundableCard key={membership.id} membership={membership} />

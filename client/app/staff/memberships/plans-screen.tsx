@@ -11,6 +11,7 @@ import { RoundButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
 import { Tag } from '@/components/tag';
 import { useSalon } from '@/hooks/use-account';
+import { useCan } from '@/hooks/use-can';
 import { membershipsApi } from '@/store/api/memberships';
 import { salonsApi } from '@/store/api/salons';
 import { useStaffNavigation } from '../routes';
@@ -20,8 +21,8 @@ import { PlanSheet } from './plan-sheet';
 function NoPlans({ onAdd }: { onAdd: (() => void) | undefined }) {
   const { t } = useTranslation('memberships');
   const navigation = useStaffNavigation();
-  const isOwner = useSalon().myRole === 'owner';
-  const needsService = isOwner && !onAdd;
+  const canEdit = useCan('manageSalon');
+  const needsService = canEdit && !onAdd;
   return (
     <EmptyState
       icon="award"
@@ -43,7 +44,7 @@ function NoPlans({ onAdd }: { onAdd: (() => void) | undefined }) {
 export function PlansScreen() {
   const { t } = useTranslation('memberships');
   const navigation = useStaffNavigation();
-  const { id: salonId, myRole, payoutStatus, closedAt } = useSalon();
+  const { id: salonId, payoutStatus, closedAt } = useSalon();
   const plansQuery = membershipsApi.useListPlansQuery(
     { salonId },
     { refetchOnMountOrArgChange: true },
@@ -52,7 +53,7 @@ export function PlansScreen() {
   const [editing, setEditing] = useState<{ plan?: Plan }>();
   const plans = plansQuery.currentData?.items;
   const services = servicesQuery.currentData?.items;
-  const isOwner = myRole === 'owner';
+  const canEdit = useCan('manageSalon');
 
   if (!plans || !services) {
     return (
@@ -62,7 +63,7 @@ export function PlansScreen() {
     );
   }
   const add =
-    isOwner && services.some(({ active }) => active)
+    canEdit && services.some(({ active }) => active)
       ? () => setEditing({})
       : undefined;
   const hasPlans = plans.length > 0;
@@ -88,7 +89,7 @@ export function PlansScreen() {
         <PlanCard
           key={plan.id}
           plan={plan}
-          onPress={isOwner ? () => setEditing({ plan }) : undefined}
+          onPress={canEdit ? () => setEditing({ plan }) : undefined}
         >
           <Row style={styles.tags}>
             <Tag label={t('plans.sold', { sold: plan.soldCount })} />
@@ -96,7 +97,7 @@ export function PlansScreen() {
           </Row>
         </PlanCard>
       ))}
-      {isOwner && hasPlans && !closedAt && payoutStatus !== 'active' && (
+      {canEdit && hasPlans && !closedAt && payoutStatus !== 'active' && (
         <ListRow
           icon="credit-card"
           title={t('plans.deskOnly')}

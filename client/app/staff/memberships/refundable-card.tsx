@@ -1,4 +1,4 @@
-import type { Membership } from '@barbershop/core';
+import { can, type Membership } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
@@ -21,7 +21,7 @@ export function RefundableCard({ membership, clientName }: Props) {
   const name = [planSnapshot.name, clientName].filter(Boolean).join(', ');
   return (
     <MembershipCard membership={membership} salon={salon} caption={clientName}>
-      {salon.myRole === 'owner' && status !== 'refunded' && (
+      {can(salon.myRole, 'manageMemberships') && status !== 'refunded' && (
         <Button
           label={t('refund.action')}
           aria-label={t('refund.of', { name })}

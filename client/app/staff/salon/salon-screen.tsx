@@ -8,6 +8,7 @@ import { SalonsSheet } from '@/components/salons-sheet';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
+import { useCan } from '@/hooks/use-can';
 import { useMySalons } from '@/hooks/use-salon-of';
 import { useLocale } from '@/i18n';
 import { useStaffNavigation } from '../routes';
@@ -44,9 +45,9 @@ export function SalonScreen() {
   const navigation = useStaffNavigation();
   const strandedNotice = useStrandedNotice();
   const [sheet, setSheet] = useState<SheetName>();
-  const isOwner = salon.myRole === 'owner';
+  const canEdit = useCan('manageSalon');
   const edit = (name: SheetName) =>
-    isOwner ? () => setSheet(name) : undefined;
+    canEdit ? () => setSheet(name) : undefined;
   const OpenSheet = sheet && SHEETS[sheet];
 
   return (
@@ -83,7 +84,7 @@ export function SalonScreen() {
             onPress={() => navigation.navigate(route)}
           />
         ))}
-        {isOwner && (
+        {canEdit && (
           <ListRow
             icon="credit-card"
             title={t('pages.Payouts')}
@@ -121,7 +122,7 @@ export function SalonScreen() {
           onPress={edit('rules')}
         />
       </Stack>
-      {!isOwner && <Text variant="caption">{t('readOnly')}</Text>}
+      {!canEdit && <Text variant="caption">{t('readOnly')}</Text>}
       {OpenSheet && <OpenSheet onClose={() => setSheet(undefined)} />}
     </Screen>
   );

@@ -11,8 +11,8 @@ import { Notice } from '@/components/notice';
 import { TextField } from '@/components/text-field';
 import { TimeField } from '@/components/time-field';
 import { Toggle } from '@/components/toggle';
+import { useCan } from '@/hooks/use-can';
 import { BarberChips } from '../barber-chips';
-import { useTeam } from '../data/use-team';
 import { DateField } from '../date-field';
 import type { BlockDraft } from './use-block-draft';
 
@@ -22,11 +22,11 @@ export function BlockFields({
   draft: BlockDraft;
 }) {
   const { t } = useTranslation('calendar');
-  const { isOwner } = useTeam();
+  const canBlockSalon = useCan('workEveryColumn');
   const presets = [
     { note: t('block.presets.break'), allDay: false },
     { note: t('block.presets.dayOff'), allDay: true },
-    ...(isOwner
+    ...(canBlockSalon
       ? [{ note: t('block.presets.holiday'), allDay: true, staffId: null }]
       : []),
   ];

@@ -1,4 +1,4 @@
-import type { Block } from '@barbershop/core';
+import { can, type Block } from '@barbershop/core';
 import { nanoid } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
@@ -31,7 +31,7 @@ export function BlockSheet({ block, onClose, onSaved }: Props) {
   const showFailure = (failure: unknown) =>
     toast({ text: asApiError(failure).message, isError: true });
 
-  if (salon.myRole !== 'owner' && block.staffId === null) {
+  if (!can(salon.myRole, 'workEveryColumn') && block.staffId === null) {
     return (
       <Sheet title={block.note ?? t('block.blocked')} onClose={onClose}>
         <Text variant="label">

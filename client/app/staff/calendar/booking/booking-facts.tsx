@@ -19,7 +19,7 @@ import { colors, tones } from '@/theme/tokens';
 import { useTeam } from '../data/use-team';
 
 /** All that the calendar itself knows, so it shows at once and offline. */
-export function ServiceCard({ booking }: { booking: CalendarAppointment }) {
+export function VisitCard({ booking }: { booking: CalendarAppointment }) {
   const { t } = useTranslation(['calendar', 'common']);
   const format = useFormat(useSalon());
   const { nameOf } = useTeam();

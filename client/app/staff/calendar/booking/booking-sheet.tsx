@@ -25,7 +25,7 @@ import {
   type OneTapAction,
   type PageName,
 } from './booking-actions';
-import { ClientSummary, MembershipCard, ServiceCard } from './booking-facts';
+import { ClientSummary, MembershipCard, VisitCard } from './booking-facts';
 import { CancelPage } from './cancel-page';
 import { EditPage } from './edit-page';
 import { ChangesSince, History } from './history';
@@ -152,7 +152,7 @@ export function BookingSheet({ id, seen, onLocated, onBack, onClose }: Props) {
           {isOverdue(booking, now) && (
             <Notice tone="warning" icon="clock" message={t('detail.overdue')} />
           )}
-          <ServiceCard booking={booking} />
+          <VisitCard booking={booking} />
           {detail && (
             <>
               <MembershipCard detail={detail} />

@@ -1,5 +1,6 @@
 import type { Service, StaffMember } from '@barbershop/core';
 import { useSalon } from '@/hooks/use-account';
+import { useCanWorkColumn } from '@/hooks/use-can';
 import { shownName } from '@/i18n/shown-name';
 import { salonsApi } from '@/store/api/salons';
 
@@ -22,13 +23,11 @@ export function useTeam() {
   const salon = useSalon();
   const team: StaffMember[] =
     salonsApi.useListStaffQuery({ salonId: salon.id }).data?.items ?? NONE;
-  const isOwner = salon.myRole === 'owner';
+  const canWorkColumn = useCanWorkColumn();
   return {
-    isOwner,
     /** The barbers whose time the user may book and block. */
     barbers: team.filter(
-      (member) =>
-        takesBookings(member) && (isOwner || member.id === salon.myStaffId),
+      (member) => takesBookings(member) && canWorkColumn(member.id),
     ),
     nameOf: (staffId: string) =>
       shownName(team.find(({ id }) => id === staffId)?.name ?? ''),

@@ -11,6 +11,7 @@ import { Screen } from '@/components/screen';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
+import { useCan } from '@/hooks/use-can';
 import { useFormat } from '@/hooks/use-format';
 import { useTone } from '@/theme/accent';
 import { useCatalogue } from '../use-catalogue';
@@ -52,7 +53,7 @@ function ServiceRow({ service, staff, onPress }: RowProps) {
 
 export function ServicesScreen() {
   const { t } = useTranslation('salon');
-  const isOwner = useSalon().myRole === 'owner';
+  const canEdit = useCan('manageSalon');
   const query = useCatalogue();
   const [editing, setEditing] = useState<{ service?: Service }>();
   const add = { label: t('services.add'), onPress: () => setEditing({}) };
@@ -62,7 +63,7 @@ export function ServicesScreen() {
       title={t('pages.Services')}
       pushed
       actions={
-        isOwner &&
+        canEdit &&
         query.currentData && <RoundButton icon="plus" kind="filled" {...add} />
       }
     >
@@ -75,7 +76,7 @@ export function ServicesScreen() {
                 title={t('services.empty')}
                 message={t('services.emptyHint')}
               >
-                {isOwner && <Button {...add} label={t('services.addFirst')} />}
+                {canEdit && <Button {...add} label={t('services.addFirst')} />}
               </EmptyState>
             )}
             <Stack gap="sm">
@@ -84,7 +85,7 @@ export function ServicesScreen() {
                   key={service.id}
                   service={service}
                   staff={catalogue.staff}
-                  onPress={isOwner ? () => setEditing({ service }) : undefined}
+                  onPress={canEdit ? () => setEditing({ service }) : undefined}
                 />
               ))}
             </Stack>

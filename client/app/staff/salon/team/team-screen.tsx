@@ -9,7 +9,7 @@ import { RoundButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
-import { useSalon } from '@/hooks/use-account';
+import { useCan } from '@/hooks/use-can';
 import { useLocale } from '@/i18n';
 import { shownName } from '@/i18n/shown-name';
 import { describeWeek } from '../hours/week';
@@ -54,7 +54,7 @@ function MemberRow({ member, services, onPress }: RowProps) {
 
 export function TeamScreen() {
   const { t } = useTranslation('salon');
-  const isOwner = useSalon().myRole === 'owner';
+  const canEdit = useCan('manageTeam');
   const query = useCatalogue();
   const strandedNotice = useStrandedNotice();
   const [editing, setEditing] = useState<{ member?: StaffMember }>();
@@ -65,7 +65,7 @@ export function TeamScreen() {
       pushed
       footer={strandedNotice}
       actions={
-        isOwner &&
+        canEdit &&
         query.currentData && (
           <RoundButton
             icon="plus"
@@ -87,10 +87,10 @@ export function TeamScreen() {
                 key={member.id}
                 member={member}
                 services={services}
-                onPress={isOwner ? () => setEditing({ member }) : undefined}
+                onPress={canEdit ? () => setEditing({ member }) : undefined}
               />
             ))}
-            {isOwner && staff.length === 1 && (
+            {canEdit && staff.length === 1 && (
               <Text variant="caption">{t('team.alone')}</Text>
             )}
             {editing && (
