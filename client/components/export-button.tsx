@@ -11,7 +11,11 @@ interface Props {
 /** Hands data over as JSON: to the share sheet on a phone, and as a download on the web. */
 export function ExportButton({ label, fileName, load }: Props) {
   const [send, busy] = useAttempt(async () =>
-    sharing.sendJson(fileName, await load()),
+    sharing.sendFile(
+      fileName,
+      JSON.stringify(await load(), null, 2),
+      'application/json',
+    ),
   );
   return (
     <Button

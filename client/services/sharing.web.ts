@@ -4,10 +4,8 @@ import type { Sharing } from './sharing';
 export const sharing: Sharing = {
   textAction: 'copy',
   sendText: async (message) => navigator.clipboard.writeText(message),
-  async sendJson(fileName, data) {
-    const file = new Blob([JSON.stringify(data, null, 2)], {
-      type: 'application/json',
-    });
+  async sendFile(fileName, text, mimeType) {
+    const file = new Blob([text], { type: mimeType });
     const link = document.createElement('a');
     link.href = URL.createObjectURL(file);
     link.download = fileName;
