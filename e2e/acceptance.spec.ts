@@ -19,7 +19,14 @@ import {
   readyToBuy,
   requestBooking,
 } from './support/customer';
-import { button, openTab, radio, sheet, shown } from './support/locators';
+import {
+  agree,
+  button,
+  openTab,
+  radio,
+  sheet,
+  shown,
+} from './support/locators';
 import { expect, test } from './support/test';
 
 const TUESDAY = '/calendar?date=2027-02-09';
@@ -269,6 +276,7 @@ test('12. Account deletion', async ({
   const booking = await book(client, shop, TUESDAY_AT_TEN);
   await openAs(client, '/settings');
   await button(page, /^Delete account/).click();
+  await agree(page);
   await button(page, 'Delete my account').click();
   await expect(button(page, /I'm a client/)).toBeVisible();
   expect((await client.api.get('/me')).status).toBe(401);

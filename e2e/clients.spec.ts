@@ -5,7 +5,14 @@ import {
   grantMembership,
   succeeds,
 } from '../server/test/fixtures';
-import { button, input, openTab, sheet, shown } from './support/locators';
+import {
+  agree,
+  button,
+  input,
+  openTab,
+  sheet,
+  shown,
+} from './support/locators';
 import { NOW, expect, expectAccessible, test } from './support/test';
 
 test('the list loads more on scrolling, and finds names without accents and phones', async ({
@@ -116,6 +123,7 @@ test('only the owner exports and erases a record', async ({
   await expect(
     page.getByText(/5 unused membership visits will be lost/),
   ).toBeVisible();
+  await agree(page);
   await button(page, 'Erase for good').click();
   await expect(
     page.getByRole('heading', { name: 'Deleted client' }),

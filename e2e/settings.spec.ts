@@ -4,7 +4,7 @@ import {
   grantMembership,
   joinAsClient,
 } from '../server/test/fixtures';
-import { button, input } from './support/locators';
+import { agree, button, input } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
 const statusOf = async (account) => (await account.api.get('/me')).status;
@@ -112,6 +112,7 @@ test('a barber deletes their account', async ({ page, shop, openAs }) => {
   await button(page, 'Delete account').click();
   await expect(page.getByText(/kept under “Former barber”/)).toBeVisible();
   await expectAccessible(page);
+  await agree(page);
   await button(page, 'Delete my account').click();
   await expect(button(page, /I run a salon/)).toBeVisible();
   expect(await statusOf(shop.a.account)).toBe(401);
@@ -126,6 +127,7 @@ test('an owner closes the salon, lets a membership run out, and then deletes', a
   await grantMembership(shop, (await addClient(shop)).id);
   await openAs(shop.owner, '/settings');
   await button(page, 'Delete account').click();
+  await agree(page);
   await button(page, 'Close the salon').click();
   await expect(page.getByText('Walter Walkin')).toBeVisible();
   await expect(button(page, 'Delete my account')).toHaveCount(0);
@@ -134,7 +136,7 @@ test('an owner closes the salon, lets a membership run out, and then deletes', a
   await api.setClock('2027-03-10T09:00:00Z');
   await button(page, 'Delete account').click();
   await expect(button(page, 'Delete my account')).toBeDisabled();
-  await page.getByRole('checkbox', { name: /I understand/ }).click();
+  await agree(page);
   await button(page, 'Delete my account').click();
   await expect(button(page, /I run a salon/)).toBeVisible();
   expect(await statusOf(shop.owner)).toBe(401);

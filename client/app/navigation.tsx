@@ -1,4 +1,7 @@
-import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type {
+  BottomTabBarButtonProps,
+  BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -6,8 +9,10 @@ import {
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/icon';
+import { Touchable } from '@/components/touchable';
 import { useWide } from '@/hooks/use-wide';
 import { useTone } from '@/theme/accent';
 import { colors, fonts, size, space } from '@/theme/tokens';
@@ -49,6 +54,15 @@ export const stackOptions = { headerShown: false };
 
 const TAB_BAR_HEIGHT = 64;
 
+/** A sheet's main button lies over the tabs, so they need the guard against a second tap too. */
+const guardedTab = ({
+  ref: _ref,
+  onPress,
+  ...props
+}: BottomTabBarButtonProps) => (
+  <Touchable {...props} onPress={onPress as () => void} />
+);
+
 /** A bar at the bottom of a phone, and a rail on a wide screen. */
 export function useTabOptions(
   railWidth: number = size.rail,
@@ -58,6 +72,8 @@ export function useTabOptions(
   const { strong, tint } = useTone();
   return {
     headerShown: false,
+    // A browser's tabs stay links.
+    tabBarButton: Platform.OS === 'web' ? undefined : guardedTab,
     tabBarPosition: wide ? 'left' : 'bottom',
     tabBarVariant: wide ? 'material' : 'uikit',
     tabBarLabelPosition: 'below-icon',

@@ -1,7 +1,9 @@
+import { use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useOnline } from '@/hooks/use-online';
 import { useTone, type ToneName } from '@/theme/accent';
 import { colors, radius, size, space, type Tone } from '@/theme/tokens';
+import { ShowFirstErrorContext } from './errors-in-view';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -53,15 +55,21 @@ export function Button({
   needsConnection,
   disabled,
   style,
+  onPress,
   ...props
 }: Props) {
   const { color, ...frame } = buttonLook(kind, useTone(tone));
   const online = useOnline();
+  const showFirstError = use(ShowFirstErrorContext);
   return (
     <Touchable
       {...props}
       disabled={disabled || busy || (needsConnection && !online)}
       aria-busy={busy}
+      onPress={() => {
+        onPress?.();
+        showFirstError?.();
+      }}
       style={[
         styles.button,
         compact && styles.compact,

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTone } from '@/theme/accent';
 import { colors, fonts, radius, size, space, tones } from '@/theme/tokens';
+import { useErrorInView } from './errors-in-view';
 import { Row, Stack } from './layout';
 import { Text } from './text';
 
@@ -14,11 +16,15 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  const view = useErrorInView(message);
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text role="alert" color={tones.danger.strong}>
-      {message}
-    </Text>
+    <View ref={view} collapsable={false}>
+      <Text role="alert" color={tones.danger.strong}>
+        {message}
+      </Text>
+    </View>
   );
 }
 

@@ -82,6 +82,7 @@ export function MonthPicker(props: Props) {
           icon="chevron-left"
           kind="plain"
           label={t('months.previous')}
+          repeatable
           onPress={() => turn(-1)}
         />
         <Text variant="name" centered aria-live="polite" style={styles.fill}>
@@ -91,6 +92,7 @@ export function MonthPicker(props: Props) {
           icon="chevron-right"
           kind="plain"
           label={t('months.next')}
+          repeatable
           onPress={() => turn(31)}
         />
       </Row>

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTone, type ToneName } from '@/theme/accent';
 import { space } from '@/theme/tokens';
 import { Card } from './card';
+import { useErrorInView } from './errors-in-view';
 import { Icon, type IconName } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
@@ -27,18 +29,23 @@ export function Notice({
   children,
 }: Props) {
   const { strong } = useTone(tone);
+  const news = !standing && message && `${message} ${detail ?? ''}`.trim();
+  const view = useErrorInView(tone === 'danger' && news);
+  useAnnouncement(news);
   if (!message) return null;
   return (
     <Card tone={tone} style={styles.card}>
-      <Row role={standing ? undefined : 'alert'}>
-        <Icon name={icon} color={strong} />
-        <Stack gap="none" grow>
-          <Text variant="label" color={strong}>
-            {message}
-          </Text>
-          {detail ? <Text color={strong}>{detail}</Text> : null}
-        </Stack>
-      </Row>
+      <View ref={view} collapsable={false}>
+        <Row role={standing ? undefined : 'alert'}>
+          <Icon name={icon} color={strong} />
+          <Stack gap="none" grow>
+            <Text variant="label" color={strong}>
+              {message}
+            </Text>
+            {detail ? <Text color={strong}>{detail}</Text> : null}
+          </Stack>
+        </Row>
+      </View>
       {children}
     </Card>
   );

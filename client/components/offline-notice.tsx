@@ -3,6 +3,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SalonContext } from '@/hooks/use-account';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormat } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
 import { useAppSelector } from '@/store';
@@ -29,7 +30,9 @@ function LastUpdate({ salon }: { salon: JoinedSalon }) {
 export function OfflineNotice() {
   const { t } = useTranslation();
   const salon = use(SalonContext);
-  if (useOnline()) return null;
+  const online = useOnline();
+  useAnnouncement(!online && t('offline.title'));
+  if (online) return null;
   return (
     <Row role="alert" wrap style={styles.bar}>
       <Icon name="wifi-off" size={16} color={colors.onAccent} />

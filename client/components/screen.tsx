@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, size, space } from '@/theme/tokens';
 import { Row, Stack } from './layout';
 import { OfflineNotice } from './offline-notice';
 import { RoundButton } from './round-button';
+import { ScrollArea } from './scroll-area';
 import { Text } from './text';
+import { useClearOfToasts } from './toast';
 
 interface Props {
   title: string;
@@ -43,6 +40,17 @@ export function Screen({
   const goBack =
     onBack ??
     (pushed && navigation.canGoBack() ? navigation.goBack : undefined);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useClearOfToasts('footerHeight', footer ? footerHeight : 0);
+  const buttons = footer && (
+    <Stack
+      gap="sm"
+      style={[styles.column, styles.footer]}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      {footer}
+    </Stack>
+  );
   return (
     <SafeAreaView
       role="main"
@@ -67,20 +75,19 @@ export function Screen({
           <OfflineNotice />
         </Stack>
         {scrolls ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <ScrollArea
             tabIndex={0}
-            contentContainerStyle={[styles.column, styles.content]}
+            style={styles.fill}
+            contentStyle={[styles.column, styles.content]}
+            footer={buttons}
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
-          <View style={[styles.column, styles.list]}>{children}</View>
-        )}
-        {footer && (
-          <Stack gap="sm" style={[styles.column, styles.footer]}>
-            {footer}
-          </Stack>
+          <>
+            <View style={[styles.column, styles.list]}>{children}</View>
+            {buttons}
+          </>
         )}
       </KeyboardAvoidingView>
     </SafeAreaView>
@@ -102,7 +109,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   content: {
-    flexGrow: 1,
     gap: space.md,
     paddingTop: space.xs,
     paddingBottom: space.xl,

@@ -5,11 +5,11 @@ import {
   Modal,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePanelKeyboard } from '@/hooks/use-panel-keyboard';
 import { useWide } from '@/hooks/use-wide';
 import { space } from '@/theme/tokens';
@@ -17,9 +17,11 @@ import { Button } from './button';
 import { Row, Stack } from './layout';
 import { OfflineNotice } from './offline-notice';
 import { RoundButton } from './round-button';
+import { ScrollArea } from './scroll-area';
 import { styles } from './sheet-styles';
+import { useTapGuard } from './tap-guard/use-tap-guard';
 import { Text } from './text';
-import { ToastOutlet } from './toast';
+import { ToastOutlet, ToastRoom, useClearOfToasts } from './toast';
 
 export interface SheetProps {
   title: string;
@@ -55,6 +57,10 @@ export function Sheet({
   const docked = Boolean(docks && wide);
   const requestClose = () => (dirty ? setAsking(true) : onClose());
   const panel = usePanelKeyboard(docked, requestClose);
+  const backdropPress = useTapGuard(requestClose);
+  const [panelWidth, setPanelWidth] = useState(0);
+  useClearOfToasts('panelWidth', docked ? panelWidth : 0);
+  useAnnouncement(asking && dirty && t('discard.question'));
 
   // iOS refuses to present a modal while the one that it replaces is leaving.
   const [presented, setPresented] = useState(Platform.OS !== 'ios');
@@ -111,19 +117,20 @@ export function Sheet({
           onPress={requestClose}
         />
       </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <ScrollArea
         style={styles.scroll}
-        contentContainerStyle={styles.content}
+        contentStyle={styles.content}
+        footer={
+          buttons ? (
+            <Stack gap="sm" style={styles.footer}>
+              {buttons}
+            </Stack>
+          ) : null
+        }
       >
         {!docked && <OfflineNotice />}
         {children}
-      </ScrollView>
-      {buttons ? (
-        <Stack gap="sm" style={styles.footer}>
-          {buttons}
-        </Stack>
-      ) : null}
+      </ScrollArea>
     </>
   );
 
@@ -133,6 +140,7 @@ export function Sheet({
         ref={panel}
         role="dialog"
         aria-label={title}
+        onLayout={({ nativeEvent }) => setPanelWidth(nativeEvent.layout.width)}
         style={[
           styles.panel,
           { paddingTop: insets.top, paddingBottom: insets.bottom + space.sm },
@@ -152,31 +160,34 @@ export function Sheet({
       aria-label={title}
       onRequestClose={requestClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.scrim,
-          wide && styles.scrimWide,
-          { paddingTop: insets.top + space.xl },
-        ]}
-      >
-        <View
+      <ToastOutlet position="top">
+        <KeyboardAvoidingView
+          behavior="padding"
           style={[
-            styles.sheet,
-            wide && styles.dialog,
-            { paddingBottom: (wide ? 0 : insets.bottom) + space.sm },
+            styles.scrim,
+            wide && styles.scrimWide,
+            { paddingTop: insets.top + space.xl },
           ]}
         >
-          {content}
-        </View>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={requestClose}
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-        />
-      </KeyboardAvoidingView>
-      <ToastOutlet position="top" />
+          <ToastRoom />
+          <View
+            style={[
+              styles.sheet,
+              wide && styles.dialog,
+              { paddingBottom: (wide ? 0 : insets.bottom) + space.sm },
+            ]}
+          >
+            {content}
+          </View>
+          {wide && <ToastRoom />}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            {...backdropPress}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+        </KeyboardAvoidingView>
+      </ToastOutlet>
     </Modal>
   );
 }

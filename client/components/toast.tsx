@@ -1,114 +1,180 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { colors, radius, shadow, size, space, tones } from '@/theme/tokens';
-import { Row } from './layout';
-import { Text } from './text';
-import { Touchable } from './touchable';
+import { announce } from '@/hooks/use-announcement';
+import { space } from '@/theme/tokens';
+import {
+  ToastCard,
+  type ToastCardProps,
+  type ToastMessage,
+} from './toast-card';
 
-export interface ToastMessage {
-  text: string;
-  isError?: boolean;
-  actions?: { label: string; onPress: () => void }[];
+export type { ToastMessage };
+
+type Part = 'footerHeight' | 'panelWidth';
+
+interface State {
+  message?: ToastMessage;
+  height: number;
+  /** The numbers of the outlets that are mounted. The highest is on top. */
+  outlets: number[];
+  /** The parts in view that hold main buttons. */
+  keptClear: { part: Part; size: number }[];
 }
 
-function ToastCard({ text, isError, actions = [] }: ToastMessage) {
-  return (
-    <Row
-      role="status"
-      gap="none"
-      style={[styles.card, isError && styles.error]}
-    >
-      <Text color={colors.onAccent} style={styles.text}>
-        {text}
-      </Text>
-      {actions.map(({ label, onPress }) => (
-        <Touchable
-          key={label}
-          style={styles.action}
-          onPress={() => {
-            Toast.hide();
-            onPress();
-          }}
-        >
-          <Text
-            variant="label"
-            color={isError ? colors.onAccent : colors.toastAction}
-          >
-            {label}
-          </Text>
-        </Touchable>
-      ))}
-    </Row>
-  );
-}
-
-// Gone once hidden, so that its buttons cannot be reached by keyboard.
-const config: ToastConfig = {
-  message: ({ props, isVisible }) => isVisible && <ToastCard {...props} />,
+const INITIAL: State = {
+  height: 0,
+  outlets: [],
+  keptClear: [],
 };
-
 const TAB_BAR_CLEARANCE = 76;
 
-/** Each modal needs one of its own, as it covers the app's. */
-export function ToastOutlet({
-  position = 'bottom',
-}: {
-  position?: 'top' | 'bottom';
-}) {
-  const insets = useSafeAreaInsets();
-  return (
-    <Toast
-      config={config}
-      position={position}
-      topOffset={insets.top + space.md}
-      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
-    />
+const StateContext = createContext(INITIAL);
+const ChangeContext = createContext<
+  (change: (state: State) => Partial<State>) => void
+>(() => {});
+
+export function useToast() {
+  const change = use(ChangeContext);
+  return useCallback(
+    (message: ToastMessage) => change(() => ({ message })),
+    [change],
   );
 }
 
-const ToastContext = createContext<(message: ToastMessage) => void>(() => {});
+const without = (message: ToastMessage) => (state: State) =>
+  state.message === message ? { message: undefined } : {};
 
-export const useToast = () => use(ToastContext);
+/** Keeps toasts off a footer or a docked panel while its screen is in front. */
+export function useClearOfToasts(part: Part, size: number) {
+  const change = use(ChangeContext);
+  useFocusEffect(
+    useCallback(() => {
+      if (size === 0) return;
+      const own = { part, size };
+      change(({ keptClear }) => ({ keptClear: [own, ...keptClear] }));
+      return () =>
+        change(({ keptClear }) => ({
+          keptClear: keptClear.filter((other) => other !== own),
+        }));
+    }, [change, part, size]),
+  );
+}
 
-export function ToastProvider({ children }: { children: ReactNode }) {
-  const [message, setMessage] = useState<ToastMessage>();
+const config: ToastConfig = {
+  message: ({ props }) => <ToastCard {...props} />,
+};
 
-  // In an effect, so that a sheet closed by the same action does not take the toast with it.
+type Position = 'top' | 'bottom';
+
+function ShownToast({
+  message,
+  position,
+}: {
+  message: ToastMessage;
+  position: Position;
+}) {
+  const { keptClear } = use(StateContext);
+  const sizeOf = (wanted: Part) =>
+    keptClear.find(({ part }) => part === wanted)?.size ?? 0;
+  const footerHeight = sizeOf('footerHeight');
+  const panelWidth = sizeOf('panelWidth');
+  const change = use(ChangeContext);
+  const { top, bottom } = useSafeAreaInsets();
   useEffect(() => {
-    if (!message) return;
-    const lingers = message.isError || message.actions?.length;
+    const card: ToastCardProps = {
+      ...message,
+      clearOnRight: position === 'bottom' ? panelWidth : 0,
+      onHeight: (height) => change(() => ({ height })),
+      onDismiss: () => change(without(message)),
+    };
     Toast.show({
       type: 'message',
-      props: message,
-      visibilityTime: lingers ? 8000 : 3500,
+      props: card,
+      position,
+      topOffset: top + space.md,
+      bottomOffset: bottom + TAB_BAR_CLEARANCE + footerHeight,
+      keyboardOffset: space.md + footerHeight,
+      autoHide: false,
+      onHide: card.onDismiss,
     });
-    AccessibilityInfo.announceForAccessibility(message.text);
-  }, [message]);
+  }, [change, message, position, top, bottom, footerHeight, panelWidth]);
+  return <Toast config={config} position={position} />;
+}
 
+let outletCount = 0;
+
+/** Each modal needs one of its own, as it covers the app's. The toast moves to whichever is on top. */
+export function ToastOutlet({
+  position,
+  children,
+}: {
+  position: Position;
+  children: ReactNode;
+}) {
+  const { message, outlets } = use(StateContext);
+  const change = use(ChangeContext);
+  // Taken while rendering, when an outer sheet comes before the one inside it. Effects run the other way.
+  const [own] = useState(() => ++outletCount);
+  useEffect(() => {
+    change((state) => ({ outlets: [...state.outlets, own] }));
+    return () =>
+      change((state) => ({
+        outlets: state.outlets.filter((outlet) => outlet !== own),
+      }));
+  }, [change, own]);
   return (
-    <ToastContext value={setMessage}>
+    <>
       {children}
-      <ToastOutlet />
-    </ToastContext>
+      {message && own === Math.max(...outlets) && (
+        <ShownToast {...{ message, position }} />
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    ...shadow,
-    maxWidth: 520,
-    marginHorizontal: space.lg,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.md,
-    backgroundColor: colors.toast,
-  },
-  error: { backgroundColor: tones.danger.strong },
-  text: { flexShrink: 1, padding: space.md },
-  action: {
-    minHeight: size.touch,
-    justifyContent: 'center',
-    paddingHorizontal: space.md,
-  },
-});
+/** Room for a toast beside a tall sheet. It stays when the toast goes, so that nothing slides. */
+export function ToastRoom() {
+  const { message, height } = use(StateContext);
+  const [room, setRoom] = useState(0);
+  if (message && height > room) setRoom(height);
+  return <View style={{ height: room }} />;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [state, setState] = useState(INITIAL);
+  const change = useCallback(
+    (changed: (state: State) => Partial<State>) =>
+      setState((old) => ({ ...old, ...changed(old) })),
+    [],
+  );
+
+  const { message } = state;
+  useEffect(() => {
+    if (!message) return;
+    announce(message.text);
+    const lingers = message.isError || message.actions?.length;
+    const timer = setTimeout(
+      () => change(without(message)),
+      lingers ? 8000 : 3500,
+    );
+    return () => clearTimeout(timer);
+  }, [change, message]);
+
+  return (
+    <ChangeContext value={change}>
+      <StateContext value={state}>
+        <ToastOutlet position="bottom">{children}</ToastOutlet>
+      </StateContext>
+    </ChangeContext>
+  );
+}

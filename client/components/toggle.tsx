@@ -2,6 +2,7 @@ import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
 import { useTone } from '@/theme/accent';
 import { colors, size } from '@/theme/tokens';
 import { Row } from './layout';
+import { useTapGuard } from './tap-guard/use-tap-guard';
 import { Text } from './text';
 
 interface Props {
@@ -23,13 +24,14 @@ const lookWhenOn = (strong: string) =>
 
 export function Toggle({ label, hint, value, onChange, disabled }: Props) {
   const { strong } = useTone();
+  const flip = useTapGuard(() => !disabled && onChange(!value));
   return (
     <Row gap="md">
       {/* A switch is too small for a thumb, so its words take the tap too. */}
       <Pressable
         accessible={false}
         tabIndex={-1}
-        onPress={() => !disabled && onChange(!value)}
+        {...flip}
         style={styles.words}
       >
         <Text variant="label">{label}</Text>
@@ -40,7 +42,8 @@ export function Toggle({ label, hint, value, onChange, disabled }: Props) {
         thumbColor={colors.surface}
         aria-label={label}
         value={value}
-        onValueChange={onChange}
+        onTouchStart={flip.onPressIn}
+        onValueChange={() => flip.onPress()}
         disabled={disabled}
       />
     </Row>

@@ -5,23 +5,28 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useTapGuard } from './tap-guard/use-tap-guard';
 
 export interface TouchableProps extends Omit<
   PressableProps,
-  'style' | 'onPress'
+  'style' | 'onPress' | 'onPressIn'
 > {
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
+  /** A stepper: each quick tap counts, for as long as it stays under the finger. */
+  repeatable?: boolean;
 }
 
-/** The base of every control: a role, a pressed look and a disabled look. */
+/** The base of every control: a role, a pressed look, a disabled look, and no stray second tap. */
 export function Touchable({
   role = 'button',
   style,
   disabled,
   onPress,
+  repeatable,
   ...props
 }: TouchableProps) {
+  const guardedPress = useTapGuard(onPress, repeatable);
   // react-native-web presses only buttons with the space bar.
   const onKeyDown = (event: {
     nativeEvent: { key: string };
@@ -37,7 +42,7 @@ export function Touchable({
       {...(role !== 'button' && { onKeyDown })}
       role={role}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      {...guardedPress}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

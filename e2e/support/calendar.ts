@@ -1,6 +1,7 @@
 /** Drives the calendar as a person does: by what is on the screen, with a finger or a mouse. */
 import { expect } from '@playwright/test';
 import { book, everyDay, succeeds } from '../../server/test/fixtures';
+import { tapsCountAgain } from './locators';
 
 /** The Monday that the browser tests' clock stands on, and the day after it. */
 export const TODAY = '2027-02-01';
@@ -92,6 +93,7 @@ async function pointerOf(page) {
 export async function press(page, point) {
   const pointer = await pointerOf(page);
   let current = point;
+  await tapsCountAgain(page);
   await pointer.down(point);
   return {
     release: () => pointer.up(),

@@ -15,3 +15,11 @@ export const shown = (page, text) =>
   page.getByRole('main').getByText(text).filter({ visible: true });
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** The tick that comes before what cannot be undone. */
+export const agree = (page) =>
+  page.getByRole('checkbox', { name: /^I understand/ }).click();
+
+/** Waits until a tap on the spot of the last one counts again. A locator's own click waits by itself. */
+export const tapsCountAgain = (page) =>
+  page.getByTestId('tap shield').last().waitFor({ state: 'detached' });

@@ -1,8 +1,8 @@
 import type { JoinedSalon } from '@barbershop/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
 import { Consequences } from '@/components/consequences';
+import { FinalButton } from '@/components/final-button';
 import { MoreButton } from '@/components/paged-list';
 import { NoData } from '@/components/query-state';
 import { Text } from '@/components/text';
@@ -30,9 +30,8 @@ function CloseSalon({ salon }: { salon: JoinedSalon }) {
           ['alert-triangle', t('close.final')],
         ]}
       />
-      <Button
+      <FinalButton
         label={t('close.submit')}
-        tone="danger"
         busy={closing}
         needsConnection
         onPress={close}

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
-import { Checkbox } from '@/components/checkbox';
 import { Consequences } from '@/components/consequences';
+import { FinalButton } from '@/components/final-button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
@@ -18,7 +17,6 @@ function Confirmation({ ownsSalon }: { ownsSalon: boolean }) {
   const toast = useToast();
   const dispatch = useAppDispatch();
   const { role } = useUser();
-  const [understood, setUnderstood] = useState(!ownsSalon);
   const [confirm, deleting] = useAttempt(async () => {
     await dispatch(deleteAccount());
     toast({ text: t('delete.done') });
@@ -41,17 +39,9 @@ function Confirmation({ ownsSalon }: { ownsSalon: boolean }) {
       {role === 'client' && (
         <Consequences lines={[['award', t('delete.unusedVisits')]]} />
       )}
-      {ownsSalon && (
-        <Checkbox
-          label={t('delete.understood')}
-          checked={understood}
-          onChange={setUnderstood}
-        />
-      )}
-      <Button
+      <FinalButton
         label={t('delete.submit')}
-        tone="danger"
-        disabled={!understood}
+        agreement={ownsSalon ? t('delete.understood') : undefined}
         busy={deleting}
         needsConnection
         onPress={confirm}

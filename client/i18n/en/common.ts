@@ -56,6 +56,7 @@ export const common = {
   lastVisit: 'Last: {{date}}, {{service}} with {{barber}}',
   visitsLeft: '{{left, number}} of {{total, number}} left',
   step: 'Step {{step, number}} of {{steps, number}}',
+  cannotBeUndone: 'I understand that this cannot be undone',
   saved: 'Saved',
   salons: { switch: 'Switch salon', mine: 'My salons' },
   deletedClient: 'Deleted client',

@@ -64,6 +64,7 @@ export const common: Polish<typeof english> = {
   lastVisit: 'Ostatnio: {{date}}, {{service}}, {{barber}}',
   visitsLeft: 'Zostało {{left, number}} z {{total, number}}',
   step: 'Krok {{step, number}} z {{steps, number}}',
+  cannotBeUndone: 'Rozumiem, że tego nie można cofnąć',
   saved: 'Zapisano',
   salons: { switch: 'Zmień salon', mine: 'Moje salony' },
   deletedClient: 'Usunięty klient',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Consequences } from '@/components/consequences';
 import { ExportButton } from '@/components/export-button';
+import { FinalButton } from '@/components/final-button';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
@@ -58,9 +59,8 @@ export function ClientDataSheet({ client, onClose }: Props) {
             message={t('data.unused', { count: visitsLeft })}
           />
         )}
-        <Button
+        <FinalButton
           label={t('data.eraseNow')}
-          tone="danger"
           busy={erasing}
           needsConnection
           onPress={erase}
