@@ -14,6 +14,7 @@ export {
   VISIT_STATES,
 } from './api/records';
 export type * from './api/records';
+export * from './api/terms';
 export { APPOINTMENT_ACTIONS } from './api/views';
 export type * from './api/views';
 export * from './input/money';

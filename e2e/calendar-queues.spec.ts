@@ -54,7 +54,7 @@ test('requests come soonest first, and are confirmed one by one or all at once',
   await button(page, 'Confirm all 3').click();
   await expect(sheet(page)).toContainText('1 was skipped');
   await expect(sheet(page)).toContainText(
-    'Gone: Someone has just changed this booking',
+    'Gone: Someone has just changed this',
   );
   await expect(sheet(page)).toContainText('No requests waiting');
   expect((await stored(shop, last)).status).toBe('confirmed');

@@ -196,7 +196,7 @@ test('asks again when the salon has moved the booking meanwhile', async ({
   });
   await button(page, 'Yes, cancel').click();
   await expect(page.getByRole('alert')).toContainText(
-    'just changed this booking',
+    'just changed this',
   );
   await expect(sheet(page)).toContainText('12:00–12:30');
   await button(page, 'Yes, cancel').click();

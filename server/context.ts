@@ -6,6 +6,7 @@ import type { MailTransport } from './adapters/mail';
 import type { PaymentProcessor } from './adapters/payment-processor';
 import type { PushTransport } from './adapters/push';
 import type { Signals } from './adapters/signals';
+import type { Conditions } from './services/writes/conditions';
 
 /** What `execute` gives with both drivers. */
 interface Result<Row> {
@@ -36,4 +37,6 @@ export interface Context {
   sentryDsn?: string;
   signingKey: KeyObject;
   log: Logger;
+  /** Those of the write being served, until its first transaction commits. */
+  conditions?: Conditions;
 }

@@ -9,6 +9,7 @@ interface RefusalDetails {
   fields?: Record<string, FieldProblem>;
   alternatives?: PlaceRecord[];
   appointmentId?: string;
+  current?: Record<string, unknown>;
 }
 
 /** A request that the rules turn down. The HTTP layer words it for the caller. */

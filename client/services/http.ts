@@ -16,7 +16,6 @@ export const http = create({ baseURL: serverAddress, timeout: TIMEOUT_MS });
 /** A refusal by the server, or `offline` when it could not be reached. */
 export interface ApiError extends Omit<ErrorBody['error'], 'code'> {
   code: ErrorBody['error']['code'] | 'offline' | 'still_saving';
-  current?: Record<string, unknown>;
   /** A write that is safe to send again, and that may have taken effect all the same. */
   mayBeSaved?: boolean;
 }

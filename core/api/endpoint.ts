@@ -18,13 +18,37 @@ export interface Endpoint {
   response?: z.ZodType;
   /** Answers 201. */
   creates?: true;
-  /** Takes an `Idempotency-Key` header. */
-  idempotent?: true;
+  /** Changes the path's last record, or the caller's account, and takes its `version`. */
+  edits?: EditedRecord;
+  /** Commits in several steps and does no harm when sent again, so it takes no key. */
+  repeatable?: true;
   /** Held for up to `LONG_POLL_SECONDS`, until there is news. */
   longPoll?: true;
 }
 
 export type Endpoints = Record<string, Endpoint>;
+
+export type EditedRecord =
+  | 'user'
+  | 'salon'
+  | 'staff'
+  | 'service'
+  | 'plan'
+  | 'client'
+  | 'block'
+  | 'membership';
+
+/** Beside an edit's fields in the body, or in the query of a deletion. */
+export const seenVersion = z.object({ version: z.int32().min(0).optional() });
+export const seenVersionInQuery = z.object({
+  version: z.coerce.number<number>().int().min(0).optional(),
+});
+
+/** Whether a repeat with the same `Idempotency-Key` gets the first result. */
+export const takesKey = ({ method, access, repeatable }: Endpoint) =>
+  (method === 'POST' || method === 'PATCH') &&
+  access !== 'public' &&
+  !repeatable;
 
 export const LONG_POLL_SECONDS = 25;
 
@@ -65,4 +89,5 @@ export type ResponseOf<E extends Endpoint> = E extends { response: z.ZodType }
 export type RequestOf<E extends Endpoint> = ParamsOf<E> &
   (E extends { query: z.ZodType } ? { query?: z.input<E['query']> } : unknown) &
   (E extends { body: z.ZodType } ? { body: z.input<E['body']> } : unknown) &
-  (E extends { idempotent: true } ? { idempotencyKey?: string } : unknown);
+  (E extends { creates: true } ? { idempotencyKey?: string } : unknown) &
+  (E extends { edits: string } ? { version?: number } : unknown);

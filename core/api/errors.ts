@@ -16,6 +16,8 @@ export const ERROR_STATUS = {
   membership_not_valid: 422,
   too_many_pending: 422,
   key_reused: 422,
+  already_done: 422,
+  terms_changed: 422,
   payouts_inactive: 422,
   card_payments_off: 422,
   payment_cancelled: 422,
@@ -53,6 +55,8 @@ export const errorBody = z.object({
     alternatives: z.array(place).optional(),
     /** The booking that stopped a request about several. */
     appointmentId: z.string().optional(),
+    /** With `terms_changed`: the present terms. With `stale`: the version, and the fields that were sent. */
+    current: z.record(z.string(), z.unknown()).optional(),
   }),
 });
 

@@ -34,6 +34,7 @@ export const user = z.object({
   notifications: notificationSettings,
   consentAt: instant,
   createdAt: instant,
+  version: z.int(),
 });
 
 export const PAYOUT_STATUSES = ['none', 'pending', 'active'] as const;
@@ -54,6 +55,7 @@ export const salon = z.object({
   payoutStatus: z.enum(PAYOUT_STATUSES),
   closedAt: instant.nullable(),
   createdAt: instant,
+  version: z.int(),
 });
 
 export const STAFF_ROLES = ['owner', 'barber'] as const;
@@ -69,6 +71,7 @@ export const staffMember = z.object({
   serviceIds: z.array(id),
   workingHours: z.array(hoursRange),
   active: z.boolean(),
+  version: z.int(),
 });
 
 export const service = z.object({
@@ -78,6 +81,7 @@ export const service = z.object({
   durationMin: z.int(),
   priceMinor: z.int(),
   active: z.boolean(),
+  version: z.int(),
 });
 
 export const plan = z.object({
@@ -90,6 +94,7 @@ export const plan = z.object({
   priceMinor: z.int(),
   active: z.boolean(),
   soldCount: z.int(),
+  version: z.int(),
 });
 
 export const clientProfile = z.object({
@@ -102,6 +107,7 @@ export const clientProfile = z.object({
   notes: z.string(),
   erasedAt: instant.nullable(),
   createdAt: instant,
+  version: z.int(),
 });
 
 export const MEMBERSHIP_STATUSES = [
@@ -134,6 +140,7 @@ export const membership = z.object({
   status: z.enum(MEMBERSHIP_STATUSES),
   paymentId: id.nullable(),
   createdAt: instant,
+  version: z.int(),
 });
 
 export const PAYMENT_STATUSES = [
@@ -205,6 +212,7 @@ export const block = z.object({
   startAt: instant,
   endAt: instant,
   note: z.string().nullable(),
+  version: z.int(),
 });
 
 export const NOTIFICATION_KINDS = [

@@ -8,7 +8,7 @@ export const en = {
     forbidden: 'Your role does not allow this',
     not_found: 'That could not be found',
     slot_taken: 'That time was just taken',
-    stale: 'Someone has just changed this booking',
+    stale: 'Someone has just changed this',
     too_large: 'That request is too large',
     outside_hours: 'That is outside working hours',
     outside_window: `That time is too soon, or more than ${LIMITS.bookingWindowDays} days ahead`,
@@ -18,6 +18,9 @@ export const en = {
     membership_not_valid: 'The membership does not cover this visit',
     too_many_pending: `You have ${LIMITS.uncoveredPendingPerClient} requests waiting already. Book more once the salon has answered`,
     key_reused: 'This idempotency key belongs to a different request',
+    already_done: 'This has been done already',
+    terms_changed:
+      'The terms have just changed, so nothing was done. Check the new ones first',
     payouts_inactive: 'This salon does not take card payments yet',
     card_payments_off: 'Card sales are not set up on this server',
     payment_cancelled: 'This payment has been cancelled. Start a new purchase',

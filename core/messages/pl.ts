@@ -8,7 +8,7 @@ export const pl: typeof en = {
     forbidden: 'Twoja rola na to nie pozwala',
     not_found: 'Nie udało się tego znaleźć',
     slot_taken: 'Ten termin został właśnie zajęty',
-    stale: 'Ktoś właśnie zmienił tę wizytę',
+    stale: 'Ktoś właśnie to zmienił',
     too_large: 'To żądanie jest za duże',
     outside_hours: 'Ten termin wypada poza godzinami pracy',
     outside_window: `Ten termin jest za blisko albo dalej niż za ${LIMITS.bookingWindowDays} dni`,
@@ -18,6 +18,9 @@ export const pl: typeof en = {
     membership_not_valid: 'Karnet nie obejmuje tej wizyty',
     too_many_pending: `Masz już ${LIMITS.uncoveredPendingPerClient} oczekujących rezerwacji. Kolejną dodasz, gdy salon odpowie`,
     key_reused: 'Ten klucz idempotencji należy do innego żądania',
+    already_done: 'To zostało już zrobione',
+    terms_changed:
+      'Warunki właśnie się zmieniły, więc niczego nie zapisano. Najpierw sprawdź nowe',
     payouts_inactive: 'Ten salon nie przyjmuje jeszcze płatności kartą',
     card_payments_off: 'Płatności kartą nie są skonfigurowane na tym serwerze',
     payment_cancelled: 'Ta płatność została anulowana. Rozpocznij nowy zakup',

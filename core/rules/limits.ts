@@ -24,4 +24,5 @@ export const LIMITS = {
   salonsPerUser: 50,
   expiryReminderDays: 7,
   unpaidMembershipHours: 24,
+  requestKeyHours: 48,
 } as const;

@@ -8,6 +8,9 @@ import {
   endpoints,
   errorBody,
   field,
+  seenVersion,
+  seenVersionInQuery,
+  takesKey,
   type Endpoint,
 } from '@barbershop/core';
 import { Router } from 'express';
@@ -31,8 +34,16 @@ const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
 const error = errorBody.meta({ id: 'Error' });
 const keyHeader = z.object({ 'Idempotency-Key': z.string().optional() });
 
+function withVersion({ edits, query, body }: Endpoint) {
+  if (!edits) return { query, body };
+  return body
+    ? { query, body: body.and(seenVersion) }
+    : { query: seenVersionInQuery };
+}
+
 function describe(operationId: string, endpoint: Endpoint): RouteConfig {
-  const { path, summary, access, query, body, response } = endpoint;
+  const { path, summary, access, response } = endpoint;
+  const { query, body } = withVersion(endpoint);
   const ids = [...path.matchAll(PARAMETER)].map(([, name]) => [name, field.id]);
   return {
     operationId,
@@ -44,7 +55,7 @@ function describe(operationId: string, endpoint: Endpoint): RouteConfig {
     request: {
       params: z.object(Object.fromEntries(ids)),
       query,
-      headers: endpoint.idempotent && keyHeader,
+      headers: takesKey(endpoint) ? keyHeader : undefined,
       body: body && { required: true, content: json(body) },
     },
     responses: {

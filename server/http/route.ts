@@ -19,8 +19,6 @@ type Call<E extends Endpoint> = Access[E['access']] & {
   params: ParamsOf<E>;
   query: QueryOf<E>;
   body: BodyOf<E>;
-  /** The `Idempotency-Key` header, made unique to the caller. */
-  requestKey: string | null;
   /** The language of `Accept-Language`. */
   locale: Caller['locale'];
   /** The caller's network address, for rate limits. */

@@ -5,7 +5,8 @@ import { Refusal } from '../errors';
 import { actorIn, permitted, type Caller } from '../services/access';
 import { authenticate } from '../services/auth/authenticate';
 import { answer, localeOf } from './answer';
-import { readBody, readIdempotencyKey, readIds, validate } from './input';
+import { readConditions } from './conditions';
+import { readBody, readIds, validate } from './input';
 import type { Route } from './route';
 
 export const VERBS = {
@@ -60,15 +61,25 @@ export function createRouter(
         : await authenticate(context, tokenOf(request));
     const params = readIds(request);
     const actor = actorFor(endpoint, caller, params.salonId);
-    const key = endpoint.idempotent && readIdempotencyKey(request);
+    const query = endpoint.query && validate(endpoint.query, request.query);
+    const body =
+      endpoint.body && (await readBody(endpoint.body, request, response));
+    const conditions =
+      caller &&
+      endpoint.method !== 'GET' &&
+      readConditions(context, request, {
+        endpoint,
+        userId: caller.id,
+        params,
+        body,
+      });
     const call = {
-      context,
+      context: conditions ? { ...context, conditions } : context,
       caller,
       actor,
       params,
-      query: endpoint.query && validate(endpoint.query, request.query),
-      body: endpoint.body && (await readBody(endpoint.body, request, response)),
-      requestKey: key && caller ? `${caller.id}:${key}` : null,
+      query,
+      body,
       signal: endpoint.longPoll ? longPollSignal(response, stopping) : stopping,
       // Few routes read these three, so they are worked out on demand.
       get locale() {

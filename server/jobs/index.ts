@@ -7,6 +7,7 @@ import { sendInvitations } from '../services/auth/invitations';
 import { deliver } from '../services/notifications/deliver';
 import { settleOwedRefunds } from '../services/payments/refunds';
 import { OUTBOX_TOPIC } from '../services/salon-change';
+import { pruneRequestKeys } from '../services/writes/forget';
 import {
   expireMemberships,
   pruneNotifications,
@@ -35,6 +36,7 @@ const LANES: Job[][] = [
     queueAppointmentReminders,
     queueExpiryReminders,
     pruneNotifications,
+    pruneRequestKeys,
     deleteExpiredCredentials,
   ],
   [sendInvitations],

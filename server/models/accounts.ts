@@ -11,7 +11,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from './columns';
+import { instant, primaryId, recordVersion } from './columns';
 
 export const users = pgTable(
   'users',
@@ -35,6 +35,7 @@ export const users = pgTable(
     consentAt: instant().notNull(),
     createdAt: instant().notNull(),
     deletedAt: instant(),
+    version: recordVersion(),
   },
   (table) => [index().using('gin', table.pushTokens)],
 );

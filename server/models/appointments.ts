@@ -17,15 +17,9 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, mentionsIndex, primaryId } from './columns';
+import { instant, mentionsIndex, primaryId, recordVersion } from './columns';
 import { memberships } from './memberships';
 import { clientProfiles, salonId, services, staffMembers } from './salons';
-
-const idempotency = () => ({
-  requestKey: text().unique(),
-  /** Tells a repeat from another request with the same key. */
-  requestFingerprint: text(),
-});
 
 /**
  * Hand-written migrations add the exclusion constraint against overlap, and the
@@ -58,7 +52,6 @@ export const appointments = pgTable(
     stranded: boolean().notNull().default(false),
     /** When it was last made, confirmed or moved. Inside the reminder window, no reminder follows. */
     announcedAt: instant().notNull(),
-    ...idempotency(),
     version: integer().notNull().default(1),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
@@ -120,7 +113,7 @@ export const blocks = pgTable(
     note: text(),
     /** Tells undo whether the block came before or after the change it undoes. */
     salonRevision: bigint({ mode: 'number' }).notNull(),
-    ...idempotency(),
+    version: recordVersion(),
   },
   (table) => [
     index().on(table.salonId, table.endAt, table.startAt),

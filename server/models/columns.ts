@@ -3,6 +3,7 @@ import {
   bigint,
   customType,
   index,
+  integer,
   uuid,
   type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
@@ -23,6 +24,9 @@ export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp(3) with time zone',
   fromDriver: isoOf,
 });
+
+/** The table's `raise_version` trigger raises it, whichever statement changes the record. */
+export const recordVersion = () => integer().notNull().default(1);
 
 /** The order of insertion, which timestamps cannot give when they tie. */
 export const insertionOrder = () =>

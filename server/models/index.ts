@@ -3,4 +3,5 @@ export * from './appointments';
 export * from './memberships';
 export * from './notifications';
 export * from './processor';
+export * from './request-keys';
 export * from './salons';

@@ -15,7 +15,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { insertionOrder, instant, primaryId } from './columns';
+import { insertionOrder, instant, primaryId, recordVersion } from './columns';
 import { clientProfiles, salonId, staffMembers } from './salons';
 
 export const plans = pgTable(
@@ -31,6 +31,7 @@ export const plans = pgTable(
     active: boolean().notNull().default(true),
     soldCount: integer().notNull().default(0),
     position: insertionOrder(),
+    version: recordVersion(),
   },
   (table) => [index().on(table.salonId, table.position)],
 );
@@ -54,9 +55,9 @@ export const memberships = pgTable(
     expiresAt: instant(),
     status: text({ enum: MEMBERSHIP_STATUSES }).notNull(),
     paymentId: uuid(),
-    requestKey: text().unique(),
     position: insertionOrder(),
     createdAt: instant().notNull(),
+    version: recordVersion(),
   },
   (table) => [
     index().on(table.clientProfileId),

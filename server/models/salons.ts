@@ -22,6 +22,7 @@ import {
   mentionsIndex,
   primaryId,
   trigramIndex,
+  recordVersion,
 } from './columns';
 
 export const DEFAULT_COUNTRY = 'PL';
@@ -48,6 +49,7 @@ export const salons = pgTable(
     isSample: boolean().notNull().default(false),
     closedAt: instant(),
     createdAt: instant().notNull(),
+    version: recordVersion(),
   },
   (table) => [
     index().on(table.searchText, table.id),
@@ -75,6 +77,7 @@ export const staffMembers = pgTable(
     workingHours: jsonb().$type<HoursRange[]>().notNull(),
     active: boolean().notNull().default(true),
     position: insertionOrder(),
+    version: recordVersion(),
   },
   (table) => [
     index().on(table.salonId, table.position),
@@ -96,6 +99,7 @@ export const services = pgTable(
     priceMinor: integer().notNull(),
     active: boolean().notNull().default(true),
     position: insertionOrder(),
+    version: recordVersion(),
   },
   (table) => [index().on(table.salonId, table.position)],
 );
@@ -120,6 +124,7 @@ export const clientProfiles = pgTable(
     notes: text().notNull().default(''),
     erasedAt: instant(),
     createdAt: instant().notNull(),
+    version: recordVersion(),
   },
   (table) => [
     unique().on(table.userId, table.salonId),

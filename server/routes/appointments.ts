@@ -13,8 +13,8 @@ import { listStranded } from '../services/stranded/list-stranded';
 import { resolveStranded } from '../services/stranded/resolve-stranded';
 
 export const appointmentRoutes = [
-  route(endpoints.createAppointment, ({ context, caller, body, requestKey }) =>
-    createAppointment(context, caller, body, requestKey),
+  route(endpoints.createAppointment, ({ context, caller, body }) =>
+    createAppointment(context, caller, body),
   ),
   route(endpoints.getAppointment, ({ context, caller, params }) =>
     getAppointment(context, caller, params.appointmentId),

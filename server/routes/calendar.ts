@@ -38,8 +38,8 @@ export const calendarRoutes = [
   route(endpoints.listBlocks, ({ context, actor, query }) =>
     listBlocks(context, actor, query.cursor),
   ),
-  route(endpoints.createBlock, ({ context, actor, body, requestKey }) =>
-    createBlock(context, actor, body, requestKey),
+  route(endpoints.createBlock, ({ context, actor, body }) =>
+    createBlock(context, actor, body),
   ),
   route(endpoints.updateBlock, ({ context, actor, params, body }) =>
     updateBlock(context, actor, params.itemId, body),

@@ -38,24 +38,20 @@ export const membershipRoutes: Route[] = [
   route(endpoints.listSalonMemberships, ({ context, actor, query }) =>
     listSalonMemberships(context, actor.salonId, query.cursor),
   ),
-  route(endpoints.sellAtDesk, ({ context, actor, params, body, requestKey }) =>
+  route(endpoints.sellAtDesk, ({ context, actor, params, body }) =>
     sellAtDesk(context, actor, {
       clientProfileId: params.itemId,
-      planId: body.planId,
-      requestKey,
+      ...body,
     }),
   ),
-  route(endpoints.buyMembership, ({ context, caller, body, requestKey }) =>
-    buyMembership(context, actorIn(caller, body.salonId), {
-      planId: body.planId,
-      requestKey,
-    }),
+  route(endpoints.buyMembership, ({ context, caller, body }) =>
+    buyMembership(context, actorIn(caller, body.salonId), body),
   ),
   route(endpoints.getMembership, ({ context, caller, params }) =>
     getMembership(context, caller, params.membershipId),
   ),
   route(endpoints.refundMembership, ({ context, caller, params, body }) =>
-    refundMembership(context, caller, params.membershipId, body.amountMinor),
+    refundMembership(context, caller, params.membershipId, body),
   ),
   route(endpoints.listMyMemberships, ({ context, caller, query }) =>
     listMyMemberships(context, caller, query),

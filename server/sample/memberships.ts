@@ -33,7 +33,6 @@ export async function sellMemberships(
         clientProfileId: client.id,
         planId: cycle(useful, index).id,
         recordedBy: shop.owner.id,
-        requestKey: null,
       },
     );
     sold.set(client.id, membership);

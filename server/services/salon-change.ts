@@ -3,6 +3,8 @@ import type { Context, Db } from '../context';
 import { found } from '../errors';
 import { salons } from '../models';
 import { prepared } from '../models/queries/prepared';
+import { transactOnce } from './writes/keys';
+import { atSeenVersion } from './writes/versions';
 
 export type SalonRow = typeof salons.$inferSelect;
 
@@ -47,9 +49,11 @@ export async function changeSalon<Result>(
   work: (change: SalonChange) => Promise<Result | NoChange<Result>>,
 ): Promise<Result> {
   try {
-    const result = await context.db.transaction(async (tx) => {
+    const result = await transactOnce(context, salonId, async (tx, seen) => {
       const salon = found(await lockSalon(tx).execute({ salonId }));
-      const outcome = await work({ tx, salon, now: context.clock.now() });
+      const outcome = await atSeenVersion(tx, seen, () =>
+        work({ tx, salon, now: context.clock.now() }),
+      );
       if (outcome instanceof NoChange) throw outcome;
       return outcome;
     });

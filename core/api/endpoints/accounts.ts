@@ -126,6 +126,7 @@ export const accountEndpoints = {
     access: 'user',
     body: profileInput,
     response: user,
+    edits: 'user',
   },
   deleteMe: {
     method: 'DELETE',

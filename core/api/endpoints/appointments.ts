@@ -4,6 +4,7 @@ import { listOf, type Endpoints } from '../endpoint';
 import { errorCode } from '../errors';
 import * as field from '../fields';
 import { appointment } from '../records';
+import { bookingTerms, cancelTerms } from '../terms';
 import {
   appointmentDetail,
   listedAppointment,
@@ -20,6 +21,7 @@ const bookingInput = z.object({
   membershipId: field.id.nullish(),
   clientProfileId: field.id.optional(),
   newClient: clientInput.pick({ name: true, phone: true }).optional(),
+  terms: bookingTerms,
 });
 
 const versioned = z.object({ version: z.int32().min(0).optional() });
@@ -35,6 +37,7 @@ const reschedule = versioned.extend({
 const cancel = versioned.extend({
   action: z.literal('cancel'),
   reason: field.reason.optional(),
+  terms: cancelTerms,
 });
 
 const appointmentChange = z.discriminatedUnion('action', [
@@ -48,6 +51,7 @@ const appointmentChange = z.discriminatedUnion('action', [
     serviceId: field.id.optional(),
     /** Null switches to paying in the salon. */
     membershipId: field.id.nullish(),
+    terms: bookingTerms,
   }),
 ]);
 
@@ -83,7 +87,6 @@ export const appointmentEndpoints = {
     body: bookingInput,
     response: appointment,
     creates: true,
-    idempotent: true,
   },
   getAppointment: {
     method: 'GET',

@@ -103,7 +103,6 @@ export const calendarEndpoints = {
     body: blockFields,
     response: block,
     creates: true,
-    idempotent: true,
   },
   updateBlock: {
     method: 'PATCH',
@@ -112,11 +111,13 @@ export const calendarEndpoints = {
     access: 'workCalendar',
     body: blockFields.partial(),
     response: block,
+    edits: 'block',
   },
   deleteBlock: {
     method: 'DELETE',
     path: '/salons/:salonId/blocks/:itemId',
     summary: 'Removes a block',
     access: 'workCalendar',
+    edits: 'block',
   },
 } as const satisfies Endpoints;

@@ -55,6 +55,7 @@ export const clientEndpoints = {
     access: 'keepClients',
     body: clientInput.partial(),
     response: savedClient,
+    edits: 'client',
   },
   eraseClient: {
     method: 'DELETE',

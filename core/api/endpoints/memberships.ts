@@ -4,6 +4,7 @@ import { LIMITS } from '../../rules/limits';
 import { listOf, type Endpoints } from '../endpoint';
 import * as field from '../fields';
 import { membership, plan } from '../records';
+import { planTerms, refundTerms } from '../terms';
 import { paidMembership } from '../views';
 
 export const planInput = z.object({
@@ -19,6 +20,7 @@ export const planInput = z.object({
 
 export const refundInput = z.object({
   amountMinor: z.int().min(0).max(LIMITS.priceMinor).optional(),
+  terms: refundTerms,
 });
 
 export const membershipEndpoints = {
@@ -45,12 +47,14 @@ export const membershipEndpoints = {
     access: 'manageSalon',
     body: planInput.partial(),
     response: plan,
+    edits: 'plan',
   },
   deletePlan: {
     method: 'DELETE',
     path: '/salons/:salonId/plans/:itemId',
     summary: 'Removes a plan that has no sales',
     access: 'manageSalon',
+    edits: 'plan',
   },
   connectPayouts: {
     method: 'POST',
@@ -72,23 +76,21 @@ export const membershipEndpoints = {
     path: '/salons/:salonId/clients/:itemId/memberships',
     summary: 'Records a plan as paid at the desk',
     access: 'sellAtDesk',
-    body: z.object({ planId: field.id }),
+    body: z.object({ planId: field.id, terms: planTerms }),
     response: paidMembership,
     creates: true,
-    idempotent: true,
   },
   buyMembership: {
     method: 'POST',
     path: '/memberships',
     summary: 'Starts a card purchase',
     access: 'user',
-    body: z.object({ salonId: field.id, planId: field.id }),
+    body: z.object({ salonId: field.id, planId: field.id, terms: planTerms }),
     response: z.object({
       membership: paidMembership,
       clientSecret: z.string(),
     }),
     creates: true,
-    idempotent: true,
   },
   getMembership: {
     method: 'GET',

@@ -94,6 +94,7 @@ export const salonEndpoints = {
     access: 'manageSalon',
     body: salonInput.partial(),
     response: joinedSalon,
+    edits: 'salon',
   },
   closeSalon: {
     method: 'POST',
@@ -125,6 +126,7 @@ export const salonEndpoints = {
     access: 'manageSalon',
     body: serviceInput.partial(),
     response: service,
+    edits: 'service',
   },
   listStaff: {
     method: 'GET',
@@ -149,5 +151,6 @@ export const salonEndpoints = {
     access: 'manageTeam',
     body: staffInput.partial(),
     response: staffMember,
+    edits: 'staff',
   },
 } as const satisfies Endpoints;

@@ -26,8 +26,7 @@ export type AppointmentRow = typeof appointments.$inferSelect;
 function withoutPrivateFields<
   Row extends Record<keyof AppointmentRow, unknown>,
 >(row: Row) {
-  const { stranded, announcedAt, requestKey, requestFingerprint, ...rest } =
-    row;
+  const { stranded, announcedAt, ...rest } = row;
   return rest;
 }
 

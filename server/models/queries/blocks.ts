@@ -5,7 +5,7 @@ import { inColumn } from './json-rows';
 export function publicBlockFields<
   Row extends Record<keyof typeof blocks.$inferSelect, unknown>,
 >(row: Row) {
-  const { salonRevision, requestKey, requestFingerprint, ...rest } = row;
+  const { salonRevision, ...rest } = row;
   return rest;
 }
 

@@ -14,7 +14,7 @@ export type MembershipRow = typeof memberships.$inferSelect;
 export type PaymentRow = typeof payments.$inferSelect;
 
 export function toMembership(row: MembershipRow, now: number): Membership {
-  const { requestKey, position, ...record } = row;
+  const { position, ...record } = row;
   return {
     ...record,
     status: membershipStatusAt(row, now),

@@ -2,6 +2,8 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { Refusal } from '../../errors';
 import { users } from '../../models';
+import { transactOnce } from '../writes/keys';
+import { atSeenVersion } from '../writes/versions';
 
 /**
  * Runs several `changeSalon` calls as one transaction, and holds their signals
@@ -17,8 +19,10 @@ export async function inOneTransaction<Result>(
     publish: (topic) => topics.add(topic),
     subscribe: (topic, listener) => context.signals.subscribe(topic, listener),
   };
-  const result = await context.db.transaction((db) =>
-    work({ ...context, db, signals }),
+  const result = await transactOnce(context, null, (db, seen) =>
+    atSeenVersion(db, seen, () =>
+      work({ ...context, db, signals, conditions: undefined }),
+    ),
   );
   for (const topic of topics) context.signals.publish(topic);
   return result;

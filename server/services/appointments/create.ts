@@ -19,10 +19,10 @@ import { unerasedClient } from '../../models/queries/clients';
 import type { MembershipRow } from '../../models/queries/memberships';
 import { actorIn, isClient, type Actor, type Caller } from '../access';
 import { insertClient } from '../clients/create-client';
-import { earlierResult, fingerprintOf, insertedOnce } from '../request-key';
-import { NoChange, changeSalon, type SalonChange } from '../salon-change';
+import { changeSalon, type SalonChange } from '../salon-change';
+import { requireTerms } from '../writes/terms';
 import { claimSlot } from './claim-slot';
-import { byKey, insertBooking } from './insert';
+import { insertBooking } from './insert';
 import { findMembership, findService, type ServiceRow } from './look-ups';
 import { authorOf, followUp } from './write';
 
@@ -30,30 +30,17 @@ export function createAppointment(
   context: Context,
   caller: Caller,
   input: BookingInput,
-  requestKey: string | null,
 ): Promise<Appointment> {
   const actor = actorIn(caller, input.salonId);
-  return changeSalon(context, actor.salonId, async (change) => {
-    const earlier = await findEarlier(change, requestKey, input);
-    if (earlier) return new NoChange(toAppointment(earlier));
-    return toAppointment(await book(change, actor, input, requestKey));
-  });
-}
-
-async function findEarlier(
-  { tx }: SalonChange,
-  requestKey: string | null,
-  input: BookingInput,
-) {
-  if (!requestKey) return undefined;
-  return earlierResult(await byKey(tx).execute({ requestKey }), input);
+  return changeSalon(context, actor.salonId, async (change) =>
+    toAppointment(await book(change, actor, input)),
+  );
 }
 
 export async function book(
   change: SalonChange,
   actor: Actor,
   input: BookingInput,
-  requestKey: string | null = null,
 ) {
   const { tx, salon, now } = change;
   const byClient = isClient(actor);
@@ -61,6 +48,12 @@ export async function book(
   const { id: clientProfileId, userId } = await clientFor(change, actor, input);
   const service = await findService(change, input.serviceId);
   const membership = await findMembership(change, input.membershipId);
+  const { priceMinor, durationMin } = service;
+  requireTerms(input.terms, {
+    priceMinor,
+    durationMin,
+    currency: salon.currency,
+  });
 
   const listed = byClient ? clientWindow(now) : staffWindow(now);
   const staffId = await claimSlot(change, {
@@ -77,7 +70,7 @@ export async function book(
   checkTerms(change, { clientProfileId, service, membership, start });
   if (byClient && !membership) await checkPending(change, clientProfileId);
 
-  const booking = insertedOnce(
+  const booking = found(
     await insertBooking(tx, {
       salonId: salon.id,
       clientProfileId,
@@ -90,8 +83,6 @@ export async function book(
       membershipId: membership?.id ?? null,
       visitState: membership ? 'reserved' : null,
       source: byClient ? 'client' : 'staff',
-      requestKey,
-      requestFingerprint: requestKey && fingerprintOf(input),
       announcedAt: toIso(now),
       createdAt: toIso(now),
       updatedAt: toIso(now),

@@ -11,36 +11,25 @@ import { blocks, staffMembers } from '../../models';
 import { publicBlockFields } from '../../models/queries/blocks';
 import { ofSalon } from '../../models/queries/of-salon';
 import { requireColumn, type StaffActor } from '../access';
-import { earlierResult, fingerprintOf, insertedOnce } from '../request-key';
-import { NoChange, changeSalon, type SalonChange } from '../salon-change';
+import { changeSalon, type SalonChange } from '../salon-change';
 import { flagStranded } from '../stranded/flag-stranded';
 
 export function createBlock(
   context: Context,
   actor: StaffActor,
   input: BlockInput,
-  requestKey: string | null,
 ): Promise<Block> {
   return changeSalon(context, actor.salonId, async (change) => {
     const { tx, salon } = change;
-    const sameKey = requestKey
-      ? await tx.select().from(blocks).where(eq(blocks.requestKey, requestKey))
-      : [];
-    const earlier = earlierResult(sameKey, input);
-    if (earlier) return new NoChange(publicBlockFields(earlier));
-
     await checkBlock(change, actor, input);
-    const block = insertedOnce(
+    const block = found(
       await tx
         .insert(blocks)
         .values({
           ...input,
           salonId: salon.id,
           salonRevision: salon.revision,
-          requestKey,
-          requestFingerprint: requestKey && fingerprintOf(input),
         })
-        .onConflictDoNothing({ target: blocks.requestKey })
         .returning(),
     );
     await flagStranded(change, rangeOf(block));
@@ -64,15 +53,16 @@ export function updateBlock(
     const salonRevision = hasMoved
       ? change.salon.revision
       : before.salonRevision;
-    await change.tx
+    const saved = await change.tx
       .update(blocks)
       .set({ ...input, salonRevision })
-      .where(eq(blocks.id, id));
+      .where(eq(blocks.id, id))
+      .returning();
     if (hasMoved) {
       await flagStranded(change, rangeOf(before));
       await flagStranded(change, rangeOf(after));
     }
-    return publicBlockFields(after);
+    return publicBlockFields(found(saved));
   });
 }
 

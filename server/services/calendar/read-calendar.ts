@@ -40,6 +40,7 @@ const team = jsonList(
     serviceIds,
     workingHours,
     active,
+    version: staffMembers.version,
   }),
   TEAM,
 );

@@ -6,11 +6,9 @@ import { toPaidMembership } from '../../models/queries/memberships';
 import { isClient, type Actor } from '../access';
 import { asOutage, requireProcessor } from '../payments/require-processor';
 import { changeSalon, type SalonChange } from '../salon-change';
-import { openSale, planOnSale, repeatedSale, type SaleRequest } from './sale';
+import { openSale, planOnSale, type SaleRequest } from './sale';
 
 async function openCardSale(change: SalonChange, request: SaleRequest) {
-  const repeated = await repeatedSale(change.tx, request);
-  if (repeated) return repeated;
   const plan = await planOnSale(change, request);
   if (change.salon.payoutStatus !== 'active')
     throw new Refusal('payouts_inactive');

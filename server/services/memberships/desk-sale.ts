@@ -3,20 +3,12 @@ import type { Context } from '../../context';
 import { toPaidMembership } from '../../models/queries/memberships';
 import type { StaffActor } from '../access';
 import { changeSalon, type SalonChange } from '../salon-change';
-import {
-  activateSale,
-  openSale,
-  planOnSale,
-  repeatedSale,
-  type SaleRequest,
-} from './sale';
+import { activateSale, openSale, planOnSale, type SaleRequest } from './sale';
 
 export async function recordDeskSale(
   change: SalonChange,
   request: SaleRequest & { recordedBy: string },
 ): Promise<PaidMembership> {
-  const repeated = await repeatedSale(change.tx, request);
-  if (repeated) return toPaidMembership(repeated, change.now);
   const plan = await planOnSale(change, request);
   const sale = await openSale(change, plan, request, {
     method: 'desk',

@@ -1,4 +1,10 @@
-import { toIso, unusedShare, type PaidMembership } from '@barbershop/core';
+import {
+  toIso,
+  unusedShare,
+  type PaidMembership,
+  type Api,
+  type BodyOf,
+} from '@barbershop/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found, invalidField, Refusal } from '../../errors';
@@ -9,6 +15,7 @@ import { cancelBookings } from '../appointments/cancel-bookings';
 import { markRefunded, settleRefund } from '../payments/refunds';
 import { requireProcessor } from '../payments/require-processor';
 import { changeSalon, type SalonChange } from '../salon-change';
+import { requireTerms } from '../writes/terms';
 import { findVisibleSale } from './read';
 import { selectSales, type RecordedSale } from './sale';
 
@@ -39,7 +46,7 @@ export async function refundMembership(
   context: Context,
   caller: Caller,
   membershipId: string,
-  amountMinor: number | undefined,
+  { amountMinor, terms }: BodyOf<Api['refundMembership']>,
 ): Promise<PaidMembership> {
   const { actor } = await findVisibleSale(context, caller, membershipId);
   const owner = permitted(actor, 'manageMemberships');
@@ -51,7 +58,9 @@ export async function refundMembership(
     if (membership.status === 'refunded') return sale;
     if (membership.status === 'pending_payment')
       throw new Refusal('invalid_transition');
-    const amount = amountMinor ?? unusedShare(membership);
+    const unusedMinor = unusedShare(membership);
+    requireTerms(terms, { unusedMinor });
+    const amount = amountMinor ?? unusedMinor;
     if (amount > payment.amountMinor)
       throw invalidField('amountMinor', 'refund_too_large');
     if (payment.method === 'card' && amount > 0) requireProcessor(context);

@@ -1,6 +1,11 @@
 /** The steps that a card purchase and a desk sale share. */
 import { randomUUID } from 'node:crypto';
-import { membershipExpiry, toIso } from '@barbershop/core';
+import {
+  membershipExpiry,
+  toIso,
+  termsOfPlan,
+  type PlanTerms,
+} from '@barbershop/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { found, Refusal } from '../../errors';
@@ -11,13 +16,13 @@ import type {
   PaymentRow,
 } from '../../models/queries/memberships';
 import { findPlan } from '../../models/queries/plans';
-import { insertedOnce } from '../request-key';
 import type { SalonChange } from '../salon-change';
+import { requireTerms } from '../writes/terms';
 
 export interface SaleRequest {
   clientProfileId: string;
   planId: string;
-  requestKey: string | null;
+  terms?: PlanTerms;
 }
 
 export interface RecordedSale {
@@ -31,25 +36,6 @@ export const selectSales = (db: Db) =>
     .from(memberships)
     .innerJoin(payments, eq(payments.id, memberships.paymentId));
 
-/** The sale that this idempotency key has made already, if any. */
-export async function repeatedSale(
-  db: Db,
-  { requestKey, planId, clientProfileId }: SaleRequest,
-): Promise<RecordedSale | undefined> {
-  if (requestKey === null) return undefined;
-  const [sale] = await selectSales(db).where(
-    eq(memberships.requestKey, requestKey),
-  );
-  if (!sale) return undefined;
-  const { membership } = sale;
-  if (
-    membership.planId !== planId ||
-    membership.clientProfileId !== clientProfileId
-  )
-    throw new Refusal('key_reused');
-  return sale;
-}
-
 /** Gives the plan, once the salon, the client and the plan all allow a sale. */
 export async function planOnSale(change: SalonChange, request: SaleRequest) {
   const plan = await findPlan(change.tx, change.salon.id, request.planId);
@@ -57,6 +43,7 @@ export async function planOnSale(change: SalonChange, request: SaleRequest) {
     throw new Refusal('not_found');
   if (change.salon.closedAt) throw new Refusal('salon_closed');
   if (!plan.active) throw new Refusal('plan_unavailable');
+  requireTerms(request.terms, termsOfPlan(plan, change.salon.currency));
   return plan;
 }
 
@@ -68,13 +55,13 @@ export const hasClient = async (change: SalonChange, id: string) =>
 export async function openSale(
   { tx, salon, now }: SalonChange,
   plan: typeof plans.$inferSelect,
-  { clientProfileId, requestKey }: SaleRequest,
+  { clientProfileId }: SaleRequest,
   tender: Pick<PaymentRow, 'method' | 'recordedBy'>,
 ): Promise<RecordedSale> {
   const { name, serviceIds, visits, validityDays, priceMinor } = plan;
   const common = { salonId: salon.id, clientProfileId, createdAt: toIso(now) };
   const paymentId = randomUUID();
-  const membership = insertedOnce(
+  const membership = found(
     await tx
       .insert(memberships)
       .values({
@@ -84,9 +71,7 @@ export async function openSale(
         visitsTotal: visits,
         status: 'pending_payment',
         paymentId,
-        requestKey,
       })
-      .onConflictDoNothing()
       .returning(),
   );
   const payment = found(

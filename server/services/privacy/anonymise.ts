@@ -4,7 +4,6 @@ import {
   eq,
   inArray,
   isNotNull,
-  or,
   type Column,
   type SQL,
 } from 'drizzle-orm';
@@ -12,11 +11,11 @@ import {
   appointments,
   blocks,
   clientProfiles,
-  memberships,
   staffMembers,
 } from '../../models';
 import { NOT_ERASED, nameColumns } from '../../models/queries/clients';
 import type { SalonChange } from '../salon-change';
+import { forgetSalonResults } from '../writes/forget';
 
 /** Anonymises the salon's clients that match, or all of them. Their payments stay. */
 export async function anonymiseClients(
@@ -28,23 +27,15 @@ export async function anonymiseClients(
     .select({ id: clientProfiles.id })
     .from(clientProfiles)
     .where(isChosen);
-  // An idempotency key holds the id of the account that sent it.
   await tx
     .update(appointments)
-    .set({ cancelReason: null, requestKey: null, requestFingerprint: null })
+    .set({ cancelReason: null })
     .where(
       and(
         inArray(appointments.clientProfileId, ids),
-        or(
-          isNotNull(appointments.cancelReason),
-          isNotNull(appointments.requestKey),
-        ),
+        isNotNull(appointments.cancelReason),
       ),
     );
-  await tx
-    .update(memberships)
-    .set({ requestKey: null })
-    .where(inArray(memberships.clientProfileId, ids));
   await tx
     .update(clientProfiles)
     .set({
@@ -68,6 +59,8 @@ export async function anonymiseStaff(
       eq(salonColumn, salon.id),
       staffId ? eq(staffColumn, staffId) : undefined,
     );
+  // A booking's history names barbers without their ids.
+  await forgetSalonResults(tx, salon.id);
   await tx
     .update(staffMembers)
     .set({

@@ -16,6 +16,7 @@ import { discardUnpaid } from '../memberships/unpaid';
 import { deleteNotifications } from '../notifications/outbox';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { flagStranded } from '../stranded/flag-stranded';
+import { forgetUserResults } from '../writes/forget';
 import { anonymiseClients, anonymiseStaff } from './anonymise';
 import { isAhead, leaveAsClient } from './erase-client';
 import { removeMentions } from './mentions';
@@ -90,6 +91,7 @@ async function forgetUser(context: Context, { id, email }: UserRow) {
   await deleteNotifications(db, eq(notifications.userId, id));
   await db.delete(mailedCodes).where(eq(mailedCodes.email, email));
   await endSessions(db, id);
+  await forgetUserResults(db, id);
   await forgetAttempts(context, {
     wrongPasswordsByEmail: email,
     codesByEmail: email,

@@ -10,6 +10,7 @@ import { cancelBookings } from '../appointments/cancel-bookings';
 import { discardUnpaid } from '../memberships/unpaid';
 import { deleteNotifications } from '../notifications/outbox';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
+import { forgetClientResults } from '../writes/forget';
 import { anonymiseClients } from './anonymise';
 import { removeMentions } from './mentions';
 
@@ -58,6 +59,7 @@ async function forgetClient(
 ) {
   const { id, userId, salonId } = client;
   await anonymiseClients(change, eq(clientProfiles.id, id));
+  await forgetClientResults(change.tx, salonId, id);
   await removeMentions(change, {
     names: [client.name, account?.displayName],
     phones: [client.phone, account?.phone],

@@ -17,6 +17,7 @@ import { requireRole, type Caller, type StaffActor } from '../access';
 import { lockUser } from '../account/transaction';
 import { changeSalon, type SalonChange, type SalonRow } from '../salon-change';
 import { flagStranded } from '../stranded/flag-stranded';
+import { transactOnce } from '../writes/keys';
 import { newInviteCode } from './invite-code';
 import { searchTextOf, toJoinedSalon } from './salon-record';
 
@@ -27,20 +28,20 @@ function checkCountry({ country }: Partial<SalonInput>) {
 }
 
 export function createSalon(
-  { db, clock }: Context,
+  context: Context,
   caller: Caller,
   input: SalonInput,
 ): Promise<JoinedSalon> {
   requireRole(caller, 'owner');
   checkCountry(input);
-  return db.transaction(async (tx) => {
+  return transactOnce(context, null, async (tx) => {
     const user = await lockUser(tx, caller.id);
     const owned = await tx.$count(
       staffMembers,
       eq(staffMembers.userId, user.id),
     );
     if (owned >= LIMITS.salonsPerUser) throw new Refusal('limit_reached');
-    const salon = await insertSalon(tx, input, clock.now());
+    const salon = await insertSalon(tx, input, context.clock.now());
     const { staffId } = found(
       await tx
         .insert(staffMembers)
