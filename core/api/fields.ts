@@ -1,5 +1,6 @@
 /** Input rules that several requests and forms share. */
 import { z } from 'zod';
+import { isCurrency } from '../input/currencies';
 import { withoutInvisible } from '../input/invisible';
 import { LOCALES, problem, type FieldProblem } from '../messages';
 import { LIMITS } from '../rules/limits';
@@ -61,13 +62,23 @@ export const blockNote = clearable(text().max(LIMITS.reasonLength));
 export const searchText = line().max(EMAIL_LENGTH);
 export const opaqueText = (max: number) => text().min(1).max(max);
 
-const address = line().toLowerCase().max(EMAIL_LENGTH);
+/** Wider than zod's own, which refuses `a&b@` and domains with accents. Without `%` and `!`, which ask for a relay. */
+const EMAIL =
+  /^[\w#$&'*+/=?^{|}~-]+(\.[\w#$&'*+/=?^{|}~-]+)*@([\p{L}\d][\p{L}\p{M}\d-]*\.)+\p{L}[\p{L}\p{M}\d-]+$/u;
 
-export const email = address.regex(z.regexes.email, problem('email_format'));
+// A phone's keyboard curls the apostrophe.
+const address = line()
+  .toLowerCase()
+  .overwrite((value) => value.replace(/[‘’ʼ]/g, "'"))
+  .max(EMAIL_LENGTH);
+
+export const email = address
+  .refine((value) => EMAIL.test(value), problem('email_format'))
+  .meta({ format: 'idn-email' });
 
 export const optionalEmail = clearable(
   address.refine(
-    (value) => value === '' || z.regexes.email.test(value),
+    (value) => value === '' || EMAIL.test(value),
     problem('email_format'),
   ),
 );
@@ -118,12 +129,13 @@ export const currency = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, problem('currency_format'));
+  .refine(isCurrency, problem('currency_format'));
 
 export const country = z
   .string()
   .trim()
   .toUpperCase()
+  .overwrite((code) => (code === 'UK' ? 'GB' : code))
   .regex(/^[A-Z]{2}$/, problem('country_format'));
 
 export const priceMinor = z

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { forAll } from '../test/wall-clock';
 import { formatPrice, parsePrice, priceText } from './money';
 
@@ -47,3 +47,31 @@ it("formats in the reader's language", () => {
   expect(formatPrice(9050, 'PLN', 'pl')).toBe('90,50\u00a0zł');
   expect(formatPrice(9050, 'GBP', 'en')).toBe('£90.50');
 });
+
+it.each(['5000', '5,000', '5.000', '5 000', '5000,00', '5,000.00'])(
+  'reads "%s" as 5,000 forints',
+  (text) => {
+    expect(parsePrice(text, 'HUF')).toEqual({ minor: 5000 });
+  },
+);
+
+it.each([0, 2])(
+  'shows 5,000 HUF on a device that gives HUF %d digits',
+  (digits) => {
+    const { NumberFormat } = Intl;
+    vi.spyOn(Intl, 'NumberFormat').mockImplementation(
+      function (locale, options) {
+        return new NumberFormat(locale, {
+          minimumFractionDigits: digits,
+          maximumFractionDigits: digits,
+          ...options,
+        });
+      },
+    );
+    const { minor } = parsePrice('5000', 'HUF');
+    expect([minor, formatPrice(minor, 'HUF', 'en')]).toEqual([
+      5000,
+      'HUF\u00a05,000',
+    ]);
+  },
+);

@@ -41,3 +41,12 @@ it.each([
 ])('refuses "%s"', (text) => {
   expect(toE164(text, 'PL')).toBeNull();
 });
+
+it.each([
+  ['0011 48 500 000 001', 'AU'],
+  ['00 48 500 000 001', 'AU'],
+  ['011 48 500 000 001', 'US'],
+  ['0048 500 000 001', 'US'],
+])('reads %s as a call abroad from %s', (typed, country) => {
+  expect(toE164(typed, country)).toBe('+48500000001');
+});

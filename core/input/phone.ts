@@ -9,16 +9,9 @@ import { withoutInvisible } from './invisible';
 export const isCountry = (country: string): boolean =>
   isSupportedCountry(country);
 
-/**
- * A phone as people type it, in E.164; null when it is no phone number. A
- * foreign one need only have a possible length: numbering plans change.
- */
-export function toE164(text: string, country: string): string | null {
+/** A foreign number need only have a possible length: numbering plans change. */
+function parse(typed: string, country: string): string | null {
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
-  const typed = withoutInvisible(text)
-    .trim()
-    .replace(/^\(?(00|\+)/, '+')
-    .replace(/^(\+\d+\)?\s*)\(0\)/, '$1');
   const phone = parsePhoneNumberFromString(typed, {
     defaultCountry,
     extract: false,
@@ -31,4 +24,15 @@ export function toE164(text: string, country: string): string | null {
   return (isForeign ? phone.isPossible() : phone.isValid())
     ? phone.number
     : null;
+}
+
+/** A phone as people type it, in E.164; null when it is no phone number. */
+export function toE164(text: string, country: string): string | null {
+  const typed = withoutInvisible(text)
+    .trim()
+    .replace(/^(\(?(?:00|\+)[\d\s]+\)?\s*)\(0\)/, '$1');
+  // The country's own prefix for abroad comes first: Australia's is 0011.
+  return (
+    parse(typed, country) ?? parse(typed.replace(/^\(?(00|\+)/, '+'), country)
+  );
 }

@@ -41,7 +41,7 @@ const PLAIN_FORMS = new Map(
   ),
 );
 
-/** Text without case, accents or doubled spaces, for searching and sorting. */
+/** Text without case, accents, apostrophes, commas or doubled spaces, for searching and sorting. */
 export function foldForSearch(text: string): string {
   const plain = withoutInvisible(text)
     .toLowerCase()
@@ -49,6 +49,7 @@ export function foldForSearch(text: string): string {
   return deburr(deburr(plain).normalize('NFKD'))
     .toLowerCase()
     .replace(/ς/g, 'σ')
-    .replace(/\s+/g, ' ')
+    .replace(/['`]/g, '')
+    .replace(/[\s,]+/g, ' ')
     .trim();
 }

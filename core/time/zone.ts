@@ -10,6 +10,9 @@ import {
   minuteOfClock,
 } from './dates';
 import type { Range } from './ranges';
+import { knownZoneName } from './zone-names';
+
+export { isTimeZone } from './zone-names';
 
 /** A zone's offset over one UTC day, which holds at most one clock change. */
 interface DayOffsets {
@@ -52,7 +55,7 @@ function offsetsAround(instant: number, zone: string): DayOffsets {
   const utcDay = Math.floor(instant / DAY);
   let offsets = days.get(utcDay);
   if (!offsets) {
-    offsets = lookUpDay(utcDay, zone);
+    offsets = lookUpDay(utcDay, knownZoneName(zone));
     days.set(utcDay, offsets);
   }
   return offsets;
@@ -117,14 +120,3 @@ export const rangeOfDates = (
 /** The same wall time, `days` calendar days later. */
 export const shiftWallDays = (instant: number, days: number, zone: string) =>
   instantOfWall(wallOf(instant, zone) + days * DAY, zone);
-
-/** Accepts IANA names only: a bare offset would miss every clock change. */
-export function isTimeZone(zone: string): boolean {
-  if (!/^[A-Za-z][\w+\-/]*$/.test(zone)) return false;
-  try {
-    new Intl.DateTimeFormat('en', { timeZone: zone });
-    return true;
-  } catch {
-    return false;
-  }
-}
