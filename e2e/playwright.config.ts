@@ -1,13 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { PHONE, chromiumPath } from './support/browser';
 
 export default defineConfig({
   outputDir: process.env.E2E_OUTPUT ?? '../test-results',
   forbidOnly: Boolean(process.env.CI),
-  // The report names a test that passes only the second time as flaky.
-  retries: process.env.CI ? 1 : 0,
   fullyParallel: true,
-  workers: 2,
+  workers: Math.max(2, Math.min(availableParallelism() - 1, 4)),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
