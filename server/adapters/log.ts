@@ -1,5 +1,5 @@
 import { pino, type DestinationStream, type LevelWithSilent } from 'pino';
-import { codeOf, driverErrorOf } from './database/failures';
+import { codeOf, driverErrorOf, storageFailureOf } from './database/failures';
 
 const stackFramesOf = ({ stack = '', message }: Error) =>
   stack
@@ -19,6 +19,7 @@ function describeError(error: unknown) {
   return {
     type: cause.constructor.name,
     code: codeOf(cause),
+    reason: storageFailureOf(cause),
     constraint: 'constraint' in cause ? cause.constraint : undefined,
     stack: stackFramesOf(error),
   };

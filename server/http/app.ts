@@ -10,6 +10,7 @@ import { answerErrors } from './refusals';
 import { logRequests } from './request-log';
 import { createRouter } from './router';
 import { webApp } from './web-app';
+import { watchWrites } from './write-health';
 
 export interface AppOptions {
   /** Web apps on other origins that may call the API. */
@@ -43,6 +44,7 @@ export function createApp(
   options: AppOptions,
 ) {
   const app = express();
+  const writes = watchWrites(context.clock);
   app.disable('x-powered-by');
   app.set('trust proxy', options.trustProxy ?? false);
   if (context.log.isLevelEnabled('info')) app.use(logRequests(context.log));
@@ -54,7 +56,9 @@ export function createApp(
   app.use(
     '/api',
     compressForNetwork(),
+    writes.check,
     createRouter(routes, context, stopping),
+    writes.note,
     openApiRouter(context),
     notFound,
   );

@@ -1,7 +1,5 @@
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
 import { request } from 'node:http';
-import { join } from 'node:path';
 import { MINUTE, shiftDate, toIso } from '@barbershop/core';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { findPostgres, startPostgres } from '../../scripts/lib/postgres.js';
@@ -11,27 +9,15 @@ import {
   addClient,
   grantMembership,
   openSalon,
-  signUp,
   succeeds,
 } from '../test/fixtures';
 import { brokenInvariants } from '../test/invariants';
 import { POSTGRES_URL } from '../test/postgres';
-import {
-  runCommand,
-  startCommand,
-  startServerProcess,
-} from '../test/processes';
+import { runCommand, startCommand, startForTest } from '../test/processes';
 import { duringTest, scratchFolder } from '../test/scratch';
-import { START_OF_TESTS } from '../test/stand-in';
 import { withDatabase } from './run';
 
 const KILL_ROUNDS = Number(process.env.KILL_ROUNDS ?? 8);
-
-async function start(options) {
-  const server = await duringTest(startServerProcess(options));
-  await server.api.setClock(START_OF_TESTS);
-  return server;
-}
 
 /** Books a day's slots in turn on one membership, cancelling every other one, until the server dies. */
 async function keepWriting(api, { booking, date, onAnswer }) {
@@ -53,7 +39,7 @@ describe.skipIf(POSTGRES_URL)('on the embedded database', () => {
     { timeout: 600_000 },
     async () => {
       const database = scratchFolder();
-      let server = await start({ database });
+      let server = await startForTest({ database });
       const shop = await openSalon(server.api);
       const clientProfileId = (await addClient(shop)).id;
       const acknowledged = new Map();
@@ -84,7 +70,7 @@ describe.skipIf(POSTGRES_URL)('on the embedded database', () => {
           }).catch((error) => expect(error).toBeInstanceOf(TypeError)),
         );
         await Promise.all([...writers, server.exited]);
-        server = await start({ database });
+        server = await startForTest({ database });
       }
 
       const api = server.api.as(shop.owner.token);
@@ -101,7 +87,7 @@ describe.skipIf(POSTGRES_URL)('on the embedded database', () => {
 
   it('refuses a second process, even while the first is frozen', async () => {
     const database = scratchFolder();
-    const first = await start({ database });
+    const first = await startForTest({ database });
     process.kill(first.pid, 'SIGSTOP');
     const second = await runCommand(['stand-in', '--database', database]);
     process.kill(first.pid, 'SIGCONT');
@@ -110,30 +96,8 @@ describe.skipIf(POSTGRES_URL)('on the embedded database', () => {
     expect((await first.api.get('/health')).status).toBe(200);
   });
 
-  it('exits on a full disk, starts again, and refuses the files of another engine', async () => {
-    const database = scratchFolder();
-    const flag = join(database, 'full');
-    const preload = new URL('../test/full-disk.js', import.meta.url);
-    const env = { NODE_OPTIONS: `--import ${preload}`, FULL_DISK_FLAG: flag };
-    const full = await start({ database, env });
-    const { api, token } = await signUp(full.api, 'owner');
-    writeFileSync(flag, '');
-    await expect(api.patch('/me', { displayName: 'Lost' })).rejects.toThrow();
-    expect(await full.exited).toBe(1);
-    expect(full.output()).toContain('No space left');
-
-    const again = await start({ database });
-    const me = await succeeds(again.api.as(token).get('/me'));
-    expect(me.displayName).toBe('Olga Owner');
-    await again.stop();
-
-    writeFileSync(join(database, 'database', 'engine'), 'PGlite 0.5');
-    const { output } = await runCommand(['stand-in', '--database', database]);
-    expect(output).toMatch(/written by PGlite 0\.5.*barbershop backup/);
-  });
-
   it('finishes the requests under way on SIGTERM', async () => {
-    const server = await start({});
+    const server = await startForTest({});
     const { salon, owner } = await openSalon(server.api);
     const changes = `/salons/${salon.id}/changes`;
     const { revision } = await succeeds(owner.api.get(changes));
@@ -177,7 +141,7 @@ describe.skipIf(!POSTGRES_URL || !findPostgres())('on PostgreSQL', () => {
     onTestFinished(postgres.remove);
     // Both migrate the new database at once.
     const [one, two] = await Promise.all(
-      [1, 2].map(() => start({ database: postgres.url })),
+      [1, 2].map(() => startForTest({ database: postgres.url })),
     );
     const shop = await openSalon(one.api);
     const changes = `/salons/${shop.salon.id}/changes`;

@@ -28,7 +28,24 @@ export const isOverlap = (error: unknown) =>
 export function isUnreachable(error: unknown): boolean {
   const cause = driverErrorOf(error);
   return (
+    storageFailureOf(cause) !== undefined ||
     UNREACHABLE_CODE.test(codeOf(cause) ?? '') ||
     (cause instanceof Error && UNREACHABLE_MESSAGE.test(cause.message))
   );
+}
+
+/** A read-only database, a full disk, a system error, or one that has no state of its own. */
+const STORAGE_CODE = /^(25006|53100|58...|XX000)$/;
+
+/** These messages name a file and what the system said, and never a user's text. */
+const STORAGE_MESSAGE = /^could not [\w .]+ file "|read-only transaction$/;
+
+/** Why the database cannot store data, or undefined for any other error. */
+export function storageFailureOf(error: unknown): string | undefined {
+  const cause = driverErrorOf(error);
+  return cause instanceof Error &&
+    STORAGE_CODE.test(codeOf(cause) ?? '') &&
+    STORAGE_MESSAGE.test(cause.message)
+    ? cause.message
+    : undefined;
 }
