@@ -37,7 +37,12 @@ const config: ExpoConfig = {
   plugins: [
     'expo-font',
     'expo-image',
-    'expo-notifications',
+    // An app built with the iOS 27 SDK does not launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: '#047857' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'pl'] }],
@@ -49,7 +54,7 @@ const config: ExpoConfig = {
         backgroundColor: '#F9FAFB',
       },
     ],
-    ...(sentryDsn ? [sentryPlugin] : []),
+    ...(sentryDsn && env.SENTRY_PROJECT ? [sentryPlugin] : []),
   ],
   extra: { apiUrl: env.EXPO_PUBLIC_API_URL || undefined, sentryDsn },
 };

@@ -14,6 +14,7 @@ import {
   SetupNavigator,
   StaffNavigator,
 } from './lazy-screens';
+import { TrialMark } from './trial-mode';
 
 // Every change in the salon reloads it, which must not redraw the whole app.
 const StaffApp = memo(function StaffApp() {
@@ -55,6 +56,7 @@ export function SignedIn() {
       <SalonContext value={salon}>
         <AccentContext value={isClient ? tones.client : tones.staff}>
           {isClient ? <CustomerNavigator /> : <StaffApp />}
+          <TrialMark />
         </AccentContext>
       </SalonContext>
     </UserContext>

@@ -16,7 +16,7 @@ interface Props {
   tone?: ToneName;
   icon?: IconName;
   /** Part of the screen and no news, so it is not announced. */
-  standing?: boolean;
+  permanent?: boolean;
   children?: ReactNode;
 }
 
@@ -25,18 +25,18 @@ export function Notice({
   detail,
   tone = 'danger',
   icon = 'alert-circle',
-  standing,
+  permanent,
   children,
 }: Props) {
   const { strong } = useTone(tone);
-  const news = !standing && message && `${message} ${detail ?? ''}`.trim();
+  const news = !permanent && message && `${message} ${detail ?? ''}`.trim();
   const view = useErrorInView(tone === 'danger' && news);
   useAnnouncement(news);
   if (!message) return null;
   return (
     <Card tone={tone} style={styles.card}>
       <View ref={view} collapsable={false}>
-        <Row role={standing ? undefined : 'alert'}>
+        <Row role={permanent ? undefined : 'alert'}>
           <Icon name={icon} color={strong} />
           <Stack gap="none" grow>
             <Text variant="label" color={strong}>

@@ -5,7 +5,7 @@ export function TestPaymentsNotice() {
   const { t } = useTranslation('memberships');
   return (
     <Notice
-      standing
+      permanent
       tone="warning"
       icon="info"
       message={t('testPayments')}

@@ -3,8 +3,10 @@ import {
   clockOfMinute,
   minuteOfClock,
 } from '@barbershop/core';
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { FieldFrame, inputText, type FieldProps } from './field-frame';
 import { Text } from './text';
@@ -24,7 +26,11 @@ export function TimeField({
   isEnd,
   ...frame
 }: TimeFieldProps) {
-  const [dialogOpen, setDialogOpen] = useState(false);
+  // Android's dialog outlives the render that opened it.
+  const report = useRef(onChange);
+  useEffect(() => {
+    report.current = onChange;
+  });
   // A fixed winter day on the device's clock, which is the one that the picker shows.
   const shown = new Date(
     2001,
@@ -34,37 +40,36 @@ export function TimeField({
     minuteOfClock(value) % MINUTES_PER_DAY,
   );
 
-  const picker = (
-    <DateTimePicker
-      mode="time"
-      value={shown}
-      is24Hour
-      minuteInterval={5}
-      accessibilityLabel={frame.label}
-      onDismiss={() => setDialogOpen(false)}
-      onValueChange={(_, picked) => {
-        setDialogOpen(false);
-        const minute = picked.getHours() * 60 + picked.getMinutes();
-        onChange(
-          clockOfMinute(isEnd && minute === 0 ? MINUTES_PER_DAY : minute),
-        );
-      }}
-    />
-  );
+  const picker = {
+    mode: 'time',
+    value: shown,
+    is24Hour: true,
+    minuteInterval: 5,
+    onValueChange(_: unknown, picked: Date) {
+      const minute = picked.getHours() * 60 + picked.getMinutes();
+      report.current(
+        clockOfMinute(isEnd && minute === 0 ? MINUTES_PER_DAY : minute),
+      );
+    },
+  } as const;
 
-  // iOS draws its picker in place; Android opens a dialog for as long as one is mounted.
-  if (Platform.OS === 'ios')
-    return <FieldFrame {...frame}>{picker}</FieldFrame>;
+  if (Platform.OS === 'ios') {
+    return (
+      <FieldFrame {...frame}>
+        <DateTimePicker {...picker} accessibilityLabel={frame.label} />
+      </FieldFrame>
+    );
+  }
+  // As a component, Android's dialog would jump back to `value` whenever the form redraws.
   return (
-    <FieldFrame {...frame} focused={dialogOpen}>
+    <FieldFrame {...frame}>
       <Touchable
         aria-label={`${frame.label}, ${value}`}
-        onPress={() => setDialogOpen(true)}
+        onPress={() => DateTimePickerAndroid.open(picker)}
         style={styles.button}
       >
         <Text style={inputText}>{value}</Text>
       </Touchable>
-      {dialogOpen && picker}
     </FieldFrame>
   );
 }

@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's Back button while `enabled`. */
+/** Takes over Android's Back button while `enabled` and the screen is in view. */
 export function useHardwareBack(enabled: boolean, onBack: () => void) {
   const goBack = useEffectEvent(onBack);
+  const isActive = useIsFocused() && enabled;
   useEffect(() => {
-    if (!enabled || Platform.OS !== 'android') return;
+    if (!isActive || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -14,5 +16,5 @@ export function useHardwareBack(enabled: boolean, onBack: () => void) {
       },
     );
     return () => subscription.remove();
-  }, [enabled]);
+  }, [isActive]);
 }

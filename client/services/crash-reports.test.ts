@@ -25,6 +25,7 @@ test('is off without a DSN', () => {
 
 test('reports where the app failed, with no card number, name, phone or token', async () => {
   Constants.expoConfig.extra.sentryDsn = `http://key@127.0.0.1:${collector.address().port}/1`;
+  Constants.expoConfig.version = '1.2.3';
   // On any other engine the SDK would replace `Promise`.
   globalThis.HermesInternal = {
     hasPromise: () => true,
@@ -51,6 +52,7 @@ test('reports where the app failed, with no card number, name, phone or token', 
     .map((envelope) => JSON.parse(envelope.split('\n')[2]))
     .find(({ level }) => level === 'fatal');
   const [{ type, stacktrace }] = fatal.exception.values;
+  expect(fatal.release).toBe('barbershop@1.2.3');
   expect(type).toBe('RangeError');
   expect(stacktrace.frames).not.toEqual([]);
 });

@@ -1,5 +1,6 @@
 import * as Sentry from '@sentry/react-native';
 import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
+import Constants from 'expo-constants';
 
 /** The rest of the defaults record addresses, taps, logs and requests. */
 const INTEGRATIONS = new Set([
@@ -43,6 +44,8 @@ const whereItFailed = (event: ErrorEvent): ErrorEvent => ({
 export function start(dsn: string) {
   Sentry.init({
     dsn,
+    // The SDK would ask its native part, which is off.
+    release: `barbershop@${Constants.expoConfig?.version}`,
     // The native SDKs send reports of their own, which skip `beforeSend`.
     enableNative: false,
     enableNativeNagger: false,

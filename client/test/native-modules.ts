@@ -53,4 +53,5 @@ jest.mock('expo-notifications', () => ({
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.requireActual('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
 }));

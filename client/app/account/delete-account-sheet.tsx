@@ -1,3 +1,4 @@
+import { can } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Consequences } from '@/components/consequences';
@@ -52,7 +53,9 @@ function Confirmation({ ownsSalon }: { ownsSalon: boolean }) {
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('account');
-  const owned = useMySalons().filter(({ myRole }) => myRole === 'owner');
+  const owned = useMySalons().filter(({ myRole }) =>
+    can(myRole, 'manageSalon'),
+  );
   return (
     <Sheet
       title={t('delete.title')}

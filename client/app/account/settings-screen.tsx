@@ -15,6 +15,7 @@ import { useAppDispatch } from '@/store';
 import { accountsApi } from '@/store/api/accounts';
 import { signOut } from '@/store/session-actions';
 import { PushBanner } from '../notifications/push-banner';
+import { TrialNotice } from '../trial-mode';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { LanguageChoice, NotificationToggles } from './preferences';
 import { ProfileSheet } from './profile-sheet';
@@ -42,6 +43,7 @@ export function SettingsScreen({ pushed }: { pushed?: boolean }) {
 
   return (
     <Screen title={t('common:tabs.settings')} pushed={pushed}>
+      <TrialNotice />
       <ListRow
         leading={<Avatar name={displayName} />}
         title={displayName}

@@ -1,5 +1,4 @@
 import { isTimeZone } from '@barbershop/core';
-import { useIsFocused } from '@react-navigation/native';
 import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +45,7 @@ export function NewSalonSteps() {
   const rules = useRulesForm(draft);
 
   const goBack = () => setStep(step === 'rules' ? 'hours' : 'details');
-  useHardwareBack(useIsFocused() && step !== 'details', goBack);
+  useHardwareBack(step !== 'details', goBack);
 
   const goOnTo = (next: StepName) => async (values: Partial<SalonSettings>) => {
     setDraft({ ...draft, ...values });

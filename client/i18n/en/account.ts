@@ -25,6 +25,12 @@ export const account = {
     memberships: 'When one is about to end, or used up',
     email: 'Whatever is switched on above',
   },
+  trial: {
+    title: 'Trial mode',
+    warning: 'Do not run a real salon here',
+    meaning:
+      'Mail is printed on the server and reaches nobody, only test cards work, and anyone can open the sample salon.',
+  },
   close: {
     title: 'First, close {{name}}',
     noSales:

@@ -29,15 +29,21 @@ export const account: Polish<typeof english> = {
     memberships: 'Gdy karnet wygasa lub się wyczerpie',
     email: 'Wszystko, co włączono powyżej',
   },
+  trial: {
+    title: 'Tryb próbny',
+    warning: 'Nie prowadź tu prawdziwego salonu',
+    meaning:
+      'E-maile są tylko wypisywane na serwerze i do nikogo nie trafiają, działają wyłącznie karty testowe, a przykładowy salon może otworzyć każdy.',
+  },
   close: {
-    title: 'Najpierw zamknij salon {{name}}',
+    title: 'Najpierw zamknij „{{name}}”',
     noSales:
       'Salon przestanie sprzedawać karnety i przyjmować nowych klientów. Umówisz już tylko wizyty z karnetów.',
     memberships:
       'Potem zwrócisz pieniądze za aktywne karnety albo poczekasz na ich koniec, honorując wizyty.',
     final: 'Zamkniętego salonu nie można otworzyć ponownie.',
     submit: 'Zamknij salon',
-    settle: 'Salon {{name}} jest zamknięty, ale ma aktywne karnety',
+    settle: '„{{name}}” już nie działa, ale ma aktywne karnety',
     settleHint:
       'Zwróć za nie pieniądze albo wróć tutaj, gdy się skończą. Konto usuniesz, gdy nie zostanie żaden.',
   },

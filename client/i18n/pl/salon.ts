@@ -22,7 +22,7 @@ export const salon: Polish<typeof english> = {
     copy: 'Kopiuj',
     copied: 'Skopiowano zaproszenie',
     message:
-      'Umów wizytę w salonie {{name}}. Otwórz {{address}} i wpisz kod zaproszenia {{code}}',
+      '{{name}} zaprasza na wizytę. Otwórz {{address}} i wpisz kod zaproszenia {{code}}',
   },
   closed: {
     title: 'Ten salon został zamknięty',

@@ -66,7 +66,7 @@ export function SalonScreen() {
     >
       {salon.closedAt ? (
         <Notice
-          standing
+          permanent
           tone="warning"
           message={t('closed.title')}
           detail={t('closed.detail')}
