@@ -14,9 +14,11 @@ export {
   VISIT_STATES,
 } from './api/records';
 export type * from './api/records';
+export * as records from './api/records';
 export * from './api/terms';
 export { APPOINTMENT_ACTIONS } from './api/views';
 export type * from './api/views';
+export * as views from './api/views';
 export * from './input/money';
 export * from './messages';
 export * from './rules/appointment';

@@ -14,8 +14,10 @@ export interface Endpoint {
   access: 'public' | 'user' | Permission;
   query?: z.ZodObject;
   body?: z.ZodType;
-  /** Without one, the answer is 204. */
+  /** Only its keys are sent. Without one, the answer is 204. */
   response?: z.ZodType;
+  /** The part of `response` that a client gets, where staff get more. */
+  clientResponse?: z.ZodType;
   /** Answers 201. */
   creates?: true;
   /** Changes the path's last record, or the caller's account, and takes its `version`. */

@@ -183,6 +183,7 @@ export const VISIT_STATES = [
   'returned',
 ] as const;
 
+/** What the client who booked may see. */
 export const appointment = z.object({
   id,
   salonId: id,
@@ -203,6 +204,9 @@ export const appointment = z.object({
   createdAt: instant,
   updatedAt: instant,
 });
+
+/** With the fields that only staff see. */
+export const staffAppointment = appointment.extend({});
 
 export const block = z.object({
   id,
@@ -247,6 +251,7 @@ export type Membership = z.infer<typeof membership>;
 export type MembershipStatus = Membership['status'];
 export type Payment = z.infer<typeof payment>;
 export type Appointment = z.infer<typeof appointment>;
+export type StaffAppointment = z.infer<typeof staffAppointment>;
 export type AppointmentStatus = Appointment['status'];
 export type VisitState = (typeof VISIT_STATES)[number];
 export type Block = z.infer<typeof block>;

@@ -9,6 +9,7 @@ import {
   membership,
   payment,
   salon,
+  staffAppointment,
   staffMember,
 } from './records';
 
@@ -22,16 +23,29 @@ export const joinedSalon = salon.extend({
 /** All that someone who has not joined may see. */
 export const publicSalon = salon.pick({ id: true, name: true, city: true });
 
-const calendarAppointment = appointment.extend({
+export const calendarAppointment = staffAppointment.extend({
   clientName: z.string(),
   serviceName: z.string(),
   needsAttention: z.boolean(),
 });
 
+/** What everyone in the salon may see of a member of its team. */
+export const publicStaffMember = staffMember.pick({
+  id: true,
+  salonId: true,
+  userId: true,
+  role: true,
+  name: true,
+  serviceIds: true,
+  workingHours: true,
+  active: true,
+  version: true,
+});
+
 export const calendar = z.object({
   revision: z.int(),
   /** In team order. A barber gets only their own record. */
-  staff: z.array(staffMember),
+  staff: z.array(publicStaffMember),
   /** In time order, cancelled ones included. */
   appointments: z.array(calendarAppointment),
   blocks: z.array(block),

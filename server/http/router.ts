@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { Refusal } from '../errors';
 import { actorIn, permitted, type Caller } from '../services/access';
 import { authenticate } from '../services/auth/authenticate';
+import { onlyAllowed } from './allow-list';
 import { answer, localeOf } from './answer';
 import { readConditions } from './conditions';
 import { readBody, readIds, validate } from './input';
@@ -94,7 +95,8 @@ export function createRouter(
     };
     // `route` has checked the handler against the endpoint that shaped this call.
     const result = await route.handle(call as never);
-    answer(response, context.clock, successStatus(endpoint), result);
+    const allowed = onlyAllowed(endpoint, caller, result);
+    answer(response, context.clock, successStatus(endpoint), allowed);
   }
 
   const router = Router();

@@ -21,10 +21,7 @@ import { instant, mentionsIndex, primaryId, recordVersion } from './columns';
 import { memberships } from './memberships';
 import { clientProfiles, salonId, services, staffMembers } from './salons';
 
-/**
- * Hand-written migrations add the exclusion constraint against overlap, and the
- * column behind `STORED_JSON`, which must list any new field of the record.
- */
+/** A hand-written migration adds the exclusion constraint against overlap. */
 export const appointments = pgTable(
   'appointments',
   {
@@ -77,12 +74,6 @@ export const appointments = pgTable(
     check('ends_after_start', sql`end_at > start_at`),
   ],
 );
-
-/**
- * The record's text fields as JSON, without the opening brace. The database
- * generates it on each write, since formatting them is most of a calendar's cost.
- */
-export const STORED_JSON = sql`${appointments}.record_json`;
 
 /** Holds ids and never names, so that erasing a person leaves nothing here. */
 export const appointmentEvents = pgTable(

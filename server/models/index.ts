@@ -4,4 +4,5 @@ export * from './memberships';
 export * from './notifications';
 export * from './processor';
 export * from './request-keys';
+export * from './salon-changes';
 export * from './salons';

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import type { Db } from '../context';
 import { SetupError } from '../setup-error';
+import { attachChangeTriggers } from './change-triggers';
 
 const MIGRATION_LOCK = 7_260_001;
 
@@ -42,5 +43,6 @@ export async function migrate(db: Db, upTo?: number): Promise<void> {
       for (const statement of statements) await tx.execute(sql.raw(statement));
       await tx.execute(sql`insert into meta.migrations values (${version})`);
     }
+    if (upTo === undefined) await attachChangeTriggers(tx);
   });
 }

@@ -1,7 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context, Db } from '../context';
 import { found } from '../errors';
 import { salons } from '../models';
+import { startLogging } from '../models/change-triggers';
+import { pruneChanges } from '../models/queries/change-log';
 import { prepared } from '../models/queries/prepared';
 import { transactOnce } from './writes/keys';
 import { atSeenVersion } from './writes/versions';
@@ -35,13 +37,17 @@ const lockSalon = prepared((db) =>
     .update(salons)
     .set({ revision: sql`${salons.revision} + 1` })
     .where(eq(salons.id, sql.placeholder('salonId')))
-    .returning()
+    .returning({
+      ...getTableColumns(salons),
+      logging: startLogging(salons.id, salons.revision),
+    })
     .prepare('lock_salon'),
 );
 
 /**
  * Every write to a salon goes through here. Raising the revision takes the
  * salon's row lock, so its changes run one at a time and cannot deadlock.
+ * What it writes is logged under that revision, for the calendars that follow it.
  */
 export async function changeSalon<Result>(
   context: Context,
@@ -55,6 +61,7 @@ export async function changeSalon<Result>(
         work({ tx, salon, now: context.clock.now() }),
       );
       if (outcome instanceof NoChange) throw outcome;
+      await pruneChanges(tx, salon);
       return outcome;
     });
     context.signals.publish(salonTopic(salonId));

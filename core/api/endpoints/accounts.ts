@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { problem } from '../../messages';
 import type { Endpoints } from '../endpoint';
 import * as field from '../fields';
-import { USER_ROLES, notificationSettings, user } from '../records';
+import {
+  USER_ROLES,
+  clientProfile,
+  membership,
+  notificationSettings,
+  payment,
+  staffMember,
+  user,
+} from '../records';
 
 export const codeInput = z.object({ email: field.email });
 
@@ -44,7 +52,14 @@ export type ProfileInput = z.output<typeof profileInput>;
 const session = z.object({ token: z.string(), user });
 export type Session = z.infer<typeof session>;
 
-export const dataExport = z.looseObject({ exportedAt: z.string() });
+/** Its other lists are selected field by field. */
+export const dataExport = z.looseObject({
+  exportedAt: z.string(),
+  clientProfiles: z.array(clientProfile).optional(),
+  staffMembers: z.array(staffMember).optional(),
+  memberships: z.array(membership).optional(),
+  payments: z.array(payment).optional(),
+});
 
 export const accountEndpoints = {
   health: {

@@ -3,7 +3,7 @@ import { LIMITS } from '../../rules/limits';
 import { listOf, type Endpoints } from '../endpoint';
 import { errorCode } from '../errors';
 import * as field from '../fields';
-import { appointment } from '../records';
+import { appointment, staffAppointment } from '../records';
 import { bookingTerms, cancelTerms } from '../terms';
 import {
   appointmentDetail,
@@ -85,7 +85,8 @@ export const appointmentEndpoints = {
     summary: 'Books: pending for a client, confirmed for staff',
     access: 'user',
     body: bookingInput,
-    response: appointment,
+    response: z.union([staffAppointment, appointment]),
+    clientResponse: appointment,
     creates: true,
   },
   getAppointment: {
@@ -94,6 +95,7 @@ export const appointmentEndpoints = {
     summary: 'Reads an appointment',
     access: 'user',
     response: appointmentForCaller,
+    clientResponse: ownAppointment,
   },
   changeAppointment: {
     method: 'PATCH',
@@ -102,6 +104,7 @@ export const appointmentEndpoints = {
     access: 'user',
     body: appointmentChange,
     response: appointmentForCaller,
+    clientResponse: ownAppointment,
   },
   listMyAppointments: {
     method: 'GET',

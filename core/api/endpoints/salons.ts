@@ -4,7 +4,7 @@ import { LIMITS } from '../../rules/limits';
 import { listOf, type Endpoints } from '../endpoint';
 import * as field from '../fields';
 import { clientProfile, service, staffMember } from '../records';
-import { publicSalon, joinedSalon } from '../views';
+import { publicSalon, joinedSalon, publicStaffMember } from '../views';
 
 export const salonInput = z.object({
   name: field.name,
@@ -134,6 +134,7 @@ export const salonEndpoints = {
     summary: 'Lists the team in the order they joined',
     access: 'seeSalon',
     response: listOf(staffMember),
+    clientResponse: listOf(publicStaffMember),
   },
   createStaff: {
     method: 'POST',

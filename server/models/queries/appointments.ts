@@ -1,17 +1,11 @@
 /** The pieces of SQL that every reader of appointments shares. */
 import {
   LIMITS,
+  records,
   toIso,
-  type Appointment,
   type AppointmentStatus,
 } from '@barbershop/core';
-import {
-  eq,
-  getTableColumns,
-  sql,
-  type Column,
-  type Placeholder,
-} from 'drizzle-orm';
+import { eq, sql, type Column, type Placeholder } from 'drizzle-orm';
 import {
   appointments,
   clientProfiles,
@@ -20,20 +14,9 @@ import {
   staffMembers,
 } from '..';
 import type { Db } from '../../context';
+import { columnsOf } from './record-fields';
 
 export type AppointmentRow = typeof appointments.$inferSelect;
-
-function withoutPrivateFields<
-  Row extends Record<keyof AppointmentRow, unknown>,
->(row: Row) {
-  const { stranded, announcedAt, ...rest } = row;
-  return rest;
-}
-
-export const toAppointment: (row: AppointmentRow) => Appointment =
-  withoutPrivateFields;
-
-const appointmentColumns = withoutPrivateFields(getTableColumns(appointments));
 
 // Statuses are literals: a kept plan cannot match a parameter to a partial index.
 export const IS_OPEN = sql`${appointments.status} in ('pending', 'confirmed')`;
@@ -65,13 +48,13 @@ export const isUnsettled = (now: number) =>
   sql`${hasStatus('confirmed')} and ${appointments.startAt} < ${toIso(now)} and ${appointments.endAt} <= ${toIso(now)}`;
 
 export const namedColumns = {
-  ...appointmentColumns,
+  ...columnsOf(appointments, records.appointment),
   serviceName: services.name,
   staffName: staffMembers.name,
 };
 
 export const calendarColumns = (now: Instant) => ({
-  ...appointmentColumns,
+  ...columnsOf(appointments, records.staffAppointment),
   clientName: clientProfiles.name,
   serviceName: services.name,
   needsAttention: needsAttention(now),

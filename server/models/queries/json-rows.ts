@@ -3,6 +3,8 @@
  * and several lists fit in one query.
  */
 import { Column, is, sql, type SQL } from 'drizzle-orm';
+import { mapValues } from 'es-toolkit/object';
+import type { z } from 'zod';
 
 /** A field that is not a column must give JSON text. */
 type Fields = Record<string, Column | SQL>;
@@ -47,14 +49,26 @@ function joined(
   return sql`concat(${sql.join([...parts, end], sql`, `)})`;
 }
 
-/** `rest` is more fields as JSON text, up to the closing brace. */
-export function jsonObject(fields: Fields, rest?: SQL): SQL {
-  const entries = Object.entries(fields).map(
-    ([name, field]): [string, Column | SQL] => [`"${name}":`, field],
+export const jsonObject = (fields: Fields) =>
+  joined(
+    '{',
+    Object.entries(fields).map(([name, field]) => [`"${name}":`, field]),
+    '}',
   );
-  if (!rest) return joined('{', entries, '}');
-  return sql`${joined('{', entries, ',')} || ${rest}`;
-}
+
+/** Exactly the keys of `schema`, from the fields that a select would take. */
+export const jsonRecord = <Shape extends Record<string, z.ZodType>>(
+  { shape }: z.ZodObject<Shape>,
+  fields: Record<keyof NoInfer<Shape>, Column | SQL>,
+) =>
+  jsonObject(
+    mapValues(shape, ({ type }, name: keyof Shape) => {
+      const field = fields[name];
+      if (type === 'boolean') return sql`(${field})::text`;
+      if (is(field, Column)) return field;
+      return sql`coalesce(to_json(${field})::text, 'null')`;
+    }),
+  );
 
 export const jsonTuple = (...fields: (Column | SQL)[]) =>
   joined(

@@ -14,7 +14,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { Refusal, found, invalidField } from '../../errors';
 import { appointments } from '../../models';
-import { hasStatus, toAppointment } from '../../models/queries/appointments';
+import { hasStatus } from '../../models/queries/appointments';
 import { unerasedClient } from '../../models/queries/clients';
 import type { MembershipRow } from '../../models/queries/memberships';
 import { actorIn, isClient, type Actor, type Caller } from '../access';
@@ -32,8 +32,8 @@ export function createAppointment(
   input: BookingInput,
 ): Promise<Appointment> {
   const actor = actorIn(caller, input.salonId);
-  return changeSalon(context, actor.salonId, async (change) =>
-    toAppointment(await book(change, actor, input)),
+  return changeSalon(context, actor.salonId, (change) =>
+    book(change, actor, input),
   );
 }
 

@@ -1,10 +1,9 @@
-import { ownColumn, toIso } from '@barbershop/core';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { ownColumn, records, toIso, views } from '@barbershop/core';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found } from '../../errors';
 import { RawJson } from '../../http/route';
 import {
-  STORED_JSON,
   appointments,
   blocks,
   clientProfiles,
@@ -12,12 +11,9 @@ import {
   services,
   staffMembers,
 } from '../../models';
-import { ITS_CLIENT, needsAttention } from '../../models/queries/appointments';
-import {
-  BLOCKS_IN_RANGE,
-  publicBlockFields,
-} from '../../models/queries/blocks';
-import { asBytes, jsonList, jsonObject } from '../../models/queries/json-rows';
+import { ITS_CLIENT, calendarColumns } from '../../models/queries/appointments';
+import { BLOCKS_IN_RANGE } from '../../models/queries/blocks';
+import { asBytes, jsonList, jsonRecord } from '../../models/queries/json-rows';
 import {
   BOOKED_IN_RANGE,
   TEAM,
@@ -27,39 +23,17 @@ import { prepared } from '../../models/queries/prepared';
 import { readSalon } from '../../models/queries/read-salon';
 import type { StaffActor } from '../access';
 
-const { id, salonId, userId, role, name, serviceIds, workingHours, active } =
-  staffMembers;
-
-const team = jsonList(
-  jsonObject({
-    id,
-    salonId,
-    userId,
-    role,
-    name,
-    serviceIds,
-    workingHours,
-    active,
-    version: staffMembers.version,
-  }),
-  TEAM,
-);
+const team = jsonList(jsonRecord(views.publicStaffMember, staffMembers), TEAM);
 
 // Read once. With a join, a small salon's plan reads every service for each booking.
 const serviceNames = sql`(select jsonb_object_agg(${services.id}, ${services.name})
   from ${services} where ${services.salonId} = ${sql.placeholder('salonId')})`;
 
 const booked = jsonList(
-  jsonObject(
-    {
-      clientName: clientProfiles.name,
-      serviceName: sql`${serviceNames} -> ${appointments.serviceId}::text`,
-      needsAttention: sql`${needsAttention(sql.placeholder('now'))}::text`,
-      priceMinor: appointments.priceMinor,
-      version: appointments.version,
-    },
-    STORED_JSON,
-  ),
+  jsonRecord(views.calendarAppointment, {
+    ...calendarColumns(sql.placeholder('now')),
+    serviceName: sql`${serviceNames} ->> ${appointments.serviceId}::text`,
+  }),
   sql`${appointments}
     join ${clientProfiles} on ${ITS_CLIENT}
     where ${BOOKED_IN_RANGE}
@@ -67,7 +41,7 @@ const booked = jsonList(
 );
 
 const blocked = jsonList(
-  jsonObject(publicBlockFields(getTableColumns(blocks))),
+  jsonRecord(records.block, blocks),
   sql`${BLOCKS_IN_RANGE} order by ${blocks.startAt}, ${blocks.id}`,
 );
 
