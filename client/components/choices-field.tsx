@@ -4,13 +4,25 @@ import { Chip, ChipGroup } from './chip';
 import { FieldError } from './field-frame';
 import { Stack } from './layout';
 
+interface Option {
+  id: string;
+  name: string;
+}
+
 interface Props<Values extends FieldValues, Output> extends FieldBinding<
   Values,
   Output
 > {
   label: string;
-  options: readonly { id: string; name: string }[];
+  options: readonly Option[];
 }
+
+/** Words a list of ids as the chips name them. */
+export const namesAmong = (options: readonly Option[]) => (ids: string[]) =>
+  options
+    .filter(({ id }) => ids.includes(id))
+    .map(({ name }) => name)
+    .join(', ');
 
 /** Chips for a list of ids. Those that are not among `options` stay as they are. */
 export function ChoicesField<Values extends FieldValues, Output>({

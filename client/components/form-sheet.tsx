@@ -2,6 +2,7 @@ import { errorMessage } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
 import type { Write } from '@/hooks/use-write';
 import { useLocale } from '@/i18n';
+import type { ToneName } from '@/theme/accent';
 import { Button } from './button';
 import { Notice } from './notice';
 import { Sheet, type SheetProps } from './sheet';
@@ -22,7 +23,12 @@ interface SubmitProps {
 }
 
 /** A form's main button, under the refusal that no field shows. */
-export function SubmitButton({ form, submitLabel, onSubmit }: SubmitProps) {
+export function SubmitButton({
+  form,
+  submitLabel,
+  onSubmit,
+  tone,
+}: SubmitProps & { tone?: ToneName }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const { errors } = form.formState;
@@ -37,6 +43,7 @@ export function SubmitButton({ form, submitLabel, onSubmit }: SubmitProps) {
       <Button
         label={submitLabel ?? t('actions.save')}
         busy={form.write.busy}
+        tone={tone}
         needsConnection
         onPress={onSubmit}
       />
@@ -55,6 +62,7 @@ export function FormSheet({
     <Sheet
       {...sheet}
       dirty={form.formState.isDirty}
+      busy={form.write.busy}
       footer={<SubmitButton {...{ form, submitLabel, onSubmit }} />}
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, size, space } from '@/theme/tokens';
+import { Frozen } from './frozen';
 import { Row, Stack } from './layout';
 import { OfflineNotice } from './offline-notice';
 import { RoundButton } from './round-button';
@@ -23,6 +24,8 @@ interface Props {
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself. */
   scrolls?: boolean;
+  /** Its write is under way, so the choices are fixed. */
+  busy?: boolean;
   children: ReactNode;
 }
 
@@ -33,6 +36,7 @@ export function Screen({
   actions,
   footer,
   scrolls = true,
+  busy,
   children,
 }: Props) {
   const { t } = useTranslation();
@@ -81,7 +85,7 @@ export function Screen({
             contentStyle={[styles.column, styles.content]}
             footer={buttons}
           >
-            {children}
+            <Frozen when={busy}>{children}</Frozen>
           </ScrollArea>
         ) : (
           <>

@@ -14,6 +14,7 @@ import { usePanelKeyboard } from '@/hooks/use-panel-keyboard';
 import { useWide } from '@/hooks/use-wide';
 import { space } from '@/theme/tokens';
 import { Button } from './button';
+import { Frozen } from './frozen';
 import { Row, Stack } from './layout';
 import { OfflineNotice } from './offline-notice';
 import { RoundButton } from './round-button';
@@ -34,6 +35,8 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Something has been typed, so closing asks first. */
   dirty?: boolean;
+  /** Its write is under way: the choices are fixed, and closing no longer discards them. */
+  busy?: boolean;
   /** On a wide screen it is a panel beside its siblings, not a dialog over them. */
   docks?: boolean;
   children: ReactNode;
@@ -46,7 +49,8 @@ export function Sheet({
   onBack,
   accessory,
   footer,
-  dirty,
+  dirty: hasTyping,
+  busy,
   docks,
   children,
 }: SheetProps) {
@@ -55,6 +59,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
   const docked = Boolean(docks && wide);
+  const dirty = hasTyping && !busy;
   const requestClose = () => (dirty ? setAsking(true) : onClose());
   const panel = usePanelKeyboard(docked, requestClose);
   const backdropPress = useTapGuard(requestClose);
@@ -129,7 +134,7 @@ export function Sheet({
         }
       >
         {!docked && <OfflineNotice />}
-        {children}
+        <Frozen when={busy}>{children}</Frozen>
       </ScrollArea>
     </>
   );

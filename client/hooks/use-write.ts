@@ -15,6 +15,8 @@ import { tokenOf, untilAnswered } from '@/store/writes/until-answered';
 /** What follows a write. Only the toasts outlive the screen that started it. */
 export interface Sequel<Result> {
   done?: (result: Result) => string | ToastMessage | undefined;
+  /** Without `done`, where it is the screen that shows the result. */
+  doneAfterLeaving?: (result: Result) => string;
   onDone?: (result: Result) => void;
   /** The toast's text, where the screen does not show the refusal itself. */
   failed?: (error: ApiError) => string;
@@ -98,7 +100,9 @@ export function useWrite<Edited extends Versioned>({
     function succeed(result: Result) {
       const wasInDoubt = running.current.get(id) === 'unknown' && needsToast();
       const message =
-        sequel.done?.(result) ?? (wasInDoubt ? i18n.t('saved') : undefined);
+        sequel.done?.(result) ??
+        (hasLeft() ? sequel.doneAfterLeaving?.(result) : undefined) ??
+        (wasInDoubt ? i18n.t('saved') : undefined);
       if (!hasLeft()) sequel.onDone?.(result);
       if (message)
         toast(typeof message === 'string' ? { text: message } : message);
@@ -113,7 +117,16 @@ export function useWrite<Edited extends Versioned>({
       if (!hasLeft()) sequel.onRefused?.(refusal);
       if (!needsToast()) return;
       const text = hasLeft() ? i18n.t('writes:notSaved', { reason }) : reason;
-      toast({ text: sequel.failed?.(refusal) ?? text, isError: true });
+      // What was typed has gone with its sheet, and lives on only in the task.
+      const retry = {
+        label: i18n.t('actions.retry'),
+        onPress: () => void run(task, { id, ...sequel }),
+      };
+      toast({
+        text: sequel.failed?.(refusal) ?? text,
+        isError: true,
+        actions: hasLeft() && refusal.mayBeSaved ? [retry] : [],
+      });
     }
 
     setError(undefined);
@@ -137,6 +150,9 @@ export function useWrite<Edited extends Versioned>({
     /** An answer was lost. The write stays busy until it has found out what happened. */
     unknown: [...progress.values()].includes('unknown'),
     error,
+    /** For a deletion: the record's version or, once the user has been told of a change, the newer one. */
+    versionSeen: (record: Versioned) =>
+      Number(error?.current?.version ?? record.version),
     reset: () => setError(undefined),
   };
 }

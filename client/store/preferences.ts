@@ -7,6 +7,8 @@ interface Preferences {
   hiddenStaffIds: string[];
   /** The last membership paid for by card, which is "Processing" until the server confirms it. */
   paidMembershipId?: string;
+  /** A purchase whose end the client has not seen. Buying the same again takes it up. */
+  openPurchase?: { order: string; key: string; until: number };
 }
 
 const initialState: Preferences = { salonId: null, hiddenStaffIds: [] };

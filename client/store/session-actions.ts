@@ -51,10 +51,5 @@ export const signOut =
     dispatch(sessionClosed({ expired: false }));
   };
 
-export const deleteAccount = () => async (dispatch: AppDispatch) => {
-  await dispatch(accountsApi.endpoints.deleteMe.initiate()).unwrap();
-  dispatch(sessionClosed({ expired: false }));
-};
-
 export const forgetSession = () =>
   Promise.all([secretStorage.remove(SESSION_KEY), wipeCache()]);

@@ -7,7 +7,7 @@ import { MoreButton } from '@/components/paged-list';
 import { NoData } from '@/components/query-state';
 import { Text } from '@/components/text';
 import { SalonContext } from '@/hooks/use-account';
-import { useAttempt } from '@/hooks/use-attempt';
+import { useWrite } from '@/hooks/use-write';
 import { shownName } from '@/i18n/shown-name';
 import { itemsOf } from '@/store/api/base';
 import { membershipsApi } from '@/store/api/memberships';
@@ -16,10 +16,9 @@ import { RefundableCard } from '../staff/memberships/refundable-card';
 
 function CloseSalon({ salon }: { salon: JoinedSalon }) {
   const { t } = useTranslation('account');
-  const [closeSalon] = salonsApi.useCloseSalonMutation();
-  const [close, closing] = useAttempt(() =>
-    closeSalon({ salonId: salon.id }).unwrap(),
-  );
+  const write = useWrite();
+  const close = () =>
+    write.send(salonsApi.endpoints.closeSalon, { salonId: salon.id });
   return (
     <>
       <Text variant="name">{t('close.title', { name: salon.name })}</Text>
@@ -32,7 +31,7 @@ function CloseSalon({ salon }: { salon: JoinedSalon }) {
       />
       <FinalButton
         label={t('close.submit')}
-        busy={closing}
+        busy={write.busy}
         needsConnection
         onPress={close}
       />

@@ -4,18 +4,34 @@ import { Card } from '@/components/card';
 import { Chip, ChipGroup } from '@/components/chip';
 import { Toggle } from '@/components/toggle';
 import { useUser } from '@/hooks/use-account';
-import { useAttempt } from '@/hooks/use-attempt';
 import { useOnline } from '@/hooks/use-online';
+import { useWrite } from '@/hooks/use-write';
 import { LANGUAGE_NAMES } from '@/i18n/language-names';
 import { useAppDispatch } from '@/store';
-import { changePreferences, type PreferenceChange } from '@/store/api/accounts';
+import {
+  accountsApi,
+  showPreferences,
+  type PreferenceChange,
+} from '@/store/api/accounts';
 
+/** Shows a change at once, and takes it back if the server does not accept it. */
 function useChangePreferences() {
   const dispatch = useAppDispatch();
-  const [change] = useAttempt((body: PreferenceChange) =>
-    dispatch(changePreferences(body)),
-  );
-  return change;
+  const { run } = useWrite();
+  return (body: PreferenceChange) =>
+    run(
+      ({ send }) => {
+        const shown = dispatch(showPreferences(body));
+        // It names one value and no version, since a switch has nothing to overwrite.
+        return send(accountsApi.endpoints.updateMe, { body }).catch(
+          (failure: unknown) => {
+            shown.undo();
+            throw failure;
+          },
+        );
+      },
+      { id: JSON.stringify(body) },
+    );
 }
 
 const CLIENT_TOGGLES = [

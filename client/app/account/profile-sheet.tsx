@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/form-sheet';
 import { inputKinds } from '@/components/input-kinds';
 import { FormField } from '@/components/text-field';
-import { useToast } from '@/components/toast';
 import { useUser } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
 import { shownPhone } from '@/i18n/shown-phone';
@@ -13,18 +12,20 @@ const profileForm = profileInput.pick({ displayName: true, phone: true });
 
 export function ProfileSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(['account', 'common']);
-  const toast = useToast();
-  const { displayName, phone, role } = useUser();
-  const [update] = accountsApi.useUpdateMeMutation();
-  const form = useApiForm(profileForm, {
-    displayName,
-    phone: shownPhone(phone) ?? '',
-  });
-  const onSubmit = form.submit(async (body) => {
-    await update({ body }).unwrap();
-    onClose();
-    toast({ text: t('common:saved') });
-  });
+  const user = useUser();
+  const { displayName, phone, role } = user;
+  const form = useApiForm(
+    profileForm,
+    {
+      displayName,
+      phone: shownPhone(phone) ?? '',
+    },
+    { record: user, describe: { phone: shownPhone } },
+  );
+  const onSubmit = form.submit(
+    (body, { edit }) => edit(accountsApi.endpoints.updateMe, { body }),
+    { done: () => t('common:saved'), onDone: onClose },
+  );
   return (
     <FormSheet title={t('profile.title')} {...{ form, onSubmit, onClose }}>
       <FormField

@@ -17,12 +17,12 @@ export function FinishingSteps({ onDone }: { onDone: () => void }) {
   const salon = useSalon();
   const hasPayouts = useSteps().includes('payouts');
   const [pastPayouts, setPastPayouts] = useState(false);
-  const [create] = salonsApi.useCreateServiceMutation();
   const form = useServiceForm();
-  const onSubmit = form.submit(async (body) => {
-    await create({ salonId: salon.id, body }).unwrap();
-    onDone();
-  });
+  const onSubmit = form.submit(
+    (body, { send }) =>
+      send(salonsApi.endpoints.createService, { salonId: salon.id, body }),
+    { onDone },
+  );
 
   if (hasPayouts && !pastPayouts) {
     const isConnected = salon.payoutStatus === 'active';
@@ -44,6 +44,7 @@ export function FinishingSteps({ onDone }: { onDone: () => void }) {
   return (
     <SetupStep
       step="service"
+      busy={form.write.busy}
       onBack={hasPayouts ? () => setPastPayouts(false) : undefined}
       footer={
         <SubmitButton

@@ -60,11 +60,12 @@ function Dots({ step }: { step: StepName }) {
 interface Props {
   step: StepName;
   onBack?: () => void;
+  busy?: boolean;
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function SetupStep({ step, onBack, footer, children }: Props) {
+export function SetupStep({ step, onBack, busy, footer, children }: Props) {
   const { t } = useTranslation('salon');
   return (
     <Screen
@@ -72,7 +73,8 @@ export function SetupStep({ step, onBack, footer, children }: Props) {
       key={step}
       title={t(`setup.titles.${step}`)}
       pushed
-      onBack={onBack}
+      onBack={busy ? undefined : onBack}
+      busy={busy}
       actions={<SettingsButton />}
       footer={footer}
     >

@@ -43,6 +43,8 @@ export const customer = {
     payment: 'Payment',
     usesVisit: '{{left}} · ends {{date}}',
     endsBefore: '{{plan}} ends {{date}}, before this visit.',
+    lostCover:
+      'Your membership no longer covers this visit. Choose how to pay.',
     needsMembership:
       'This service can be booked only with a membership that covers the visit.',
     confirmation: 'The salon will confirm your booking.',
@@ -68,7 +70,9 @@ export const customer = {
     cardHint: '{{succeeds}} succeeds. {{declined}} is declined.',
     pay: 'Pay {{price}}',
     declined: 'The card was declined. Nothing was charged: try another card.',
-    priceChanged: 'The price is now {{price}}. Nothing was charged.',
+    paid: 'Paid for {{name}}',
+    unconfirmed:
+      'No payment has been confirmed. If one arrives, the plan will be in My memberships.',
     processing: 'Processing',
     processingHint:
       'The payment is being confirmed. You can close the app: your membership will be here.',

@@ -47,6 +47,8 @@ export const customer: Polish<typeof english> = {
     payment: 'Płatność',
     usesVisit: '{{left}} · ważny do {{date}}',
     endsBefore: 'Karnet „{{plan}}” wygasa {{date}}, przed tą wizytą.',
+    lostCover:
+      'Twój karnet nie obejmuje już tej wizyty. Wybierz sposób płatności.',
     needsMembership:
       'Tę usługę zarezerwujesz tylko z karnetem, który obejmuje wizytę.',
     confirmation: 'Salon potwierdzi Twoją rezerwację.',
@@ -72,7 +74,9 @@ export const customer: Polish<typeof english> = {
     cardHint: 'Karta {{succeeds}} działa, a {{declined}} jest odrzucana.',
     pay: 'Zapłać {{price}}',
     declined: 'Karta została odrzucona. Nic nie pobraliśmy: użyj innej karty.',
-    priceChanged: 'Cena wynosi teraz {{price}}. Nic nie pobraliśmy.',
+    paid: 'Opłacono: {{name}}',
+    unconfirmed:
+      'Płatność nie została potwierdzona. Jeśli dotrze, karnet pojawi się w Moich karnetach.',
     processing: 'Przetwarzanie',
     processingHint:
       'Potwierdzamy płatność. Możesz zamknąć aplikację: karnet będzie tu czekał.',

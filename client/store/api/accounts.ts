@@ -1,5 +1,4 @@
 import { endpoints, type ProfileInput } from '@barbershop/core';
-import type { AppDispatch } from '../index';
 import { api, from } from './base';
 
 export const accountsApi = api.injectEndpoints({
@@ -20,19 +19,8 @@ export const accountsApi = api.injectEndpoints({
 
 export type PreferenceChange = Pick<ProfileInput, 'locale' | 'notifications'>;
 
-/** Shows the change at once, and takes it back if the server does not accept it. */
-export const changePreferences =
-  (body: PreferenceChange) => async (dispatch: AppDispatch) => {
-    const shown = dispatch(
-      accountsApi.util.updateQueryData('getMe', undefined, (user) => {
-        user.locale = body.locale ?? user.locale;
-        Object.assign(user.notifications, body.notifications);
-      }),
-    );
-    const { error } = await dispatch(
-      accountsApi.endpoints.updateMe.initiate({ body }),
-    );
-    if (!error) return;
-    shown.undo();
-    throw error;
-  };
+export const showPreferences = (body: PreferenceChange) =>
+  accountsApi.util.updateQueryData('getMe', undefined, (user) => {
+    user.locale = body.locale ?? user.locale;
+    Object.assign(user.notifications, body.notifications);
+  });

@@ -121,7 +121,10 @@ export function from<E extends Endpoint>(build: Builder, endpoint: E) {
     write: <Answer = ResponseOf<E>>(...tags: Tag[]) =>
       build.mutation<NoInfer<Answer>, Arg<E>>({
         query,
-        invalidatesTags: (_, error) => (error?.code === 'offline' ? [] : tags),
+        invalidatesTags: (_, error) => {
+          if (error?.code === 'offline') return [];
+          return error?.code === 'terms_changed' ? TAGS : tags;
+        },
       }),
 
     pages: <

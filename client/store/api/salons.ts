@@ -1,10 +1,4 @@
-import {
-  endpoints,
-  type JoinedSalon,
-  type Page,
-  type SalonInput,
-} from '@barbershop/core';
-import type { AppDispatch } from '../index';
+import { endpoints, type JoinedSalon, type Page } from '@barbershop/core';
 import { api, from } from './base';
 
 export const salonsApi = api.injectEndpoints({
@@ -35,12 +29,3 @@ export const addToMySalons = (salon: JoinedSalon) =>
   salonsApi.util.updateQueryData('listMySalons', undefined, ({ items }) => {
     if (!items.some(({ id }) => id === salon.id)) items.push(salon);
   });
-
-/** Lists the salon at once, so that a slow reload leaves no time to create it twice. */
-export const openNewSalon =
-  (body: SalonInput) => async (dispatch: AppDispatch) => {
-    const salon = await dispatch(
-      salonsApi.endpoints.createSalon.initiate({ body }),
-    ).unwrap();
-    dispatch(addToMySalons(salon));
-  };

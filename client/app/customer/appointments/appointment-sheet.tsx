@@ -9,6 +9,7 @@ import { NoData } from '@/components/query-state';
 import { Sheet } from '@/components/sheet';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
+import { useWrite } from '@/hooks/use-write';
 import { itemsOf } from '@/store/api/base';
 import { customerApi } from '@/store/api/customer';
 import { useMyAppointments, useMyMemberships } from '../use-my-records';
@@ -62,10 +63,12 @@ function LoadedSheet({ appointment, onClose }: LoadedProps) {
   const { t } = useTranslation('customer');
   const canCancel = !checkAction(appointment, 'cancel', 'client', useNow());
   const [asked, setAsked] = useState(false);
-  const isAsking = asked && canCancel;
+  const write = useWrite({ inline: true });
+  const isAsking = asked && (canCancel || write.busy);
   const answers = (
     <CancelButtons
       appointment={appointment}
+      write={write}
       onKeep={() => setAsked(false)}
       onCancelled={onClose}
     />
@@ -89,7 +92,7 @@ function LoadedSheet({ appointment, onClose }: LoadedProps) {
     >
       <AppointmentCard appointment={appointment} />
       {isAsking ? (
-        <CancelConsequence appointment={appointment} />
+        <CancelConsequence appointment={appointment} write={write} />
       ) : (
         <Details appointment={appointment} />
       )}

@@ -4,10 +4,10 @@ import { Button } from '@/components/button';
 import { IconLine } from '@/components/icon-line';
 import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
-import { useToast } from '@/components/toast';
+import { WriteNotice } from '@/components/write-notice';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
-import { errorText } from '@/services/http';
+import type { Write } from '@/hooks/use-write';
 import { customerApi } from '@/store/api/customer';
 
 export const cutoffOf = (startAt: string, cutoffHours: number) =>
@@ -19,14 +19,24 @@ export const useIsLate = (startAt: string, cutoffHours: number) =>
 
 interface Props {
   appointment: OwnAppointment;
+  /** The sheet's, since the question goes as soon as the booking is cancelled. */
+  write: Write;
+}
+
+/** The server's word counts, for the moments in which its clock or cutoff is ahead of the screen's. */
+function useLosesVisit({ startAt, salon }: OwnAppointment, { error }: Write) {
+  const isLate = useIsLate(startAt, salon.cancelCutoffHours);
+  return error?.code === 'terms_changed'
+    ? !error.current?.visitReturns
+    : isLate;
 }
 
 /** What cancelling now does to the membership visit, if there is one. */
-export function CancelConsequence({ appointment }: Props) {
+export function CancelConsequence({ appointment, write }: Props) {
   const { t } = useTranslation('customer');
   const { startAt, salon, membershipId } = appointment;
   const format = useFormat(salon);
-  const isLate = useIsLate(startAt, salon.cancelCutoffHours);
+  const isLate = useLosesVisit(appointment, write);
   if (!membershipId) return null;
   if (!isLate) return <IconLine icon="award" text={t('cancel.keepsVisit')} />;
   const when = format.moment(cutoffOf(startAt, salon.cancelCutoffHours));
@@ -41,34 +51,34 @@ export function CancelConsequence({ appointment }: Props) {
 
 export function CancelButtons({
   appointment,
+  write,
   onKeep,
   onCancelled,
 }: Props & { onKeep: () => void; onCancelled: () => void }) {
   const { t } = useTranslation('customer');
-  const toast = useToast();
-  const [change, { error, isLoading }] =
-    customerApi.useChangeMyAppointmentMutation();
-
-  async function cancel() {
-    const { data } = await change({
-      appointmentId: appointment.id,
-      body: { action: 'cancel', version: appointment.version },
-    });
-    if (!data) return;
-    toast({
-      text: t(data.visitState === 'used' ? 'cancel.doneLate' : 'cancel.done'),
-    });
-    onCancelled();
-  }
+  const { id, version, membershipId } = appointment;
+  const visitReturns = !useLosesVisit(appointment, write);
+  const terms = membershipId ? { visitReturns } : undefined;
+  const cancel = () =>
+    write.send(
+      customerApi.endpoints.changeMyAppointment,
+      { appointmentId: id, body: { action: 'cancel', version, terms } },
+      {
+        done: ({ visitState }) =>
+          t(visitState === 'used' ? 'cancel.doneLate' : 'cancel.done'),
+        onDone: onCancelled,
+      },
+    );
 
   return (
     <>
-      <Notice message={errorText(error)} />
+      <WriteNotice write={write} />
       <Row wrap>
         <Button
           label={t('cancel.keep')}
           kind="outlined"
           grow
+          disabled={write.busy}
           onPress={onKeep}
         />
         <Button
@@ -76,7 +86,7 @@ export function CancelButtons({
           tone="danger"
           grow
           needsConnection
-          busy={isLoading}
+          busy={write.busy}
           onPress={cancel}
         />
       </Row>

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Row, Stack } from '@/components/layout';
-import { Notice } from '@/components/notice';
 import { NoData } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { useToast } from '@/components/toast';
+import { WriteNotice } from '@/components/write-notice';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
@@ -93,7 +92,7 @@ function ContinueButton({ booking }: { booking: Booking }) {
       label={label}
       needsConnection
       disabled={!booking.canContinue}
-      busy={booking.isSending}
+      busy={booking.write.busy}
       onPress={booking.next}
     />
   );
@@ -103,11 +102,10 @@ export function BookScreen() {
   const { t } = useTranslation('customer');
   const navigation = useCustomerNavigation();
   const openTab = useOpenTab();
-  const toast = useToast();
   const { offers, missing } = useOffers();
-  const booking = useBooking(offers, () => {
-    toast({ text: t('book.done') });
-    openTab({ screen: 'Home' });
+  const booking = useBooking(offers, {
+    done: () => t('book.done'),
+    onDone: () => openTab({ screen: 'Home' }),
   });
 
   // The Back button, Android's too, and the iOS swipe all go back one step.
@@ -122,9 +120,10 @@ export function BookScreen() {
       key={booking.step}
       title={t('book.title')}
       pushed
+      busy={booking.write.busy}
       footer={
         <>
-          <Notice message={booking.refusal} />
+          <WriteNotice write={booking.write} />
           <ContinueButton booking={booking} />
         </>
       }

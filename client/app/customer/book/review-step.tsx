@@ -14,7 +14,7 @@ import type { StepProps } from './choice-steps';
 function PaymentChoice({ offer, booking }: StepProps) {
   const { t } = useTranslation(['customer', 'common', 'memberships']);
   const format = useFormat(useSalon());
-  const { options, payment, choose } = booking;
+  const { options, payment, hasLostCover, choose } = booking;
   const endOf = ({ expiresAt }: Membership) =>
     expiresAt ? format.shortDate(expiresAt) : '';
   const wording = (membership: Membership | null) =>
@@ -40,6 +40,9 @@ function PaymentChoice({ offer, booking }: StepProps) {
   return (
     <>
       <Text variant="label">{t('book.payment')}</Text>
+      {hasLostCover && (
+        <Notice tone="warning" icon="award" message={t('book.lostCover')} />
+      )}
       <Stack gap="sm" role="radiogroup" aria-label={t('book.payment')}>
         {options.map((option) => (
           <ChoiceCard

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useSalon } from '@/hooks/use-account';
-import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { useNow } from '@/hooks/use-now';
-import { asApiError, type ApiError } from '@/services/http';
+import { useWrite, type Sequel } from '@/hooks/use-write';
+import { type ApiError } from '@/services/http';
 import { useAppDispatch } from '@/store';
 import { api } from '@/store/api/base';
 import { bookingApi } from '@/store/api/booking';
@@ -20,6 +20,8 @@ interface Choices {
   lostStartAt?: string;
   /** Null for paying in the salon. Left out, the default applies. */
   membershipId?: string | null;
+  /** The service was shown as covered by a membership. */
+  wasCovered?: boolean;
 }
 
 /** Where the client can put each refusal right. */
@@ -41,50 +43,64 @@ function resolve(offers: Offer[], choices: Choices, now: number) {
   const chosen = options.findIndex(
     (option) => (option?.id ?? null) === choices.membershipId,
   );
-  /** Undefined when there is no way to pay. */
-  const payment = options[Math.max(chosen, 0)];
-  return { offer, barber, startAt, options, payment };
+  // Paying in the salon never takes a membership's place without the client's word.
+  const hasLostCover =
+    chosen < 0 &&
+    (Boolean(choices.membershipId) ||
+      (Boolean(choices.wasCovered) && offer?.memberships.length === 0));
+  /** Undefined when there is no way to pay, or one must be chosen. */
+  const payment = hasLostCover ? undefined : options[Math.max(chosen, 0)];
+  return { offer, barber, startAt, options, payment, hasLostCover };
 }
 
-export function useBooking(offers: Offer[], onBooked: () => void) {
+export function useBooking(offers: Offer[], sequel: Sequel<unknown>) {
   const dispatch = useAppDispatch();
   const salon = useSalon();
-  const keyFor = useIdempotencyKey();
   const [wantedStep, setStep] = useState<Step>('service');
   const [choices, setChoices] = useState<Choices>({});
-  const [create, request] = bookingApi.useCreateAppointmentMutation();
-  const draft = resolve(offers, choices, useNow());
+  const write = useWrite({ inline: true });
+  const present = resolve(offers, choices, useNow());
+  // The request's own effects, such as a last visit taken, must not change what is shown.
+  const [sent, setSent] = useState(present);
+  const draft = write.busy ? sent : present;
   const { offer, barber, startAt, payment } = draft;
   const step = offer ? wantedStep : 'service';
-  const error = request.error ? asApiError(request.error) : undefined;
 
   function choose(change: Choices) {
-    request.reset();
-    setChoices({ ...choices, ...change });
+    write.reset();
+    // A membership is chosen for one service and time.
+    const membershipId = choices.membershipId && undefined;
+    setChoices({ ...choices, membershipId, ...change });
   }
 
-  function recover(failure: unknown) {
-    const atFault = STEP_AT_FAULT[asApiError(failure).code];
+  function recover({ code }: ApiError) {
+    const atFault = STEP_AT_FAULT[code];
     if (!atFault) return;
     dispatch(api.util.invalidateTags(['Salon']));
     setChoices({ ...choices, startAt: undefined, lostStartAt: startAt });
     setStep(atFault);
   }
 
-  async function submit() {
+  function submit() {
     if (!offer || !startAt) return;
-    // An unanswered request may have taken the last visit, and changed the default payment since.
-    const unanswered = error?.code === 'offline' && request.originalArgs?.body;
-    const body = unanswered || {
+    const { id: serviceId, priceMinor, durationMin } = offer.service;
+    const body = {
       salonId: salon.id,
-      serviceId: offer.service.id,
+      serviceId,
       staffId: barber?.id ?? 'any',
       startAt,
       membershipId: payment?.id,
+      terms: {
+        durationMin,
+        ...(!payment && { priceMinor, currency: salon.currency }),
+      },
     };
-    await create({ body, idempotencyKey: keyFor(body) })
-      .unwrap()
-      .then(onBooked, recover);
+    setSent(draft);
+    void write.send(
+      bookingApi.endpoints.createAppointment,
+      { body },
+      { ...sequel, onRefused: recover },
+    );
   }
 
   const isDone: Record<Step, boolean> = {
@@ -93,15 +109,23 @@ export function useBooking(offers: Offer[], onBooked: () => void) {
     time: startAt !== undefined,
     review: payment !== undefined,
   };
-  const move = (by: number) => setStep(STEPS[STEPS.indexOf(step) + by] ?? step);
+  function move(by: number) {
+    if (write.busy) return;
+    if (step === 'service')
+      setChoices({
+        ...choices,
+        wasCovered: Boolean(offer?.memberships.length),
+      });
+    if (step === 'time' && payment)
+      setChoices({ ...choices, membershipId: payment.id });
+    setStep(STEPS[STEPS.indexOf(step) + by] ?? step);
+  }
 
   return {
     ...draft,
     step,
     lostStartAt: choices.lostStartAt,
-    /** Being offline has a notice of its own. */
-    refusal: error?.code === 'offline' ? undefined : error?.message,
-    isSending: request.isLoading,
+    write,
     canContinue: isDone[step],
     choose,
     back: () => move(-1),

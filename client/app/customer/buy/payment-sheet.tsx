@@ -3,12 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { inputKinds } from '@/components/input-kinds';
-import { Notice } from '@/components/notice';
 import { PlanCard } from '@/components/plan-card';
 import { Sheet } from '@/components/sheet';
 import { TestPaymentsNotice } from '@/components/test-payments-notice';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
+import { WriteNotice } from '@/components/write-notice';
+import { useSalon } from '@/hooks/use-account';
+import { useFormat } from '@/hooks/use-format';
 import { TEST_CARDS } from '@/services/payments';
 import { useCardPayment } from './use-card-payment';
 
@@ -19,24 +21,27 @@ interface Props {
 }
 
 /** Stands where a real processor's own sheet would. The card number lives only as long as it is open. */
-export function PaymentSheet({ plan, onPaid, onClose }: Props) {
+export function PaymentSheet({ plan: chosen, onPaid, onClose }: Props) {
   const { t } = useTranslation('customer');
   const [cardNumber, setCardNumber] = useState('');
-  const { pay, busy, problem, price } = useCardPayment(plan, onPaid);
-  const submit = () => !busy && void pay(cardNumber);
+  const format = useFormat(useSalon());
+  const { plan, pay, write } = useCardPayment(chosen, onPaid);
+  const cardError = write.error?.fields?.cardNumber;
+  const submit = () => void pay(cardNumber);
   return (
     <Sheet
       title={t('buy.payment')}
       onClose={onClose}
       dirty={cardNumber !== ''}
+      busy={write.busy}
       footer={
         <>
-          <Notice message={problem.other} />
+          {!cardError && <WriteNotice write={write} />}
           <Button
-            label={t('buy.pay', { price })}
+            label={t('buy.pay', { price: format.price(plan.priceMinor) })}
             icon="lock"
             needsConnection
-            busy={busy}
+            busy={write.busy}
             onPress={submit}
           />
         </>
@@ -48,7 +53,7 @@ export function PaymentSheet({ plan, onPaid, onClose }: Props) {
         {...inputKinds.number}
         icon="credit-card"
         label={t('buy.cardNumber')}
-        error={problem.card}
+        error={cardError}
         value={cardNumber}
         onChangeText={setCardNumber}
         onSubmitEditing={submit}

@@ -1,71 +1,104 @@
-import { fieldMessage, type Plan } from '@barbershop/core';
+import { fieldMessage, MINUTE, termsOfPlan, type Plan } from '@barbershop/core';
 import { nanoid } from '@reduxjs/toolkit';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSalon } from '@/hooks/use-account';
-import { useFormat } from '@/hooks/use-format';
+import { useWrite, type Steps } from '@/hooks/use-write';
 import { useLocale } from '@/i18n';
-import { asApiError } from '@/services/http';
-import { confirm, createIntent } from '@/services/payments';
-import { useAppDispatch } from '@/store';
+import type { ApiError } from '@/services/http';
+import { confirm } from '@/services/payments';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { membershipsApi } from '@/store/api/memberships';
 import { preferencesChanged } from '@/store/preferences';
 
-interface Problem {
-  /** Shown on the card field. */
-  card?: string;
-  other?: string;
-}
+const PURCHASE_STAYS_OPEN = 15 * MINUTE;
+
+const PURCHASE_IS_GONE: ApiError['code'][] = [
+  'payment_cancelled',
+  'not_found',
+  'already_done',
+];
+
+const badCard = (message: string): ApiError => ({
+  code: 'invalid',
+  message,
+  fields: { cardNumber: message },
+});
 
 /** One purchase, however many cards are tried. `onPaid` gets the membership that now awaits the server. */
 export function useCardPayment(
-  plan: Plan,
+  chosen: Plan,
   onPaid: (membershipId: string) => void,
 ) {
   const { t } = useTranslation('customer');
   const locale = useLocale();
-  const format = useFormat(useSalon());
+  const { currency } = useSalon();
   const dispatch = useAppDispatch();
-  const idempotencyKey = useRef(nanoid());
-  const [priceMinor, setPriceMinor] = useState(plan.priceMinor);
-  const [problem, setProblem] = useState<Problem>({});
-  const [busy, setBusy] = useState(false);
+  const open = useAppSelector((state) => state.preferences.openPurchase);
+  const write = useWrite({ inline: true });
+  const [plan, setPlan] = useState(chosen);
+  const body = {
+    salonId: plan.salonId,
+    planId: plan.id,
+    terms: termsOfPlan(plan, currency),
+  };
 
-  async function charge(cardNumber: string): Promise<Problem> {
-    if (!cardNumber.trim()) return { card: fieldMessage('required', locale) };
-    const { membership, clientSecret } = await dispatch(
-      createIntent({
-        salonId: plan.salonId,
-        planId: plan.id,
-        idempotencyKey: idempotencyKey.current,
+  /** The same key gives the same intent, which the processor charges once. */
+  function purchaseKey() {
+    const order = JSON.stringify(body);
+    const key =
+      open?.order === order && open.until > Date.now() ? open.key : nanoid();
+    dispatch(
+      preferencesChanged({
+        openPurchase: { order, key, until: Date.now() + PURCHASE_STAYS_OPEN },
       }),
     );
-    // Nobody pays an amount that the button did not show.
-    const due = membership.planSnapshot.priceMinor;
-    if (due !== priceMinor) {
-      setPriceMinor(due);
-      return { other: t('buy.priceChanged', { price: format.price(due) }) };
-    }
-    if ((await confirm(clientSecret, cardNumber)) === 'failed')
-      return { card: t('buy.declined') };
-    dispatch(preferencesChanged({ paidMembershipId: membership.id }));
-    onPaid(membership.id);
-    return {};
+    return key;
+  }
+  const endPurchase = () =>
+    dispatch(preferencesChanged({ openPurchase: undefined }));
+
+  async function charge(
+    cardNumber: string,
+    { send, untilAnswered, hasLeft }: Steps,
+  ) {
+    if (!cardNumber.trim()) throw badCard(fieldMessage('required', locale));
+    const { buyMembership, getMembership } = membershipsApi.endpoints;
+    const { membership, clientSecret } = await send(buyMembership, {
+      body,
+      idempotencyKey: purchaseKey(),
+    });
+    const membershipId = membership.id;
+    const status = await untilAnswered(async () => {
+      if (!hasLeft()) return confirm(clientSecret, cardNumber);
+      // Closing the sheet withdraws the card, so from then on the app only asks.
+      const { status } = await dispatch(
+        getMembership.initiate(
+          { membershipId },
+          { forceRefetch: true, subscribe: false },
+        ),
+      ).unwrap();
+      return status === 'active' ? 'succeeded' : 'unconfirmed';
+    });
+    if (status === 'failed') throw badCard(t('buy.declined'));
+    if (status === 'unconfirmed') return undefined;
+    dispatch(preferencesChanged({ paidMembershipId: membershipId }));
+    return membershipId;
   }
 
-  function explain(failure: unknown): Problem {
-    const { code, message, fields } = asApiError(failure);
-    if (code === 'payment_cancelled') idempotencyKey.current = nanoid();
-    return fields?.cardNumber
-      ? { card: fields.cardNumber }
-      : { other: message };
-  }
+  const pay = (cardNumber: string) =>
+    write.run((steps) => charge(cardNumber, steps), {
+      doneAfterLeaving: (paidId) =>
+        paidId ? t('buy.paid', { name: plan.name }) : t('buy.unconfirmed'),
+      onDone(paidId) {
+        endPurchase();
+        if (paidId) onPaid(paidId);
+      },
+      onRefused({ code, current }) {
+        if (code === 'terms_changed') setPlan({ ...plan, ...current });
+        if (PURCHASE_IS_GONE.includes(code)) endPurchase();
+      },
+    });
 
-  async function pay(cardNumber: string) {
-    setBusy(true);
-    setProblem({});
-    setProblem(await charge(cardNumber).catch(explain));
-    setBusy(false);
-  }
-
-  return { pay, busy, problem, price: format.price(priceMinor) };
+  return { plan, pay, write };
 }

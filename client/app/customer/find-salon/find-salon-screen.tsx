@@ -12,9 +12,9 @@ import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
-import { useAttempt } from '@/hooks/use-attempt';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useMySalons } from '@/hooks/use-salon-of';
+import { useWrite } from '@/hooks/use-write';
 import { customerApi } from '@/store/api/customer';
 import { styles } from './find-salon-styles';
 import { InviteForm } from './invite-form';
@@ -22,7 +22,8 @@ import { useJoin } from './use-join';
 
 function PublicSalonCard({ salon }: { salon: PublicSalon }) {
   const { t } = useTranslation('customer');
-  const [join, busy] = useAttempt(useJoin());
+  const { run, busy } = useWrite();
+  const [join, sequel] = useJoin();
   const action = useMySalons().some(({ id }) => id === salon.id)
     ? 'open'
     : 'join';
@@ -40,7 +41,9 @@ function PublicSalonCard({ salon }: { salon: PublicSalon }) {
           compact
           needsConnection
           busy={busy}
-          onPress={() => join({ salonId: salon.id })}
+          onPress={() =>
+            run((steps) => join({ salonId: salon.id }, steps), sequel)
+          }
         />
       </Row>
     </Card>

@@ -13,7 +13,7 @@ const invite = z.object({ inviteCode: field.inviteCode });
 export function InviteForm() {
   const { t } = useTranslation('customer');
   const form = useApiForm(invite, { inviteCode: '' });
-  const submit = form.submit(useJoin());
+  const submit = form.submit(...useJoin());
   return (
     <Stack>
       <FormField

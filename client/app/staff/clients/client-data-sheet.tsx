@@ -8,9 +8,8 @@ import { FinalButton } from '@/components/final-button';
 import { Notice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { useToast } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
-import { useAttempt } from '@/hooks/use-attempt';
+import { useWrite } from '@/hooks/use-write';
 import { clientsApi } from '@/store/api/clients';
 
 interface Props {
@@ -21,17 +20,15 @@ interface Props {
 /** The owner's answer to a client who asks for their data, or to be forgotten. */
 export function ClientDataSheet({ client, onClose }: Props) {
   const { t } = useTranslation('clients');
-  const toast = useToast();
   const record = { salonId: useSalon().id, itemId: client.id };
   const [confirming, setConfirming] = useState(false);
-  const [fetchRecord] = clientsApi.useExportClientMutation();
-  const [eraseRecord] = clientsApi.useEraseClientMutation();
 
-  const [erase, erasing] = useAttempt(async () => {
-    await eraseRecord(record).unwrap();
-    onClose();
-    toast({ text: t('data.erased') });
-  });
+  const write = useWrite();
+  const erase = () =>
+    write.send(clientsApi.endpoints.eraseClient, record, {
+      done: () => t('data.erased'),
+      onDone: onClose,
+    });
   const visitsLeft = client.memberships
     .filter(({ status }) => status === 'active')
     .reduce(
@@ -61,7 +58,7 @@ export function ClientDataSheet({ client, onClose }: Props) {
         )}
         <FinalButton
           label={t('data.eraseNow')}
-          busy={erasing}
+          busy={write.busy}
           needsConnection
           onPress={erase}
         />
@@ -75,7 +72,7 @@ export function ClientDataSheet({ client, onClose }: Props) {
       <ExportButton
         label={t('data.export')}
         fileName={`client-${client.id.slice(0, 8)}.json`}
-        load={() => fetchRecord(record).unwrap()}
+        load={({ send }) => send(clientsApi.endpoints.exportClient, record)}
       />
       <Button
         label={t('data.erase')}

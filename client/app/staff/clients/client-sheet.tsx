@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/form-sheet';
 import { inputKinds } from '@/components/input-kinds';
 import { FormField } from '@/components/text-field';
-import { useToast } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
 import { shownPhone } from '@/i18n/shown-phone';
@@ -20,17 +19,21 @@ interface Props {
 
 export function ClientSheet({ client, onClose }: Props) {
   const { t } = useTranslation(['clients', 'common']);
-  const toast = useToast();
   const navigation = useStaffNavigation();
   const salonId = useSalon().id;
-  const [create] = clientsApi.useCreateClientMutation();
-  const [update] = clientsApi.useUpdateClientMutation();
-  const form = useApiForm(clientInput, {
-    name: client.name ?? '',
-    phone: shownPhone(client.phone) ?? '',
-    email: client.email ?? '',
-    notes: client.notes ?? '',
-  });
+  const form = useApiForm(
+    clientInput,
+    {
+      name: client.name ?? '',
+      phone: shownPhone(client.phone) ?? '',
+      email: client.email ?? '',
+      notes: client.notes ?? '',
+    },
+    {
+      record: client.id ? (client as ClientProfile) : undefined,
+      describe: { phone: shownPhone },
+    },
+  );
   const { control, formState } = form;
   const { dirtyFields } = formState;
   const [phone, email] = useWatch({ control, name: ['phone', 'email'] });
@@ -40,29 +43,27 @@ export function ClientSheet({ client, onClose }: Props) {
     navigation.push('ClientCard', { clientId });
   };
 
-  const onSubmit = form.submit(async (body) => {
-    // Only what was edited, so that a colleague's change to another field stays.
-    const edited = Object.fromEntries(
-      Object.entries(body).filter(([name]) => name in dirtyFields),
-    );
-    const saved = await (
+  const { createClient, updateClient } = clientsApi.endpoints;
+  const onSubmit = form.submit(
+    (body, { send, edit }) =>
       client.id
-        ? update({ salonId, itemId: client.id, body: edited })
-        : create({ salonId, body })
-    ).unwrap();
-    if (client.id) onClose();
-    else openCard(saved.id);
-
-    const [twin] = saved.mayAlreadyExist;
-    const hasNewContact = !client.id || 'phone' in edited || 'email' in edited;
-    if (!twin || !hasNewContact) return toast({ text: t('common:saved') });
-    toast({
-      text: t('duplicate.saved', { name: twin.name }),
-      actions: [
-        { label: t('duplicate.show'), onPress: () => openCard(twin.id) },
-      ],
-    });
-  });
+        ? edit(updateClient, { salonId, itemId: client.id, body })
+        : send(createClient, { salonId, body }),
+    {
+      done({ mayAlreadyExist: [twin] }) {
+        const hasNewContact =
+          !client.id || dirtyFields.phone || dirtyFields.email;
+        if (!twin || !hasNewContact) return t('common:saved');
+        return {
+          text: t('duplicate.saved', { name: twin.name }),
+          actions: [
+            { label: t('duplicate.show'), onPress: () => openCard(twin.id) },
+          ],
+        };
+      },
+      onDone: (saved) => (client.id ? onClose() : openCard(saved.id)),
+    },
+  );
 
   return (
     <FormSheet

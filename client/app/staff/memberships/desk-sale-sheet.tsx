@@ -1,20 +1,18 @@
-import type { ClientCard } from '@barbershop/core';
+import { termsOfPlan, type ClientCard } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { ChoiceCard } from '@/components/choice-card';
 import { EmptyState } from '@/components/empty-state';
 import { Stack } from '@/components/layout';
-import { Notice } from '@/components/notice';
 import { QueryState } from '@/components/query-state';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { useToast } from '@/components/toast';
+import { WriteNotice } from '@/components/write-notice';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
-import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
 import { usePlanTerms } from '@/hooks/use-plan-terms';
-import { errorText } from '@/services/http';
+import { useWrite } from '@/hooks/use-write';
 import { membershipsApi } from '@/store/api/memberships';
 
 interface Props {
@@ -27,33 +25,30 @@ export function DeskSaleSheet({ client, onClose }: Props) {
   const salon = useSalon();
   const format = useFormat(salon);
   const terms = usePlanTerms(salon.id);
-  const toast = useToast();
-  const keyFor = useIdempotencyKey();
   const plans = membershipsApi.useListPlansQuery(
     { salonId: salon.id },
     { refetchOnMountOrArgChange: true },
   );
-  const [sell, sale] = membershipsApi.useSellAtDeskMutation();
   const [planId, setPlanId] = useState<string>();
   const onSale = plans.currentData?.items.filter(({ active }) => active) ?? [];
   const chosen = onSale.find(({ id }) => id === planId);
 
-  async function record() {
-    if (!chosen) return;
-    const { data } = await sell({
-      salonId: salon.id,
-      itemId: client.id,
-      body: { planId: chosen.id },
-      idempotencyKey: keyFor(chosen.id),
-    });
-    if (!data) return;
-    toast({ text: t('sale.done', { plan: chosen.name }) });
-    onClose();
-  }
+  const write = useWrite({ inline: true });
+  const record = () =>
+    chosen &&
+    write.send(
+      membershipsApi.endpoints.sellAtDesk,
+      {
+        salonId: salon.id,
+        itemId: client.id,
+        body: { planId: chosen.id, terms: termsOfPlan(chosen, salon.currency) },
+      },
+      { done: () => t('sale.done', { plan: chosen.name }), onDone: onClose },
+    );
 
   const footer = (
     <>
-      <Notice message={errorText(sale.error)} />
+      <WriteNotice write={write} />
       <Button
         label={
           chosen
@@ -62,7 +57,7 @@ export function DeskSaleSheet({ client, onClose }: Props) {
         }
         disabled={!chosen}
         needsConnection
-        busy={sale.isLoading}
+        busy={write.busy}
         onPress={record}
       />
     </>
@@ -72,6 +67,7 @@ export function DeskSaleSheet({ client, onClose }: Props) {
     <Sheet
       title={t('sale.title')}
       onClose={onClose}
+      busy={write.busy}
       footer={onSale.length > 0 && footer}
     >
       <QueryState query={plans}>

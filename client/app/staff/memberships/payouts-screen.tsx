@@ -12,8 +12,9 @@ import { Tag } from '@/components/tag';
 import { TestPaymentsNotice } from '@/components/test-payments-notice';
 import { Text } from '@/components/text';
 import { WebPage } from '@/components/web-page';
+import { WriteNotice } from '@/components/write-notice';
 import { useSalon } from '@/hooks/use-account';
-import { errorText } from '@/services/http';
+import { useWrite } from '@/hooks/use-write';
 import { accountsApi } from '@/store/api/accounts';
 import { membershipsApi } from '@/store/api/memberships';
 import { salonsApi } from '@/store/api/salons';
@@ -30,14 +31,18 @@ const STATUS_LOOKS = {
 function Onboarding() {
   const { t } = useTranslation('memberships');
   const { id: salonId, payoutStatus: status } = useSalon();
-  const [connect, { error, isLoading }] =
-    membershipsApi.useConnectPayoutsMutation();
   const [url, setUrl] = useState<string>();
   // The processor tells the server, not the app, that onboarding is over.
   salonsApi.useListMySalonsQuery(undefined, {
     pollingInterval: status === 'pending' ? POLL_MS : 0,
   });
-  const open = async () => setUrl((await connect({ salonId })).data?.url);
+  const write = useWrite({ inline: true });
+  const open = () =>
+    write.send(
+      membershipsApi.endpoints.connectPayouts,
+      { salonId },
+      { onDone: (page) => setUrl(page.url) },
+    );
 
   return (
     <Stack>
@@ -55,13 +60,13 @@ function Onboarding() {
         <Text aria-live="polite">{t(`payouts.meaning.${status}`)}</Text>
       </Card>
       <TestPaymentsNotice />
-      <Notice message={errorText(error)} />
+      <WriteNotice write={write} />
       {status !== 'active' && (
         <Button
           label={t(status === 'none' ? 'payouts.connect' : 'payouts.resume')}
           icon="external-link"
           needsConnection
-          busy={isLoading}
+          busy={write.busy}
           onPress={open}
         />
       )}

@@ -2,20 +2,20 @@ import { planInput, type Plan, type Service } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
-import { ChoicesField } from '@/components/choices-field';
+import { ChoicesField, namesAmong } from '@/components/choices-field';
 import { FormSheet } from '@/components/form-sheet';
 import { Row, Stack } from '@/components/layout';
-import { Notice } from '@/components/notice';
 import { NumberField, typedNumber } from '@/components/number-field';
 import { PriceField, priceToEdit, typedPrice } from '@/components/price-field';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { FormField } from '@/components/text-field';
-import { useToast } from '@/components/toast';
 import { ToggleField } from '@/components/toggle-field';
+import { WriteNotice } from '@/components/write-notice';
 import { useSalon } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
-import { errorText } from '@/services/http';
+import { useFormat } from '@/hooks/use-format';
+import { useWrite } from '@/hooks/use-write';
 import { membershipsApi } from '@/store/api/memberships';
 import { styles } from './memberships-styles';
 
@@ -34,16 +34,18 @@ function DeletePlan({
   onDeleted: () => void;
 }) {
   const { t } = useTranslation('memberships');
-  const toast = useToast();
   const [asking, setAsking] = useState(false);
-  const [remove, { error, isLoading }] = membershipsApi.useDeletePlanMutation();
-
-  async function confirm() {
-    const result = await remove({ salonId: plan.salonId, itemId: plan.id });
-    if (result.error) return;
-    toast({ text: t('plans.deleted') });
-    onDeleted();
-  }
+  const write = useWrite({ inline: true });
+  const confirm = () =>
+    write.send(
+      membershipsApi.endpoints.deletePlan,
+      {
+        salonId: plan.salonId,
+        itemId: plan.id,
+        version: write.versionSeen(plan),
+      },
+      { done: () => t('plans.deleted'), onDone: onDeleted },
+    );
 
   const button = {
     label: t('plans.delete'),
@@ -71,12 +73,12 @@ function DeletePlan({
                 grow
                 onPress={() => setAsking(false)}
               />
-              <Button {...button} grow busy={isLoading} onPress={confirm} />
+              <Button {...button} grow busy={write.busy} onPress={confirm} />
             </Row>
           }
         >
           <Text>{plan.name}</Text>
-          <Notice message={errorText(error)} />
+          <WriteNotice write={write} />
         </Sheet>
       )}
     </>
@@ -92,31 +94,36 @@ interface Props {
 
 export function PlanSheet({ plan, services, onClose }: Props) {
   const { t } = useTranslation('memberships');
-  const { id: salonId, currency } = useSalon();
-  const toast = useToast();
-  const [create] = membershipsApi.useCreatePlanMutation();
-  const [update] = membershipsApi.useUpdatePlanMutation();
+  const salon = useSalon();
+  const { id: salonId, currency } = salon;
+  const format = useFormat(salon);
   const offered = services.filter(
     ({ id, active }) => active || plan?.serviceIds.includes(id),
   );
   const onlyService = offered.length === 1 ? offered : [];
-  const form = useApiForm(planForm(currency), {
-    name: plan?.name ?? '',
-    serviceIds: plan?.serviceIds ?? onlyService.map(({ id }) => id),
-    visits: String(plan?.visits ?? ''),
-    validityDays: String(plan?.validityDays ?? ''),
-    priceMinor: plan ? priceToEdit(plan.priceMinor, currency) : '',
-    active: plan?.active ?? true,
-  });
-  const save = form.submit(async (body) => {
-    await (
+  const form = useApiForm(
+    planForm(currency),
+    {
+      name: plan?.name ?? '',
+      serviceIds: plan?.serviceIds ?? onlyService.map(({ id }) => id),
+      visits: String(plan?.visits ?? ''),
+      validityDays: String(plan?.validityDays ?? ''),
+      priceMinor: plan ? priceToEdit(plan.priceMinor, currency) : '',
+      active: plan?.active ?? true,
+    },
+    {
+      record: plan,
+      describe: { priceMinor: format.price, serviceIds: namesAmong(services) },
+    },
+  );
+  const { createPlan, updatePlan } = membershipsApi.endpoints;
+  const save = form.submit(
+    (body, { send, edit }) =>
       plan
-        ? update({ salonId, itemId: plan.id, body })
-        : create({ salonId, body })
-    ).unwrap();
-    toast({ text: t('plans.saved') });
-    onClose();
-  });
+        ? edit(updatePlan, { salonId, itemId: plan.id, body })
+        : send(createPlan, { salonId, body }),
+    { done: () => t('plans.saved'), onDone: onClose },
+  );
 
   return (
     <FormSheet

@@ -3,16 +3,16 @@ import {
   unusedShare,
   type PaidMembership,
 } from '@barbershop/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '@/components/button';
+import { SubmitButton } from '@/components/form-sheet';
 import { MembershipCard } from '@/components/membership-card';
 import { Notice } from '@/components/notice';
 import { PriceField, priceToEdit, typedPrice } from '@/components/price-field';
 import { NoData } from '@/components/query-state';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { useToast } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useFormat } from '@/hooks/use-format';
@@ -20,16 +20,16 @@ import { membershipsApi } from '@/store/api/memberships';
 
 interface FormProps {
   membership: PaidMembership;
+  onOutdated: () => void;
   onClose: () => void;
 }
 
-function RefundForm({ membership, onClose }: FormProps) {
+function RefundForm({ membership, onOutdated, onClose }: FormProps) {
   const { t } = useTranslation('memberships');
   const salon = useSalon();
   const format = useFormat(salon);
-  const toast = useToast();
-  const [refund] = membershipsApi.useRefundMembershipMutation();
-  const share = unusedShare(membership);
+  // It changes only with a refusal, so that the amount and its hint always agree.
+  const [share, setShare] = useState(unusedShare(membership));
   const form = useApiForm(
     z.object({
       amountMinor: typedPrice(
@@ -39,32 +39,41 @@ function RefundForm({ membership, onClose }: FormProps) {
     }),
     { amountMinor: priceToEdit(share, salon.currency) },
   );
-  const submit = form.submit(async (body) => {
-    const { payment } = await refund({
-      membershipId: membership.id,
-      body,
-    }).unwrap();
-    const amount = format.price(payment?.refundedMinor ?? body.amountMinor);
-    toast({ text: t('refund.done', { amount }) });
-    onClose();
-  });
+  const { isDirty } = form.formState;
+  const submit = form.submit(
+    (body, { send }) =>
+      send(membershipsApi.endpoints.refundMembership, {
+        membershipId: membership.id,
+        body: { ...body, terms: { unusedMinor: share } },
+      }),
+    {
+      done: ({ payment }) =>
+        t('refund.done', { amount: format.price(payment?.refundedMinor ?? 0) }),
+      onDone: onClose,
+      onRefused({ code, current }) {
+        if (code !== 'terms_changed') return;
+        const unused = Number(current?.unusedMinor);
+        setShare(unused);
+        if (!isDirty)
+          form.reset({ amountMinor: priceToEdit(unused, salon.currency) });
+        onOutdated();
+      },
+    },
+  );
 
   return (
     <Sheet
       title={t('refund.title')}
       onClose={onClose}
-      dirty={form.formState.isDirty}
+      dirty={isDirty}
+      busy={form.write.busy}
       footer={
-        <>
-          <Notice message={form.formError} />
-          <Button
-            label={t('refund.confirm')}
-            tone="danger"
-            needsConnection
-            busy={form.formState.isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          submitLabel={t('refund.confirm')}
+          tone="danger"
+          onSubmit={submit}
+        />
       }
     >
       <MembershipCard membership={membership} salon={salon} />
@@ -100,7 +109,11 @@ export function RefundSheet({
   const { t } = useTranslation('memberships');
   const query = membershipsApi.useGetMembershipQuery({ membershipId });
   return query.currentData ? (
-    <RefundForm membership={query.currentData} onClose={onClose} />
+    <RefundForm
+      membership={query.currentData}
+      onOutdated={query.refetch}
+      onClose={onClose}
+    />
   ) : (
     <Sheet title={t('refund.title')} onClose={onClose}>
       <NoData query={query} />

@@ -5,7 +5,7 @@ import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
-import { useAttempt } from '@/hooks/use-attempt';
+import { useWrite } from '@/hooks/use-write';
 import { serverAddress } from '@/services/server-address';
 import { sharing } from '@/services/sharing';
 import { useTone } from '@/theme/accent';
@@ -17,12 +17,14 @@ export function InviteCard() {
   const { strong } = useTone();
   const toast = useToast();
   const copies = sharing.textAction === 'copy';
-  const [send] = useAttempt(async () => {
-    await sharing.sendText(
-      t('invite.message', { name, code: inviteCode, address: serverAddress }),
-    );
-    if (copies) toast({ text: t('invite.copied') });
-  });
+  const { run } = useWrite();
+  const send = () =>
+    run(async () => {
+      await sharing.sendText(
+        t('invite.message', { name, code: inviteCode, address: serverAddress }),
+      );
+      if (copies) toast({ text: t('invite.copied') });
+    });
   return (
     <Card tone="accent">
       <Text variant="label">{t('invite.title')}</Text>

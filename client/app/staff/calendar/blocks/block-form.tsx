@@ -11,6 +11,7 @@ import { Notice } from '@/components/notice';
 import { TextField } from '@/components/text-field';
 import { TimeField } from '@/components/time-field';
 import { Toggle } from '@/components/toggle';
+import { WriteNotice } from '@/components/write-notice';
 import { useCan } from '@/hooks/use-can';
 import { BarberChips } from '../barber-chips';
 import { DateField } from '../date-field';
@@ -121,10 +122,11 @@ export function BlockFooter({ draft }: { draft: BlockDraft }) {
   return (
     <>
       <Notice message={draft.message} />
+      <WriteNotice write={draft.write} />
       <Button
         label={t(draft.isNew ? 'block.create' : 'common:actions.save')}
         needsConnection
-        busy={draft.busy}
+        busy={draft.write.busy}
         disabled={!draft.canSave}
         onPress={draft.save}
       />

@@ -1,14 +1,11 @@
 import { can, type Block } from '@barbershop/core';
-import { nanoid } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { useToast } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
-import { asApiError } from '@/services/http';
-import { useAppDispatch } from '@/store';
+import { useWrite } from '@/hooks/use-write';
 import { calendarApi } from '@/store/api/calendar';
 import { BlockFields, BlockFooter } from './block-form';
 import { useBlockDraft } from './use-block-draft';
@@ -21,15 +18,11 @@ interface Props {
 
 export function BlockSheet({ block, onClose, onSaved }: Props) {
   const { t } = useTranslation(['calendar', 'common']);
-  const dispatch = useAppDispatch();
-  const toast = useToast();
   const salon = useSalon();
   const format = useFormat(salon);
   const draft = useBlockDraft(block, onSaved);
-  const [deleteBlock, { isLoading }] = calendarApi.useDeleteBlockMutation();
-  const { id, salonId, ...body } = block;
-  const showFailure = (failure: unknown) =>
-    toast({ text: asApiError(failure).message, isError: true });
+  const { id, salonId, version, ...body } = block;
+  const write = useWrite();
 
   if (!can(salon.myRole, 'workEveryColumn') && block.staffId === null) {
     return (
@@ -42,31 +35,31 @@ export function BlockSheet({ block, onClose, onSaved }: Props) {
     );
   }
 
+  const { createBlock, deleteBlock } = calendarApi.endpoints;
   const restore = () =>
-    void dispatch(
-      calendarApi.endpoints.createBlock.initiate({
-        salonId,
-        body,
-        idempotencyKey: nanoid(),
-      }),
-    )
-      .unwrap()
-      .catch(showFailure);
-
-  async function remove() {
-    const { error } = await deleteBlock({ salonId, itemId: id });
-    if (error) return showFailure(error);
-    onClose();
-    toast({
-      text: t('block.removed'),
-      actions: [{ label: t('common:actions.undo'), onPress: restore }],
-    });
-  }
+    void write.send(
+      createBlock,
+      { salonId, body },
+      { done: () => t('block.saved') },
+    );
+  const remove = () =>
+    write.send(
+      deleteBlock,
+      { salonId, itemId: id, version: write.versionSeen({ version }) },
+      {
+        done: () => ({
+          text: t('block.removed'),
+          actions: [{ label: t('common:actions.undo'), onPress: restore }],
+        }),
+        onDone: onClose,
+      },
+    );
 
   return (
     <Sheet
       title={t('block.title')}
       dirty={draft.isTyped}
+      busy={draft.write.busy || write.busy}
       onClose={onClose}
       footer={
         <>
@@ -78,7 +71,7 @@ export function BlockSheet({ block, onClose, onSaved }: Props) {
             tone="danger"
             compact
             needsConnection
-            busy={isLoading}
+            busy={write.busy}
             onPress={remove}
           />
         </>

@@ -16,13 +16,13 @@ import {
 } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
-import { useIdempotencyKey } from '@/hooks/use-idempotency-key';
+import { useFormat } from '@/hooks/use-format';
+import { useWrite, type Steps } from '@/hooks/use-write';
 import { useLocale } from '@/i18n';
-import { asApiError } from '@/services/http';
 import { useAppDispatch } from '@/store';
 import { calendarApi } from '@/store/api/calendar';
+import { useTeam } from '../data/use-team';
 
 const NEW_BLOCK_MIN = 30;
 
@@ -45,10 +45,8 @@ export function useBlockDraft(
 ) {
   const { t } = useTranslation('calendar');
   const dispatch = useAppDispatch();
-  const toast = useToast();
   const locale = useLocale();
-  const keyFor = useIdempotencyKey();
-  const { id: salonId, timeZone } = useSalon();
+  const { id: salonId, timeZone, currency } = useSalon();
   const { createBlock, updateBlock, listStranded } = calendarApi.endpoints;
   const existing = 'id' in source ? source : undefined;
   const range =
@@ -61,8 +59,18 @@ export function useBlockDraft(
     ...wallTimesOf(range, timeZone),
   });
   const [isTyped, setTyped] = useState(false);
-  const [busy, setBusy] = useState(false);
-  const [refusal, setRefusal] = useState<string>();
+  const format = useFormat({ timeZone, currency });
+  const { nameOf } = useTeam();
+  const write = useWrite({
+    inline: true,
+    record: existing,
+    together: ['startAt', 'endAt'],
+    describe: {
+      startAt: format.moment,
+      endAt: format.moment,
+      staffId: (id) => (id ? nameOf(id) : t('block.wholeSalon')),
+    },
+  });
 
   const times = {
     startAt: toIso(
@@ -82,40 +90,32 @@ export function useBlockDraft(
   };
   const problem = checkBlockLength(times);
 
-  async function save() {
-    setBusy(true);
+  /** Tells whether the block strands any booking. */
+  async function store({ send, edit }: Steps) {
     const body = { staffId: values.staffId, note: values.note, ...times };
-    const { error } = await (existing
-      ? dispatch(updateBlock.initiate({ salonId, itemId: existing.id, body }))
-      : dispatch(
-          createBlock.initiate({ salonId, body, idempotencyKey: keyFor(body) }),
-        ));
-    if (error) {
-      const { fields = {}, message } = asApiError(error);
-      setRefusal(Object.values(fields)[0] ?? message);
-      return setBusy(false);
-    }
+    await (existing
+      ? edit(updateBlock, { salonId, itemId: existing.id, body })
+      : send(createBlock, { salonId, body }));
     const { data } = await dispatch(
       listStranded.initiate(
         { salonId },
         { forceRefetch: true, subscribe: false },
       ),
     );
-    const strandsBookings = Boolean(
+    return Boolean(
       data?.items.some((booking) => overlaps(rangeOf(booking), rangeOf(times))),
     );
-    if (!strandsBookings) toast({ text: t('block.saved') });
-    onSaved(strandsBookings);
   }
 
   return {
     values,
     isTyped,
-    busy,
-    save,
+    write,
+    save: () =>
+      write.run(store, { done: () => t('block.saved'), onDone: onSaved }),
     isNew: !existing,
     canSave: problem === null,
-    message: problem ? fieldMessage(problem, locale) : refusal,
+    message: problem ? fieldMessage(problem, locale) : undefined,
     change: (patch: Partial<typeof values>) =>
       setValues({ ...values, ...patch }),
     typeNote(note: string) {

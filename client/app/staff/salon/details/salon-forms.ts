@@ -1,7 +1,9 @@
 /** A salon's settings as three forms: steps during set-up, and sheets afterwards. */
-import { salonInput, type SalonInput } from '@barbershop/core';
+import { salonInput, type SalonInput, type Salon } from '@barbershop/core';
 import { typedNumber } from '@/components/number-field';
 import { useApiForm } from '@/hooks/use-api-form';
+import { currentLocale } from '@/i18n';
+import { describeWeek } from '../hours/week';
 
 const settings = salonInput.required();
 const { cancelCutoffHours, reminderHoursBefore } = salonInput.shape;
@@ -15,16 +17,31 @@ const rulesForm = settings.pick({ currency: true, country: true }).extend({
 
 export type SalonSettings = Required<SalonInput>;
 
-export const useDetailsForm = ({ name, city, timeZone }: SalonSettings) =>
-  useApiForm(detailsForm, { name, city, timeZone });
+export const useDetailsForm = (
+  { name, city, timeZone }: SalonSettings,
+  record?: Salon,
+) => useApiForm(detailsForm, { name, city, timeZone }, { record });
 
-export const useHoursForm = ({ openingHours }: SalonSettings) =>
-  useApiForm(hoursForm, { openingHours });
+export const useHoursForm = ({ openingHours }: SalonSettings, record?: Salon) =>
+  useApiForm(
+    hoursForm,
+    { openingHours },
+    {
+      record,
+      describe: {
+        openingHours: (hours) => describeWeek(hours, currentLocale()),
+      },
+    },
+  );
 
-export const useRulesForm = (salon: SalonSettings) =>
-  useApiForm(rulesForm, {
-    currency: salon.currency,
-    country: salon.country,
-    cancelCutoffHours: String(salon.cancelCutoffHours),
-    reminderHoursBefore: String(salon.reminderHoursBefore),
-  });
+export const useRulesForm = (salon: SalonSettings, record?: Salon) =>
+  useApiForm(
+    rulesForm,
+    {
+      currency: salon.currency,
+      country: salon.country,
+      cancelCutoffHours: String(salon.cancelCutoffHours),
+      reminderHoursBefore: String(salon.reminderHoursBefore),
+    },
+    { record },
+  );

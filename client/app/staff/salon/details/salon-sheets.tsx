@@ -2,8 +2,8 @@ import type { SalonInput } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/form-sheet';
 import { Text } from '@/components/text';
-import { useToast } from '@/components/toast';
 import { useSalon } from '@/hooks/use-account';
+import type { Steps } from '@/hooks/use-write';
 import { salonsApi } from '@/store/api/salons';
 import { DetailsFields, OpeningHoursFields, RulesFields } from './salon-fields';
 import { useDetailsForm, useHoursForm, useRulesForm } from './salon-forms';
@@ -14,20 +14,17 @@ interface Props {
 
 function useSaveSalon(onSaved: () => void) {
   const { t } = useTranslation();
-  const toast = useToast();
   const salonId = useSalon().id;
-  const [update] = salonsApi.useUpdateSalonMutation();
-  return async (body: Partial<SalonInput>) => {
-    await update({ salonId, body }).unwrap();
-    onSaved();
-    toast({ text: t('saved') });
-  };
+  const save = (body: Partial<SalonInput>, { edit }: Steps) =>
+    edit(salonsApi.endpoints.updateSalon, { salonId, body });
+  return [save, { done: () => t('saved'), onDone: onSaved }] as const;
 }
 
 export function DetailsSheet({ onClose }: Props) {
   const { t } = useTranslation('salon');
-  const form = useDetailsForm(useSalon());
-  const onSubmit = form.submit(useSaveSalon(onClose));
+  const salon = useSalon();
+  const form = useDetailsForm(salon, salon);
+  const onSubmit = form.submit(...useSaveSalon(onClose));
   return (
     <FormSheet title={t('details.title')} {...{ form, onSubmit, onClose }}>
       <DetailsFields form={form} />
@@ -37,8 +34,9 @@ export function DetailsSheet({ onClose }: Props) {
 
 export function OpeningHoursSheet({ onClose }: Props) {
   const { t } = useTranslation('salon');
-  const form = useHoursForm(useSalon());
-  const onSubmit = form.submit(useSaveSalon(onClose));
+  const salon = useSalon();
+  const form = useHoursForm(salon, salon);
+  const onSubmit = form.submit(...useSaveSalon(onClose));
   return (
     <FormSheet title={t('hours.title')} {...{ form, onSubmit, onClose }}>
       <Text>{t('hours.barbersHint')}</Text>
@@ -49,8 +47,9 @@ export function OpeningHoursSheet({ onClose }: Props) {
 
 export function RulesSheet({ onClose }: Props) {
   const { t } = useTranslation('salon');
-  const form = useRulesForm(useSalon());
-  const onSubmit = form.submit(useSaveSalon(onClose));
+  const salon = useSalon();
+  const form = useRulesForm(salon, salon);
+  const onSubmit = form.submit(...useSaveSalon(onClose));
   return (
     <FormSheet title={t('rules.title')} {...{ form, onSubmit, onClose }}>
       <RulesFields form={form} />

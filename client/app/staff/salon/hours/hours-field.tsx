@@ -8,6 +8,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
+import { FieldError } from '@/components/field-frame';
 import { Stack } from '@/components/layout';
 import { RoundButton } from '@/components/round-button';
 import { Toggle } from '@/components/toggle';
@@ -111,11 +112,15 @@ export function HoursField<Values extends FieldValues, Output>({
   name,
   offLabel,
 }: Props<Values, Output>) {
-  const { value, onChange } = useController({ control, name }).field;
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const issues = field.weeklyHours.safeParse(value).error?.issues ?? [];
   const errors = fieldMessages(issues, useLocale());
   return (
     <View>
+      <FieldError message={fieldState.error?.message} />
       {WEEKDAYS.map((weekday) => (
         <Day
           key={weekday}

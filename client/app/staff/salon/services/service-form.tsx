@@ -5,23 +5,30 @@ import { PriceField, priceToEdit, typedPrice } from '@/components/price-field';
 import { FormField } from '@/components/text-field';
 import { useSalon } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
+import { useFormat } from '@/hooks/use-format';
 
 const USUAL_DURATION_MIN = 30;
 
 /** Without `staffIds`, the whole team performs a new service. */
 export function useServiceForm(service?: Service, staffIds?: string[]) {
-  const { currency } = useSalon();
+  const salon = useSalon();
+  const { currency } = salon;
+  const format = useFormat(salon);
   const schema = serviceInput.extend({
     durationMin: typedNumber(serviceInput.shape.durationMin),
     priceMinor: typedPrice(currency),
   });
-  return useApiForm(schema, {
-    name: service?.name ?? '',
-    durationMin: String(service?.durationMin ?? USUAL_DURATION_MIN),
-    priceMinor: service ? priceToEdit(service.priceMinor, currency) : '',
-    active: service?.active ?? true,
-    staffIds,
-  });
+  return useApiForm(
+    schema,
+    {
+      name: service?.name ?? '',
+      durationMin: String(service?.durationMin ?? USUAL_DURATION_MIN),
+      priceMinor: service ? priceToEdit(service.priceMinor, currency) : '',
+      active: service?.active ?? true,
+      staffIds,
+    },
+    { record: service, describe: { priceMinor: format.price } },
+  );
 }
 
 interface Props {

@@ -1,10 +1,10 @@
-import type { Service } from '@barbershop/core';
+import type { Service, StaffMember } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
 import { ChoicesField } from '@/components/choices-field';
 import { FormSheet } from '@/components/form-sheet';
-import { useToast } from '@/components/toast';
 import { ToggleField } from '@/components/toggle-field';
 import { useSalon } from '@/hooks/use-account';
+import { useAppDispatch } from '@/store';
 import { salonsApi } from '@/store/api/salons';
 import { takesClients, type Catalogue } from '../use-catalogue';
 import { ServiceFields, useServiceForm } from './service-form';
@@ -22,13 +22,13 @@ export function ServiceSheet({
   onClose,
 }: Props) {
   const { t } = useTranslation(['salon', 'common']);
-  const toast = useToast();
+  const dispatch = useAppDispatch();
   const salonId = useSalon().id;
-  const [create] = salonsApi.useCreateServiceMutation();
-  const [update] = salonsApi.useUpdateServiceMutation();
   const team = staff.filter(({ active }) => active);
+  const performs = ({ serviceIds }: StaffMember) =>
+    serviceIds.some((id) => id === service?.id);
   const performers = service
-    ? staff.filter(({ serviceIds }) => serviceIds.includes(service.id))
+    ? staff.filter(performs)
     : team.filter(
         (member) => team.length === 1 || takesClients(member, services),
       );
@@ -37,15 +37,35 @@ export function ServiceSheet({
     performers.map(({ id }) => id),
   );
 
-  const onSubmit = form.submit(async (body) => {
-    await (
-      service
-        ? update({ salonId, itemId: service.id, body })
-        : create({ salonId, body })
+  const { listStaff, createService, updateService } = salonsApi.endpoints;
+
+  /** They are kept in the team's records, which the service's version does not cover. */
+  async function performersWith(chosen: string[] = []) {
+    const isToggled = (id: string) =>
+      chosen.includes(id) !==
+      form.formState.defaultValues?.staffIds?.includes(id);
+    if (!staff.some(({ id }) => isToggled(id))) return undefined;
+    const { items } = await dispatch(
+      listStaff.initiate({ salonId }, { forceRefetch: true, subscribe: false }),
     ).unwrap();
-    onClose();
-    toast({ text: t('common:saved') });
-  });
+    return items
+      .filter((member) =>
+        isToggled(member.id) ? chosen.includes(member.id) : performs(member),
+      )
+      .map(({ id }) => id);
+  }
+
+  const onSubmit = form.submit(
+    async (body, { send, edit }) =>
+      service
+        ? edit(updateService, {
+            salonId,
+            itemId: service.id,
+            body: { ...body, staffIds: await performersWith(body.staffIds) },
+          })
+        : send(createService, { salonId, body }),
+    { done: () => t('common:saved'), onDone: onClose },
+  );
 
   return (
     <FormSheet

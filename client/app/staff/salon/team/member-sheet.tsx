@@ -2,19 +2,20 @@ import { staffInput, type Service, type StaffMember } from '@barbershop/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ChoicesField } from '@/components/choices-field';
+import { ChoicesField, namesAmong } from '@/components/choices-field';
 import { FormSheet } from '@/components/form-sheet';
 import { inputKinds } from '@/components/input-kinds';
 import { Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { FormField } from '@/components/text-field';
-import { useToast } from '@/components/toast';
 import { ToggleField } from '@/components/toggle-field';
 import { useSalon } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
+import { currentLocale } from '@/i18n';
 import { shownName } from '@/i18n/shown-name';
 import { salonsApi } from '@/store/api/salons';
 import { HoursField } from '../hours/hours-field';
+import { describeWeek } from '../hours/week';
 import { takesClients } from '../use-catalogue';
 
 const memberForm = staffInput
@@ -27,14 +28,24 @@ function useMemberForm(member: StaffMember | undefined, services: Service[]) {
   const { openingHours } = useSalon();
   const hasColumn = !member || takesClients(member, services);
   const offered = services.filter(({ active }) => active).map(({ id }) => id);
-  return useApiForm(memberForm, {
-    name: member?.name ?? '',
-    email: member?.email ?? '',
-    serviceIds: member && hasColumn ? member.serviceIds : offered,
-    workingHours: member?.workingHours ?? openingHours,
-    active: member?.active ?? true,
-    hasColumn,
-  });
+  return useApiForm(
+    memberForm,
+    {
+      name: member?.name ?? '',
+      email: member?.email ?? '',
+      serviceIds: member && hasColumn ? member.serviceIds : offered,
+      workingHours: member?.workingHours ?? openingHours,
+      active: member?.active ?? true,
+      hasColumn,
+    },
+    {
+      record: member,
+      describe: {
+        serviceIds: namesAmong(services),
+        workingHours: (hours) => describeWeek(hours, currentLocale()),
+      },
+    },
+  );
 }
 
 interface Props {
@@ -46,26 +57,25 @@ interface Props {
 
 export function MemberSheet({ member, services, onClose }: Props) {
   const { t } = useTranslation(['salon', 'common']);
-  const toast = useToast();
   const salonId = useSalon().id;
-  const [create] = salonsApi.useCreateStaffMutation();
-  const [update] = salonsApi.useUpdateStaffMutation();
   const form = useMemberForm(member, services);
   const hasColumn = useWatch({ control: form.control, name: 'hasColumn' });
   const hasAccount = Boolean(member?.userId);
 
-  const onSubmit = form.submit(async (body) => {
-    const { email, active } = await (
+  const { createStaff, updateStaff } = salonsApi.endpoints;
+  const onSubmit = form.submit(
+    (body, { send, edit }) =>
       member
-        ? update({ salonId, itemId: member.id, body })
-        : create({ salonId, body })
-    ).unwrap();
-    onClose();
-    const isInvited = active && email && email !== member?.email;
-    toast({
-      text: isInvited ? t('team.invited', { email }) : t('common:saved'),
-    });
-  });
+        ? edit(updateStaff, { salonId, itemId: member.id, body })
+        : send(createStaff, { salonId, body }),
+    {
+      done: ({ email, active }) =>
+        active && email && email !== member?.email
+          ? t('team.invited', { email })
+          : t('common:saved'),
+      onDone: onClose,
+    },
+  );
 
   return (
     <FormSheet
