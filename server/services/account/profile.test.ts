@@ -15,6 +15,7 @@ it('changes only what is sent', async () => {
   );
   expect((await api.patch('/me', {})).body).toEqual({
     ...user,
+    version: 3,
     locale: 'pl',
     phone: '+48500000001',
     notifications: { ...user.notifications, reminders: false },

@@ -21,7 +21,7 @@ test('a block cannot be booked until it is moved or removed', async () => {
   const { status, body: block } = await api.post(blocks, lunch);
   expect([status, block]).toEqual([
     201,
-    { ...lunch, id: block.id, salonId: desk.salon.id },
+    { ...lunch, id: block.id, salonId: desk.salon.id, version: 1 },
   ]);
   const refusal = await desk.post(desk.client, at('12:30'));
   expect(refusal.status).toBe(409);
@@ -32,6 +32,7 @@ test('a block cannot be booked until it is moved or removed', async () => {
   expect(await desk.change(`/blocks/${block.id}`, changes)).toEqual({
     ...block,
     ...changes,
+    version: 2,
   });
   expect(await desk.starts()).toContain(at('12:15'));
   expect(await outcome(api.delete(`${blocks}/${block.id}`))).toBe('204');

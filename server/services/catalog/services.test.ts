@@ -44,6 +44,7 @@ it('goes to all active staff unless some are named', async () => {
 it('changes who performs it only when they are sent', async () => {
   expect(await change(shop.cut, { priceMinor: 7000, active: false })).toEqual({
     ...shop.cut,
+    version: 2,
     priceMinor: 7000,
     active: false,
   });

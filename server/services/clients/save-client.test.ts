@@ -77,6 +77,7 @@ it('changes only what is sent, and clears what is sent empty', async () => {
   expect(await change({})).toEqual(client);
   expect(await change({ name: 'Żaneta', phone: '' })).toEqual({
     ...client,
+    version: 2,
     name: 'Żaneta',
     phone: null,
   });

@@ -38,6 +38,7 @@ describe('plans', () => {
         priceMinor: 25000,
         active: true,
         soldCount: 0,
+        version: 1,
       },
     ]);
     expect(await startPurchase(shop)).toMatchObject(
@@ -59,6 +60,7 @@ describe('plans', () => {
       const { status, body } = await shop.owner.api.post(path, {
         ...shop.plan,
         ...terms,
+        version: 2,
       });
       expect(status).toBe(400);
       expect(Object.keys(body.error.fields)).toEqual(Object.keys(terms));

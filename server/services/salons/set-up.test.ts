@@ -102,7 +102,7 @@ describe('changing a salon', () => {
       payoutStatus: 'active',
       inviteCode: 'AAAAAA',
     });
-    expect(body).toEqual({ ...shop.salon, city: 'Kraków' });
+    expect(body).toEqual({ ...shop.salon, city: 'Kraków', version: 2 });
     expect((await change({})).body).toEqual(body);
     expect(
       (await shop.owner.api.get('/salons?q=krakow sharp')).body.items,
