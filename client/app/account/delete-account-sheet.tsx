@@ -5,23 +5,27 @@ import { Consequences } from '@/components/consequences';
 import { FinalButton } from '@/components/final-button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { useToast } from '@/components/toast';
 import { useUser } from '@/hooks/use-account';
-import { useAttempt } from '@/hooks/use-attempt';
 import { useMySalons } from '@/hooks/use-salon-of';
+import { useWrite } from '@/hooks/use-write';
 import { useAppDispatch } from '@/store';
-import { deleteAccount } from '@/store/session-actions';
+import { accountsApi } from '@/store/api/accounts';
+import { sessionClosed } from '@/store/session';
 import { CloseSalons } from './close-salons';
 
 function Confirmation({ ownsSalon }: { ownsSalon: boolean }) {
   const { t } = useTranslation('account');
-  const toast = useToast();
   const dispatch = useAppDispatch();
   const { role } = useUser();
-  const [confirm, deleting] = useAttempt(async () => {
-    await dispatch(deleteAccount());
-    toast({ text: t('delete.done') });
-  });
+  const write = useWrite();
+  const confirm = () =>
+    write.run(
+      async ({ send }) => {
+        await send(accountsApi.endpoints.deleteMe, {});
+        dispatch(sessionClosed({ expired: false }));
+      },
+      { done: () => t('delete.done') },
+    );
   const hasRecords = role !== 'owner' || ownsSalon;
   return (
     <>
@@ -43,7 +47,7 @@ function Confirmation({ ownsSalon }: { ownsSalon: boolean }) {
       <FinalButton
         label={t('delete.submit')}
         agreement={ownsSalon ? t('delete.understood') : undefined}
-        busy={deleting}
+        busy={write.busy}
         needsConnection
         onPress={confirm}
       />

@@ -37,7 +37,6 @@ export function SettingsScreen({ pushed }: { pushed?: boolean }) {
   const navigation =
     useNavigation<NativeStackNavigationProp<{ Notifications: undefined }>>();
   const { displayName, email, phone } = useUser();
-  const [fetchData] = accountsApi.useExportMeMutation();
   const [sheet, setSheet] = useState<'profile' | 'delete'>();
   const closeSheet = () => setSheet(undefined);
 
@@ -66,7 +65,7 @@ export function SettingsScreen({ pushed }: { pushed?: boolean }) {
         <ExportButton
           label={t('export')}
           fileName="my-data.json"
-          load={() => fetchData().unwrap()}
+          load={({ send }) => send(accountsApi.endpoints.exportMe, {})}
         />
         <Button
           label={t('signOut')}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '@/components/form-sheet';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useAppDispatch } from '@/store';
-import { openNewSalon } from '@/store/api/salons';
+import { addToMySalons, salonsApi } from '@/store/api/salons';
 import {
   DetailsFields,
   OpeningHoursFields,
@@ -80,13 +80,17 @@ export function NewSalonSteps() {
       </SetupStep>
     );
   }
-  const onSubmit = rules.submit((values) =>
-    dispatch(openNewSalon({ ...draft, ...values })),
-  );
+  const onSubmit = rules.submit(async (values, { send }) => {
+    const body = { ...draft, ...values };
+    const salon = await send(salonsApi.endpoints.createSalon, { body });
+    // At once, so that a slow reload leaves no time to create it twice.
+    dispatch(addToMySalons(salon));
+  });
   return (
     <SetupStep
       step={step}
       onBack={goBack}
+      busy={rules.write.busy}
       footer={
         <SubmitButton
           form={rules}
