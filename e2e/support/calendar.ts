@@ -44,6 +44,15 @@ export const column = (page, barber, date = TODAY) =>
   page.getByTestId(`column ${date} ${barber}`);
 export const title = (page) => page.getByRole('heading', { level: 1 });
 
+/** On a phone, the views are behind one button. */
+export async function showView(page, name) {
+  const tab = page.getByRole('tab', { name, exact: true });
+  const menu = page.getByRole('button', { name: /^(View|Widok): / });
+  await tab.or(menu).first().waitFor();
+  if (!(await tab.isVisible())) await menu.click();
+  await tab.click();
+}
+
 export async function addBarbers(shop, names) {
   for (const name of names) {
     const body = { name, serviceIds: [shop.cut.id], workingHours: everyDay() };
@@ -51,20 +60,29 @@ export async function addBarbers(shop, names) {
   }
 }
 
-const HOUR_HEIGHT = 100;
-
-/** The middle of a quarter hour's row, found from the hour labels and the column on screen. */
-export async function slotPoint(page, barber, clock, date = TODAY) {
+/** Where a time is on the screen, and an hour's height, found from the hour labels. */
+export async function timeLine(page, clock) {
   const [hour, minute] = clock.split(':').map(Number);
+  const labels = gridScroller(page)
+    .locator('[inert]')
+    .getByText(/^\d+:00$/);
+  await labels.nth(1).waitFor();
+  const [first, second] = await labels.evaluateAll((all) =>
+    all.map((label) => {
+      const { y, height } = label.getBoundingClientRect();
+      return { hour: parseInt(label.textContent), y: y + height / 2 };
+    }),
+  );
+  const hourHeight = second.y - first.y;
+  const y = first.y + (hour + minute / 60 - first.hour) * hourHeight;
+  return { y, hourHeight };
+}
+
+/** The middle of the quarter hour from `clock`, in a barber's column. */
+export async function slotPoint(page, barber, clock, date = TODAY) {
   const box = await column(page, barber, date).boundingBox();
-  const label = await gridScroller(page)
-    .getByText(`${hour}:00`, { exact: true })
-    .first()
-    .boundingBox();
-  return {
-    x: box.x + box.width / 2,
-    y: label.y + label.height / 2 + ((minute + 7.5) / 60) * HOUR_HEIGHT,
-  };
+  const { y, hourHeight } = await timeLine(page, clock);
+  return { x: box.x + box.width / 2, y: y + hourHeight / 8 };
 }
 
 async function pointerOf(page) {

@@ -8,12 +8,16 @@ import {
 } from '../services/blocks/save-block';
 import { waitForRevision } from '../services/calendar/changes';
 import { readCalendar } from '../services/calendar/read-calendar';
+import { searchBookings } from '../services/calendar/search-bookings';
 import { listOpenDays, listSlots } from '../services/calendar/slots';
 import { readWorkload } from '../services/calendar/workload';
 
 export const calendarRoutes = [
   route(endpoints.getCalendar, ({ context, actor, query }) =>
     readCalendar(context, actor, query),
+  ),
+  route(endpoints.searchBookings, ({ context, actor, query }) =>
+    searchBookings(context, actor, query.q),
   ),
   route(endpoints.getWorkload, ({ context, actor }) =>
     readWorkload(context, actor),

@@ -144,6 +144,7 @@ export const ACCESS = {
   getCalendar: allow(STAFF, () => ({
     query: { from: '2027-02-01', to: '2027-02-14' },
   })),
+  searchBookings: allow(STAFF, () => ({ query: { q: 'a' } })),
   getWorkload: allow(STAFF),
   waitForChanges: allow(STAFF, () => ({ query: { since: 0 } })),
   listSlots: [

@@ -5,6 +5,7 @@ export { clients } from './clients';
 export { common } from './common';
 export { crash } from './crash';
 export { customer } from './customer';
+export { glance } from './glance';
 export { memberships } from './memberships';
 export { notifications } from './notifications';
 export { salon } from './salon';

@@ -5,6 +5,7 @@ import { clientEndpoints } from './clients';
 import { membershipEndpoints } from './memberships';
 import { notificationEndpoints } from './notifications';
 import { salonEndpoints } from './salons';
+import { searchEndpoints } from './search';
 
 export * from './accounts';
 export * from './appointments';
@@ -18,6 +19,7 @@ export const endpoints = {
   ...salonEndpoints,
   ...clientEndpoints,
   ...calendarEndpoints,
+  ...searchEndpoints,
   ...appointmentEndpoints,
   ...membershipEndpoints,
   ...notificationEndpoints,

@@ -1,5 +1,5 @@
 import { LIMITS, type ClientProfile, type Page } from '@barbershop/core';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, like, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { maxBy, partition } from 'es-toolkit/array';
 import type { Db } from '../../context';
 import { clientProfiles } from '../../models';
@@ -42,6 +42,20 @@ function termsOf(words: string[]) {
     lead,
     mailLead: isMailLike(lead) ? lead : undefined,
   };
+}
+
+/** The same search as a condition, for a query that joins the clients. */
+export function matchesSearch(ofSalonId: string, text: string) {
+  const { plain, mailLike, lead, otherLead } = termsOf(wordsOf(text));
+  const holds = (column: Column, word: string) => like(column, holding(word));
+  return and(
+    eq(salonId, ofSalonId),
+    ...plain.map((word) => holds(searchText, word)),
+    ...mailLike.map((word) => or(holds(searchText, word), holds(email, word))),
+    otherLead
+      ? or(holds(searchText, lead), holds(searchText, otherLead))
+      : undefined,
+  );
 }
 
 const clientsQuery = (name: string, where: SQL | undefined, order: SQL) =>
