@@ -29,6 +29,7 @@ export * from './rules/membership';
 export * from './rules/permissions';
 export * from './rules/proposals';
 export * from './rules/schedule';
+export * from './rules/service-looks';
 export * from './rules/slot-check';
 export * from './rules/slot-search';
 export * from './rules/undo';

@@ -4,6 +4,7 @@ import { isCurrency } from '../input/currencies';
 import { withoutInvisible } from '../input/invisible';
 import { LOCALES, problem, type FieldProblem } from '../messages';
 import { LIMITS } from '../rules/limits';
+import { SHORT_LABEL_LENGTH } from '../rules/service-looks';
 import { SLOT_STEP } from '../rules/slot-check';
 import { toIso } from '../time/dates';
 import { isTimeZone } from '../time/zone';
@@ -59,6 +60,7 @@ export const name = withLength(line(), LIMITS.nameLength, 'name_length');
 export const reason = withLength(text(), LIMITS.reasonLength, 'reason_length');
 export const notes = text().max(LIMITS.notesLength);
 export const blockNote = clearable(text().max(LIMITS.reasonLength));
+export const shortLabel = clearable(line().max(SHORT_LABEL_LENGTH));
 export const searchText = line().max(EMAIL_LENGTH);
 export const opaqueText = (max: number) => text().min(1).max(max);
 

@@ -1,6 +1,7 @@
 /** The stored records, as the API answers with them. */
 import { z } from 'zod';
 import { LOCALES } from '../messages';
+import { SERVICE_COLORS } from '../rules/service-looks';
 
 const id = z.string();
 /** ISO 8601 in UTC. */
@@ -81,6 +82,9 @@ export const service = z.object({
   durationMin: z.int(),
   priceMinor: z.int(),
   active: z.boolean(),
+  /** Null, like `shortLabel`, until the owner chooses one. `withLooks` gives the defaults. */
+  color: z.enum(SERVICE_COLORS).nullable(),
+  shortLabel: z.string().nullable(),
   version: z.int(),
 });
 

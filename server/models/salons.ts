@@ -1,5 +1,6 @@
 import {
   PAYOUT_STATUSES,
+  SERVICE_COLORS,
   STAFF_ROLES,
   type HoursRange,
 } from '@barbershop/core';
@@ -98,6 +99,8 @@ export const services = pgTable(
     durationMin: integer().notNull(),
     priceMinor: integer().notNull(),
     active: boolean().notNull().default(true),
+    color: text({ enum: SERVICE_COLORS }),
+    shortLabel: text(),
     position: insertionOrder(),
     version: recordVersion(),
   },

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../../messages';
 import { LIMITS } from '../../rules/limits';
+import { SERVICE_COLORS } from '../../rules/service-looks';
 import { listOf, type Endpoints } from '../endpoint';
 import * as field from '../fields';
 import { clientProfile, service, staffMember } from '../records';
@@ -35,6 +36,8 @@ export const serviceInput = z.object({
   priceMinor: field.priceMinor,
   active: z.boolean().optional(),
   staffIds: field.ids(LIMITS.staffPerSalon).optional(),
+  color: z.enum(SERVICE_COLORS).nullable().optional(),
+  shortLabel: field.shortLabel.optional(),
 });
 
 export const staffInput = z.object({

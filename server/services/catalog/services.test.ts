@@ -85,3 +85,14 @@ it("is refused past the salon's limit", async () => {
   expect((await add()).status).toBe(201);
   expect((await add()).body.error.code).toBe('limit_reached');
 });
+
+it('keeps a chosen colour and label, and clears the label when it is empty', async () => {
+  const made = await succeeds(add({ color: 'pink', shortLabel: ' Towel ' }));
+  expect(made).toMatchObject({ color: 'pink', shortLabel: 'Towel' });
+  expect(await change(made, { shortLabel: '' })).toMatchObject({
+    color: 'pink',
+    shortLabel: null,
+  });
+  const { body } = await add({ color: '#f00', shortLabel: 'Far too long' });
+  expect(Object.keys(body.error.fields)).toEqual(['color', 'shortLabel']);
+});

@@ -1,12 +1,12 @@
 import { LIMITS, type ClientProfile, type Page } from '@barbershop/core';
-import { and, eq, like, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import { maxBy, partition } from 'es-toolkit/array';
 import type { Db } from '../../context';
 import { clientProfiles } from '../../models';
 import { toClientProfile } from '../../models/queries/clients';
 import { prepared } from '../../models/queries/prepared';
 import { decodeCursor, pageOf } from '../paging';
-import { holding, isIndexed, sortKey, wordsOf } from '../search';
+import { containsText, holding, isIndexed, sortKey, wordsOf } from '../search';
 
 const { id, salonId, searchName, searchText, email, erasedAt } = clientProfiles;
 const { placeholder } = sql;
@@ -47,13 +47,14 @@ function termsOf(words: string[]) {
 /** The same search as a condition, for a query that joins the clients. */
 export function matchesSearch(ofSalonId: string, text: string) {
   const { plain, mailLike, lead, otherLead } = termsOf(wordsOf(text));
-  const holds = (column: Column, word: string) => like(column, holding(word));
   return and(
     eq(salonId, ofSalonId),
-    ...plain.map((word) => holds(searchText, word)),
-    ...mailLike.map((word) => or(holds(searchText, word), holds(email, word))),
+    ...plain.map((word) => containsText(searchText, word)),
+    ...mailLike.map((word) =>
+      or(containsText(searchText, word), containsText(email, word)),
+    ),
     otherLead
-      ? or(holds(searchText, lead), holds(searchText, otherLead))
+      ? or(containsText(searchText, lead), containsText(searchText, otherLead))
       : undefined,
   );
 }
