@@ -14,6 +14,7 @@ import {
   requestBooking,
 } from './support/customer';
 import { button, radio, sheet, shown } from './support/locators';
+import { loseAnswer, stayBehind } from './support/mishaps';
 import { expect, expectAccessible, test } from './support/test';
 
 let client;
@@ -160,23 +161,38 @@ test('keeps the service, barber and payment when the time is taken', async ({
   ]);
 });
 
-test('books once when the answer is lost and the client tries again', async ({
+test('keeps showing the last visit that it sent while the answer is lost', async ({
   page,
   openAs,
 }) => {
   const { id: membershipId } = await grant({ visits: 1 });
   await openAs(client);
   await goToReview(page, { barber: 'Any barber' });
-  await page.route(
-    '**/api/appointments',
-    (route) => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+  const { release } = await loseAnswer(page);
   const reloaded = page.waitForResponse('**/api/me/memberships');
   await button(page, 'Request booking').click();
   await reloaded;
-  await requestBooking(page);
+  await expect(radio(page, /^Five visits/)).toBeChecked();
+  release();
+  await expect(page.getByText('Booking requested')).toBeVisible();
   expect(await appointmentsOf(client)).toMatchObject([{ membershipId }]);
+});
+
+test('asks how to pay when the last visit was taken on another device', async ({
+  shop,
+  page,
+  openAs,
+}) => {
+  const { id: membershipId } = await grant({ visits: 1 });
+  await stayBehind(page);
+  await openAs(client);
+  await goToReview(page, { time: '11:00' });
+  await book(client, shop, TUESDAY_AT_TEN, { membershipId });
+  await button(page, 'Request booking').click();
+  await expect(shown(page, 'no longer covers this visit')).toBeVisible();
+  await expect(button(page, 'Request booking')).toBeDisabled();
+  await radio(page, /^Pay in salon/).click();
+  await requestBooking(page);
 });
 
 test('asks again when the salon has moved the booking meanwhile', async ({
@@ -195,9 +211,7 @@ test('asks again when the salon has moved the booking meanwhile', async ({
     startAt: '2027-02-09T11:00:00.000Z',
   });
   await button(page, 'Yes, cancel').click();
-  await expect(page.getByRole('alert')).toContainText(
-    'just changed this',
-  );
+  await expect(page.getByRole('alert')).toContainText('just changed this');
   await expect(sheet(page)).toContainText('12:00–12:30');
   await button(page, 'Yes, cancel').click();
   await expect(shown(page, 'No upcoming appointments')).toBeVisible();

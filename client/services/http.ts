@@ -42,10 +42,6 @@ export function asApiError(failure: unknown): ApiError {
 export const reasonOf = ({ fields = {}, message }: ApiError) =>
   Object.values(fields)[0] ?? message;
 
-/** What to show for a query's or a mutation's `error`, if it has one. */
-export const errorText = (failure: unknown) =>
-  failure ? asApiError(failure).message : undefined;
-
 export interface ApiCall {
   endpoint: Endpoint;
   /** The path's ids, with `query`, `body`, `version`, `idempotencyKey` and `isRepeat` beside them. */
