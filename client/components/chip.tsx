@@ -19,6 +19,10 @@ interface Props extends Pick<
   multiple?: boolean;
   /** It can be chosen, but is a poor choice. */
   faded?: boolean;
+  /** On a tinted panel, where its own grey would not show. */
+  onPanel?: boolean;
+  /** Shares a line evenly with its siblings. */
+  fills?: boolean;
 }
 
 export function Chip({
@@ -27,6 +31,8 @@ export function Chip({
   selected,
   multiple,
   faded,
+  onPanel,
+  fills,
   ...props
 }: Props) {
   const { strong } = useTone();
@@ -39,12 +45,13 @@ export function Chip({
       {...props}
       role={selected === undefined ? 'button' : choiceRole}
       aria-checked={selected}
-      style={styles.hitArea}
+      style={[styles.hitArea, fills && styles.filling]}
     >
       <View
         style={[
           styles.chip,
-          faded && styles.faded,
+          (faded || onPanel) && styles.outlined,
+          fills && styles.centered,
           selected && { backgroundColor: strong },
         ]}
       >
@@ -59,14 +66,17 @@ export function Chip({
 
 export function ChipGroup({
   label,
+  hideLabel,
   children,
 }: {
   label: string;
+  /** For chips whose purpose is plain to see; the label is still read out. */
+  hideLabel?: boolean;
   children: ReactNode;
 }) {
   return (
     <Stack gap="xs">
-      <Text variant="label">{label}</Text>
+      {!hideLabel && <Text variant="label">{label}</Text>}
       <Row wrap gap="none" role="group" aria-label={label} style={styles.group}>
         {children}
       </Row>
@@ -91,7 +101,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colors.well,
   },
-  faded: {
+  filling: { flexGrow: 1, minWidth: size.touch },
+  centered: { justifyContent: 'center', paddingHorizontal: space.sm },
+  outlined: {
     backgroundColor: colors.surface,
     boxShadow: `inset 0 0 0 1px ${colors.hairline}`,
   },

@@ -1,5 +1,6 @@
 export { account } from './account';
 export { auth } from './auth';
+export { booking } from './booking';
 export { calendar } from './calendar';
 export { clients } from './clients';
 export { common } from './common';
