@@ -25,6 +25,10 @@
         outline: 3px solid #2563eb !important;
         outline-offset: 1px;
       }
+      /* The calendar's light buttons, which keep no pressed state. */
+      button.plain:active {
+        opacity: 0.7;
+      }
       /* A field's frame shows its focus. */
       input:focus-visible:not([type='checkbox']),
       select:focus-visible,

@@ -48,3 +48,13 @@ export const statusLooks: Record<AppointmentStatus, StatusLook> = {
     icon: 'x-circle',
   },
 };
+
+/** The grid's cards are stronger than the tags, so that booked time differs from free time at arm's length. */
+export const cardLooks = {
+  pending: { fill: '#FBBF24', text: '#5B2508' },
+  confirmed: { fill: '#A7F3D0', text: '#064E3B' },
+  arrived: { fill: '#4FDCA4', text: '#04382A' },
+  completed: { fill: '#D5DDFE', text: '#312E81' },
+  no_show: { fill: colors.outline, text: colors.body },
+  cancelled: statusLooks.cancelled,
+};

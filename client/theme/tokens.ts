@@ -15,8 +15,10 @@ export const colors = {
   onAccent: '#FFFFFF',
   badge: '#F59E0B',
   now: '#B91C1C',
+  /** The grid's hours and half hours. */
+  ruling: '#ECEEF1',
   /** Off hours. The hour lines show through it. */
-  shade: 'rgba(107, 114, 128, 0.1)',
+  shade: 'rgba(107, 114, 128, 0.13)',
   /** Fades the grid under a drag. */
   veil: 'rgba(255, 255, 255, 0.55)',
   scrim: 'rgba(17, 24, 39, 0.45)',

@@ -25,6 +25,9 @@ export const request = (shop, client, startAt, overrides = {}) =>
 export const stored = (shop, { id }) =>
   succeeds(shop.owner.api.get(`/appointments/${id}`));
 
+export const change = (shop, { id }, body) =>
+  succeeds(shop.owner.api.patch(`/appointments/${id}`, body));
+
 export const storedDay = (shop, date = TODAY) =>
   succeeds(
     shop.owner.api.get(
@@ -54,10 +57,16 @@ export async function showView(page, name) {
 }
 
 export async function addBarbers(shop, names) {
+  const added = [];
   for (const name of names) {
     const body = { name, serviceIds: [shop.cut.id], workingHours: everyDay() };
-    await succeeds(shop.owner.api.post(`/salons/${shop.salon.id}/staff`, body));
+    added.push(
+      await succeeds(
+        shop.owner.api.post(`/salons/${shop.salon.id}/staff`, body),
+      ),
+    );
   }
+  return added;
 }
 
 /** Where a time is on the screen, and an hour's height, found from the hour labels. */
@@ -145,4 +154,20 @@ export async function carry(page, from, to) {
   const held = await hold(page, await slotPoint(page, ...from));
   await held.moveTo(target);
   return held;
+}
+
+/** Two fingers, one above the other, go from one distance apart to another. */
+export async function pinch(page, { x, y }, from, to, steps = 12) {
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, span?) =>
+    browser.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: span
+        ? [0, 1].map((id) => ({ id, x, y: y + (id - 0.5) * span }))
+        : [],
+    });
+  await touch('touchStart', from);
+  for (let step = 1; step <= steps; step++)
+    await touch('touchMove', from + ((to - from) * step) / steps);
+  await touch('touchEnd');
 }

@@ -11,6 +11,7 @@ const USUAL_DURATION_MIN = 30;
 
 /** Without `staffIds`, the whole team performs a new service. */
 export function useServiceForm(service?: Service, staffIds?: string[]) {
+  const { t } = useTranslation('glance');
   const salon = useSalon();
   const { currency } = salon;
   const format = useFormat(salon);
@@ -26,8 +27,16 @@ export function useServiceForm(service?: Service, staffIds?: string[]) {
       priceMinor: service ? priceToEdit(service.priceMinor, currency) : '',
       active: service?.active ?? true,
       staffIds,
+      color: service?.color ?? null,
+      shortLabel: service?.shortLabel ?? '',
     },
-    { record: service, describe: { priceMinor: format.price } },
+    {
+      record: service,
+      describe: {
+        priceMinor: format.price,
+        color: (color) => (color ? t(`serviceLook.colors.${color}`) : ''),
+      },
+    },
   );
 }
 

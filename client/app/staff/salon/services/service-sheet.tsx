@@ -7,6 +7,7 @@ import { useSalon } from '@/hooks/use-account';
 import { useAppDispatch } from '@/store';
 import { salonsApi } from '@/store/api/salons';
 import { takesClients, type Catalogue } from '../use-catalogue';
+import { LookFields } from './look-fields';
 import { ServiceFields, useServiceForm } from './service-form';
 
 interface Props {
@@ -78,6 +79,7 @@ export function ServiceSheet({
         label={t('services.performers')}
         options={team}
       />
+      <LookFields {...{ form, service, services }} />
       <ToggleField
         {...form.field('active')}
         label={t('services.active')}
