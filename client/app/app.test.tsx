@@ -11,10 +11,11 @@ import {
   stored,
   untilStored,
 } from '@/test';
+import { quitApp } from '@/test/render-app';
 
 async function expectNothingKept() {
   await waitFor(async () => expect(await stored()).toBe('[]'));
-  expect(keychain.size).toBe(0);
+  await waitFor(() => expect(keychain.size).toBe(0));
 }
 
 let shop;
@@ -53,6 +54,24 @@ test('wipes the cache and ends the session at sign-out', async () => {
   await untilStored(shop.salon.id);
   await press('Sign out');
   expect(await screen.findByText('I run a salon')).toBeOnTheScreen();
+  await expectNothingKept();
+  expect((await shop.owner.api.get('/me')).status).toBe(401);
+});
+
+test('ends a session at the next start after an offline sign-out, keeping no token meanwhile', async () => {
+  await renderApp({ account: shop.owner, path: '/settings' });
+  await untilStored(shop.salon.id);
+  await api.fault('unreachable');
+  await press('Sign out');
+  await waitFor(() =>
+    expect([...keychain.keys()]).toEqual(['sessions-to-end']),
+  );
+  expect(keychain.get('sessions-to-end')).toMatch(/^[\da-f-]{36}$/);
+  await quitApp();
+
+  await api.fault('off');
+  expect((await shop.owner.api.get('/me')).status).toBe(200);
+  await renderApp();
   await expectNothingKept();
   expect((await shop.owner.api.get('/me')).status).toBe(401);
 });

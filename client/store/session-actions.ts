@@ -1,6 +1,6 @@
-import { endpoints, type Session } from '@barbershop/core';
-import { asApiError, send } from '@/services/http';
+import type { Session } from '@barbershop/core';
 import { secretStorage } from '@/services/secret-storage';
+import { finishSignOuts, startSignOut } from '@/services/sign-outs';
 import { accountsApi } from './api/accounts';
 import { api } from './api/base';
 import type { AppDispatch, RootState } from './index';
@@ -8,9 +8,9 @@ import { restoreCache, wipeCache } from './offline-cache';
 import { sessionClosed, sessionOpened, type Credentials } from './session';
 
 const SESSION_KEY = 'session';
-const SIGN_OUT_RETRY_MS = 3000;
 
 export const resumeSession = () => async (dispatch: AppDispatch) => {
+  void finishSignOuts();
   // Android restores a backup without the key that would decrypt it.
   const stored = await secretStorage.read(SESSION_KEY).catch(() => null);
   if (!stored) return void dispatch(sessionClosed({ expired: false }));
@@ -34,20 +34,11 @@ export const openSession =
     dispatch(sessionOpened(credentials));
   };
 
-/** Only memory holds the token while this tries, so that the device's next user cannot read it. */
-function revoke(token: string | undefined) {
-  // Not through the cache, which aborts its requests when the session closes.
-  send({ endpoint: endpoints.signOut, request: {} }, token).catch((failure) => {
-    const { code } = asApiError(failure);
-    if (code === 'offline' || code === 'unavailable')
-      setTimeout(() => revoke(token), SIGN_OUT_RETRY_MS);
-  });
-}
-
 /** At once: the device forgets the token whether or not the server hears of it. */
 export const signOut =
   () => (dispatch: AppDispatch, getState: () => RootState) => {
-    revoke(getState().session.credentials?.token);
+    const token = getState().session.credentials?.token;
+    if (token) void startSignOut(token);
     dispatch(sessionClosed({ expired: false }));
   };
 

@@ -30,7 +30,10 @@ export const accountRoutes: Route[] = [
     resetPassword(call.context, call, call.body),
   ),
   route(endpoints.signOut, ({ context, caller }) =>
-    signOut(context.db, caller),
+    signOut(context.db, caller.sessionId),
+  ),
+  route(endpoints.endSession, ({ context, body }) =>
+    signOut(context.db, body.sessionId),
   ),
   route(endpoints.signInToDemo, ({ context, body }) =>
     signInToDemo(context, body.role),

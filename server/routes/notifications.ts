@@ -11,7 +11,7 @@ export const notificationRoutes: Route[] = [
     listNotifications(context, caller.id, query.cursor),
   ),
   route(endpoints.waitForPushes, ({ context, caller, query, signal }) =>
-    waitForPushes(context, caller.id, query.since, signal),
+    waitForPushes(context, caller, query, signal),
   ),
   route(endpoints.registerPushToken, ({ context, caller, body }) =>
     registerPushToken(context, caller, body.token),

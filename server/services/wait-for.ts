@@ -2,17 +2,19 @@ import type { Context } from '../context';
 
 /**
  * Reads until there is a value, once at first and again after each signal on
- * `topic`. Gives undefined when `signal` aborts first.
+ * `topics`. Gives undefined when `signal` aborts first.
  */
 export async function waitFor<Value>(
   context: Context,
-  topic: string,
+  topics: string | string[],
   signal: AbortSignal,
   read: () => Promise<Value | undefined>,
 ): Promise<Value | undefined> {
   let wake = () => {};
   const onSignal = () => wake();
-  const unsubscribe = context.signals.subscribe(topic, onSignal);
+  const subscriptions = [topics]
+    .flat()
+    .map((topic) => context.signals.subscribe(topic, onSignal));
   signal.addEventListener('abort', onSignal);
   try {
     do {
@@ -24,7 +26,7 @@ export async function waitFor<Value>(
     } while (!signal.aborted);
     return undefined;
   } finally {
-    unsubscribe();
+    for (const unsubscribe of subscriptions) unsubscribe();
     signal.removeEventListener('abort', onSignal);
   }
 }

@@ -105,6 +105,9 @@ export const ACCESS = {
     status: 404,
   }),
   signOut: allow(USERS),
+  endSession: allow(ANYONE, () => ({
+    body: { sessionId: crypto.randomUUID() },
+  })),
   getMe: allow(USERS),
   updateMe: allow(USERS, () => ({ body: { displayName: 'Renamed' } })),
   deleteMe: allow(

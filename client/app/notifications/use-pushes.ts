@@ -66,7 +66,20 @@ export function usePushes(onOpen: (notification: Notification) => void) {
   useDeviceToken();
   useLongPoll(
     endpoints.waitForPushes,
-    (previous) => ({ query: { since: previous?.position } }),
-    ({ items }) => items.forEach(push.receive),
+    (previous) => ({
+      query: { since: previous?.position, stamp: previous?.stamp },
+    }),
+    ({ items, stamp }, previous) => {
+      if (previous && stamp !== previous.stamp)
+        dispatch(
+          api.util.invalidateTags([
+            'Salon',
+            'Bookings',
+            'Memberships',
+            'Notifications',
+          ]),
+        );
+      items.forEach(push.receive);
+    },
   );
 }

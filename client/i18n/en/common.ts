@@ -54,6 +54,7 @@ export const common = {
   noShows_one: '{{count}} no-show',
   noShows_other: '{{count}} no-shows',
   lastVisit: 'Last: {{date}}, {{service}} with {{barber}}',
+  clientHint: { booked: 'Latest booking: {{when}}', added: 'Added: {{when}}' },
   visitsLeft: '{{left, number}} of {{total, number}} left',
   step: 'Step {{step, number}} of {{steps, number}}',
   cannotBeUndone: 'I understand that this cannot be undone',

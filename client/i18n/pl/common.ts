@@ -62,6 +62,10 @@ export const common: Polish<typeof english> = {
   noShows_many: '{{count}} nieobecności',
   noShows_other: '{{count}} nieobecności',
   lastVisit: 'Ostatnio: {{date}}, {{service}}, {{barber}}',
+  clientHint: {
+    booked: 'Najnowsza wizyta: {{when}}',
+    added: 'Dodano: {{when}}',
+  },
   visitsLeft: 'Zostało {{left, number}} z {{total, number}}',
   step: 'Krok {{step, number}} z {{steps, number}}',
   cannotBeUndone: 'Rozumiem, że tego nie można cofnąć',

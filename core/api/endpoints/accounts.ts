@@ -119,6 +119,14 @@ export const accountEndpoints = {
     summary: 'Ends the token that was sent',
     access: 'user',
   },
+  endSession: {
+    method: 'POST',
+    path: '/auth/end-session',
+    summary:
+      'Ends a token by its `jti`, for a device that signed out offline and kept only that',
+    access: 'public',
+    body: z.object({ sessionId: field.id }),
+  },
   signInToDemo: {
     method: 'POST',
     path: '/auth/demo',

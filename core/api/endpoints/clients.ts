@@ -14,6 +14,13 @@ export const clientInput = z.object({
 
 export type ClientInput = z.output<typeof clientInput>;
 
+const listedClient = clientProfile.extend({
+  /** Only for those with neither phone nor e-mail, who would otherwise look like their namesakes. */
+  latestBookingAt: z.iso.datetime().nullish(),
+});
+
+export type ListedClient = z.output<typeof listedClient>;
+
 export const clientEndpoints = {
   listClients: {
     method: 'GET',
@@ -22,7 +29,7 @@ export const clientEndpoints = {
       'Lists clients by name; `q` finds names, e-mail addresses and phones',
     access: 'keepClients',
     query: field.paging.extend({ q: field.searchText.optional() }),
-    response: listOf(clientProfile),
+    response: listOf(listedClient),
   },
   createClient: {
     method: 'POST',

@@ -16,12 +16,17 @@ export const notificationEndpoints = {
     method: 'GET',
     path: '/me/pushes',
     summary:
-      'Waits for pushes sent after `since`; without it, answers at once with the current position',
+      "Waits for pushes sent after `since`, or for a client's records to differ from `stamp`; without `since`, answers at once",
     access: 'user',
     query: z.object({
       since: z.coerce.number<number>().int().min(0).optional(),
+      stamp: field.opaqueText(64).optional(),
     }),
-    response: z.object({ position: z.int(), items: z.array(notification) }),
+    response: z.object({
+      position: z.int(),
+      items: z.array(notification),
+      stamp: z.string().optional(),
+    }),
     longPoll: true,
   },
   registerPushToken: {

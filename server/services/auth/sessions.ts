@@ -6,7 +6,6 @@ import type { Context, Db } from '../../context';
 import { found } from '../../errors';
 import { sessions, users } from '../../models';
 import { toUser, type UserRow } from '../../models/queries/users';
-import type { Caller } from '../access';
 
 const ALGORITHM = 'HS256';
 
@@ -41,18 +40,18 @@ export function sessionIdOf({ signingKey }: Context, token: string) {
   }
 }
 
-export async function signOut(db: Db, caller: Caller): Promise<void> {
+export async function signOut(db: Db, sessionId: string): Promise<void> {
   const [session] = await db
     .delete(sessions)
-    .where(eq(sessions.id, caller.sessionId))
-    .returning({ pushToken: sessions.pushToken });
+    .where(eq(sessions.id, sessionId))
+    .returning({ userId: sessions.userId, pushToken: sessions.pushToken });
   if (!session?.pushToken) return;
   await db
     .update(users)
     .set({
       pushTokens: sql`array_remove(${users.pushTokens}, ${session.pushToken})`,
     })
-    .where(eq(users.id, caller.id));
+    .where(eq(users.id, session.userId));
 }
 
 export async function endSessions(db: Db, userId: string): Promise<void> {

@@ -21,6 +21,7 @@ describe('searching for clients', () => {
       marta: await addClient(shop, {
         name: 'Marta O’Neil',
         phone: '+44 7911 100200',
+        email: 'm.o’neil@żółw.example',
         notes: 'Sister of Łukasz',
       }),
       odd: await addClient(shop, { name: 'Mr 100% @home a_b\\c' }),
@@ -32,6 +33,9 @@ describe('searching for clients', () => {
       'żółć  łuk': 'lukasz',
       'lukasz neil': '',
       "o'neil": 'marta',
+      oneil: 'marta',
+      'Neil, Marta': 'marta',
+      'M.O’Neil@żółw.example': 'marta',
       ma: 'marta',
       home: 'odd',
       lz19: 'lukasz',

@@ -1,14 +1,14 @@
-import { LIMITS, type ClientProfile, type Page } from '@barbershop/core';
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { LIMITS, field, type ListedClient, type Page } from '@barbershop/core';
+import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { maxBy, partition } from 'es-toolkit/array';
 import type { Db } from '../../context';
-import { clientProfiles } from '../../models';
-import { toClientProfile } from '../../models/queries/clients';
+import { appointments, clientProfiles } from '../../models';
+import { NOT_ERASED } from '../../models/queries/clients';
 import { prepared } from '../../models/queries/prepared';
 import { decodeCursor, pageOf } from '../paging';
 import { containsText, holding, isIndexed, sortKey, wordsOf } from '../search';
 
-const { id, salonId, searchName, searchText, email, erasedAt } = clientProfiles;
+const { id, salonId, searchName, searchText, email } = clientProfiles;
 const { placeholder } = sql;
 
 const START = ['', '00000000-0000-0000-0000-000000000000'];
@@ -22,6 +22,12 @@ function digitRuns(typed: string): string[] {
   // A whole national number starts with a 0 in many countries.
   if (/^0[1-9]\d{7}/.test(digits)) return [digits.slice(1)];
   return [digits];
+}
+
+/** A whole address keeps its apostrophes and accents, as the stored one does. */
+function searchedWords(typed: string) {
+  const address = typed.includes('@') && field.email.safeParse(typed).data;
+  return address ? [address] : wordsOf(typed);
 }
 
 /** Only such a word is looked for in the mail domain too. */
@@ -46,7 +52,7 @@ function termsOf(words: string[]) {
 
 /** The same search as a condition, for a query that joins the clients. */
 export function matchesSearch(ofSalonId: string, text: string) {
-  const { plain, mailLike, lead, otherLead } = termsOf(wordsOf(text));
+  const { plain, mailLike, lead, otherLead } = termsOf(searchedWords(text));
   return and(
     eq(salonId, ofSalonId),
     ...plain.map((word) => containsText(searchText, word)),
@@ -59,16 +65,20 @@ export function matchesSearch(ofSalonId: string, text: string) {
   );
 }
 
+const latestBookingAt = sql`case when phone is null and email is null then
+  (select max(start_at) from appointments where client_profile_id = client_profiles.id and status <> 'cancelled')
+  end`.mapWith(appointments.startAt);
+
 const clientsQuery = (name: string, where: SQL | undefined, order: SQL) =>
   prepared((db) =>
     db
-      .select()
+      .select({ ...getTableColumns(clientProfiles), latestBookingAt })
       .from(clientProfiles)
       .where(
         and(
           eq(salonId, placeholder('salonId')),
           sql`(${searchName}, ${id}) > (${placeholder('name')}, ${placeholder('id')})`,
-          sql`(${erasedAt} is null or ${placeholder('withErased')})`,
+          NOT_ERASED,
           sql`${searchText} like all(${placeholder('plain')}::text[])`,
           sql`(${placeholder('mailLike')}::text[] is null
             or concat(${searchText}, ' ', ${email}) like all(${placeholder('mailLike')}::text[]))`,
@@ -94,21 +104,19 @@ export async function searchClients(
   db: Db,
   salonId: string,
   { q = '', cursor }: { q?: string; cursor?: string },
-): Promise<Page<ClientProfile>> {
-  const words = wordsOf(q);
+): Promise<Page<ListedClient>> {
+  const words = searchedWords(q);
   const { plain, mailLike, lead, otherLead, mailLead } = termsOf(words);
   const [name, id] = decodeCursor(cursor, sortKey) ?? START;
   const rows = await (isIndexed(lead) ? byLead : inNameOrder)(db).execute({
     salonId,
     name,
     id,
-    withErased: words.length === 0,
     plain: plain.map(holding),
     mailLike: mailLike.length > 0 ? mailLike.map(holding) : null,
     lead: holding(lead),
     otherLead: otherLead ? holding(otherLead) : null,
     mailLead: mailLead ? holding(mailLead) : null,
   });
-  const page = pageOf(rows, LIMITS.pageSize, (row) => [row.searchName, row.id]);
-  return { ...page, items: page.items.map(toClientProfile) };
+  return pageOf(rows, LIMITS.pageSize, (row) => [row.searchName, row.id]);
 }

@@ -1,10 +1,13 @@
-import { LIMITS } from '@barbershop/core';
+import { LIMITS, type Api, type QueryOf } from '@barbershop/core';
 import { and, desc, eq, gt, isNotNull, lt, max } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { notifications } from '../../models';
+import { isClient, type Caller } from '../access';
 import { decodeCursor, pageOf } from '../paging';
+import { salonTopic } from '../salon-change';
 import { waitFor } from '../wait-for';
+import { stampOfOwnRecords } from './own-records';
 import { selectSubjects } from './subjects';
 import { toNotification } from './wording';
 
@@ -63,19 +66,34 @@ async function pushesAfter({ db }: Context, userId: string, since: number) {
   return { position, items: rows.map(toNotification) };
 }
 
-/** How an open app gets what the local transport has sent. */
+/** How an open app gets what the local transport has sent, and a client's app the changes that come with no push. */
 export async function waitForPushes(
   context: Context,
-  userId: string,
-  since: number | undefined,
+  { id: userId, role, actors }: Caller,
+  seen: QueryOf<Api['waitForPushes']>,
   signal: AbortSignal,
 ) {
+  const salonTopics = actors
+    .filter(isClient)
+    .map(({ salonId }) => salonTopic(salonId));
+  const readStamp = async () =>
+    role === 'client' ? stampOfOwnRecords(context.db, userId) : undefined;
   const latest = await latestPush(context, userId);
-  if (since === undefined) return { position: latest, items: [] };
+  if (seen.since === undefined)
+    return { position: latest, items: [], stamp: await readStamp() };
+
   // A position from before a restore may be ahead of every push to come.
-  const position = Math.min(since, latest);
-  const news = await waitFor(context, pushTopic(userId), signal, () =>
-    pushesAfter(context, userId, position),
+  const noPush = { position: Math.min(seen.since, latest), items: [] };
+  const news = await waitFor(
+    context,
+    [pushTopic(userId), ...salonTopics],
+    signal,
+    async () => {
+      const pushes = await pushesAfter(context, userId, noPush.position);
+      const stamp = seen.stamp && (await readStamp());
+      if (pushes || stamp !== seen.stamp)
+        return { ...(pushes ?? noPush), stamp };
+    },
   );
-  return news ?? { position, items: [] };
+  return news ?? { ...noPush, stamp: seen.stamp };
 }

@@ -168,12 +168,10 @@ describe('a client whom the owner erases', () => {
     );
   });
 
-  it('stays in the list, but cannot be found, edited or booked', async () => {
+  it('leaves the list, and cannot be found, edited or booked', async () => {
     const { id } = await addClient(shop);
     await succeeds(erase(id));
-    expect((await asOwner(path('clients'))).items).toMatchObject([
-      { name: 'Deleted client' },
-    ]);
+    expect((await asOwner(path('clients'))).items).toEqual([]);
     expect((await asOwner(path('clients?q=client'))).items).toEqual([]);
     expect(
       (await shop.owner.api.patch(path(`clients/${id}`), { name: 'Back' }))

@@ -7,6 +7,7 @@ import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { SalonContext } from '@/hooks/use-account';
 import { useSalonOf } from '@/hooks/use-salon-of';
+import { itemsOf } from '@/store/api/base';
 import { BuyButton } from '../buy/buy-button';
 import { Processing, useIsProcessing } from '../buy/processing';
 import { useMyMemberships } from '../use-my-records';
@@ -33,6 +34,13 @@ export function MembershipsScreen(props: ListScreenProps) {
   const { t } = useTranslation('customer');
   const hasSalon = use(SalonContext) !== null;
   const [openId, setOpenId] = useOpenRecord(props);
+  const query = useMyMemberships();
+  const isProcessing = useIsProcessing();
+  // The rest are purchases that were declined or abandoned.
+  const items = itemsOf(query.currentData).filter(
+    (membership) =>
+      membership.status !== 'pending_payment' || isProcessing(membership),
+  );
   return (
     <Screen
       title={t('memberships.title')}
@@ -40,7 +48,10 @@ export function MembershipsScreen(props: ListScreenProps) {
       footer={hasSalon && <BuyButton />}
     >
       <PagedList
-        query={useMyMemberships()}
+        query={{
+          ...query,
+          currentData: query.currentData && { pages: [{ items }] },
+        }}
         renderItem={(membership) => (
           <Entry
             membership={membership}

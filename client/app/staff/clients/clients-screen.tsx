@@ -1,4 +1,4 @@
-import { field, type ClientProfile } from '@barbershop/core';
+import { field, type ClientProfile, type ListedClient } from '@barbershop/core';
 import { useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,21 +12,22 @@ import { RoundButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
 import { TextField } from '@/components/text-field';
 import { useSalon } from '@/hooks/use-account';
+import { useClientHint } from '@/hooks/use-client-hint';
 import { useDebounced } from '@/hooks/use-debounced';
 import { shownName } from '@/i18n/shown-name';
-import { shownPhone } from '@/i18n/shown-phone';
 import { clientsApi } from '@/store/api/clients';
 import { useStaffNavigation } from '../routes';
 import { ClientSheet } from './client-sheet';
 
-function ClientRow({ client }: { client: ClientProfile }) {
+function ClientRow({ client }: { client: ListedClient }) {
   const navigation = useStaffNavigation();
+  const hintOf = useClientHint();
   const name = shownName(client.name);
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={shownPhone(client.phone) ?? client.email ?? undefined}
+      subtitle={hintOf(client)}
       onPress={() => navigation.navigate('ClientCard', { clientId: client.id })}
     />
   );
