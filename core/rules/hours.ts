@@ -1,28 +1,60 @@
-import type { HoursRange } from '../api/records';
-import { minuteOfClock } from '../time/dates';
+import type { HoursRange, Salon, StaffMember } from '../api/records';
+import { clockOfMinute, minuteOfClock, weekdayOf } from '../time/dates';
 import { intersectRanges, mergeRanges, type Range } from '../time/ranges';
 
-/** A weekday's hours in minutes past midnight. Ranges that touch become one. */
-export const minutesOn = (
-  hours: readonly HoursRange[],
-  weekday: number,
-): Range[] =>
+export type ClockRange = Pick<HoursRange, 'open' | 'close'>;
+
+/** Hours that replace the weekday's on one date. */
+export interface HoursOfDate {
+  /** Null for the salon's own. */
+  staffId: string | null;
+  date: string;
+  ranges: readonly ClockRange[];
+}
+
+type SalonHours = Pick<Salon, 'openingHours'>;
+type BarberHours = Pick<StaffMember, 'id' | 'workingHours'>;
+
+/** In minutes past midnight. Ranges that touch become one. */
+export const minutesOf = (ranges: readonly ClockRange[]): Range[] =>
   mergeRanges(
-    hours
-      .filter((range) => range.weekday === weekday)
-      .map(({ open, close }) => ({
-        start: minuteOfClock(open),
-        end: minuteOfClock(close),
-      })),
+    ranges.map(({ open, close }) => ({
+      start: minuteOfClock(open),
+      end: minuteOfClock(close),
+    })),
   );
 
-/** The minutes of a weekday in which the salon is open and the barber works. */
+export const clocksOf = (minutes: readonly Range[]): ClockRange[] =>
+  minutes.map(({ start, end }) => ({
+    open: clockOfMinute(start),
+    close: clockOfMinute(end),
+  }));
+
+export const minutesOn = (hours: readonly HoursRange[], weekday: number) =>
+  minutesOf(hours.filter((range) => range.weekday === weekday));
+
+/** A barber's own minutes on a date or, with no barber, the salon's. */
+export function hoursOn(
+  salon: SalonHours,
+  barber: BarberHours | null,
+  date: string,
+  datedHours: readonly HoursOfDate[],
+): Range[] {
+  const dated = datedHours.find(
+    (hours) => hours.date === date && hours.staffId === (barber?.id ?? null),
+  );
+  if (dated) return minutesOf(dated.ranges);
+  return minutesOn(barber?.workingHours ?? salon.openingHours, weekdayOf(date));
+}
+
+/** The minutes of a date in which the salon is open and the barber works. */
 export const workingMinutesOn = (
-  openingHours: readonly HoursRange[],
-  workingHours: readonly HoursRange[],
-  weekday: number,
+  salon: SalonHours,
+  barber: BarberHours,
+  date: string,
+  datedHours: readonly HoursOfDate[],
 ) =>
   intersectRanges(
-    minutesOn(openingHours, weekday),
-    minutesOn(workingHours, weekday),
+    hoursOn(salon, null, date, datedHours),
+    hoursOn(salon, barber, date, datedHours),
   );

@@ -1,6 +1,16 @@
 export const LIMITS = {
   slotStepMin: 15,
   longestServiceMin: 240,
+  /** Lengths and delays go in steps of this. */
+  lengthStepMin: 5,
+  shortestBookingMin: 15,
+  /** Range queries look back this far for a booking that is still running. */
+  longestBookingMin: 480,
+  longestDelayMin: 120,
+  extraServices: 4,
+  bookingNoteLength: 500,
+  /** After its start, before an unanswered request is cancelled. */
+  overdueRequestHours: 24,
   clientLeadHours: 1,
   bookingWindowDays: 60,
   uncoveredPendingPerClient: 5,

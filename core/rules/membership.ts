@@ -3,7 +3,7 @@ import { shiftWallDays } from '../time/zone';
 
 type Counts = Pick<Membership, 'visitsTotal' | 'visitsUsed' | 'visitsReserved'>;
 type Balance = Counts & Pick<Membership, 'status' | 'expiresAt'>;
-type Coverage = Balance & Pick<Membership, 'planSnapshot'>;
+type Coverage = Balance & Pick<Membership, 'id' | 'planSnapshot'>;
 
 export const visitsLeft = (membership: Counts) =>
   membership.visitsTotal - membership.visitsUsed - membership.visitsReserved;
@@ -22,17 +22,32 @@ export function membershipStatusAt(
   return now >= expiryOf(membership) ? 'expired' : 'active';
 }
 
-export const outlasts = (membership: Balance, start: number) =>
+const outlasts = (membership: Balance, start: number) =>
   expiryOf(membership) > start;
+
+/** A refund leaves past bookings open, and moving one ahead would revive its visit. */
+export const coversMoveTo = (membership: Balance, start: number) =>
+  membership.status !== 'refunded' && outlasts(membership, start);
+
+interface Payable {
+  serviceId: string;
+  start: number;
+  /** Of a booking that exists: the membership whose visit it has reserved. */
+  membershipId?: string | null;
+}
 
 export function covers(
   membership: Coverage,
-  booking: { serviceId: string; start: number },
+  booking: Payable,
   now: number,
 ): boolean {
+  if (!membership.planSnapshot.serviceIds.includes(booking.serviceId))
+    return false;
+  // The visit that it has already is good, also as the last one or after expiry.
+  if (booking.membershipId && booking.membershipId === membership.id)
+    return true;
   return (
     membershipStatusAt(membership, now) === 'active' &&
-    membership.planSnapshot.serviceIds.includes(booking.serviceId) &&
     visitsLeft(membership) >= 1 &&
     outlasts(membership, booking.start)
   );
@@ -41,7 +56,7 @@ export function covers(
 /** The first of the result, which expires first, is the one to preselect. */
 export function coveringMemberships<M extends Coverage>(
   memberships: readonly M[],
-  booking: { serviceId: string; start: number },
+  booking: Payable,
   now: number,
 ): M[] {
   return memberships

@@ -102,6 +102,7 @@ test('proposals are free, keep clear of each other, and are the best that was le
         new Schedule({ salon, staff, busyTimes }),
         bookings,
         WINDOW,
+        [],
       );
       const proposed = bookings.flatMap((one) => {
         const place = proposals.get(one.id);
@@ -161,6 +162,7 @@ test('a new time leaves the client an hour, and their own time needs none', () =
       new Schedule({ salon, staff: [colleague], busyTimes }),
       [one],
       WINDOW,
+      [],
     ).get('one').start;
   expect(propose([])).toBe(start);
   expect(

@@ -1,5 +1,6 @@
 /** New places for bookings that a block, new hours or a leaver has stranded. */
 import { HOUR, MINUTE, daysBetween } from '../time/dates';
+import { overlaps, rangeOf } from '../time/ranges';
 import { dateAt } from '../time/zone';
 import { LIMITS } from './limits';
 import type { Schedule } from './schedule';
@@ -8,6 +9,7 @@ import {
   needOfBooking,
   windowUntil,
   type BookingWindow,
+  type ExistingBooking,
   type SlotNeed,
 } from './slot-check';
 import {
@@ -17,12 +19,15 @@ import {
   type Place,
 } from './slot-search';
 
-interface StrandedBooking {
+interface ClientBooking {
   id: string;
-  staffId: string;
-  serviceId: string;
+  clientProfileId: string | null;
   startAt: string;
   endAt: string;
+}
+
+interface StrandedBooking extends ClientBooking, ExistingBooking {
+  staffId: string;
   membershipExpiresAt: string | null;
 }
 
@@ -30,6 +35,7 @@ type Search = (
   schedule: Schedule,
   need: SlotNeed,
   wanted: Place,
+  isClientFree: (place: Place) => boolean,
 ) => Place | undefined;
 
 const colleagueAtSameTime: Search = (schedule, need, { start }) => {
@@ -41,7 +47,7 @@ const colleagueAtSameTime: Search = (schedule, need, { start }) => {
   return staffId === undefined ? undefined : { start, staffId };
 };
 
-const nearestFreeTime: Search = (schedule, { window, ...rest }, wanted) => {
+const nearestFreeTime: Search = (schedule, { window, ...rest }, wanted, isClientFree) => {
   // A client needs notice of a new time, above all of an earlier one.
   const earliest = window.earliest + LIMITS.clientLeadHours * HOUR;
   const need = { ...rest, window: { ...window, earliest } };
@@ -50,43 +56,64 @@ const nearestFreeTime: Search = (schedule, { window, ...rest }, wanted) => {
   const dates = datesInWindow(need.window, schedule.timeZone);
   const nearestOpen = dates
     .sort((a, b) => daysAway(a) - daysAway(b))
-    .find((date) => nearestPlaces(schedule, need, wanted, [date]).length > 0);
+    .find((date) => nearestPlaces(schedule, need, wanted, [date]).some(isClientFree));
   if (!nearestOpen) return undefined;
   // The morning of a date further off can be nearer than this date's evening.
   const rivals = dates.filter(
     (date) => Math.abs(daysAway(date) - daysAway(nearestOpen)) <= 1,
   );
-  return nearestPlaces(schedule, need, wanted, rivals)[0];
+  return nearestPlaces(schedule, need, wanted, rivals).find(isClientFree);
 };
 
 /**
  * A place for each booking that has one, by id. Every booking that can keep its
  * time gets its colleague before any other is moved in time. Each place is added
  * to `schedule`, and the old ones stay held, so any of the proposals can be
- * applied, in any order.
+ * applied, in any order. A new time keeps clear of the client's other bookings:
+ * `clientBookings`, and the places proposed for them.
  */
 export function proposePlaces(
   schedule: Schedule,
   bookings: readonly StrandedBooking[],
   window: BookingWindow,
+  clientBookings: readonly ClientBooking[],
 ): Map<string, Place> {
+  // A flush start would depend on the proposal before it being applied.
+  const onQuarters = { ...window, flushStarts: false };
+  const engaged = clientBookings.map(({ id, clientProfileId, ...times }) => ({
+    id,
+    clientProfileId,
+    ...rangeOf(times),
+  }));
   const proposals = new Map<string, Place>();
   for (const search of [colleagueAtSameTime, nearestFreeTime]) {
     for (const booking of bookings) {
-      const { id, staffId, startAt, membershipExpiresAt } = booking;
+      const { id, clientProfileId, staffId, startAt } = booking;
       if (proposals.has(id)) continue;
       const need = needOfBooking(
         booking,
-        windowUntil(window, membershipExpiresAt),
+        windowUntil(onQuarters, booking.membershipExpiresAt),
       );
-      const place = search(schedule, need, {
-        start: Date.parse(startAt),
-        staffId,
+      const timeAt = ({ start }: Place) => ({
+        start,
+        end: start + need.durationMin * MINUTE,
       });
+      const others = engaged.filter(
+        (other) =>
+          clientProfileId &&
+          other.clientProfileId === clientProfileId &&
+          other.id !== id,
+      );
+      const place = search(
+        schedule,
+        need,
+        { start: Date.parse(startAt), staffId },
+        (place) => !others.some((other) => overlaps(other, timeAt(place))),
+      );
       if (!place) continue;
       proposals.set(id, place);
-      const end = place.start + need.durationMin * MINUTE;
-      schedule.add({ ...place, end, id, kind: 'appointment' });
+      engaged.push({ id, clientProfileId, ...timeAt(place) });
+      schedule.add({ ...place, ...timeAt(place), id, kind: 'appointment' });
     }
   }
   return proposals;

@@ -1,4 +1,4 @@
-import type { Salon, StaffMember } from '../api/records';
+import type { AppointmentStatus, Salon, StaffMember } from '../api/records';
 import {
   DAY,
   MINUTE,
@@ -9,10 +9,9 @@ import {
 } from '../time/dates';
 import { overlaps, rangeOf, type Range } from '../time/ranges';
 import { dayNumberAt, instantOnDay } from '../time/zone';
-import { workingMinutesOn } from './hours';
+import { isOpen } from './appointment';
+import { workingMinutesOn, type HoursOfDate } from './hours';
 import { LIMITS } from './limits';
-
-const LONGEST_BOOKING = LIMITS.longestServiceMin * MINUTE;
 
 export type Barber = Pick<
   StaffMember,
@@ -32,24 +31,33 @@ export interface BusyTime extends Range {
 /** All that a slot check needs to know about one barber on one salon day. */
 export interface BarberDay {
   barber: Barber;
+  /** From midnight to midnight, which is as far as overtime goes. */
+  whole: Range;
   working: Range[];
   busyTimes: BusyTime[];
+  /** The ends of completed and no-show bookings, at which staff can start too. */
+  finishedAt: number[];
 }
 
-interface ScheduleSource {
+export interface ScheduleSource {
   salon: Pick<Salon, 'timeZone' | 'openingHours'>;
   /** In the order in which they joined the team. */
   staff: readonly Barber[];
   busyTimes: readonly BusyTime[];
+  datedHours?: readonly HoursOfDate[];
+  /** Completed and no-show bookings. */
+  finished?: readonly Pick<BusyTime, 'staffId' | 'end'>[];
+}
+
+interface TimedRecord {
+  id: string;
+  staffId: string | null;
+  startAt: string;
+  endAt: string;
 }
 
 export const busyTimeOf = (
-  record: {
-    id: string;
-    staffId: string | null;
-    startAt: string;
-    endAt: string;
-  },
+  record: TimedRecord,
   kind: BusyTime['kind'],
 ): BusyTime => ({
   id: record.id,
@@ -110,24 +118,31 @@ export class Schedule {
       start: instantOnDay(dayNumber, start, this.timeZone),
       end: instantOnDay(dayNumber, end, this.timeZone),
     });
-    const shifts = this.shiftsOn(weekdayOf(dateOfDayNumber(dayNumber)));
-    const days = this.source.staff.map((barber, index): BarberDay => {
-      return {
+    const whole = onDay({ start: 0, end: MINUTES_PER_DAY });
+    const shifts = this.shiftsOn(dateOfDayNumber(dayNumber));
+    const days = this.source.staff.map(
+      (barber, index): BarberDay => ({
         barber,
+        whole,
         working: (shifts[index] ?? []).map(onDay),
         busyTimes: [],
-      };
-    });
+        finishedAt: [],
+      }),
+    );
     const columns = new Map(days.map((day) => [day.barber.id, day]));
-    const wholeDay = onDay({ start: 0, end: MINUTES_PER_DAY });
+    for (const { staffId, end } of this.source.finished ?? []) {
+      if (staffId && whole.start < end && end < whole.end)
+        columns.get(staffId)?.finishedAt.push(end);
+    }
     const lists = [this.blocks];
-    // A change of the salon's zone can leave a booking across midnight.
-    const first = Math.floor((wholeDay.start - LONGEST_BOOKING) / DAY);
-    for (let utcDay = first; utcDay * DAY < wholeDay.end; utcDay++)
+    // Older data can hold a booking across midnight.
+    const earliest = whole.start - LIMITS.longestBookingMin * MINUTE;
+    const first = Math.floor(earliest / DAY);
+    for (let utcDay = first; utcDay * DAY < whole.end; utcDay++)
       lists.push(this.appointmentsByUtcDay.get(utcDay) ?? []);
     for (const busyTimes of lists) {
       for (const busy of busyTimes) {
-        if (!overlaps(busy, wholeDay)) continue;
+        if (!overlaps(busy, whole)) continue;
         if (busy.staffId === null)
           days.forEach((day) => day.busyTimes.push(busy));
         else columns.get(busy.staffId)?.busyTimes.push(busy);
@@ -136,11 +151,33 @@ export class Schedule {
     return days;
   }
 
-  /** Each barber's working minutes, which are the same every week. */
-  private shiftsOn(weekday: number): Range[][] {
-    const { salon, staff } = this.source;
-    return (this.shiftsByWeekday[weekday] ??= staff.map(({ workingHours }) =>
-      workingMinutesOn(salon.openingHours, workingHours, weekday),
-    ));
+  /** Each barber's working minutes. Without dated hours they are the same every week. */
+  private shiftsOn(date: string): Range[][] {
+    const { salon, staff, datedHours = [] } = this.source;
+    const dated = datedHours.filter((hours) => hours.date === date);
+    const shifts = () =>
+      staff.map((barber) => workingMinutesOn(salon, barber, date, dated));
+    if (dated.length > 0) return shifts();
+    return (this.shiftsByWeekday[weekdayOf(date)] ??= shifts());
   }
+}
+
+interface CalendarRecords extends Pick<ScheduleSource, 'staff' | 'datedHours'> {
+  appointments: readonly (TimedRecord & { status: AppointmentStatus })[];
+  blocks: readonly TimedRecord[];
+}
+
+/** The schedule that the server would load for the dates of a calendar. */
+export function scheduleOf(
+  salon: ScheduleSource['salon'],
+  { staff, datedHours, appointments, blocks }: CalendarRecords,
+): Schedule {
+  const busyTimes = blocks.map((block) => busyTimeOf(block, 'block'));
+  const finished: BusyTime[] = [];
+  for (const booking of appointments) {
+    if (booking.status === 'cancelled') continue;
+    const list = isOpen(booking) ? busyTimes : finished;
+    list.push(busyTimeOf(booking, 'appointment'));
+  }
+  return new Schedule({ salon, staff, datedHours, busyTimes, finished });
 }

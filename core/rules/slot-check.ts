@@ -1,8 +1,8 @@
 import { DAY, HOUR, MINUTE } from '../time/dates';
-import { contains, overlaps, type Range } from '../time/ranges';
+import { contains, type Range } from '../time/ranges';
 import { dateAt, instantAt } from '../time/zone';
 import { LIMITS } from './limits';
-import type { BarberDay } from './schedule';
+import type { Barber, BarberDay } from './schedule';
 
 export const SLOT_STEP = LIMITS.slotStepMin * MINUTE;
 
@@ -18,6 +18,8 @@ export const ceilToStep = (instant: number) =>
 export interface BookingWindow {
   earliest: number;
   latest: number;
+  /** Staff may also start the minute that a booking or a block ends. */
+  flushStarts?: boolean;
 }
 
 const windowFrom = (earliest: number, now: number): BookingWindow => ({
@@ -29,13 +31,17 @@ export const clientWindow = (now: number) =>
   windowFrom(now + LIMITS.clientLeadHours * HOUR, now);
 
 /** Staff have no lead time: they start at the quarter hour now running. */
-export const staffWindow = (now: number) => windowFrom(floorToStep(now), now);
+export const staffWindow = (now: number): BookingWindow => ({
+  ...windowFrom(floorToStep(now), now),
+  flushStarts: true,
+});
 
 /** A walk-in can also be entered after the fact, for earlier today. */
-export const walkInWindow = (now: number, zone: string) =>
-  windowFrom(instantAt(dateAt(now, zone), 0, zone), now);
+export const walkInWindow = (now: number, zone: string): BookingWindow => ({
+  ...staffWindow(now),
+  earliest: instantAt(dateAt(now, zone), 0, zone),
+});
 
-/** For a booking that keeps its start, such as one changing its service. */
 export const ANY_TIME: BookingWindow = {
   earliest: -Infinity,
   latest: Infinity,
@@ -53,14 +59,20 @@ export const windowUntil = (
 /** What a booking needs from a slot. */
 export interface SlotNeed {
   serviceId: string;
+  extraServiceIds?: readonly string[];
   durationMin: number;
   window: BookingWindow;
   /** Set for a booking that exists, so that it does not collide with itself. */
   appointmentId?: string;
+  /** The present end of a booking that keeps its start. Only time past it is judged. */
+  keptUntil?: number;
+  /** Staff have said yes to time outside the hours or over a block. */
+  overtime?: boolean;
 }
 
 /** In the order in which they are checked. */
 export const SLOT_REFUSALS = [
+  'off_step',
   'staff_unavailable',
   'outside_window',
   'outside_hours',
@@ -78,15 +90,47 @@ export function checkSlot(
   need: SlotNeed,
   start: number,
 ): SlotRefusal | null {
-  if (!day?.barber.active || !day.barber.serviceIds.includes(need.serviceId)) {
-    return 'staff_unavailable';
-  }
+  if (!day) return 'staff_unavailable';
+  if (!isOnStep(day, need, start)) return 'off_step';
+  if (!performs(day.barber, need)) return 'staff_unavailable';
   if (start < need.window.earliest || start > need.window.latest) {
     return 'outside_window';
   }
-  const range = { start, end: start + need.durationMin * MINUTE };
-  if (!isWorking(day, range)) return 'outside_hours';
+  const time = timeToJudge(need, start);
+  if (!time) return null;
+  const fits = need.overtime ? contains(day.whole, time) : isWorking(day, time);
+  if (!fits) return 'outside_hours';
   return busyTimeInTheWay(day, need, start) ? 'slot_taken' : null;
+}
+
+export const performs = (
+  { active, serviceIds }: Pick<Barber, 'active' | 'serviceIds'>,
+  wanted: Pick<SlotNeed, 'serviceId' | 'extraServiceIds'>,
+) =>
+  active &&
+  serviceIds.includes(wanted.serviceId) &&
+  (wanted.extraServiceIds ?? []).every((id) => serviceIds.includes(id));
+
+const isOnStep = (day: BarberDay, need: SlotNeed, start: number) =>
+  start % SLOT_STEP === 0 ||
+  need.keptUntil !== undefined ||
+  flushTimes(day, need).includes(start);
+
+/** The minutes at which the barber's other bookings and blocks end. */
+export function flushTimes(day: BarberDay, need: SlotNeed): number[] {
+  if (!need.window.flushStarts) return [];
+  return day.busyTimes
+    .filter(({ id }) => id !== need.appointmentId)
+    .map(({ end }) => end)
+    .concat(day.finishedAt)
+    .filter((end) => end % MINUTE === 0);
+}
+
+/** The time that the need would newly take, or null when it takes none. */
+export function timeToJudge(need: SlotNeed, start: number): Range | null {
+  const from = need.keptUntil ?? start;
+  const end = start + need.durationMin * MINUTE;
+  return end > from ? { start: from, end } : null;
 }
 
 export function busyTimeInTheWay(
@@ -94,10 +138,12 @@ export function busyTimeInTheWay(
   need: SlotNeed,
   start: number,
 ) {
+  const from = need.keptUntil ?? start;
   const end = start + need.durationMin * MINUTE;
   for (const busy of day.busyTimes) {
-    if (busy.end > start && busy.start < end && busy.id !== need.appointmentId)
-      return busy;
+    if (busy.end <= from || busy.start >= end) continue;
+    const isAccepted = need.overtime && busy.kind === 'block';
+    if (!isAccepted && busy.id !== need.appointmentId) return busy;
   }
   return undefined;
 }
@@ -125,30 +171,36 @@ function isWorking(day: BarberDay, range: Range): boolean {
   return false;
 }
 
-/** True when a block, new hours or a deactivated barber undercut a booking. */
-export function isStranded(
-  day: BarberDay | undefined,
-  booking: Range,
-): boolean {
-  return (
-    !day?.barber.active ||
-    !isWorking(day, booking) ||
-    day.busyTimes.some(
-      (busy) => busy.kind === 'block' && overlaps(busy, booking),
-    )
-  );
+export interface ExistingBooking extends Pick<
+  SlotNeed,
+  'serviceId' | 'extraServiceIds'
+> {
+  id: string;
+  startAt: string;
+  endAt: string;
 }
 
 /** What an existing booking needs from the slot that it moves to. */
 export function needOfBooking(
-  booking: { id: string; serviceId: string; startAt: string; endAt: string },
+  booking: ExistingBooking,
   window: BookingWindow,
 ): SlotNeed {
   return {
     appointmentId: booking.id,
     serviceId: booking.serviceId,
+    extraServiceIds: booking.extraServiceIds,
     durationMin:
       (Date.parse(booking.endAt) - Date.parse(booking.startAt)) / MINUTE,
     window,
   };
 }
+
+/** What a booking needs to take another length where it is. */
+export const needInPlace = (
+  booking: ExistingBooking,
+  durationMin: number,
+): SlotNeed => ({
+  ...needOfBooking(booking, ANY_TIME),
+  durationMin,
+  keptUntil: Date.parse(booking.endAt),
+});
