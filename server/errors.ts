@@ -2,12 +2,14 @@ import {
   errorMessage,
   type ErrorCode,
   type FieldProblem,
+  type Overtime,
   type PlaceRecord,
 } from '@barbershop/core';
 
 interface RefusalDetails {
   fields?: Record<string, FieldProblem>;
   alternatives?: PlaceRecord[];
+  overtime?: Overtime;
   appointmentId?: string;
   current?: Record<string, unknown>;
 }

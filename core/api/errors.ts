@@ -15,6 +15,8 @@ export const ERROR_STATUS = {
   invalid_transition: 422,
   membership_not_valid: 422,
   too_many_pending: 422,
+  needs_attention: 422,
+  overdue: 422,
   key_reused: 422,
   already_done: 422,
   terms_changed: 422,
@@ -53,6 +55,14 @@ export const errorBody = z.object({
     fields: z.record(z.string(), z.string()).optional(),
     /** With `slot_taken`: the nearest free times. */
     alternatives: z.array(place).optional(),
+    /** For staff, when `overtime: true` would get past the refusal. */
+    overtime: z
+      .object({
+        outsideMin: z.int(),
+        blockedMin: z.int(),
+        blockIds: z.array(z.string()),
+      })
+      .optional(),
     /** The booking that stopped a request about several. */
     appointmentId: z.string().optional(),
     /** With `terms_changed`: the present terms. With `stale`: the version, and the fields that were sent. */

@@ -5,7 +5,6 @@ import { withoutInvisible } from '../input/invisible';
 import { LOCALES, problem, type FieldProblem } from '../messages';
 import { LIMITS } from '../rules/limits';
 import { SHORT_LABEL_LENGTH } from '../rules/service-looks';
-import { SLOT_STEP } from '../rules/slot-check';
 import { toIso } from '../time/dates';
 import { isTimeZone } from '../time/zone';
 
@@ -59,7 +58,14 @@ export const name = withLength(line(), LIMITS.nameLength, 'name_length');
 
 export const reason = withLength(text(), LIMITS.reasonLength, 'reason_length');
 export const notes = text().max(LIMITS.notesLength);
-export const blockNote = clearable(text().max(LIMITS.reasonLength));
+export const shortNote = clearable(
+  text()
+    .refine(
+      (value) => [...value].length <= LIMITS.shortNoteLength,
+      problem('note_length'),
+    )
+    .meta({ maxLength: LIMITS.shortNoteLength }),
+);
 export const shortLabel = clearable(line().max(SHORT_LABEL_LENGTH));
 export const searchText = line().max(EMAIL_LENGTH);
 export const opaqueText = (max: number) => text().min(1).max(max);
@@ -161,42 +167,50 @@ export const instant = z.iso
     Number.isNaN(Date.parse(value)) ? value : toIso(Date.parse(value)),
   );
 
-export const slotStart = instant.refine(
-  (value) => Date.parse(value) % SLOT_STEP === 0,
-  problem('quarter_hour'),
-);
-
 const clock = z
   .string()
   .trim()
   .overwrite((value) => value.replace('.', ':').padStart(5, '0'))
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, problem('clock_format'));
 
-const hoursRange = z
-  .object({ weekday: z.int().min(1).max(7), open: clock, close: clock })
-  .refine(({ open, close }) => open < close, {
-    ...problem('close_before_open'),
-    path: ['close'],
-  });
+interface Hours {
+  weekday?: number;
+  open: string;
+  close: string;
+}
 
-export const weeklyHours = z
-  .array(hoursRange)
-  .max(LIMITS.hoursRanges, { abort: true })
-  .superRefine((ranges, context) => {
-    ranges.forEach((range, index) => {
-      const clashes = ranges
-        .slice(0, index)
-        .some(
-          (other) =>
-            other.weekday === range.weekday &&
-            other.open < range.close &&
-            range.open < other.close,
-        );
-      if (clashes) {
-        const message: FieldProblem = 'hours_overlap';
-        context.addIssue({ code: 'custom', message, path: [index, 'open'] });
-      }
+const hoursOf = <Range extends z.ZodType<Hours, Hours>>(range: Range) =>
+  z
+    .array(
+      range.refine(({ open, close }) => open < close, {
+        ...problem('close_before_open'),
+        path: ['close'],
+      }),
+    )
+    .max(LIMITS.hoursRanges, { abort: true })
+    .superRefine((ranges, context) => {
+      ranges.forEach((range, index) => {
+        const clashes = ranges
+          .slice(0, index)
+          .some(
+            (other) =>
+              other.weekday === range.weekday &&
+              other.open < range.close &&
+              range.open < other.close,
+          );
+        if (clashes) {
+          const message: FieldProblem = 'hours_overlap';
+          context.addIssue({ code: 'custom', message, path: [index, 'open'] });
+        }
+      });
     });
-  });
+
+const clockRange = z.object({ open: clock, close: clock });
+
+export const dayHours = hoursOf(clockRange);
+
+export const weeklyHours = hoursOf(
+  z.object({ weekday: z.int().min(1).max(7), ...clockRange.shape }),
+);
 
 export const paging = z.object({ cursor: opaqueText(1000).optional() });

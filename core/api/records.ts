@@ -13,6 +13,17 @@ export const hoursRange = z.object({
   close: z.string(),
 });
 
+export const datedHours = z.object({
+  id,
+  salonId: id,
+  /** Null for the salon's own. */
+  staffId: id.nullable(),
+  date: z.string(),
+  /** None is a day off. */
+  ranges: z.array(hoursRange.omit({ weekday: true })),
+  version: z.int(),
+});
+
 export const USER_ROLES = ['owner', 'staff', 'client'] as const;
 
 export const notificationSettings = z.object({
@@ -71,6 +82,8 @@ export const staffMember = z.object({
   email: z.string().nullable().optional(),
   serviceIds: z.array(id),
   workingHours: z.array(hoursRange),
+  /** Works every column, and sells at the desk. */
+  frontDesk: z.boolean(),
   active: z.boolean(),
   version: z.int(),
 });
@@ -187,16 +200,30 @@ export const VISIT_STATES = [
   'returned',
 ] as const;
 
+/** An added service, as it was when it was booked. */
+const extra = service
+  .pick({ name: true, durationMin: true, priceMinor: true })
+  .extend({ serviceId: id });
+
 /** What the client who booked may see. */
 export const appointment = z.object({
   id,
   salonId: id,
-  clientProfileId: id,
+  /** Null for a walk-in with no name. */
+  clientProfileId: id.nullable(),
   staffId: id,
   serviceId: id,
   startAt: instant,
   endAt: instant,
+  durationMin: z.int(),
+  extras: z.array(extra),
+  extraServiceIds: z.array(id),
+  /** Of all its services. */
   priceMinor: z.int(),
+  /** What no membership covers, or the amount that staff set. */
+  toPayMinor: z.int(),
+  /** The salon moved it to inside the cutoff, so cancelling costs no visit. */
+  freeCancellation: z.boolean(),
   status: z.enum(APPOINTMENT_STATUSES),
   membershipId: id.nullable(),
   /** Null when the client pays in the salon. */
@@ -210,7 +237,14 @@ export const appointment = z.object({
 });
 
 /** With the fields that only staff see. */
-export const staffAppointment = appointment.extend({});
+export const staffAppointment = appointment.extend({
+  note: z.string().nullable(),
+  arrivedAt: instant.nullable(),
+  /** Staff have accepted it outside the hours or over a block. */
+  overtime: z.boolean(),
+  /** Set while the client is to be called: the start that they still expect. */
+  previousStartAt: instant.nullable(),
+});
 
 export const block = z.object({
   id,
@@ -258,5 +292,7 @@ export type Appointment = z.infer<typeof appointment>;
 export type StaffAppointment = z.infer<typeof staffAppointment>;
 export type AppointmentStatus = Appointment['status'];
 export type VisitState = (typeof VISIT_STATES)[number];
+export type Extra = z.infer<typeof extra>;
+export type DatedHours = z.infer<typeof datedHours>;
 export type Block = z.infer<typeof block>;
 export type Notification = z.infer<typeof notification>;

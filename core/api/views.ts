@@ -6,6 +6,7 @@ import {
   appointment,
   block,
   clientProfile,
+  datedHours,
   membership,
   payment,
   salon,
@@ -25,6 +26,8 @@ export const publicSalon = salon.pick({ id: true, name: true, city: true });
 
 export const calendarAppointment = staffAppointment.extend({
   clientName: z.string(),
+  /** Whether a message would tell them of a change. */
+  clientReachable: z.boolean(),
   serviceName: z.string(),
   needsAttention: z.boolean(),
 });
@@ -38,6 +41,7 @@ export const publicStaffMember = staffMember.pick({
   name: true,
   serviceIds: true,
   workingHours: true,
+  frontDesk: true,
   active: true,
   version: true,
 });
@@ -49,6 +53,7 @@ export const calendar = z.object({
   /** In time order, cancelled ones included. */
   appointments: z.array(calendarAppointment),
   blocks: z.array(block),
+  datedHours: z.array(datedHours),
 });
 
 /** The counts behind the calendar's bars and badges. */
@@ -57,6 +62,7 @@ export const workload = z.object({
   requestsByDate: z.record(z.string(), z.int()),
   stranded: z.int(),
   unsettled: z.int(),
+  toCall: z.int(),
 });
 
 /** A row of the requests, stranded and close-the-day lists. */
@@ -84,6 +90,9 @@ export const APPOINTMENT_ACTIONS = [
   'edit',
   'undo',
   'return-visit',
+  'delay',
+  'arrive',
+  'not-arrived',
 ] as const;
 
 const historyEntry = z.object({
@@ -102,7 +111,11 @@ const historyEntry = z.object({
       status: true,
       membershipId: true,
     })
+    // Entries from before a booking had its own length lack it.
+    .extend({ endAt: z.string().optional() })
     .nullable(),
+  /** Set on a delay, and on each move that one caused. */
+  delayMin: z.int().nullable(),
 });
 
 const attendance = z.object({
@@ -121,7 +134,14 @@ const attendance = z.object({
 /** What staff get for one appointment. */
 export const appointmentDetail = calendarAppointment.extend({
   staffName: z.string(),
-  client: clientProfile.extend(attendance.shape),
+  /** Null for a walk-in with no name. */
+  client: clientProfile
+    .extend({
+      ...attendance.shape,
+      /** Their first open booking after this one. */
+      nextBooking: appointment.pick({ id: true, startAt: true }).nullable(),
+    })
+    .nullable(),
   membership: membership.nullable(),
   /** Oldest first. */
   history: z.array(historyEntry),

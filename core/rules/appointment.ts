@@ -1,7 +1,11 @@
-import type { AppointmentChange } from '../api/endpoints/appointments';
+import type {
+  AppointmentChange,
+  ChangeOf,
+} from '../api/endpoints/booking-inputs';
 import type {
   Appointment,
   AppointmentStatus,
+  StaffAppointment,
   VisitState,
 } from '../api/records';
 import { HOUR } from '../time/dates';
@@ -23,6 +27,16 @@ export const isPastCutoff = (
   now: number,
 ) => now > Date.parse(startAt) - cutoffHours * HOUR;
 
+/** Whether the client, by cancelling now, would lose a prepaid visit. */
+export const cancellationUsesVisit = (
+  appointment: Pick<Appointment, 'status' | 'startAt' | 'freeCancellation'>,
+  cutoffHours: number,
+  now: number,
+) =>
+  !appointment.freeCancellation &&
+  !isOverdue(appointment, now) &&
+  isPastCutoff(appointment.startAt, cutoffHours, now);
+
 export const STATUS_AFTER = {
   confirm: 'confirmed',
   cancel: 'cancelled',
@@ -34,7 +48,19 @@ export type StatusAction = keyof typeof STATUS_AFTER;
 
 /** Undo is left out: it depends on the history, which only the server has. */
 export type GuardedAction =
-  StatusAction | 'reschedule' | 'edit' | 'return-visit';
+  Exclude<AppointmentChange['action'], 'undo'> | 'annotate' | 'delay';
+
+/** An edit of only the note or the client, which a settled booking takes too. */
+export function isAnnotation(request: AppointmentChange): boolean {
+  if (request.action !== 'edit') return false;
+  const { action, version, terms, ...fields } = request;
+  const { note, clientProfileId, newClient, ...contents } = fields;
+  const isGiven = (value: unknown) => value !== undefined;
+  return (
+    [note, clientProfileId, newClient].some(isGiven) &&
+    !Object.values(contents).some(isGiven)
+  );
+}
 
 type Subject = Pick<Appointment, 'status' | 'startAt' | 'visitState'>;
 
@@ -67,13 +93,22 @@ function isPossible(
     case 'confirm':
       return appointment.status === 'pending';
     case 'cancel':
+      // A request that was never answered can be withdrawn at any time.
+      if (appointment.status === 'pending') return true;
       return isOpen(appointment) && (!hasStarted || can(role, 'workCalendar'));
     case 'complete':
     case 'no-show':
       return appointment.status === 'confirmed' && hasStarted;
     case 'reschedule':
     case 'edit':
+    case 'arrive':
+    case 'not-arrived':
       return isOpen(appointment);
+    case 'delay':
+      return appointment.status === 'confirmed';
+    case 'annotate':
+    case 'called':
+      return true;
     case 'return-visit':
       return (
         appointment.visitState === 'used' && appointment.status !== 'completed'
@@ -81,13 +116,43 @@ function isPossible(
   }
 }
 
+/** Why a booking is left out when many are confirmed or settled at once, or null. */
+export function checkBulkAction(
+  appointment: Pick<Appointment, 'status' | 'startAt'> & {
+    needsAttention: boolean;
+  },
+  action: StatusAction,
+  now: number,
+): 'needs_attention' | 'overdue' | null {
+  if (action === 'cancel') return null;
+  if (appointment.needsAttention) return 'needs_attention';
+  return isOverdue(appointment, now) ? 'overdue' : null;
+}
+
+const keeps = <Value>(asked: Value | undefined, current: Value) =>
+  asked === undefined || asked === current;
+
+type Stored = StaffAppointment & { stranded: boolean };
+
+function changesNothing(appointment: Stored, edit: ChangeOf<'edit'>) {
+  const { action, version, terms, ...fields } = edit;
+  const { extraServiceIds, newClient, overtime, ...plain } = fields;
+  return (
+    (isOpen(appointment) || isAnnotation(edit)) &&
+    !newClient &&
+    !(overtime && appointment.stranded) &&
+    keeps(extraServiceIds?.join(), appointment.extraServiceIds.join()) &&
+    (Object.keys(plain) as (keyof typeof plain)[]).every((name) =>
+      keeps(plain[name], appointment[name]),
+    )
+  );
+}
+
 /** True when what `request` asks for is already so. Undo needs the history. */
 export function isAlreadyDone(
-  appointment: Appointment,
+  appointment: Stored,
   request: AppointmentChange,
 ): boolean {
-  const keeps = <Value>(asked: Value | undefined, current: Value) =>
-    asked === undefined || asked === current;
   switch (request.action) {
     case 'reschedule':
       return (
@@ -96,11 +161,13 @@ export function isAlreadyDone(
         keeps(request.staffId, appointment.staffId)
       );
     case 'edit':
-      return (
-        isOpen(appointment) &&
-        keeps(request.serviceId, appointment.serviceId) &&
-        keeps(request.membershipId, appointment.membershipId)
-      );
+      return changesNothing(appointment, request);
+    case 'arrive':
+      return appointment.arrivedAt !== null;
+    case 'not-arrived':
+      return appointment.arrivedAt === null;
+    case 'called':
+      return appointment.previousStartAt === null;
     case 'return-visit':
       return appointment.visitState === 'returned';
     case 'undo':

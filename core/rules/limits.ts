@@ -8,7 +8,8 @@ export const LIMITS = {
   longestBookingMin: 480,
   longestDelayMin: 120,
   extraServices: 4,
-  bookingNoteLength: 500,
+  /** Of a booking's or a block's note. */
+  shortNoteLength: 500,
   /** After its start, before an unanswered request is cancelled. */
   overdueRequestHours: 24,
   clientLeadHours: 1,

@@ -47,7 +47,12 @@ const colleagueAtSameTime: Search = (schedule, need, { start }) => {
   return staffId === undefined ? undefined : { start, staffId };
 };
 
-const nearestFreeTime: Search = (schedule, { window, ...rest }, wanted, isClientFree) => {
+const nearestFreeTime: Search = (
+  schedule,
+  { window, ...rest },
+  wanted,
+  isClientFree,
+) => {
   // A client needs notice of a new time, above all of an earlier one.
   const earliest = window.earliest + LIMITS.clientLeadHours * HOUR;
   const need = { ...rest, window: { ...window, earliest } };
@@ -56,7 +61,9 @@ const nearestFreeTime: Search = (schedule, { window, ...rest }, wanted, isClient
   const dates = datesInWindow(need.window, schedule.timeZone);
   const nearestOpen = dates
     .sort((a, b) => daysAway(a) - daysAway(b))
-    .find((date) => nearestPlaces(schedule, need, wanted, [date]).some(isClientFree));
+    .find((date) =>
+      nearestPlaces(schedule, need, wanted, [date]).some(isClientFree),
+    );
   if (!nearestOpen) return undefined;
   // The morning of a date further off can be nearer than this date's evening.
   const rivals = dates.filter(

@@ -120,15 +120,13 @@ export class Schedule {
     });
     const whole = onDay({ start: 0, end: MINUTES_PER_DAY });
     const shifts = this.shiftsOn(dateOfDayNumber(dayNumber));
-    const days = this.source.staff.map(
-      (barber, index): BarberDay => ({
-        barber,
-        whole,
-        working: (shifts[index] ?? []).map(onDay),
-        busyTimes: [],
-        finishedAt: [],
-      }),
-    );
+    const days = this.source.staff.map((barber, index): BarberDay => ({
+      barber,
+      whole,
+      working: (shifts[index] ?? []).map(onDay),
+      busyTimes: [],
+      finishedAt: [],
+    }));
     const columns = new Map(days.map((day) => [day.barber.id, day]));
     for (const { staffId, end } of this.source.finished ?? []) {
       if (staffId && whole.start < end && end < whole.end)

@@ -1,10 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { toIso } from '../time/dates';
-import {
-  clientWindow,
-  staffWindow,
-  walkInWindow,
-} from './slot-check';
+import { clientWindow, staffWindow, walkInWindow } from './slot-check';
 
 describe('booking windows at 10:07 in Warsaw', () => {
   const now = Date.parse('2027-02-01T09:07:00Z');

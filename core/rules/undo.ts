@@ -11,14 +11,17 @@ const UNDOABLE: readonly HistoryEntry['action'][] = [
   'cancel',
   'complete',
   'no-show',
+  'delay',
 ];
 
 /** The last moment at which a booking's latest change can be undone, or null. */
 export function undoDeadline(
-  latest: Pick<HistoryEntry, 'action' | 'by' | 'at'>,
+  latest: Pick<HistoryEntry, 'action' | 'by' | 'at' | 'delayMin'>,
   now: number,
 ): number | null {
   if (latest.by !== 'staff' || !UNDOABLE.includes(latest.action)) return null;
+  // A pushed booking goes back only with the one that ran late.
+  if (latest.action === 'reschedule' && latest.delayMin) return null;
   const deadline = Date.parse(latest.at) + LIMITS.undoMinutes * MINUTE;
   return now <= deadline ? deadline : null;
 }

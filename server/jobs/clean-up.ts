@@ -2,7 +2,7 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { DAY, HOUR, LIMITS, toIso } from '@barbershop/core';
 import { and, eq, inArray, lt, lte } from 'drizzle-orm';
 import type { Context } from '../context';
-import { memberships, notifications } from '../models';
+import { flagChecks, memberships, notifications } from '../models';
 import { discardUnpaid } from '../services/memberships/unpaid';
 import { deleteNotifications } from '../services/notifications/outbox';
 import { changeSalon } from '../services/salon-change';
@@ -29,6 +29,14 @@ export async function expireMemberships(context: Context) {
     );
     await yieldToRequests();
   }
+}
+
+/** Any change to a salon finishes the flagging that a crash cut short. */
+export async function resumeFlagging(context: Context) {
+  const salons = await context.db
+    .selectDistinct({ id: flagChecks.salonId })
+    .from(flagChecks);
+  for (const { id } of salons) await changeSalon(context, id, async () => {});
 }
 
 export function removeUnpaidMemberships(context: Context) {

@@ -2,6 +2,7 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { MINUTE } from '@barbershop/core';
 import type { Context } from '../context';
 import { CHANNELS } from '../models';
+import { cancelOverdueRequests } from '../services/appointments/overdue';
 import { deleteExpiredCredentials } from '../services/auth/expired-credentials';
 import { sendInvitations } from '../services/auth/invitations';
 import { deliver } from '../services/notifications/deliver';
@@ -12,6 +13,7 @@ import {
   expireMemberships,
   pruneNotifications,
   removeUnpaidMemberships,
+  resumeFlagging,
 } from './clean-up';
 import { queueAppointmentReminders, queueExpiryReminders } from './reminders';
 import { Worker } from './worker';
@@ -33,6 +35,8 @@ const LANES: Job[][] = [
   ],
   [
     expireMemberships,
+    resumeFlagging,
+    cancelOverdueRequests,
     queueAppointmentReminders,
     queueExpiryReminders,
     pruneNotifications,

@@ -2,7 +2,8 @@ import {
   APPOINTMENT_ACTIONS,
   APPOINTMENT_STATUSES,
   VISIT_STATES,
-  type HistoryEntry,
+  type Extra,
+  type Obstacle,
 } from '@barbershop/core';
 import { sql } from 'drizzle-orm';
 import {
@@ -27,9 +28,7 @@ export const appointments = pgTable(
   {
     id: primaryId(),
     salonId: salonId(),
-    clientProfileId: uuid()
-      .notNull()
-      .references(() => clientProfiles.id),
+    clientProfileId: uuid().references(() => clientProfiles.id),
     staffId: uuid()
       .notNull()
       .references(() => staffMembers.id),
@@ -38,7 +37,24 @@ export const appointments = pgTable(
       .references(() => services.id),
     startAt: instant().notNull(),
     endAt: instant().notNull(),
+    durationMin: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`date_part('epoch', end_at - start_at) / 60`),
+    extras: jsonb().$type<Extra[]>().notNull().default([]),
+    extraServiceIds: jsonb()
+      .$type<string[]>()
+      .notNull()
+      .generatedAlwaysAs(sql`jsonb_path_query_array(extras, '$[*].serviceId')`),
     priceMinor: integer().notNull(),
+    toPayMinor: integer().notNull(),
+    freeCancellation: boolean().notNull().default(false),
+    acceptedOvertime: jsonb().$type<Obstacle[]>().notNull().default([]),
+    overtime: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`accepted_overtime <> '[]'`),
+    note: text(),
+    arrivedAt: instant(),
+    previousStartAt: instant(),
     status: text({ enum: APPOINTMENT_STATUSES }).notNull(),
     membershipId: uuid().references(() => memberships.id),
     visitState: text({ enum: VISIT_STATES }),
@@ -67,6 +83,9 @@ export const appointments = pgTable(
     index('appointments_stranded')
       .on(table.salonId, table.startAt)
       .where(sql`stranded`),
+    index('appointments_to_call')
+      .on(table.salonId, sql`greatest(previous_start_at, start_at)`)
+      .where(sql`previous_start_at is not null`),
     index('appointments_on_membership')
       .on(table.membershipId)
       .where(sql`membership_id is not null`),
@@ -75,7 +94,33 @@ export const appointments = pgTable(
   ],
 );
 
-/** Holds ids and never names, so that erasing a person leaves nothing here. */
+export const SHOWN_IN_HISTORY = [
+  'startAt',
+  'endAt',
+  'staffId',
+  'serviceId',
+  'status',
+  'membershipId',
+] as const;
+
+/** What an event keeps of the booking as it was, for an undo to put back. */
+export const RESTORED_FIELDS = [
+  ...SHOWN_IN_HISTORY,
+  'extras',
+  'priceMinor',
+  'toPayMinor',
+  'freeCancellation',
+  'acceptedOvertime',
+  'arrivedAt',
+  'previousStartAt',
+] as const;
+
+type Snapshot = Pick<
+  typeof appointments.$inferSelect,
+  (typeof RESTORED_FIELDS)[number]
+>;
+
+/** Holds ids and never people's names, so that erasing a person leaves nothing here. */
 export const appointmentEvents = pgTable(
   'appointment_events',
   {
@@ -86,7 +131,10 @@ export const appointmentEvents = pgTable(
     action: text({ enum: APPOINTMENT_ACTIONS }).notNull(),
     by: text({ enum: ['client', 'staff', 'system'] }).notNull(),
     actorStaffId: uuid().references(() => staffMembers.id),
-    before: jsonb().$type<HistoryEntry['before']>(),
+    before: jsonb().$type<Snapshot>(),
+    delayMin: integer(),
+    /** The bookings that a delay moved, in the order in which its undo puts them back. */
+    movedIds: uuid().array(),
     salonRevision: bigint({ mode: 'number' }).notNull(),
     at: instant().notNull(),
   },

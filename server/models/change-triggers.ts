@@ -3,7 +3,12 @@ import { sql, type Column } from 'drizzle-orm';
 import type { Db } from '../context';
 
 /** No staff screen shows these. Any other table that is not known makes calendars load again. */
-const UNSEEN = ['salon_changes', 'notifications', 'request_keys'];
+const UNSEEN = [
+  'salon_changes',
+  'notifications',
+  'request_keys',
+  'flag_checks',
+];
 
 const SALON_SETTING = sql.raw(`'barbershop.salon'`);
 const REVISION_SETTING = sql.raw(`'barbershop.revision'`);

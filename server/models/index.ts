@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './appointments';
+export * from './hours';
 export * from './memberships';
 export * from './notifications';
 export * from './processor';

@@ -76,6 +76,7 @@ export const staffMembers = pgTable(
     invitationDueAt: instant(),
     serviceIds: uuid().array().notNull(),
     workingHours: jsonb().$type<HoursRange[]>().notNull(),
+    frontDesk: boolean().notNull().default(false),
     active: boolean().notNull().default(true),
     position: insertionOrder(),
     version: recordVersion(),

@@ -44,6 +44,10 @@ export const appointmentRoutes = [
     );
     return { settled: done, skipped };
   }),
+  route(endpoints.cancelAppointments, async ({ context, actor, body }) => {
+    const { done, skipped } = await actOnBatch(context, actor, 'cancel', body);
+    return { cancelled: done, skipped };
+  }),
   route(endpoints.listStranded, async ({ context, actor }) => ({
     items: await listStranded(context, actor),
   })),

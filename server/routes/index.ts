@@ -4,12 +4,14 @@ import { calendarRoutes } from './calendar';
 import { clientRoutes } from './clients';
 import { membershipRoutes } from './memberships';
 import { notificationRoutes } from './notifications';
+import { planningRoutes } from './planning';
 import { salonRoutes } from './salons';
 
 /** Express tries them in this order, so the busiest come first. */
 export const routes = [
   ...calendarRoutes,
   ...appointmentRoutes,
+  ...planningRoutes,
   ...clientRoutes,
   ...accountRoutes,
   ...salonRoutes,

@@ -62,6 +62,7 @@ function rowOf(
     startAt: toIso(start),
     endAt: toIso(end),
     priceMinor: service.priceMinor,
+    toPayMinor: isCovered ? 0 : service.priceMinor,
     status: isRequest ? 'pending' : STATUS_AFTER[outcome ?? 'confirm'],
     membershipId: isCovered ? membership.id : null,
     visitState,

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context, Db } from '../context';
 import { found } from '../errors';
@@ -5,6 +6,7 @@ import { salons } from '../models';
 import { startLogging } from '../models/change-triggers';
 import { pruneChanges } from '../models/queries/change-log';
 import { prepared } from '../models/queries/prepared';
+import { flagStranded } from './stranded/flag-stranded';
 import { transactOnce } from './writes/keys';
 import { atSeenVersion } from './writes/versions';
 
@@ -54,21 +56,34 @@ export async function changeSalon<Result>(
   salonId: string,
   work: (change: SalonChange) => Promise<Result | NoChange<Result>>,
 ): Promise<Result> {
+  let hasFlagsLeft = false;
   try {
     const result = await transactOnce(context, salonId, async (tx, seen) => {
       const salon = found(await lockSalon(tx).execute({ salonId }));
-      const outcome = await atSeenVersion(tx, seen, () =>
-        work({ tx, salon, now: context.clock.now() }),
-      );
+      const change = { tx, salon, now: context.clock.now() };
+      const outcome = await atSeenVersion(tx, seen, () => work(change));
       if (outcome instanceof NoChange) throw outcome;
+      hasFlagsLeft = await flagStranded(change);
       await pruneChanges(tx, salon);
       return outcome;
     });
+    if (hasFlagsLeft) await finishFlagging(context, salonId);
     context.signals.publish(salonTopic(salonId));
     context.signals.publish(OUTBOX_TOPIC);
     return result;
   } catch (thrown) {
     if (thrown instanceof NoChange) return thrown.result;
     throw thrown;
+  }
+}
+
+/** Each step commits by itself. What a crash leaves undone stays queued. */
+async function finishFlagging(context: Context, salonId: string) {
+  for (let hasMore = true; hasMore;) {
+    await yieldToRequests();
+    hasMore = await context.db.transaction(async (tx) => {
+      const salon = found(await lockSalon(tx).execute({ salonId }));
+      return flagStranded({ tx, salon, now: context.clock.now() });
+    });
   }
 }

@@ -77,6 +77,9 @@ export const calendar = {
     returnVisit: 'Give the visit back',
   },
   toasts: {
+    arrive: '{{name}} has arrived',
+    'not-arrived': '{{name}} has not arrived yet',
+    called: '{{name}} has been told',
     booked: 'Booked {{name}}: {{when}} with {{barber}}',
     confirm: 'Confirmed: {{name}}',
     reschedule: 'Moved to {{when}} with {{barber}}',
@@ -119,6 +122,9 @@ export const calendar = {
     openClient: 'Open the client card',
   },
   history: {
+    delay: 'Ran late',
+    arrive: 'Arrived',
+    'not-arrived': 'Arrival taken back',
     label: 'History',
     create: 'booked',
     request: 'requested in the app',

@@ -81,6 +81,9 @@ export const calendar: Polish<typeof english> = {
     returnVisit: 'Zwróć wizytę',
   },
   toasts: {
+    arrive: 'Na miejscu: {{name}}',
+    'not-arrived': 'Jeszcze nie ma: {{name}}',
+    called: 'Powiadomiono: {{name}}',
     booked: 'Umówiono: {{name}}, {{when}}, {{barber}}',
     confirm: 'Potwierdzono: {{name}}',
     reschedule: 'Przeniesiono na: {{when}}, {{barber}}',
@@ -123,6 +126,9 @@ export const calendar: Polish<typeof english> = {
     openClient: 'Otwórz kartę klienta',
   },
   history: {
+    delay: 'Opóźnienie',
+    arrive: 'Na miejscu',
+    'not-arrived': 'Cofnięto przybycie',
     label: 'Historia',
     create: 'umówiono',
     request: 'rezerwacja w aplikacji',

@@ -4,75 +4,21 @@ import { listOf, type Endpoints } from '../endpoint';
 import { errorCode } from '../errors';
 import * as field from '../fields';
 import { appointment, staffAppointment } from '../records';
-import { bookingTerms, cancelTerms } from '../terms';
 import {
   appointmentDetail,
   listedAppointment,
   ownAppointment,
   strandedAppointment,
 } from '../views';
-import { clientInput } from './clients';
-
-const bookingInput = z.object({
-  salonId: field.id,
-  serviceId: field.id,
-  staffId: z.union([field.id, z.literal('any')]),
-  startAt: field.slotStart,
-  membershipId: field.id.nullish(),
-  clientProfileId: field.id.optional(),
-  newClient: clientInput.pick({ name: true, phone: true }).optional(),
-  terms: bookingTerms,
-});
-
-const versioned = z.object({ version: z.int32().min(0).optional() });
-
-const reschedule = versioned.extend({
-  action: z.literal('reschedule'),
-  startAt: field.slotStart,
-  staffId: field.id.optional(),
-  payInSalon: z.boolean().optional(),
-});
-
-/** The salon must give a reason; a client may. */
-const cancel = versioned.extend({
-  action: z.literal('cancel'),
-  reason: field.reason.optional(),
-  terms: cancelTerms,
-});
-
-const appointmentChange = z.discriminatedUnion('action', [
-  versioned.extend({
-    action: z.enum(['confirm', 'complete', 'no-show', 'undo', 'return-visit']),
-  }),
-  reschedule,
-  cancel,
-  versioned.extend({
-    action: z.literal('edit'),
-    serviceId: field.id.optional(),
-    /** Null switches to paying in the salon. */
-    membershipId: field.id.nullish(),
-    terms: bookingTerms,
-  }),
-]);
-
-const strandedChange = z.discriminatedUnion('action', [
-  reschedule.extend({ id: field.id }),
-  cancel.extend({ id: field.id, reason: field.reason }),
-]);
-
-const batch = z.object({
-  ids: field.ids(LIMITS.batch),
-  /** By id. A booking that has changed since is skipped as `stale`. */
-  versions: z.record(field.id, z.int32().min(0)).optional(),
-});
+import {
+  appointmentChange,
+  batch,
+  bookingInput,
+  strandedChange,
+} from './booking-inputs';
 
 const skipped = z.array(z.object({ id: z.string(), code: errorCode }));
 
-export type BookingInput = z.output<typeof bookingInput>;
-export type AppointmentChange = z.output<typeof appointmentChange>;
-export type ChangeOf<Action> = Extract<AppointmentChange, { action: Action }>;
-export type Batch = z.output<typeof batch>;
-export type StrandedChange = z.output<typeof strandedChange>;
 export type Skipped = z.infer<typeof skipped>;
 
 /** Staff get the detail, and a client gets their own view. */
@@ -167,5 +113,14 @@ export const appointmentEndpoints = {
       changes: z.array(strandedChange).min(1).max(LIMITS.batch),
     }),
     response: listOf(listedAppointment),
+  },
+  cancelAppointments: {
+    method: 'POST',
+    path: '/salons/:salonId/stranded/cancel',
+    summary:
+      'Cancels several bookings with one reason, and says which it skipped',
+    access: 'workCalendar',
+    body: batch.extend({ reason: field.reason }),
+    response: z.object({ cancelled: z.array(z.string()), skipped }),
   },
 } as const satisfies Endpoints;

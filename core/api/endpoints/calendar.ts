@@ -26,7 +26,7 @@ const blockFields = z.object({
   staffId: field.id.nullable(),
   startAt: field.instant,
   endAt: field.instant,
-  note: field.blockNote.optional(),
+  note: field.shortNote.optional(),
 });
 
 export type SlotQuery = z.output<typeof slotQuery>;

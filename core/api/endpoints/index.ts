@@ -4,14 +4,17 @@ import { calendarEndpoints } from './calendar';
 import { clientEndpoints } from './clients';
 import { membershipEndpoints } from './memberships';
 import { notificationEndpoints } from './notifications';
+import { planningEndpoints } from './planning';
 import { salonEndpoints } from './salons';
 import { searchEndpoints } from './search';
 
 export * from './accounts';
 export * from './appointments';
+export * from './booking-inputs';
 export * from './calendar';
 export * from './clients';
 export * from './memberships';
+export * from './planning';
 export * from './salons';
 
 export const endpoints = {
@@ -21,6 +24,7 @@ export const endpoints = {
   ...calendarEndpoints,
   ...searchEndpoints,
   ...appointmentEndpoints,
+  ...planningEndpoints,
   ...membershipEndpoints,
   ...notificationEndpoints,
 };

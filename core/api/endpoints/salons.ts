@@ -45,6 +45,7 @@ export const staffInput = z.object({
   serviceIds: field.ids(LIMITS.servicesPerSalon),
   workingHours: field.weeklyHours,
   email: field.optionalEmail.optional(),
+  frontDesk: z.boolean().optional(),
   active: z.boolean().optional(),
 });
 

@@ -1,6 +1,7 @@
 /** The pieces of SQL that every reader of appointments shares. */
 import {
   LIMITS,
+  NO_NAME,
   records,
   toIso,
   type AppointmentStatus,
@@ -14,6 +15,7 @@ import {
   staffMembers,
 } from '..';
 import type { Db } from '../../context';
+import { GETS_MESSAGES } from '../client-reach';
 import { columnsOf } from './record-fields';
 
 export type AppointmentRow = typeof appointments.$inferSelect;
@@ -30,9 +32,9 @@ export const anyOf = (column: Column, ids: readonly string[] | Placeholder) =>
 
 type Instant = string | Placeholder;
 
-/** No service is longer, which lets an index on the start find what ends after a time. */
+/** No booking is longer, which lets an index on the start find what ends after a time. */
 const LONGEST_BOOKING = sql.raw(
-  `interval '${LIMITS.longestServiceMin} minutes'`,
+  `interval '${LIMITS.longestBookingMin} minutes'`,
 );
 
 export const endsAfter = (instant: Instant) =>
@@ -41,8 +43,12 @@ export const endsAfter = (instant: Instant) =>
 export const overlapping = (start: Instant, end: Instant) =>
   sql`${endsAfter(start)} and ${appointments.startAt} < ${end}`;
 
-export const needsAttention = (now: Instant) =>
-  sql<boolean>`(${appointments.stranded} and ${IS_OPEN} and ${endsAfter(now)})`;
+/** Only an open booking is ever flagged. */
+export const NEEDS_ATTENTION = sql<boolean>`${appointments.stranded}`;
+
+export const isToCall = (now: number) =>
+  sql`${appointments.previousStartAt} is not null
+    and greatest(${appointments.previousStartAt}, ${appointments.startAt}) > ${toIso(now)}`;
 
 export const isUnsettled = (now: number) =>
   sql`${hasStatus('confirmed')} and ${appointments.startAt} < ${toIso(now)} and ${appointments.endAt} <= ${toIso(now)}`;
@@ -53,12 +59,14 @@ export const namedColumns = {
   staffName: staffMembers.name,
 };
 
-export const calendarColumns = (now: Instant) => ({
+/** Needs a left join of the client. */
+export const calendarColumns = {
   ...columnsOf(appointments, records.staffAppointment),
-  clientName: clientProfiles.name,
+  clientName: sql<string>`coalesce(${clientProfiles.name}, ${sql.raw(`'${NO_NAME}'`)})`,
+  clientReachable: GETS_MESSAGES,
   serviceName: services.name,
-  needsAttention: needsAttention(now),
-});
+  needsAttention: NEEDS_ATTENTION,
+};
 
 export const BY_START = [appointments.startAt, appointments.id] as const;
 

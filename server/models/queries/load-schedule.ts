@@ -6,10 +6,11 @@ import {
   type Barber,
   type BookingWindow,
   type BusyTime,
+  type HoursOfDate,
   type Salon,
 } from '@barbershop/core';
 import { eq, sql } from 'drizzle-orm';
-import { appointments, blocks, salons, staffMembers } from '..';
+import { appointments, blocks, datedHours, salons, staffMembers } from '..';
 import type { Db } from '../../context';
 import { found } from '../../errors';
 import { IS_OPEN, overlapping } from './appointments';
@@ -30,6 +31,8 @@ interface Scope {
   to: string;
   /** One barber's column; all of them without it. */
   staffId?: string;
+  /** Now, to load the finished bookings too. Only a flush start needs them. */
+  finishedBy?: number;
 }
 
 const salonId = sql.placeholder('salonId');
@@ -43,6 +46,12 @@ export const TEAM = sql`${staffMembers}
 export const BOOKED_IN_RANGE = sql`${appointments.salonId} = ${salonId}
   and ${overlapping(sql.placeholder('start'), sql.placeholder('end'))}
   and ${inColumn(appointments.staffId)}`;
+
+/** For `jsonList`: the dated hours that bear on one column, or all, between two dates. */
+export const HOURS_IN_RANGE = sql`${datedHours}
+  where ${datedHours.salonId} = ${salonId}
+    and ${datedHours.date} between ${sql.placeholder('from')} and ${sql.placeholder('to')}
+    and (${datedHours.staffId} is null or ${inColumn(datedHours.staffId)})`;
 
 /** Tuples, since two months of a busy salon are ten thousand of them. */
 type BusyTuple = [
@@ -74,6 +83,7 @@ const busyTimesIn = (list: string, kind: BusyTime['kind']) =>
 
 const scheduleQuery = prepared((db) => {
   const { id, active, serviceIds, workingHours } = staffMembers;
+  const { staffId, date, ranges } = datedHours;
   return db
     .select({
       staff: jsonList(
@@ -84,6 +94,13 @@ const scheduleQuery = prepared((db) => {
         jsonTuple(...busyFields(appointments)),
         sql`${appointments} where ${BOOKED_IN_RANGE} and ${IS_OPEN}`,
       ),
+      finished: jsonList(
+        jsonTuple(...busyFields(appointments)),
+        sql`${appointments} where ${BOOKED_IN_RANGE}
+          and ${appointments.startAt} <= ${sql.placeholder('finishedBy')}
+          and ${appointments.status} in ('completed', 'no_show')`,
+      ),
+      dated: jsonList(jsonObject({ staffId, date, ranges }), HOURS_IN_RANGE),
       blocked: jsonList(
         jsonTuple(...busyFields(blocks), blocks.salonRevision),
         BLOCKS_IN_RANGE,
@@ -97,22 +114,21 @@ const scheduleQuery = prepared((db) => {
 /** The values of the placeholders that the lists above share. */
 export function valuesOf(
   salon: Pick<Salon, 'id' | 'timeZone'>,
-  { from, to, staffId }: Scope,
+  { from, to, staffId, finishedBy }: Scope,
 ) {
   const { start, end } = rangeOfDates(from, to, salon.timeZone);
   return {
     salonId: salon.id,
+    from,
+    to,
     start: toIso(start),
     end: toIso(end),
     staffId: staffId ?? null,
+    finishedBy: finishedBy ? toIso(finishedBy) : null,
   };
 }
 
-export async function loadScheduleSource(
-  db: Db,
-  salon: SalonHours,
-  scope: Scope,
-) {
+export async function loadSchedule(db: Db, salon: SalonHours, scope: Scope) {
   const lists = found(await scheduleQuery(db).execute(valuesOf(salon, scope)));
   const staff: Barber[] = JSON.parse(lists.staff);
   // A barber who is not on this team belongs to another salon, or to none.
@@ -120,11 +136,9 @@ export async function loadScheduleSource(
   const busyTimes = busyTimesIn(lists.blocked, 'block').concat(
     busyTimesIn(lists.booked, 'appointment'),
   );
-  return { salon, staff, busyTimes };
-}
-
-export async function loadSchedule(db: Db, salon: SalonHours, scope: Scope) {
-  return new Schedule(await loadScheduleSource(db, salon, scope));
+  const dated: HoursOfDate[] = JSON.parse(lists.dated);
+  const finished = busyTimesIn(lists.finished, 'appointment');
+  return new Schedule({ salon, staff, busyTimes, datedHours: dated, finished });
 }
 
 export const datesOf = (window: BookingWindow, { timeZone }: SalonHours) => ({

@@ -22,7 +22,7 @@ export function columnFor(actor: Actor, asked?: string): string | undefined {
 /** Why a booking of their salon is out of someone's reach, or null. */
 export function checkReach(
   actor: Actor,
-  booking: { staffId: string; clientProfileId: string },
+  booking: { staffId: string; clientProfileId: string | null },
 ): 'not_found' | 'forbidden' | null {
   if (isClient(actor)) {
     return booking.clientProfileId === actor.clientProfileId
@@ -31,6 +31,9 @@ export function checkReach(
   }
   return canWorkColumn(actor, booking.staffId) ? null : 'forbidden';
 }
+
+export const checkVersion = (booking: { version: number }, seen?: number) =>
+  seen === undefined || seen === booking.version ? null : 'stale';
 
 export function refuseIf(code: Refusal['code'] | null): void {
   if (code) throw new Refusal(code);
@@ -47,11 +50,11 @@ export async function findBooking(db: Db, actor: Actor, id: string) {
   return booking;
 }
 
-/** The appointments that a member of staff may see. */
-export function visibleTo(actor: StaffActor) {
+export function inOwnColumn(actor: StaffActor) {
   const column = ownColumn(actor);
-  return and(
-    eq(appointments.salonId, actor.salonId),
-    column ? eq(appointments.staffId, column) : undefined,
-  );
+  return column ? eq(appointments.staffId, column) : undefined;
 }
+
+/** The appointments that a member of staff may see. */
+export const visibleTo = (actor: StaffActor) =>
+  and(eq(appointments.salonId, actor.salonId), inOwnColumn(actor));

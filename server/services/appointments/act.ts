@@ -1,23 +1,30 @@
 import {
+  cancellationUsesVisit,
   checkAction,
   isAlreadyDone,
-  isPastCutoff,
+  isAnnotation,
+  isOverdue,
   mayTake,
+  toIso,
   type AppointmentChange,
+  type ChangeOf,
 } from '@barbershop/core';
 import type { Context } from '../../context';
 import { Refusal, invalidField } from '../../errors';
 import type { AppointmentRow } from '../../models/queries/appointments';
 import { isClient, type Actor, type Caller } from '../access';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
-import { findBooking, refuseIf } from './access';
+import { requireTerms } from '../writes/terms';
+import { checkVersion, findBooking, refuseIf } from './access';
 import { changeStatus } from './change-status';
 import { planEdit } from './edit';
+import { latestEvent } from './history';
 import { actorAt } from './look-ups';
 import { readAppointment } from './read';
 import { planMove } from './reschedule';
-import { latestEvent, planUndo } from './undo';
-import { authorOf, updateBookings, type Patch } from './write';
+import { markCalled } from './to-call';
+import { undo } from './undo';
+import { authorOf, isAuthor, updateBookings, type Patch } from './write';
 
 export async function changeAppointment(
   context: Context,
@@ -29,7 +36,10 @@ export async function changeAppointment(
   return changeSalon(context, actor.salonId, async (change) => {
     const hasChanged = await act(change, actor, id, request);
     const view = await readAppointment(change.tx, actor, id, change.now);
-    return hasChanged ? view : new NoChange(view);
+    if (hasChanged) return view;
+    // An Undo offered after this repeat would reverse someone else's change.
+    const isOwn = isAuthor(actor, await latestEvent(change.tx, id));
+    return new NoChange(isOwn ? view : { ...view, undoableUntil: null });
   });
 }
 
@@ -45,28 +55,45 @@ export async function act(
 ): Promise<boolean> {
   const booking = await findBooking(change.tx, actor, id);
   if (!mayTake(request.action, actor.role)) throw new Refusal('forbidden');
-  if (request.action === 'cancel' && !isClient(actor) && !request.reason) {
-    throw invalidField('reason', 'reason_length');
-  }
-  if (await isRepeat(change, booking, request)) return false;
+  if (request.action === 'cancel') checkCancellation(actor, request);
+  if (await isRepeat(change, actor, booking, request)) return false;
   refuseIf(checkVersion(booking, request.version));
   if (request.action !== 'undo') {
-    refuseIf(checkAction(booking, request.action, actor.role, change.now));
+    const action = isAnnotation(request) ? 'annotate' : request.action;
+    refuseIf(checkAction(booking, action, actor.role, change.now));
   }
   await apply(change, actor, booking, request);
   return true;
 }
 
-export const checkVersion = (booking: AppointmentRow, seen?: number) =>
-  seen === undefined || seen === booking.version ? null : 'stale';
+function checkCancellation(actor: Actor, request: ChangeOf<'cancel'>) {
+  if (isClient(actor)) {
+    if (request.byClient !== undefined) throw new Refusal('forbidden');
+  } else if (!request.byClient && !request.reason) {
+    throw invalidField('reason', 'reason_length');
+  }
+}
 
-async function isRepeat(
-  change: SalonChange,
+export async function isRepeat(
+  { tx }: SalonChange,
+  actor: Actor,
   booking: AppointmentRow,
   request: AppointmentChange,
-) {
-  if (request.action !== 'undo') return isAlreadyDone(booking, request);
-  return (await latestEvent(change, booking))?.action === 'undo';
+): Promise<boolean> {
+  if (request.action === 'undo') {
+    const latest = await latestEvent(tx, booking.id);
+    const isSameUndo =
+      request.version === undefined
+        ? isAuthor(actor, latest)
+        : request.version === latest.version - 1;
+    return latest.action === 'undo' && isSameUndo;
+  }
+  if (!isAlreadyDone(booking, request)) return false;
+  // Anyone else's reason would be dropped in silence.
+  return (
+    request.action !== 'cancel' ||
+    isAuthor(actor, await latestEvent(tx, booking.id, 'cancel'))
+  );
 }
 
 async function apply(
@@ -75,40 +102,55 @@ async function apply(
   booking: AppointmentRow,
   request: AppointmentChange,
 ) {
+  const { action } = request;
+  if (action === 'called') return markCalled(change, booking.id);
   const author = authorOf(actor);
-  const save = (patch: Patch) =>
-    updateBookings(
-      change,
-      [booking],
-      { ...author, action: request.action },
-      patch,
-    );
+  const save = (patch: Patch, silent = false) =>
+    updateBookings(change, [booking], { ...author, action, silent }, patch);
   switch (request.action) {
     case 'reschedule':
       return save(await planMove(change, actor, booking, request));
-    case 'edit':
-      return save(await planEdit(change, actor, booking, request));
+    case 'edit': {
+      const patch = await planEdit(change, actor, booking, request);
+      return save(patch, isAnnotation(request));
+    }
+    case 'arrive':
+      return save({ arrivedAt: toIso(change.now) }, true);
+    case 'not-arrived':
+      return save({ arrivedAt: null }, true);
     case 'undo':
-      return save(await planUndo(change, actor, booking));
+      return undo(change, actor, booking);
     case 'return-visit':
       return save({ visitState: 'returned' });
     case 'cancel':
+      return cancel(change, actor, booking, request);
+    case 'confirm':
+    case 'complete':
+    case 'no-show':
       return changeStatus(change, [booking], {
         ...author,
         action: request.action,
-        reason: request.reason,
-        isLateClientCancel:
-          isClient(actor) &&
-          isPastCutoff(
-            booking.startAt,
-            change.salon.cancelCutoffHours,
-            change.now,
-          ),
-      });
-    default:
-      return changeStatus(change, [booking], {
-        ...author,
-        action: request.action,
+        silent: isOverdue(booking, change.now),
       });
   }
+}
+
+function cancel(
+  change: SalonChange,
+  actor: Actor,
+  booking: AppointmentRow,
+  { reason, byClient = isClient(actor), terms }: ChangeOf<'cancel'>,
+) {
+  const { salon, now } = change;
+  const isLateClientCancel =
+    byClient && cancellationUsesVisit(booking, salon.cancelCutoffHours, now);
+  if (booking.membershipId)
+    requireTerms(terms, { visitReturns: !isLateClientCancel });
+  return changeStatus(change, [booking], {
+    ...authorOf(actor),
+    action: 'cancel',
+    cancelledBy: byClient ? 'client' : 'salon',
+    reason,
+    isLateClientCancel,
+  });
 }

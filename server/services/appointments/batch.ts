@@ -1,9 +1,9 @@
 import {
   checkAction,
-  isAlreadyDone,
+  checkBulkAction,
   type Batch,
-  type ErrorCode,
   type Skipped,
+  type StatusAction,
 } from '@barbershop/core';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -11,12 +11,10 @@ import { appointments } from '../../models';
 import { anyOf, type AppointmentRow } from '../../models/queries/appointments';
 import type { StaffActor } from '../access';
 import { NoChange, changeSalon } from '../salon-change';
-import { checkReach } from './access';
-import { checkVersion } from './act';
+import { checkReach, checkVersion } from './access';
+import { isRepeat } from './act';
 import { changeStatus } from './change-status';
 import { authorOf } from './write';
-
-type BatchAction = 'confirm' | 'complete' | 'no-show';
 
 interface Outcome {
   done: string[];
@@ -27,8 +25,8 @@ interface Outcome {
 export function actOnBatch(
   context: Context,
   actor: StaffActor,
-  action: BatchAction,
-  { ids, versions }: Batch,
+  action: StatusAction,
+  { ids, versions, reason }: Batch & { reason?: string },
 ): Promise<Outcome> {
   return changeSalon(context, actor.salonId, async (change) => {
     const bookings = await change.tx
@@ -40,27 +38,32 @@ export function actOnBatch(
           anyOf(appointments.id, ids),
         ),
       );
-    const isRepeat = (booking: AppointmentRow) =>
-      isAlreadyDone(booking, { action });
-    const check = (booking: AppointmentRow | undefined): ErrorCode | null => {
+    const due: AppointmentRow[] = [];
+    async function admit(booking: AppointmentRow | undefined) {
       if (!booking) return 'not_found';
-      if (isRepeat(booking)) return checkReach(actor, booking);
-      return (
-        checkReach(actor, booking) ??
+      const outOfReach = checkReach(actor, booking);
+      if (outOfReach || (await isRepeat(change, actor, booking, { action })))
+        return outOfReach;
+      const refusal =
         checkVersion(booking, versions?.[booking.id]) ??
-        checkAction(booking, action, actor.role, change.now)
-      );
-    };
+        checkAction(booking, action, actor.role, change.now) ??
+        checkBulkAction(
+          { ...booking, needsAttention: booking.stranded },
+          action,
+          change.now,
+        );
+      if (!refusal) due.push(booking);
+      return refusal;
+    }
 
     const result: Outcome = { done: [], skipped: [] };
     for (const id of ids) {
-      const code = check(bookings.find((booking) => booking.id === id));
+      const code = await admit(bookings.find((booking) => booking.id === id));
       if (code) result.skipped.push({ id, code });
       else result.done.push(id);
     }
-    const due = bookings.filter((one) => !check(one) && !isRepeat(one));
     if (due.length === 0) return new NoChange(result);
-    await changeStatus(change, due, { ...authorOf(actor), action });
+    await changeStatus(change, due, { ...authorOf(actor), action, reason });
     return result;
   });
 }

@@ -30,6 +30,7 @@ export async function cancelBookings(
       action: 'cancel',
       by: cancelledBy === 'client' ? 'client' : salonSide,
       actorStaffId,
+      cancelledBy,
       silent: !notify,
       reason,
     });

@@ -1,24 +1,28 @@
 import {
   LIMITS,
+  SLOT_STEP,
   checkAnyBarber,
   dateAt,
   datesBetween,
   distinctTimes,
   leastBusy,
   nearestPlaces,
+  overtimeNeeded,
   rangeOfDates,
   shiftDate,
   toIso,
+  type BarberDay,
   type BookingWindow,
   type PlaceRecord,
   type SlotNeed,
+  type SlotRefusal,
 } from '@barbershop/core';
 import { and, count, eq, gte, lt, not } from 'drizzle-orm';
-import { Refusal, found } from '../../errors';
+import { Refusal, found, invalidField } from '../../errors';
 import { appointments } from '../../models';
 import { hasStatus } from '../../models/queries/appointments';
 import { loadSchedule } from '../../models/queries/load-schedule';
-import type { Actor } from '../access';
+import { isClient, type Actor } from '../access';
 import type { SalonChange } from '../salon-change';
 import { columnFor } from './access';
 
@@ -41,23 +45,47 @@ interface Claim {
 export async function claimSlot(
   change: SalonChange,
   claim: Claim,
-): Promise<string> {
-  const { tx, salon } = change;
-  const date = dateAt(claim.start, salon.timeZone);
+): Promise<BarberDay> {
+  const { tx, salon, now } = change;
+  const { actor, need, start } = claim;
+  const date = dateAt(start, salon.timeZone);
   const schedule = await loadSchedule(tx, salon, {
     from: date,
     to: date,
-    staffId: columnFor(claim.actor, claim.staffId),
+    staffId: columnFor(actor, claim.staffId),
+    finishedBy: start % SLOT_STEP === 0 ? undefined : now,
   });
-  const { free, refusal } = checkAnyBarber(
-    schedule.on(date),
-    claim.need,
-    claim.start,
-  );
-  if (refusal === 'slot_taken') throw await slotTaken(change, claim);
-  if (refusal) throw new Refusal(refusal);
-  if (free.length === 1) return found(free);
-  return leastBusy(free, await countBookings(change, date)) ?? found(free);
+  const days = schedule.on(date);
+  // For "any" barber, one who needs no overtime comes first.
+  const inHours = checkAnyBarber(days, { ...need, overtime: false }, start);
+  const { free, refusal } =
+    inHours.refusal && need.overtime
+      ? checkAnyBarber(days, need, start)
+      : inHours;
+  if (refusal) {
+    const [overtime] = isClient(actor)
+      ? []
+      : days.flatMap((day) => overtimeNeeded(day, need, start) ?? []);
+    const alternatives =
+      refusal === 'slot_taken' ? await findAlternatives(change, claim) : [];
+    throw refusalOfSlot(refusal, { overtime, alternatives });
+  }
+  const [chosen] =
+    free.length > 1
+      ? [leastBusy(free, await countBookings(change, date))]
+      : free;
+  return found(days.filter(({ barber }) => barber.id === chosen));
+}
+
+export function refusalOfSlot(
+  code: SlotRefusal,
+  { alternatives = [], overtime }: Refusal['details'] = {},
+): Refusal {
+  if (code === 'off_step') return invalidField('startAt', 'quarter_hour');
+  return new Refusal(code, {
+    overtime,
+    ...(code === 'slot_taken' && { alternatives }),
+  });
 }
 
 async function countBookings({ tx, salon }: SalonChange, date: string) {
@@ -87,7 +115,8 @@ async function findAlternatives(
   claim: Claim,
 ): Promise<PlaceRecord[]> {
   const date = dateAt(claim.start, salon.timeZone);
-  const need = { ...claim.need, window: claim.alternativesIn };
+  const { overtime, keptUntil, ...wanted } = claim.need;
+  const need = { ...wanted, window: claim.alternativesIn };
   let places: PlaceRecord[] = [];
   for (const reach of REACHES) {
     const [from, to] = [shiftDate(date, -reach), shiftDate(date, reach)];

@@ -1,8 +1,9 @@
 import {
   LIMITS,
-  MINUTE,
   clientWindow,
+  composeBooking,
   covers,
+  staffBookingFields,
   staffWindow,
   toIso,
   walkInWindow,
@@ -12,18 +13,18 @@ import {
 } from '@barbershop/core';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { Refusal, found, invalidField } from '../../errors';
+import { Refusal, found } from '../../errors';
 import { appointments } from '../../models';
 import { hasStatus } from '../../models/queries/appointments';
-import { unerasedClient } from '../../models/queries/clients';
 import type { MembershipRow } from '../../models/queries/memberships';
 import { actorIn, isClient, type Actor, type Caller } from '../access';
-import { insertClient } from '../clients/create-client';
 import { changeSalon, type SalonChange } from '../salon-change';
-import { requireTerms } from '../writes/terms';
 import { claimSlot } from './claim-slot';
+import { clientOf } from './client-of';
+import { findServices, withOwnValues } from './contents';
 import { insertBooking } from './insert';
-import { findMembership, findService, type ServiceRow } from './look-ups';
+import { findMembership, type ServiceRow } from './look-ups';
+import { placedOn } from './placement';
 import { authorOf, followUp } from './write';
 
 export function createAppointment(
@@ -45,40 +46,38 @@ export async function book(
   const { tx, salon, now } = change;
   const byClient = isClient(actor);
   const start = Date.parse(input.startAt);
-  const { id: clientProfileId, userId } = await clientFor(change, actor, input);
-  const service = await findService(change, input.serviceId);
+  const client = await clientOf(change, asAllowed(actor, input));
+  const clientProfileId = client?.id ?? null;
+  const { main: service, extras } = await findServices(change, input);
   const membership = await findMembership(change, input.membershipId);
-  const { priceMinor, durationMin } = service;
-  requireTerms(input.terms, {
-    priceMinor,
-    durationMin,
-    currency: salon.currency,
-  });
+  const { durationMin, ...contents } = withOwnValues(
+    composeBooking(service, extras, membership !== null),
+    input,
+  );
 
   const listed = byClient ? clientWindow(now) : staffWindow(now);
-  const staffId = await claimSlot(change, {
+  const { serviceId, extraServiceIds, overtime, staffId } = input;
+  const window = byClient ? listed : walkInWindow(now, salon.timeZone);
+  const need = { serviceId, extraServiceIds, durationMin, overtime, window };
+  const day = await claimSlot(change, {
     actor,
+    need,
     start,
-    staffId: input.staffId,
-    need: {
-      serviceId: service.id,
-      durationMin: service.durationMin,
-      window: byClient ? listed : walkInWindow(now, salon.timeZone),
-    },
+    staffId,
     alternativesIn: windowUntil(listed, membership?.expiresAt),
   });
-  checkTerms(change, { clientProfileId, service, membership, start });
-  if (byClient && !membership) await checkPending(change, clientProfileId);
+  checkOnOffer(change, { clientProfileId, service, membership, start });
+  if (byClient && !membership)
+    await checkPending(change, actor.clientProfileId);
 
   const booking = found(
     await insertBooking(tx, {
+      ...placedOn(day, need, start),
+      ...contents,
       salonId: salon.id,
       clientProfileId,
-      staffId,
-      serviceId: service.id,
-      startAt: input.startAt,
-      endAt: toIso(start + service.durationMin * MINUTE),
-      priceMinor: service.priceMinor,
+      serviceId,
+      note: input.note ?? null,
       status: byClient ? 'pending' : 'confirmed',
       membershipId: membership?.id ?? null,
       visitState: membership ? 'reserved' : null,
@@ -91,35 +90,35 @@ export async function book(
   await followUp(change, [{ before: undefined, after: booking }], {
     ...authorOf(actor),
     action: 'create',
-    silent: !userId,
+    silent: !client?.userId,
   });
   return booking;
 }
 
-/** A client added here is rolled back with the booking, should that be refused. */
-async function clientFor(
-  change: SalonChange,
-  actor: Actor,
-  { clientProfileId, newClient }: BookingInput,
-) {
-  const own = isClient(actor) ? actor.clientProfileId : undefined;
-  const id = clientProfileId ?? own;
-  if (own && (newClient || id !== own)) throw new Refusal('forbidden');
-  if (newClient && !id) return insertClient(change, newClient, 'newClient.');
-  if (newClient || !id) throw invalidField('clientProfileId', 'client_needed');
-  return found(await unerasedClient(change.tx, actor.salonId, id));
+/** A client books for themselves, and sets nothing that is for staff. */
+function asAllowed(actor: Actor, input: BookingInput): BookingInput {
+  if (!isClient(actor)) return input;
+  const { clientProfileId = actor.clientProfileId } = input;
+  const forStaff = [...staffBookingFields.keyof().options, 'noName'] as const;
+  if (
+    clientProfileId !== actor.clientProfileId ||
+    forStaff.some((name) => input[name] !== undefined)
+  ) {
+    throw new Refusal('forbidden');
+  }
+  return { ...input, clientProfileId };
 }
 
-interface Terms {
-  clientProfileId: string;
+interface Order {
+  clientProfileId: string | null;
   service: ServiceRow;
   membership: MembershipRow | null;
   start: number;
 }
 
 /** A sold membership is honoured even by a closed salon, and for a retired service. */
-function checkTerms({ salon, now }: SalonChange, terms: Terms) {
-  const { clientProfileId, service, membership, start } = terms;
+function checkOnOffer({ salon, now }: SalonChange, order: Order) {
+  const { clientProfileId, service, membership, start } = order;
   if (!membership) {
     if (salon.closedAt) throw new Refusal('salon_closed');
     if (!service.active) throw new Refusal('service_unavailable');

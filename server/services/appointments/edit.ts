@@ -1,76 +1,100 @@
 import {
-  ANY_TIME,
-  MINUTE,
   covers,
+  isAnnotation,
+  needInPlace,
+  reviseBooking,
   staffWindow,
-  toIso,
   type ChangeOf,
 } from '@barbershop/core';
 import { Refusal } from '../../errors';
 import type { AppointmentRow } from '../../models/queries/appointments';
-import type { MembershipRow } from '../../models/queries/memberships';
 import type { Actor } from '../access';
 import type { SalonChange } from '../salon-change';
 import { claimSlot } from './claim-slot';
-import { findMembership, findService, type ServiceRow } from './look-ups';
+import { clientOf } from './client-of';
+import { findServices, withOwnValues } from './contents';
+import { findMembership } from './look-ups';
+import { loadBarberDay, placedOn } from './placement';
 import type { Patch } from './write';
+
+type Edit = ChangeOf<'edit'>;
 
 export async function planEdit(
   change: SalonChange,
   actor: Actor,
   booking: AppointmentRow,
-  request: ChangeOf<'edit'>,
+  request: Edit,
 ): Promise<Patch> {
-  const { serviceId = booking.serviceId, membershipId = booking.membershipId } =
-    request;
-  const service = await findService(change, serviceId);
-  const membership = await findMembership(change, membershipId);
-  const isNewService = serviceId !== booking.serviceId;
-  const servicePatch =
-    isNewService && (await planService(change, actor, booking, service));
-  if (membership && !paysFor(membership, booking, serviceId, change.now)) {
-    throw new Refusal('membership_not_valid');
-  }
-  if (isNewService && !service.active && !membership) {
-    throw new Refusal('service_unavailable');
-  }
+  const clientProfileId = await planClient(change, booking, request);
+  const annotation = { clientProfileId, note: request.note };
+  if (isAnnotation(request)) return annotation;
+  const named = { ...booking, clientProfileId };
   return {
-    ...servicePatch,
-    membershipId,
-    visitState: membership ? 'reserved' : null,
+    ...annotation,
+    ...(await planContents(change, actor, named, request)),
   };
 }
 
-async function planService(
+/** Only a booking with no name can be given a client. */
+async function planClient(
   change: SalonChange,
-  actor: Actor,
-  { id, staffId, startAt }: AppointmentRow,
-  { id: serviceId, durationMin, priceMinor }: ServiceRow,
-): Promise<Patch> {
-  const start = Date.parse(startAt);
-  await claimSlot(change, {
-    actor,
-    start,
-    staffId,
-    need: { appointmentId: id, serviceId, durationMin, window: ANY_TIME },
-    alternativesIn: staffWindow(change.now),
-  });
-  const endAt = toIso(start + durationMin * MINUTE);
-  return { serviceId, priceMinor, endAt, stranded: false };
+  { clientProfileId: present }: AppointmentRow,
+  request: Edit,
+) {
+  const { clientProfileId = present, newClient } = request;
+  if (clientProfileId === present && !newClient) return present;
+  if (present) throw new Refusal('invalid_transition');
+  return (await clientOf(change, request))?.id ?? null;
 }
 
-function paysFor(
-  membership: MembershipRow,
+async function planContents(
+  change: SalonChange,
+  actor: Actor,
   booking: AppointmentRow,
-  serviceId: string,
-  now: number,
-) {
-  // The visit that it holds already is good, also as the last one or after expiry.
-  if (membership.id === booking.membershipId) {
-    return membership.planSnapshot.serviceIds.includes(serviceId);
-  }
-  return (
-    membership.clientProfileId === booking.clientProfileId &&
-    covers(membership, { serviceId, start: Date.parse(booking.startAt) }, now)
+  request: Edit,
+): Promise<Patch> {
+  const {
+    serviceId = booking.serviceId,
+    extraServiceIds = booking.extraServiceIds,
+    membershipId = booking.membershipId,
+    overtime,
+    terms,
+  } = request;
+  const start = Date.parse(booking.startAt);
+  const edited = { ...booking, serviceId, extraServiceIds };
+  const booked = [booking.serviceId, ...booking.extraServiceIds];
+  const services = await findServices(change, { ...edited, terms }, booked);
+  const membership = await findMembership(change, membershipId);
+  const { durationMin, ...contents } = withOwnValues(
+    reviseBooking(booking, { ...services, isPrepaid: membership !== null }),
+    request,
   );
+
+  const need = { ...needInPlace(edited, durationMin), overtime };
+  const asksMore =
+    overtime ||
+    durationMin > booking.durationMin ||
+    [serviceId, ...extraServiceIds].some((id) => !booked.includes(id));
+  const { staffId } = booking;
+  const alternativesIn = staffWindow(change.now);
+  const day = asksMore
+    ? await claimSlot(change, { actor, need, start, staffId, alternativesIn })
+    : await loadBarberDay(change, staffId, start);
+
+  if (
+    membership &&
+    (membership.clientProfileId !== booking.clientProfileId ||
+      !covers(membership, { ...edited, start }, change.now))
+  ) {
+    throw new Refusal('membership_not_valid');
+  }
+  if (!membership && !services.main.active && !booked.includes(serviceId))
+    throw new Refusal('service_unavailable');
+  return {
+    ...contents,
+    ...placedOn(day, need, start, booking.acceptedOvertime),
+    serviceId,
+    membershipId,
+    visitState: membership ? 'reserved' : null,
+  };
 }

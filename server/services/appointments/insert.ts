@@ -1,12 +1,22 @@
 import { getTableColumns, sql } from 'drizzle-orm';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues, omit } from 'es-toolkit/object';
 import type { Db } from '../../context';
 import { appointments } from '../../models';
 import type { AppointmentRow } from '../../models/queries/appointments';
 import { prepared } from '../../models/queries/prepared';
 
-const { id, version, stranded, cancelledBy, cancelReason, ...given } =
-  getTableColumns(appointments);
+const given = omit(getTableColumns(appointments), [
+  'id',
+  'version',
+  'durationMin',
+  'extraServiceIds',
+  'overtime',
+  'cancelledBy',
+  'cancelReason',
+  'freeCancellation',
+  'arrivedAt',
+  'previousStartAt',
+]);
 
 const insertQuery = prepared((db) =>
   db

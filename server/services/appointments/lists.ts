@@ -26,11 +26,13 @@ import {
   calendarColumns,
   endsAfter,
   hasStatus,
+  isToCall,
   isUnsettled,
   startKeyOf,
 } from '../../models/queries/appointments';
 import { ownProfileIds, type Caller, type StaffActor } from '../access';
 import { pageOf, pastTime } from '../paging';
+import type { SalonChange } from '../salon-change';
 import { visibleTo } from './access';
 import { ownAppointments } from './read';
 
@@ -38,7 +40,7 @@ import { ownAppointments } from './read';
 export function listForStaff(
   db: Db,
   where: SQL | undefined,
-  { now, limit }: { now: number; limit: number },
+  limit: number,
 ): Promise<ListedAppointment[]> {
   const past = alias(appointments, 'past');
   const countOf = (status: 'completed' | 'no_show') =>
@@ -53,7 +55,7 @@ export function listForStaff(
     .as('record');
   return db
     .select({
-      ...calendarColumns(toIso(now)),
+      ...calendarColumns,
       staffName: staffMembers.name,
       clientPhone: clientProfiles.phone,
       clientHasAccount: sql<boolean>`${clientProfiles.userId} is not null`,
@@ -65,7 +67,7 @@ export function listForStaff(
       membershipExpiresAt: memberships.expiresAt,
     })
     .from(appointments)
-    .innerJoin(clientProfiles, ITS_CLIENT)
+    .leftJoin(clientProfiles, ITS_CLIENT)
     .innerJoin(services, ITS_SERVICE)
     .innerJoin(staffMembers, ITS_BARBER)
     .leftJoin(memberships, ITS_MEMBERSHIP)
@@ -85,12 +87,19 @@ const staffList =
       pastTime(BY_START, '>', cursor),
     );
     const limit = LIMITS.batch + 1;
-    const rows = await listForStaff(db, where, { now, limit });
+    const rows = await listForStaff(db, where, limit);
     return pageOf(rows, LIMITS.batch, startKeyOf);
   };
 
 export const listRequests = staffList(() => hasStatus('pending'));
 export const listUnsettled = staffList(isUnsettled);
+export const listToCall = staffList(isToCall);
+
+/** In the order of `ids`. */
+export async function listByIds({ tx }: SalonChange, ids: readonly string[]) {
+  const rows = await listForStaff(tx, anyOf(appointments.id, ids), ids.length);
+  return rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
 
 export async function listMyAppointments(
   { db, clock }: Context,

@@ -16,7 +16,10 @@ const CLIENT_TOPICS = {
   edit: 'edited',
   undo: 'restored',
   'return-visit': 'visit_returned',
-} as const satisfies Record<Deed['action'], string>;
+  delay: null,
+  arrive: null,
+  'not-arrived': null,
+} as const satisfies Record<Deed['action'], string | null>;
 
 /** Gives the accounts to tell about one booking. */
 type Audience = (booking: AppointmentRow) => (string | null | undefined)[];
@@ -29,6 +32,7 @@ export async function announce(
 ): Promise<void> {
   const staffTopic = action === 'create' ? 'requested' : 'client_cancelled';
   const topic = by === 'client' ? staffTopic : CLIENT_TOPICS[action];
+  if (!topic) return;
   const findAudience = by === 'client' ? barberAndOwner : theClient;
   const audience = await findAudience(change, bookings);
   await queueNotifications(
@@ -55,10 +59,10 @@ async function theClient(
   { tx }: SalonChange,
   bookings: readonly AppointmentRow[],
 ): Promise<Audience> {
-  const ids = bookings.map(({ clientProfileId }) => clientProfileId);
+  const ids = bookings.flatMap(({ clientProfileId }) => clientProfileId ?? []);
   const clients = await accountsQuery(tx).execute({ ids });
   const accounts = new Map(clients.map(({ id, userId }) => [id, userId]));
-  return (booking) => [accounts.get(booking.clientProfileId)];
+  return ({ clientProfileId: id }) => [id && accounts.get(id)];
 }
 
 async function barberAndOwner(

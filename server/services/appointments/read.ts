@@ -3,14 +3,12 @@ import {
   toIso,
   undoDeadline,
   type AppointmentDetail,
-  type HistoryEntry,
   type OwnAppointment,
 } from '@barbershop/core';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { found } from '../../errors';
 import {
-  appointmentEvents,
   appointments,
   clientProfiles,
   memberships,
@@ -19,6 +17,7 @@ import {
   staffMembers,
 } from '../../models';
 import {
+  IS_OPEN,
   ITS_BARBER,
   ITS_CLIENT,
   ITS_MEMBERSHIP,
@@ -30,7 +29,8 @@ import { attendanceOf } from '../../models/queries/attendance';
 import { toClientProfile } from '../../models/queries/clients';
 import { toMembership } from '../../models/queries/memberships';
 import { isClient, type Actor, type Caller, type StaffActor } from '../access';
-import { checkReach, refuseIf } from './access';
+import { checkReach, inOwnColumn, refuseIf } from './access';
+import { readHistory } from './history';
 import { actorAt } from './look-ups';
 
 export async function getAppointment(
@@ -77,13 +77,13 @@ async function readDetail(
   const { client, membership, ...booking } = found(
     await db
       .select({
-        ...calendarColumns(toIso(now)),
+        ...calendarColumns,
         staffName: staffMembers.name,
         client: clientProfiles,
         membership: memberships,
       })
       .from(appointments)
-      .innerJoin(clientProfiles, ITS_CLIENT)
+      .leftJoin(clientProfiles, ITS_CLIENT)
       .innerJoin(services, ITS_SERVICE)
       .innerJoin(staffMembers, ITS_BARBER)
       .leftJoin(memberships, ITS_MEMBERSHIP)
@@ -94,15 +94,17 @@ async function readDetail(
   const latest = history.find(({ version }) => version === booking.version);
   const mayUndo =
     latest?.before &&
-    !client.erasedAt &&
+    !client?.erasedAt &&
     (!membership || canReserveAgain(membership, booking.visitState)) &&
     !checkReach(actor, { ...booking, ...latest.before });
   const deadline = mayUndo ? undoDeadline(latest, now) : null;
+  const later = Math.max(now, Date.parse(booking.startAt));
   return {
     ...booking,
-    client: {
+    client: client && {
       ...toClientProfile(client),
       ...(await attendanceOf(db, client.id)),
+      nextBooking: await nextBooking(db, actor, client.id, later),
     },
     membership: membership && toMembership(membership, now),
     history,
@@ -110,12 +112,25 @@ async function readDetail(
   };
 }
 
-function readHistory(db: Db, id: string): Promise<HistoryEntry[]> {
-  const { action, at, by, version, before } = appointmentEvents;
-  return db
-    .select({ action, at, by, actorName: staffMembers.name, version, before })
-    .from(appointmentEvents)
-    .leftJoin(staffMembers, eq(staffMembers.id, appointmentEvents.actorStaffId))
-    .where(eq(appointmentEvents.appointmentId, id))
-    .orderBy(version);
+async function nextBooking(
+  db: Db,
+  actor: StaffActor,
+  clientProfileId: string,
+  after: number,
+) {
+  const { id, startAt } = appointments;
+  const [next] = await db
+    .select({ id, startAt })
+    .from(appointments)
+    .where(
+      and(
+        eq(appointments.clientProfileId, clientProfileId),
+        gt(startAt, toIso(after)),
+        IS_OPEN,
+        inOwnColumn(actor),
+      ),
+    )
+    .orderBy(startAt)
+    .limit(1);
+  return next ?? null;
 }

@@ -1,91 +1,98 @@
 import {
-  MINUTE,
-  Schedule,
-  canReserveAgain,
-  dateAt,
   busyTimeOf,
+  canReserveAgain,
   isPlaceLost,
   isStranded,
-  staffWindow,
-  toIso,
-  undoDeadline,
   needOfBooking,
+  staffWindow,
+  undoDeadline,
   windowUntil,
 } from '@barbershop/core';
-import { and, eq } from 'drizzle-orm';
 import { Refusal } from '../../errors';
-import { appointmentEvents } from '../../models';
 import type { AppointmentRow } from '../../models/queries/appointments';
 import { unerasedClient } from '../../models/queries/clients';
-import { loadScheduleSource } from '../../models/queries/load-schedule';
-import type { Actor } from '../access';
+import { permitted, requireColumn, type Actor } from '../access';
 import type { SalonChange } from '../salon-change';
-import { columnFor } from './access';
+import { findBooking } from './access';
 import { slotTaken } from './claim-slot';
+import { latestEvent, type EventRow } from './history';
 import { findMembership } from './look-ups';
-import type { Patch } from './write';
+import { loadBarberDay } from './placement';
+import { startToCallAbout } from './to-call';
+import { authorOf, updateBookings, type Patch } from './write';
 
-export async function latestEvent(
-  { tx }: SalonChange,
-  { id, version }: AppointmentRow,
-) {
-  const [event] = await tx
-    .select()
-    .from(appointmentEvents)
-    .where(
-      and(
-        eq(appointmentEvents.appointmentId, id),
-        eq(appointmentEvents.version, version),
-      ),
-    );
-  return event;
-}
-
-/** Hours and the booking window are not checked: it only goes back to where it was. */
-export async function planUndo(
+/** Undoes a booking's latest change. After a delay, that brings back all that it moved. */
+export async function undo(
   change: SalonChange,
   actor: Actor,
   booking: AppointmentRow,
-): Promise<Patch> {
-  const { tx, salon, now } = change;
-  const event = await latestEvent(change, booking);
-  if (
-    !event?.before ||
-    undoDeadline(event, now) === null ||
-    (await unerasedClient(change.tx, actor.salonId, booking.clientProfileId))
-      .length === 0
-  ) {
+): Promise<void> {
+  const event = await latestEvent(change.tx, booking.id);
+  if (undoDeadline(event, change.now) === null)
     throw new Refusal('invalid_transition');
+  const steps: [AppointmentRow, EventRow][] = [[booking, event]];
+  for (const id of event.movedIds ?? []) {
+    const move = await latestEvent(change.tx, id);
+    if (move.salonRevision !== event.salonRevision)
+      throw new Refusal('invalid_transition', { appointmentId: id });
+    steps.push([await findBooking(change.tx, actor, id), move]);
   }
-  const { startAt, staffId, membershipId } = event.before;
-  const need = needOfBooking(booking, staffWindow(now));
-  const endAt = toIso(Date.parse(startAt) + need.durationMin * MINUTE);
-  const busy = busyTimeOf(
-    { ...booking, staffId, startAt, endAt },
-    'appointment',
-  );
-  const source = await loadScheduleSource(tx, salon, {
-    from: dateAt(busy.start, salon.timeZone),
-    to: dateAt(busy.end, salon.timeZone),
-    staffId: columnFor(actor, staffId),
-  });
+  for (const [changed, undone] of steps) {
+    await updateBookings(
+      change,
+      [changed],
+      { ...authorOf(actor), action: 'undo', silent: undone.action === 'delay' },
+      await planUndo(change, actor, changed, undone),
+    );
+  }
+}
 
-  const membership = await findMembership(change, membershipId);
-  if (isPlaceLost(source.busyTimes, busy, event.salonRevision)) {
+/** Hours and the booking window are not checked: it only goes back to where it was. */
+async function planUndo(
+  change: SalonChange,
+  actor: Actor,
+  booking: AppointmentRow,
+  { action, before, salonRevision }: EventRow,
+): Promise<Patch> {
+  if (!before || (await isErased(change, booking)))
+    throw new Refusal('invalid_transition');
+  const restored = { ...booking, ...before };
+  const { staffId } = restored;
+  const time = busyTimeOf(restored, 'appointment');
+  requireColumn(permitted(actor, 'workCalendar'), staffId);
+  const day = await loadBarberDay(change, staffId, time.start);
+
+  const membership = await findMembership(change, restored.membershipId);
+  if (isPlaceLost(day.busyTimes, time, salonRevision)) {
+    const need = needOfBooking(restored, staffWindow(change.now));
     const alternativesIn = windowUntil(need.window, membership?.expiresAt);
-    const claim = { actor, need, start: busy.start, staffId, alternativesIn };
+    const claim = { actor, need, start: time.start, staffId, alternativesIn };
     throw await slotTaken(change, claim);
   }
   if (membership && !canReserveAgain(membership, booking.visitState)) {
     throw new Refusal('membership_not_valid');
   }
-  const day = new Schedule(source).barberDayAt(staffId, busy.start);
+
+  const extraServiceIds = restored.extras.map(({ serviceId }) => serviceId);
+  const wasSalons = action === 'reschedule' || booking.cancelledBy === 'salon';
+  // A client who has been called about the change must hear that it is off.
+  const needsNewCall =
+    wasSalons && !booking.previousStartAt && !restored.arrivedAt;
   return {
-    ...event.before,
-    endAt,
+    ...before,
     visitState: membership ? 'reserved' : null,
     cancelledBy: null,
     cancelReason: null,
-    stranded: isStranded(day, busy),
+    stranded: isStranded(day, { ...restored, ...time, extraServiceIds }),
+    ...(needsNewCall && {
+      previousStartAt: startToCallAbout(change.now, restored.startAt),
+    }),
   };
 }
+
+const isErased = async (
+  { tx, salon }: SalonChange,
+  { clientProfileId }: AppointmentRow,
+) =>
+  clientProfileId !== null &&
+  (await unerasedClient(tx, salon.id, clientProfileId)).length === 0;

@@ -2,11 +2,11 @@
 import { toIso, type HistoryEntry } from '@barbershop/core';
 import { sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import { appointmentEvents, appointments } from '../../models';
+import { appointments } from '../../models';
 import { anyOf, type AppointmentRow } from '../../models/queries/appointments';
-import { preparedSql } from '../../models/queries/prepared';
 import { isClient, type Actor } from '../access';
 import type { SalonChange } from '../salon-change';
+import { recordHistory } from './history';
 import { moveVisits } from './move-visits';
 import { announce } from './notices';
 
@@ -19,6 +19,10 @@ export interface Deed extends Author {
   action: HistoryEntry['action'];
   /** Tells nobody. */
   silent?: boolean;
+  /** Set on a delay, and on each move that it causes. */
+  delayMin?: number;
+  /** The bookings that a delay has moved. */
+  movedIds?: string[];
 }
 
 export interface Step {
@@ -33,6 +37,12 @@ export const authorOf = (actor: Actor): Author =>
   isClient(actor)
     ? { by: 'client', actorStaffId: null }
     : { by: 'staff', actorStaffId: actor.staffId };
+
+/** A booking has one client, so only staff need telling apart. */
+export function isAuthor(actor: Actor, event: Author): boolean {
+  const { by, actorStaffId } = authorOf(actor);
+  return event.by === by && event.actorStaffId === actorStaffId;
+}
 
 /** After these, a booking inside the reminder window gets no reminder. */
 const ANNOUNCING: readonly Deed['action'][] = ['confirm', 'reschedule', 'undo'];
@@ -79,33 +89,4 @@ export async function followUp(
     );
   }
   await moveVisits(change, steps);
-}
-
-const insertEvents = preparedSql(
-  'record_history',
-  sql`insert into ${appointmentEvents}
-    select * from json_populate_recordset(null::${appointmentEvents}, ${sql.placeholder('rows')}::text::json)`,
-);
-
-function recordHistory(
-  { tx, salon, now }: SalonChange,
-  steps: readonly Step[],
-  { action, by, actorStaffId }: Deed,
-) {
-  const rows = steps.map(({ before, after }) => ({
-    appointment_id: after.id,
-    version: after.version,
-    action,
-    by,
-    actor_staff_id: actorStaffId,
-    before: before && snapshotOf(before),
-    salon_revision: salon.revision,
-    at: toIso(now),
-  }));
-  return insertEvents(tx, { rows: JSON.stringify(rows) });
-}
-
-function snapshotOf(booking: AppointmentRow): HistoryEntry['before'] {
-  const { startAt, staffId, serviceId, status, membershipId } = booking;
-  return { startAt, staffId, serviceId, status, membershipId };
 }

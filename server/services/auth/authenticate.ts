@@ -11,7 +11,8 @@ const actors = sql<Actor[]>`to_json(case when ${users.role} = 'client'
     select json_build_object('salonId', salon_id, 'role', 'client', 'clientProfileId', id)
     from client_profiles where user_id = ${users.id})
   else array(
-    select json_build_object('salonId', salon_id, 'role', role, 'staffId', id)
+    select json_build_object('salonId', salon_id, 'staffId', id,
+      'role', case when front_desk and role = 'barber' then 'front_desk' else role end)
     from staff_members where user_id = ${users.id} and active)
   end)`;
 

@@ -1,6 +1,5 @@
 import {
   checkBlockLength,
-  rangeOf,
   type Block,
   type BlockInput,
 } from '@barbershop/core';
@@ -12,7 +11,6 @@ import { publicBlockFields } from '../../models/queries/blocks';
 import { ofSalon } from '../../models/queries/of-salon';
 import { requireColumn, type StaffActor } from '../access';
 import { changeSalon, type SalonChange } from '../salon-change';
-import { flagStranded } from '../stranded/flag-stranded';
 
 export function createBlock(
   context: Context,
@@ -32,7 +30,6 @@ export function createBlock(
         })
         .returning(),
     );
-    await flagStranded(change, rangeOf(block));
     return publicBlockFields(block);
   });
 }
@@ -58,10 +55,6 @@ export function updateBlock(
       .set({ ...input, salonRevision })
       .where(eq(blocks.id, id))
       .returning();
-    if (hasMoved) {
-      await flagStranded(change, rangeOf(before));
-      await flagStranded(change, rangeOf(after));
-    }
     return publicBlockFields(found(saved));
   });
 }
@@ -70,7 +63,6 @@ export function deleteBlock(context: Context, actor: StaffActor, id: string) {
   return changeSalon(context, actor.salonId, async (change) => {
     const block = await findOwnBlock(change, actor, id);
     await change.tx.delete(blocks).where(eq(blocks.id, id));
-    await flagStranded(change, rangeOf(block));
   });
 }
 

@@ -1,4 +1,4 @@
-import { ownColumn, records, toIso, views } from '@barbershop/core';
+import { ownColumn, records, views } from '@barbershop/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found } from '../../errors';
@@ -7,6 +7,7 @@ import {
   appointments,
   blocks,
   clientProfiles,
+  datedHours,
   salons,
   services,
   staffMembers,
@@ -16,6 +17,7 @@ import { BLOCKS_IN_RANGE } from '../../models/queries/blocks';
 import { asBytes, jsonList, jsonRecord } from '../../models/queries/json-rows';
 import {
   BOOKED_IN_RANGE,
+  HOURS_IN_RANGE,
   TEAM,
   valuesOf,
 } from '../../models/queries/load-schedule';
@@ -31,11 +33,11 @@ const serviceNames = sql`(select jsonb_object_agg(${services.id}, ${services.nam
 
 const booked = jsonList(
   jsonRecord(views.calendarAppointment, {
-    ...calendarColumns(sql.placeholder('now')),
+    ...calendarColumns,
     serviceName: sql`${serviceNames} ->> ${appointments.serviceId}::text`,
   }),
   sql`${appointments}
-    join ${clientProfiles} on ${ITS_CLIENT}
+    left join ${clientProfiles} on ${ITS_CLIENT}
     where ${BOOKED_IN_RANGE}
     order by ${appointments.startAt}, ${appointments.id}`,
 );
@@ -45,12 +47,18 @@ const blocked = jsonList(
   sql`${BLOCKS_IN_RANGE} order by ${blocks.startAt}, ${blocks.id}`,
 );
 
+const dated = jsonList(
+  jsonRecord(records.datedHours, datedHours),
+  sql`${HOURS_IN_RANGE} order by ${datedHours.date}, ${datedHours.staffId}`,
+);
+
 // One statement, so that the revision and the lists are of the same moment.
 const calendarQuery = prepared((db) =>
   db
     .select({
       json: asBytes(
         sql`'{"revision":' || ${salons.revision} || ',"staff":' || ${team}
+          || ',"datedHours":' || ${dated}
           || ',"blocks":' || ${blocked} || ',"appointments":' || ${booked} || '}'`,
       ),
     })
@@ -60,16 +68,15 @@ const calendarQuery = prepared((db) =>
 );
 
 export async function readCalendar(
-  { db, clock }: Context,
+  { db }: Context,
   actor: StaffActor,
   dates: { from: string; to: string },
 ): Promise<RawJson> {
   const salon = await readSalon(db, actor.salonId);
   const { json } = found(
-    await calendarQuery(db).execute({
-      ...valuesOf(salon, { ...dates, staffId: ownColumn(actor) }),
-      now: toIso(clock.now()),
-    }),
+    await calendarQuery(db).execute(
+      valuesOf(salon, { ...dates, staffId: ownColumn(actor) }),
+    ),
   );
   return new RawJson(json);
 }

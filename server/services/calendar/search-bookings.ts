@@ -22,7 +22,7 @@ export async function searchBookings(
     endsAfter(toIso(now)),
     matchesSearch(actor.salonId, text),
   );
-  const rows = await listForStaff(db, where, { now, limit: MOST_SHOWN + 1 });
+  const rows = await listForStaff(db, where, MOST_SHOWN + 1);
   return {
     items: rows.slice(0, MOST_SHOWN),
     hasMore: rows.length > MOST_SHOWN,

@@ -1,13 +1,14 @@
-import { dateAt, toIso, type Workload } from '@barbershop/core';
+import { dateAt, type Workload } from '@barbershop/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { countBy } from 'es-toolkit/array';
 import type { Context } from '../../context';
 import { found } from '../../errors';
 import { appointments, salons } from '../../models';
 import {
+  NEEDS_ATTENTION,
   hasStatus,
+  isToCall,
   isUnsettled,
-  needsAttention,
 } from '../../models/queries/appointments';
 import { jsonList, millisOf } from '../../models/queries/json-rows';
 import type { StaffActor } from '../access';
@@ -30,7 +31,8 @@ export async function readWorkload(
           millisOf(appointments.startAt),
           matching(hasStatus('pending')),
         ),
-        stranded: countOf(needsAttention(toIso(now))),
+        stranded: countOf(NEEDS_ATTENTION),
+        toCall: countOf(isToCall(now)),
         unsettled: countOf(isUnsettled(now)),
       })
       .from(salons)

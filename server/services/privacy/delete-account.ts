@@ -15,7 +15,6 @@ import { endSessions } from '../auth/sessions';
 import { discardUnpaid } from '../memberships/unpaid';
 import { deleteNotifications } from '../notifications/outbox';
 import { changeSalon, type SalonChange } from '../salon-change';
-import { flagStranded } from '../stranded/flag-stranded';
 import { forgetUserResults } from '../writes/forget';
 import { anonymiseClients, anonymiseStaff } from './anonymise';
 import { isAhead, leaveAsClient } from './erase-client';
@@ -64,7 +63,6 @@ async function leaveAsBarber(
     phones: [user.phone],
     emails: [user.email],
   });
-  await flagStranded(change);
 }
 
 async function windUpSalon(change: SalonChange, owner: StaffRow) {

@@ -16,7 +16,6 @@ import { payments, salons, staffMembers } from '../../models';
 import { requireRole, type Caller, type StaffActor } from '../access';
 import { lockUser } from '../account/transaction';
 import { changeSalon, type SalonChange, type SalonRow } from '../salon-change';
-import { flagStranded } from '../stranded/flag-stranded';
 import { transactOnce } from '../writes/keys';
 import { newInviteCode } from './invite-code';
 import { searchTextOf, toJoinedSalon } from './salon-record';
@@ -100,7 +99,6 @@ export function updateSalon(
     if (input.openingHours) {
       await carryOwnerHours(change, owner.staffId, input.openingHours);
     }
-    if (input.openingHours || input.timeZone) await flagStranded(change);
     return toJoinedSalon(salon, owner);
   });
 }

@@ -7,8 +7,14 @@ import {
   type StrandedAppointment,
 } from '@barbershop/core';
 import { and } from 'drizzle-orm';
-import type { Context } from '../../context';
-import { needsAttention } from '../../models/queries/appointments';
+import type { Context, Db } from '../../context';
+import { appointments } from '../../models';
+import {
+  IS_OPEN,
+  NEEDS_ATTENTION,
+  anyOf,
+  endsAfter,
+} from '../../models/queries/appointments';
 import { datesOf, loadSchedule } from '../../models/queries/load-schedule';
 import { readSalon } from '../../models/queries/read-salon';
 import type { StaffActor } from '../access';
@@ -22,8 +28,8 @@ export async function listStranded(
   const now = clock.now();
   const bookings = await listForStaff(
     db,
-    and(visibleTo(actor), needsAttention(toIso(now))),
-    { now, limit: LIMITS.batch },
+    and(visibleTo(actor), NEEDS_ATTENTION),
+    LIMITS.batch,
   );
   if (bookings.length === 0) return [];
 
@@ -33,7 +39,9 @@ export async function listStranded(
     ...datesOf(window, salon),
     staffId: ownColumn(actor),
   });
-  const proposals = proposePlaces(schedule, bookings, window);
+  const clientIds = bookings.flatMap((one) => one.clientProfileId ?? []);
+  const engaged = await bookingsAhead(db, clientIds, now);
+  const proposals = proposePlaces(schedule, bookings, window, engaged);
   return bookings.map((booking) => {
     const proposal = proposals.get(booking.id);
     return {
@@ -43,4 +51,14 @@ export async function listStranded(
         : null,
     };
   });
+}
+
+function bookingsAhead(db: Db, clientIds: string[], now: number) {
+  const { id, clientProfileId, startAt, endAt } = appointments;
+  return db
+    .select({ id, clientProfileId, startAt, endAt })
+    .from(appointments)
+    .where(
+      and(anyOf(clientProfileId, clientIds), IS_OPEN, endsAfter(toIso(now))),
+    );
 }

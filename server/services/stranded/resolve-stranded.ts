@@ -1,11 +1,9 @@
 import type { ListedAppointment, StrandedChange } from '@barbershop/core';
 import type { Context } from '../../context';
 import { Refusal } from '../../errors';
-import { appointments } from '../../models';
-import { anyOf } from '../../models/queries/appointments';
 import type { StaffActor } from '../access';
 import { act } from '../appointments/act';
-import { listForStaff } from '../appointments/lists';
+import { listByIds } from '../appointments/lists';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 
 /** Applies every change or, when one is refused, none. */
@@ -23,11 +21,7 @@ export function resolveStranded(
     for (const request of inOrder) {
       changed.push(await actOrName(change, actor, request));
     }
-    const bookings = await listForStaff(
-      change.tx,
-      anyOf(appointments.id, ids),
-      { now: change.now, limit: ids.length },
-    );
+    const bookings = await listByIds(change, ids);
     return changed.includes(true) ? bookings : new NoChange(bookings);
   });
 }

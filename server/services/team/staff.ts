@@ -21,7 +21,6 @@ import { sendInvitations } from '../auth/invitations';
 import { countAttempt } from '../auth/rate-limits';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { requireOwnIds, requireRoom } from '../salons/guards';
-import { flagStranded } from '../stranded/flag-stranded';
 
 export async function listStaff(
   db: Db,
@@ -87,7 +86,6 @@ export async function updateStaff(
         .where(isMember)
         .returning(),
     );
-    await flagStranded(change);
     return saved;
   });
   return afterSaving(context, member);

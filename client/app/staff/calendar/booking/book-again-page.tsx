@@ -48,7 +48,8 @@ export function BookAgainPage({ booking, onBooked, onClose }: Props) {
   const { book, busy } = write;
   const [weeks, setWeeks] = useState(4);
   const [pickedStart, setPickedStart] = useState<number>();
-  const { serviceId, staffId, clientProfileId } = booking;
+  const { serviceId, staffId } = booking;
+  const clientProfileId = booking.clientProfileId ?? '';
 
   // From an old booking, the weeks count from its weekday's last coming.
   const weeksAgo = Math.max(

@@ -137,7 +137,7 @@ export function MoreActions({
           onPress={() => onOpenPage('edit')}
         />
       )}
-      {!detail.client.erasedAt && (
+      {detail.client && !detail.client.erasedAt && (
         <Button
           {...shared}
           icon="repeat"

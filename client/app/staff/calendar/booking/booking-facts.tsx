@@ -117,6 +117,7 @@ export function ClientSummary({
 }) {
   const { t } = useTranslation('calendar');
   const trackRecord = useTrackRecord();
+  if (!client) return null;
   const contact = [
     shownPhone(client.phone),
     client.userId === null && t('untold.noAccount'),

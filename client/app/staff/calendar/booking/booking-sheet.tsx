@@ -124,7 +124,8 @@ export function BookingSheet({ id, seen, onLocated, onBack, onClose }: Props) {
   };
   const openClientCard = () => {
     if (!wide) onClose();
-    navigation.navigate('ClientCard', { clientId: booking.clientProfileId });
+    if (booking.clientProfileId)
+      navigation.navigate('ClientCard', { clientId: booking.clientProfileId });
   };
 
   return (

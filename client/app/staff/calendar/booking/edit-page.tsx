@@ -31,7 +31,7 @@ export function EditPage({
   const now = useNow();
   const card = clientsApi.useGetClientQuery({
     salonId: useSalon().id,
-    itemId: booking.clientProfileId,
+    itemId: booking.clientProfileId ?? '',
   });
   const [serviceId, setServiceId] = useState(booking.serviceId);
   const barber = useTeam().barbers.find(({ id }) => id === booking.staffId);

@@ -3,13 +3,13 @@ import {
   MINUTE,
   MINUTES_PER_DAY,
   WEEKDAYS,
+  hoursOn,
   minuteAt,
   minutesOn,
   rangeOf,
   rangeOfDates,
   subtractRanges,
   toIso,
-  weekdayOf,
   workingMinutesOn,
   type Block,
   type Calendar,
@@ -54,7 +54,6 @@ export function columnsOn(
   salon: Salon,
 ): Column[] {
   const day = rangeOfDates(date, date, salon.timeZone);
-  const weekday = weekdayOf(date);
   // Instants sort as text, which spares parsing a whole week's for each day.
   const [from, until] = [toIso(day.start), toIso(day.end)];
   const within = <Record extends { startAt: string; endAt: string }>(
@@ -76,9 +75,9 @@ export function columnsOn(
       key: `${date}/${barber.id}`,
       date,
       barber,
-      salonIsOpen: minutesOn(salon.openingHours, weekday).length > 0,
+      salonIsOpen: hoursOn(salon, null, date, calendar.datedHours).length > 0,
       working: barber.active
-        ? workingMinutesOn(salon.openingHours, barber.workingHours, weekday)
+        ? workingMinutesOn(salon, barber, date, calendar.datedHours)
         : [],
       bookings: own.filter(({ record }) => record.status !== 'cancelled'),
       cancelled: own.filter(({ record }) => record.status === 'cancelled'),

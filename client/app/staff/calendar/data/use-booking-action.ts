@@ -54,9 +54,9 @@ export function useBookingAction({ inline = false } = {}) {
     detail: AppointmentDetail,
     action: AppointmentChange['action'],
   ): ToastMessage {
-    const { name, phone, userId } = detail.client;
+    const phone = detail.client?.phone;
     const text = t(`toasts.${action}`, {
-      name: shownName(name),
+      name: shownName(detail.clientName),
       when: format.moment(detail.startAt),
       barber: detail.staffName,
     });
@@ -64,7 +64,8 @@ export function useBookingAction({ inline = false } = {}) {
       ? [{ label: t('common:actions.undo'), onPress: () => void undo(detail) }]
       : [];
     const goesUntold =
-      userId === null && (action === 'reschedule' || action === 'cancel');
+      detail.previousStartAt &&
+      (action === 'reschedule' || action === 'cancel');
     if (!goesUntold) return { text, actions };
     if (!phone) return { text: `${text}. ${t('untold.noPhone')}`, actions };
     return {

@@ -1,11 +1,8 @@
 import {
-  Schedule,
-  busyTimeOf,
-  isOpen,
   mondayOf,
+  scheduleOf,
   sundayOf,
   type Calendar,
-  type Salon,
 } from '@barbershop/core';
 import { useMemo } from 'react';
 import { useSalon } from '@/hooks/use-account';
@@ -35,21 +32,6 @@ export const useWorkload = () =>
     { salonId: useSalon().id },
     { selectFromResult: ({ data }) => ({ data }) },
   ).data;
-
-export const scheduleOf = (
-  salon: Salon,
-  { staff, appointments, blocks }: Calendar,
-) =>
-  new Schedule({
-    salon,
-    staff,
-    busyTimes: [
-      ...appointments
-        .filter(isOpen)
-        .map((booking) => busyTimeOf(booking, 'appointment')),
-      ...blocks.map((block) => busyTimeOf(block, 'block')),
-    ],
-  });
 
 /** What the slot check needs, so that the app can answer before the server does. */
 export function useSchedule(calendar: Calendar | undefined) {

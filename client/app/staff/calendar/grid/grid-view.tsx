@@ -7,6 +7,7 @@ import {
   type Calendar,
   type CalendarAppointment,
   type StaffMember,
+  scheduleOf,
 } from '@barbershop/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,6 @@ import { serverClock } from '@/services/server-clock';
 import { absenceLabel } from '../booking-label';
 import { columnsOn, hoursShown, type Column } from '../data/columns';
 import { useBookingAction } from '../data/use-booking-action';
-import { scheduleOf } from '../data/use-calendar';
 import type { Draft } from '../panels';
 import { TimeGrid, type GridFocus } from './time-grid';
 

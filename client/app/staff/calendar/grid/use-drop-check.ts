@@ -5,7 +5,7 @@ import {
   instantAt,
   mergeRanges,
   minuteAt,
-  outlasts,
+  coversMoveTo,
   overlaps,
   staffWindow,
   needOfBooking,
@@ -46,7 +46,7 @@ export function useDropCheck(
     const zone = schedule.timeZone;
     const need = needOfBooking(booking, staffWindow(now));
     const isCovered = (start: number) =>
-      !membership || outlasts(membership, start);
+      !membership || coversMoveTo(membership, start);
     const dayOf = ({ barber, date }: Column) =>
       schedule.on(date).find((day) => day.barber.id === barber.id);
 
@@ -73,6 +73,7 @@ export function useDropCheck(
           return t(start < now ? 'refusals.past' : 'refusals.tooFar');
         case 'outside_hours':
           return t('refusals.offHours');
+        case 'off_step':
         case 'slot_taken':
           return t(
             day?.busyTimes.some(

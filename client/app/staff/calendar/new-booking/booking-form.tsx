@@ -101,7 +101,7 @@ export function BookingFooter({ draft }: { draft: BookingDraft }) {
     if (error?.code === 'slot_taken' && refusal) return error.message;
     if (lacksRoom) return t('new.onlyFree', { count: fit.freeMinutes ?? 0 });
     if (refusal === 'outside_window') return t('new.outsideWindow');
-    if (refusal) return errorMessage(refusal, locale);
+    if (refusal && refusal !== 'off_step') return errorMessage(refusal, locale);
     return error?.fields ? undefined : error?.message;
   }
 
