@@ -1,12 +1,25 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { useToast } from '@/components/toast';
 import { shownPhone } from '@/i18n/shown-phone';
 
-/** Dials a number. A tablet that cannot call shows it instead. */
-export function useCall() {
+/** A tablet that cannot call or text shows the number instead. */
+function usePhoneApp() {
   const toast = useToast();
-  return (phone: string) =>
-    void Linking.openURL(`tel:${phone}`).catch(() =>
+  return (phone: string, url: string) =>
+    void Linking.openURL(url).catch(() =>
       toast({ text: shownPhone(phone) ?? phone }),
     );
+}
+
+export function useCall() {
+  const open = usePhoneApp();
+  return (phone: string) => open(phone, `tel:${phone}`);
+}
+
+/** Starts a message in the phone's own messaging app. */
+export function useTextMessage() {
+  const open = usePhoneApp();
+  const separator = Platform.OS === 'ios' ? '&' : '?';
+  return (phone: string, body = '') =>
+    open(phone, `sms:${phone}${separator}body=${encodeURIComponent(body)}`);
 }
