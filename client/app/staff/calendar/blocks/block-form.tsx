@@ -15,22 +15,16 @@ import { WriteNotice } from '@/components/write-notice';
 import { useCan } from '@/hooks/use-can';
 import { BarberChips } from '../barber-chips';
 import { DateField } from '../date-field';
-import type { BlockDraft } from './use-block-draft';
+import { BLOCK_KINDS, type BlockDraft } from './use-block-draft';
 
 export function BlockFields({
-  draft: { values, change, typeNote, isNew },
+  draft: { values, kind, change, chooseKind, typeNote, isNew },
 }: {
   draft: BlockDraft;
 }) {
   const { t } = useTranslation('calendar');
   const canBlockSalon = useCan('workEveryColumn');
-  const presets = [
-    { note: t('block.presets.break'), allDay: false },
-    { note: t('block.presets.dayOff'), allDay: true },
-    ...(canBlockSalon
-      ? [{ note: t('block.presets.holiday'), allDay: true, staffId: null }]
-      : []),
-  ];
+  const kinds = BLOCK_KINDS.filter((one) => one !== 'holiday' || canBlockSalon);
 
   /** The end follows the start, so that the block keeps its length. */
   function moveStart(from: string) {
@@ -54,12 +48,12 @@ export function BlockFields({
     <>
       {isNew && (
         <ChipGroup label={t('block.kind')}>
-          {presets.map((preset) => (
+          {kinds.map((one) => (
             <Chip
-              key={preset.note}
-              label={preset.note}
-              selected={preset.note === values.note}
-              onPress={() => change(preset)}
+              key={one}
+              label={t(`block.presets.${one}`)}
+              selected={one === kind}
+              onPress={() => chooseKind(one)}
             />
           ))}
         </ChipGroup>

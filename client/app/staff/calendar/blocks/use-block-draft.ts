@@ -26,6 +26,9 @@ import { useTeam } from '../data/use-team';
 
 const NEW_BLOCK_MIN = 30;
 
+export const BLOCK_KINDS = ['break', 'dayOff', 'holiday'] as const;
+type BlockKind = (typeof BLOCK_KINDS)[number];
+
 function wallTimesOf({ start, end }: Range, zone: string) {
   const [from, endClock] = [clockAt(start, zone), clockAt(end, zone)];
   const to = endClock === '00:00' ? '24:00' : endClock;
@@ -58,6 +61,9 @@ export function useBlockDraft(
     note: existing?.note ?? '',
     ...wallTimesOf(range, timeZone),
   });
+  const [kind, setKind] = useState<BlockKind>();
+  // Outlasts a choice of the whole salon, so that correcting the kind comes back to it.
+  const [barberId, setBarberId] = useState(values.staffId);
   const [isTyped, setTyped] = useState(false);
   const format = useFormat({ timeZone, currency });
   const { nameOf } = useTeam();
@@ -116,8 +122,22 @@ export function useBlockDraft(
     isNew: !existing,
     canSave: problem === null,
     message: problem ? fieldMessage(problem, locale) : undefined,
-    change: (patch: Partial<typeof values>) =>
-      setValues({ ...values, ...patch }),
+    change(patch: Partial<typeof values>) {
+      setValues({ ...values, ...patch });
+      setBarberId(patch.staffId ?? barberId);
+    },
+    kind,
+    chooseKind(chosen: BlockKind) {
+      setKind(chosen);
+      setValues({
+        ...values,
+        allDay: chosen !== 'break',
+        toDate: chosen === 'break' ? values.fromDate : values.toDate,
+        staffId: chosen === 'holiday' ? null : barberId,
+        note:
+          isTyped && values.note ? values.note : t(`block.presets.${chosen}`),
+      });
+    },
     typeNote(note: string) {
       setValues({ ...values, note });
       setTyped(true);
