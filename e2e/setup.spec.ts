@@ -53,8 +53,7 @@ test('set-up checks each step, keeps it on going back, and saves split shifts', 
   await input(page, 'Monday until').selectOption('13:00');
   await button(page, 'Add a shift on Monday').click();
   await input(page, 'Monday, shift 2 until').selectOption('24:00');
-  await button(page, 'Copy to all days').click();
-  await page.getByRole('switch', { name: 'Sunday' }).click();
+  await button(page, 'Copy to all open days').click();
   await button(page, 'Back').click();
   await expect(input(page, 'Salon name')).toHaveValue('Brzytwa');
   await button(page, 'Continue').click();

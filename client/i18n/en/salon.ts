@@ -50,7 +50,21 @@ export const salon = {
     shift: '{{day}}, shift {{number, number}}',
     addShift: 'Add a shift on {{day}}',
     removeShift: 'Remove {{name}}',
-    copy: 'Copy to all days',
+    copy: 'Copy to all open days',
+  },
+  dated: {
+    add: 'Hours for one date',
+    barberTitle: '{{name}}: hours for one date',
+    salonTitle: 'Opening hours for one date',
+    date: 'Date',
+    working: 'Working',
+    open: 'Open',
+    usually: 'Usually: {{hours}}',
+    openSalon: 'Open the salon too',
+    salonClosed:
+      'The salon is closed that day, so nobody could book these hours without it.',
+    salonOpenOnly: 'The salon is open only {{hours}} that day.',
+    restore: 'Back to the usual hours',
   },
   rules: {
     title: 'Booking rules',
@@ -102,8 +116,12 @@ export const salon = {
     active: 'Active',
     activeHint:
       'When off, they lose access and cannot be booked. Their bookings stay for you to move.',
-    hasColumn: 'I take clients',
-    hasColumnHint: 'When off, you cannot be booked and have no column.',
+    frontDesk: 'Front desk',
+    frontDeskHint:
+      'Works every column and sells memberships at the desk. No settings or refunds.',
+    hasColumn: 'Takes clients',
+    hasOwnColumn: 'I take clients',
+    hasColumnHint: 'When off: no bookings, and no column.',
     noColumn: 'Takes no clients',
     hours: 'Working hours',
     hoursHint: 'Bookable only while the salon is open too.',

@@ -57,7 +57,21 @@ export const salon: Polish<typeof english> = {
     shift: '{{day}}, zmiana {{number, number}}',
     addShift: 'Dodaj zmianę: {{day}}',
     removeShift: 'Usuń: {{name}}',
-    copy: 'Kopiuj na wszystkie dni',
+    copy: 'Kopiuj na otwarte dni',
+  },
+  dated: {
+    add: 'Godziny na jeden dzień',
+    barberTitle: '{{name}}: godziny na jeden dzień',
+    salonTitle: 'Godziny otwarcia na jeden dzień',
+    date: 'Data',
+    working: 'Pracuje',
+    open: 'Otwarte',
+    usually: 'Zwykle: {{hours}}',
+    openSalon: 'Otwórz też salon',
+    salonClosed:
+      'Salon jest tego dnia zamknięty, więc bez tego nikt się nie umówi.',
+    salonOpenOnly: 'Tego dnia salon jest otwarty tylko w godz. {{hours}}.',
+    restore: 'Przywróć zwykłe godziny',
   },
   rules: {
     title: 'Zasady rezerwacji',
@@ -111,9 +125,12 @@ export const salon: Polish<typeof english> = {
     active: 'W zespole',
     activeHint:
       'Po wyłączeniu ta osoba traci dostęp i nie przyjmuje klientów. Jej wizyty zostają do przeniesienia.',
-    hasColumn: 'Przyjmuję klientów',
-    hasColumnHint:
-      'Po wyłączeniu nie masz kolumny i nie można się do Ciebie umówić.',
+    frontDesk: 'Recepcja',
+    frontDeskHint:
+      'Obsługuje wszystkie kolumny i sprzedaje karnety w salonie. Bez ustawień i zwrotów.',
+    hasColumn: 'Przyjmuje klientów',
+    hasOwnColumn: 'Przyjmuję klientów',
+    hasColumnHint: 'Po wyłączeniu: bez wizyt i bez kolumny.',
     noColumn: 'Nie przyjmuje klientów',
     hours: 'Godziny pracy',
     hoursHint: 'Wizyty można umawiać tylko w godzinach otwarcia salonu.',

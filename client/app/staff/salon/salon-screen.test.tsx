@@ -22,7 +22,7 @@ test('midnight in the time picker closes the day at 24:00', async () => {
     return found;
   });
   await fireEventAsync(picker, 'valueChange', {}, new Date(2001, 0, 15, 0, 0));
-  await press('Copy to all days');
+  await press('Copy to all open days');
   await press('Save');
   await screen.findByText('Mon–Sun 09:00–24:00');
   const { body } = await owner.api.get(`/salons/${salon.id}`);

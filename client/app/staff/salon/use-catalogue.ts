@@ -24,8 +24,6 @@ export function useCatalogue(): QueryLike<Catalogue> {
   };
 }
 
-/** An owner who performs nothing has no column, unless there is nothing to perform yet. */
+/** Someone who performs nothing has no column, unless there is nothing to perform yet. */
 export const takesClients = (member: StaffMember, services: Service[]) =>
-  member.role !== 'owner' ||
-  member.serviceIds.length > 0 ||
-  services.length === 0;
+  member.serviceIds.length > 0 || services.length === 0;

@@ -5,6 +5,7 @@ import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import type { Steps } from '@/hooks/use-write';
 import { salonsApi } from '@/store/api/salons';
+import { DatedHoursList } from '../hours/dated-hours-list';
 import { DetailsFields, OpeningHoursFields, RulesFields } from './salon-fields';
 import { useDetailsForm, useHoursForm, useRulesForm } from './salon-forms';
 
@@ -40,6 +41,7 @@ export function OpeningHoursSheet({ onClose }: Props) {
   return (
     <FormSheet title={t('hours.title')} {...{ form, onSubmit, onClose }}>
       <Text>{t('hours.barbersHint')}</Text>
+      <DatedHoursList barber={null} />
       <OpeningHoursFields form={form} />
     </FormSheet>
   );

@@ -1,4 +1,4 @@
-import type { HoursRange } from '@barbershop/core';
+import type { ClockRange } from '@barbershop/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Stack } from '@/components/layout';
@@ -9,9 +9,9 @@ import { styles } from './hours-styles';
 interface Props {
   /** "Monday", or "Monday, shift 2". */
   name: string;
-  shift: HoursRange;
+  shift: ClockRange;
   errorOn: (end: 'open' | 'close') => string | undefined;
-  onChange: (shift: HoursRange) => void;
+  onChange: (shift: ClockRange) => void;
   button: ReactNode;
 }
 

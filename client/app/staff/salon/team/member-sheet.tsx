@@ -14,6 +14,7 @@ import { useApiForm } from '@/hooks/use-api-form';
 import { currentLocale } from '@/i18n';
 import { shownName } from '@/i18n/shown-name';
 import { salonsApi } from '@/store/api/salons';
+import { DatedHoursList } from '../hours/dated-hours-list';
 import { HoursField } from '../hours/hours-field';
 import { describeWeek } from '../hours/week';
 import { takesClients } from '../use-catalogue';
@@ -36,6 +37,7 @@ function useMemberForm(member: StaffMember | undefined, services: Service[]) {
       serviceIds: member && hasColumn ? member.serviceIds : offered,
       workingHours: member?.workingHours ?? openingHours,
       active: member?.active ?? true,
+      frontDesk: member?.frontDesk ?? false,
       hasColumn,
     },
     {
@@ -105,10 +107,19 @@ export function MemberSheet({ member, services, onClose }: Props) {
           hint={t('team.activeHint')}
         />
       )}
-      {member?.role === 'owner' && services.length > 0 && (
+      {member?.role !== 'owner' && (
+        <ToggleField
+          {...form.field('frontDesk')}
+          label={t('team.frontDesk')}
+          hint={t('team.frontDeskHint')}
+        />
+      )}
+      {services.length > 0 && (
         <ToggleField
           {...form.field('hasColumn')}
-          label={t('team.hasColumn')}
+          label={t(
+            member?.role === 'owner' ? 'team.hasOwnColumn' : 'team.hasColumn',
+          )}
           hint={t('team.hasColumnHint')}
         />
       )}
@@ -120,9 +131,10 @@ export function MemberSheet({ member, services, onClose }: Props) {
         />
       )}
       {hasColumn && (
-        <Stack gap="none">
+        <Stack gap="xs">
           <Text variant="section">{t('team.hours')}</Text>
           <Text variant="caption">{t('team.hoursHint')}</Text>
+          {member && <DatedHoursList barber={member} />}
           <HoursField
             {...form.field('workingHours')}
             offLabel={t('hours.dayOff')}

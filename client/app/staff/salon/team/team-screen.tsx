@@ -35,6 +35,7 @@ function MemberRow({ member, services, onPress }: RowProps) {
   const { t } = useTranslation('salon');
   const locale = useLocale();
   const tag = useStatusTag(member);
+  const desk = member.frontDesk ? `${t('team.frontDesk')}\n` : '';
   const work = takesClients(member, services)
     ? [
         t('team.services', { count: member.serviceIds.length }),
@@ -45,7 +46,7 @@ function MemberRow({ member, services, onPress }: RowProps) {
     <ListRow
       leading={<Avatar name={shownName(member.name)} />}
       title={shownName(member.name)}
-      subtitle={member.active ? work : undefined}
+      subtitle={member.active ? desk + work : undefined}
       tag={tag}
       onPress={onPress}
     />
