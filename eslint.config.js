@@ -20,6 +20,7 @@ const SERVICE_ORDER = [
   'clients',
   'appointments',
   'calendar',
+  'live',
   'stranded',
   'blocks',
   'memberships',

@@ -1,3 +1,4 @@
+export * from './api/changes';
 export * from './api/endpoint';
 export * from './api/endpoints';
 export * from './api/errors';

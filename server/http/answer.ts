@@ -15,12 +15,14 @@ export function answer(
   status: number,
   value?: unknown,
 ): void {
-  response.statusCode = status;
+  const { salonChanges } = response.locals;
+  response.statusCode = salonChanges && status === 204 ? 200 : status;
   response.setHeader('Cache-Control', 'no-store');
   response.setHeader(SERVER_TIME_HEADER, toIso(clock.now()));
-  if (status === 204) return void response.end();
+  if (response.statusCode === 204) return void response.end();
+  const body = salonChanges ? { ...(value ?? {}), salonChanges } : value;
   const bytes =
-    value instanceof RawJson ? value.bytes : Buffer.from(JSON.stringify(value));
+    value instanceof RawJson ? value.bytes : Buffer.from(JSON.stringify(body));
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
   response.setHeader('Content-Length', bytes.length);
   response.end(bytes);

@@ -8,6 +8,7 @@ import { onlyAllowed } from './allow-list';
 import { answer, localeOf } from './answer';
 import { readConditions } from './conditions';
 import { readBody, readIds, validate } from './input';
+import { withOwnChanges } from './own-changes';
 import type { Route } from './route';
 
 export const VERBS = {
@@ -94,7 +95,8 @@ export function createRouter(
       },
     };
     // `route` has checked the handler against the endpoint that shaped this call.
-    const result = await route.handle(call as never);
+    const handle = () => route.handle(call as never);
+    const result = await withOwnChanges({ context, caller, response }, handle);
     const allowed = onlyAllowed(endpoint, caller, result);
     answer(response, context.clock, successStatus(endpoint), allowed);
   }

@@ -39,6 +39,9 @@ const ENTRIES = new Map([
     sql`${log('tg_table_name, coalesce(old.id, new.id), null')}
       if tg_op = 'UPDATE' and to_jsonb(old) - ${NOT_ON_A_BOOKING} <> to_jsonb(new) - ${NOT_ON_A_BOOKING} then
         ${bookingsWhere('client_profile_id = new.id')}
+      end if;
+      if old.erased_at is null and new.erased_at is not null then
+        ${log(`'erasures', null, null`)}
       end if;`,
   ],
   [

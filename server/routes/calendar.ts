@@ -1,16 +1,18 @@
 import { endpoints } from '@barbershop/core';
 import { route } from '../http/route';
+import { readSalon } from '../models/queries/read-salon';
+import { listFlagged } from '../services/appointments/lists';
 import { listBlocks } from '../services/blocks/list-blocks';
 import {
   createBlock,
   deleteBlock,
   updateBlock,
 } from '../services/blocks/save-block';
-import { waitForRevision } from '../services/calendar/changes';
 import { readCalendar } from '../services/calendar/read-calendar';
 import { searchBookings } from '../services/calendar/search-bookings';
 import { listOpenDays, listSlots } from '../services/calendar/slots';
 import { readWorkload } from '../services/calendar/workload';
+import { waitForChanges } from '../services/live/changes';
 
 export const calendarRoutes = [
   route(endpoints.getCalendar, ({ context, actor, query }) =>
@@ -20,18 +22,19 @@ export const calendarRoutes = [
     searchBookings(context, actor, query.q),
   ),
   route(endpoints.getWorkload, ({ context, actor }) =>
-    readWorkload(context, actor),
+    readWorkload(context.db, actor, context.clock.now()),
+  ),
+  route(endpoints.listFlagged, ({ context, actor, query }) =>
+    listFlagged(context, actor, query.cursor),
   ),
   route(
     endpoints.waitForChanges,
-    async ({ context, actor, query, signal }) => ({
-      revision: await waitForRevision(
-        context,
-        actor.salonId,
-        query.since,
-        signal,
-      ),
-    }),
+    async ({ context, caller, params, query, signal }) => {
+      if (query.since !== undefined)
+        return waitForChanges(context, caller, { ...params, ...query }, signal);
+      const { revision } = await readSalon(context.db, params.salonId);
+      return { revision };
+    },
   ),
   route(endpoints.listSlots, async ({ context, actor, query }) => ({
     items: await listSlots(context, actor, query),

@@ -149,6 +149,7 @@ export const ACCESS = {
   })),
   searchBookings: allow(STAFF, () => ({ query: { q: 'a' } })),
   getWorkload: allow(STAFF),
+  listFlagged: allow(STAFF),
   waitForChanges: allow(STAFF, () => ({ query: { since: 0 } })),
   listSlots: [
     allow(MEMBERS, (id) => ({

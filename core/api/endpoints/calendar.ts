@@ -3,10 +3,11 @@ import { problem, type FieldProblem } from '../../messages';
 import { LIMITS } from '../../rules/limits';
 import { DAY, daysBetween } from '../../time/dates';
 import { rangeOf } from '../../time/ranges';
+import { changesQuery, salonChanges } from '../changes';
 import { listOf, type Endpoints } from '../endpoint';
 import * as field from '../fields';
 import { block } from '../records';
-import { calendar, workload } from '../views';
+import { calendar, listedAppointment, workload } from '../views';
 
 const calendarQuery = z
   .object({ from: field.date, to: field.date })
@@ -58,15 +59,22 @@ export const calendarEndpoints = {
     access: 'workCalendar',
     response: workload,
   },
+  listFlagged: {
+    method: 'GET',
+    path: '/salons/:salonId/flagged',
+    summary: 'Lists all the bookings that need attention, soonest first',
+    access: 'workCalendar',
+    query: field.paging,
+    response: listOf(listedAppointment),
+  },
   waitForChanges: {
     method: 'GET',
     path: '/salons/:salonId/changes',
-    summary: "Waits until the salon's revision is not `since`",
+    summary:
+      'Waits for what changes after `since`; without it, gives the revision at once',
     access: 'workCalendar',
-    query: z.object({
-      since: z.coerce.number<number>().int().min(-1).optional(),
-    }),
-    response: z.object({ revision: z.int() }),
+    query: changesQuery,
+    response: z.union([salonChanges, z.strictObject({ revision: z.int() })]),
     longPoll: true,
   },
   listSlots: {

@@ -3,7 +3,6 @@ import {
   LIMITS,
   NO_NAME,
   records,
-  toIso,
   type AppointmentStatus,
 } from '@barbershop/core';
 import { eq, sql, type Column, type Placeholder } from 'drizzle-orm';
@@ -30,7 +29,7 @@ export const hasStatus = (status: AppointmentStatus) =>
 export const anyOf = (column: Column, ids: readonly string[] | Placeholder) =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
-type Instant = string | Placeholder;
+export type Instant = string | Placeholder;
 
 /** No booking is longer, which lets an index on the start find what ends after a time. */
 const LONGEST_BOOKING = sql.raw(
@@ -45,13 +44,6 @@ export const overlapping = (start: Instant, end: Instant) =>
 
 /** Only an open booking is ever flagged. */
 export const NEEDS_ATTENTION = sql<boolean>`${appointments.stranded}`;
-
-export const isToCall = (now: number) =>
-  sql`${appointments.previousStartAt} is not null
-    and greatest(${appointments.previousStartAt}, ${appointments.startAt}) > ${toIso(now)}`;
-
-export const isUnsettled = (now: number) =>
-  sql`${hasStatus('confirmed')} and ${appointments.startAt} < ${toIso(now)} and ${appointments.endAt} <= ${toIso(now)}`;
 
 export const namedColumns = {
   ...columnsOf(appointments, records.appointment),

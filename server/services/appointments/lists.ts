@@ -4,6 +4,7 @@ import {
   type ListedAppointment,
   type OwnAppointment,
   type Page,
+  type Queue,
 } from '@barbershop/core';
 import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -25,11 +26,9 @@ import {
   anyOf,
   calendarColumns,
   endsAfter,
-  hasStatus,
-  isToCall,
-  isUnsettled,
   startKeyOf,
 } from '../../models/queries/appointments';
+import { IN_QUEUE } from '../../models/queries/queues';
 import { ownProfileIds, type Caller, type StaffActor } from '../access';
 import { pageOf, pastTime } from '../paging';
 import type { SalonChange } from '../salon-change';
@@ -37,11 +36,10 @@ import { visibleTo } from './access';
 import { ownAppointments } from './read';
 
 /** Soonest first, with what staff need to decide without opening each one. */
-export function listForStaff(
+export function selectListed<More extends Record<string, SQL>>(
   db: Db,
-  where: SQL | undefined,
-  limit: number,
-): Promise<ListedAppointment[]> {
+  more: More,
+) {
   const past = alias(appointments, 'past');
   const countOf = (status: 'completed' | 'no_show') =>
     sql<number>`(count(*) filter (where ${eq(past.status, status)}))::int`;
@@ -65,6 +63,7 @@ export function listForStaff(
         string | null
       >`${memberships.planSnapshot} ->> 'name'`,
       membershipExpiresAt: memberships.expiresAt,
+      ...more,
     })
     .from(appointments)
     .leftJoin(clientProfiles, ITS_CLIENT)
@@ -72,18 +71,22 @@ export function listForStaff(
     .innerJoin(staffMembers, ITS_BARBER)
     .leftJoin(memberships, ITS_MEMBERSHIP)
     .crossJoinLateral(record)
-    .where(where)
-    .orderBy(...BY_START)
-    .limit(limit);
+    .orderBy(...BY_START);
 }
 
+export const listForStaff = (
+  db: Db,
+  where: SQL | undefined,
+  limit: number,
+): Promise<ListedAppointment[]> =>
+  selectListed(db, {}).where(where).limit(limit);
+
 const staffList =
-  (matching: (now: number) => SQL) =>
+  (queue: Queue) =>
   async ({ db, clock }: Context, actor: StaffActor, cursor?: string) => {
-    const now = clock.now();
     const where = and(
       visibleTo(actor),
-      matching(now),
+      IN_QUEUE[queue](toIso(clock.now())),
       pastTime(BY_START, '>', cursor),
     );
     const limit = LIMITS.batch + 1;
@@ -91,9 +94,10 @@ const staffList =
     return pageOf(rows, LIMITS.batch, startKeyOf);
   };
 
-export const listRequests = staffList(() => hasStatus('pending'));
-export const listUnsettled = staffList(isUnsettled);
-export const listToCall = staffList(isToCall);
+export const listRequests = staffList('requests');
+export const listUnsettled = staffList('unsettled');
+export const listToCall = staffList('toCall');
+export const listFlagged = staffList('stranded');
 
 /** In the order of `ids`. */
 export async function listByIds({ tx }: SalonChange, ids: readonly string[]) {

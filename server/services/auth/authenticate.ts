@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context, Db } from '../../context';
 import { Refusal } from '../../errors';
 import { sessions, users } from '../../models';
 import { prepared } from '../../models/queries/prepared';
@@ -38,7 +38,11 @@ export async function authenticate(
 ): Promise<Caller> {
   const sessionId = sessionIdOf(context, token);
   if (!sessionId) throw new Refusal('unauthenticated');
-  const [caller] = await callerQuery(context.db).execute({ sessionId });
+  return callerOf(context.db, sessionId);
+}
+
+export async function callerOf(db: Db, sessionId: string): Promise<Caller> {
+  const [caller] = await callerQuery(db).execute({ sessionId });
   if (!caller) throw new Refusal('unauthenticated');
   return caller;
 }
