@@ -28,6 +28,7 @@ export function useLongPoll<E extends Endpoint>(
   onAnswer: (
     answer: ResponseOf<E>,
     previous: ResponseOf<E> | undefined,
+    request: RequestOf<E>,
   ) => void,
 ) {
   const store = useStore();
@@ -36,24 +37,26 @@ export function useLongPoll<E extends Endpoint>(
   // A browser gives a host six connections, which a few hidden tabs would use up.
   const inForeground = useSyncExternalStore(onAppStateChange, isInForeground);
 
-  const ask = useEffectEvent((signal: AbortSignal) =>
-    baseQuery(
-      { endpoint, request: requestAfter(last.current) },
-      { ...store, signal },
-    ),
+  const nextRequest = useEffectEvent(() => requestAfter(last.current));
+  const ask = useEffectEvent((request: RequestOf<E>, signal: AbortSignal) =>
+    baseQuery({ endpoint, request }, { ...store, signal }),
   );
-  const receive = useEffectEvent((answer: ResponseOf<E>) => {
-    onAnswer(answer, last.current);
-    last.current = answer;
-  });
+  const receive = useEffectEvent(
+    (answer: ResponseOf<E>, request: RequestOf<E>) => {
+      onAnswer(answer, last.current, request);
+      last.current = answer;
+    },
+  );
 
   useEffect(() => {
     if (!online || !inForeground) return;
     async function poll(signal: AbortSignal) {
       while (!signal.aborted) {
-        const result = await ask(signal);
+        const request = nextRequest();
+        const result = await ask(request, signal);
         if ('error' in result) await pause();
-        else if (!signal.aborted) receive(result.data as ResponseOf<E>);
+        else if (!signal.aborted)
+          receive(result.data as ResponseOf<E>, request);
       }
     }
     let running: AbortController | undefined;

@@ -1,4 +1,5 @@
 import {
+  CHANGES_HEADER,
   LONG_POLL_SECONDS,
   SERVER_TIME_HEADER,
   errorBody,
@@ -7,6 +8,8 @@ import {
 } from '@barbershop/core';
 import { create, isAxiosError } from 'axios';
 import { currentLocale, i18n } from '@/i18n';
+import { showNames } from '@/i18n/shown-name';
+import type { Position } from '@/store/live/position';
 import { serverAddress } from './server-address';
 
 const TIMEOUT_MS = 8000;
@@ -38,6 +41,12 @@ export function asApiError(failure: unknown): ApiError {
   return { code: 'internal', message: i18n.t('states.failed') };
 }
 
+/** The body that the server refused a request with, if it did. */
+export const refusalIn = (failure: unknown): unknown =>
+  isAxiosError(failure) && typeof failure.response?.data === 'object'
+    ? showNames(failure.response.data)
+    : undefined;
+
 /** The most precise words that a refusal has. */
 export const reasonOf = ({ fields = {}, message }: ApiError) =>
   Object.values(fields)[0] ?? message;
@@ -46,10 +55,12 @@ export interface ApiCall {
   endpoint: Endpoint;
   /** The path's ids, with `query`, `body`, `version`, `idempotencyKey` and `isRepeat` beside them. */
   request: Record<string, unknown>;
+  /** Asks for the salon's changes after this, along with the answer. */
+  followedTo?: Position | null;
 }
 
 export async function send(
-  { endpoint, request }: ApiCall,
+  { endpoint, request, followedTo }: ApiCall,
   token: string | undefined,
   signal?: AbortSignal,
 ) {
@@ -64,6 +75,9 @@ export async function send(
     headers: {
       'Accept-Language': currentLocale(),
       Authorization: token && `Bearer ${token}`,
+      [CHANGES_HEADER]:
+        followedTo &&
+        `${followedTo.salonId}:${followedTo.revision}:${followedTo.mark}`,
       'Idempotency-Key': request.idempotencyKey as string | undefined,
     },
     timeout: TIMEOUT_MS + (endpoint.longPoll ? LONG_POLL_SECONDS * 1000 : 0),
@@ -71,7 +85,7 @@ export async function send(
   });
   const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
   return {
-    data: response.data || null,
+    data: showNames(response.data || null),
     /** Missing when something other than the server answered. */
     serverTime:
       typeof serverTime === 'string' ? Date.parse(serverTime) : undefined,

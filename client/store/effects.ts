@@ -1,9 +1,12 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { i18n } from '@/i18n';
 import { accountsApi } from './api/accounts';
-import { api } from './api/base';
+import { TAGS, api } from './api/base';
 import { serverLost, serverReached } from './connection';
 import type { AppDispatch, RootState } from './index';
+import { applyChanges } from './live/apply-changes';
+import { changesReceived } from './live/position';
+import { refetchFailedReads } from './live/refetch';
 import { saveCache } from './offline-cache';
 import { preferencesChanged } from './preferences';
 import { sessionClosed } from './session';
@@ -30,10 +33,22 @@ export function createEffects() {
   // Outside the screens, so that the crash screen is in the account's language too.
   listen({
     predicate: (_, state, before) => localeIn(state) !== localeIn(before),
-    effect: async (_, { getState }) => {
+    effect: async (_, { dispatch, getState }) => {
       const locale = localeIn(getState());
-      if (locale) await i18n.changeLanguage(locale);
+      if (!locale || locale === i18n.language) return;
+      await i18n.changeLanguage(locale);
+      // Answers hold names that were translated as they arrived.
+      dispatch(api.util.invalidateTags(TAGS.filter((tag) => tag !== 'Me')));
     },
+  });
+
+  listen({
+    actionCreator: changesReceived,
+    effect: ({ payload }, listener) => applyChanges(payload, listener),
+  });
+  listen({
+    actionCreator: api.internalActions.onOnline,
+    effect: (_, listener) => refetchFailedReads(listener),
   });
 
   listen({

@@ -8,12 +8,14 @@ import { useDispatch, useSelector } from 'react-redux';
 import { api } from './api/base';
 import { connectionSlice } from './connection';
 import { createEffects } from './effects';
+import { positionSlice } from './live/position';
 import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
 
 const reducer = combineSlices(
   api,
   connectionSlice,
+  positionSlice,
   preferencesSlice,
   sessionSlice,
 );

@@ -3,6 +3,7 @@ import { daysBetween, toIso } from '@barbershop/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { serverClock } from '@/services/server-clock';
 import { api, cacheRestored, type CacheState } from './api/base';
+import { QUEUE_LISTS } from './api/calendar';
 import { lastUpdateRestored } from './connection';
 import type { AppDispatch, RootState } from './index';
 import { preferencesChanged } from './preferences';
@@ -16,6 +17,7 @@ const KEPT_ENDPOINTS = new Set([
   'listServices',
   'listStaff',
   'getWorkload',
+  ...Object.values(QUEUE_LISTS),
   'listMyMemberships',
   'listMyAppointments',
 ]);
@@ -29,11 +31,17 @@ function isNearWeek({ endpointName, originalArgs }: Entry): boolean {
   );
 }
 
+/** So long ago that the answer is fetched again on first use. */
+const RESTORED_AT = 1;
+
+export const isRestored = (entry: { fulfilledTimeStamp?: number }) =>
+  entry.fulfilledTimeStamp === RESTORED_AT;
+
 const isKept = (entry: Entry) =>
   KEPT_ENDPOINTS.has(entry.endpointName ?? '') || isNearWeek(entry);
 
 // Raise the number when a kept answer changes shape: the old rows are then dropped.
-const prefixOf = (userId: string) => `cache1/${userId}/`;
+const prefixOf = (userId: string) => `cache2/${userId}/`;
 const DEVICE_ROW = 'device';
 
 /** What each row was last written from, so that unchanged ones are skipped. */
@@ -59,14 +67,13 @@ export async function saveCache(state: RootState): Promise<void> {
     if (entry?.data === undefined || !isKept(entry)) continue;
     kept.set(prefix + key, entry.data);
     if (written.get(prefix + key) === entry.data) continue;
-    // Marked as long out of date, so that it is fetched again on first use.
     rows.push([
       prefix + key,
       JSON.stringify({
         ...entry,
         status: 'fulfilled',
         error: undefined,
-        fulfilledTimeStamp: 1,
+        fulfilledTimeStamp: RESTORED_AT,
       }),
     ]);
   }

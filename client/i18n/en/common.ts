@@ -61,6 +61,7 @@ export const common = {
   saved: 'Saved',
   salons: { switch: 'Switch salon', mine: 'My salons' },
   deletedClient: 'Deleted client',
+  noName: 'Walk-in',
   formerBarber: 'Former barber',
   payInSalon: 'Pay in salon',
 } as const;

@@ -72,6 +72,7 @@ export const common: Polish<typeof english> = {
   saved: 'Zapisano',
   salons: { switch: 'Zmień salon', mine: 'Moje salony' },
   deletedClient: 'Usunięty klient',
+  noName: 'Klient z ulicy',
   formerBarber: 'Były barber',
   payInSalon: 'Płatność w salonie',
 };

@@ -17,12 +17,15 @@ import {
 import {
   asApiError,
   offlineError,
+  refusalIn,
   send,
   type ApiCall,
   type ApiError,
 } from '@/services/http';
 import { serverClock } from '@/services/server-clock';
 import { serverLost, serverReached } from '../connection';
+import { takeOwnChanges, type Meta } from '../live/own-changes';
+import type { Position } from '../live/position';
 import { sessionClosed, type sessionSlice } from '../session';
 
 const tokenIn = (state: unknown) =>
@@ -48,7 +51,7 @@ const isDeletedAlready = ({ endpoint, request }: ApiCall, { code }: ApiError) =>
 export async function baseQuery(
   call: ApiCall,
   { dispatch, getState, signal }: Caller,
-): Promise<{ data: unknown } | { error: ApiError }> {
+): Promise<({ data: unknown } | { error: ApiError }) & { meta?: Meta }> {
   const token = tokenIn(getState());
   const fail = (error: ApiError) => {
     if (isDeletedAlready(call, error)) return { data: null };
@@ -61,32 +64,48 @@ export async function baseQuery(
       dispatch(sessionClosed({ expired: true }));
     return { error: { ...error, mayBeSaved: mayBeSaved(call, error) } };
   };
+  const { position } = getState() as { position: Position | null };
+  const followedTo = call.endpoint.method === 'GET' ? null : position;
+  const takeChanges = (answer: unknown) =>
+    takeOwnChanges(call, followedTo, answer, dispatch);
   try {
-    const { data, serverTime } = await send(call, token, signal);
+    const { data, serverTime } = await send(
+      { ...call, followedTo },
+      token,
+      signal,
+    );
     if (serverTime === undefined) return fail(offlineError());
     serverClock.sync(serverTime);
     dispatch(serverReached(serverTime));
-    return { data };
+    return takeChanges(data);
   } catch (failure) {
-    return fail(asApiError(failure));
+    const { meta } = takeChanges(refusalIn(failure));
+    return { ...fail(asApiError(failure)), meta };
   }
 }
 
 /** What a write can put out of date. Each query names one. */
-const TAGS = [
+export const TAGS = [
   'Me',
   'Salon',
   'Bookings',
   'Clients',
   'Memberships',
+  'Plans',
   'Notifications',
 ] as const;
 type Tag = (typeof TAGS)[number];
 
+/** What is worked out from bookings, and so read again when one changes. */
+export const DERIVED = { type: 'Bookings', id: 'derived' } as const;
+
+const providing = (tags: Tag[]) =>
+  tags.map((tag) => (tag === DERIVED.type ? DERIVED : tag));
+
 export type CacheState = CombinedState<EndpointDefinitions, Tag, 'api'>;
 export const cacheRestored = createAction<CacheState>('cache/restored');
 
-type BaseQuery = BaseQueryFn<ApiCall, unknown, ApiError>;
+type BaseQuery = BaseQueryFn<ApiCall, unknown, ApiError, object, Meta>;
 
 export const api = createApi({
   baseQuery: baseQuery as BaseQuery,
@@ -114,23 +133,29 @@ const callOf = (endpoint: Endpoint, request: unknown): ApiCall => ({
 export function from<E extends Endpoint>(build: Builder, endpoint: E) {
   const query = (request: unknown) => callOf(endpoint, request);
   return {
-    read: <Answer = ResponseOf<E>>(...providesTags: Tag[]) =>
-      build.query<NoInfer<Answer>, Arg<E>>({ query, providesTags }),
+    read: <Answer = ResponseOf<E>>(...tags: Tag[]) =>
+      build.query<NoInfer<Answer>, Arg<E>>({
+        query,
+        providesTags: providing(tags),
+      }),
 
     /** Invalidates after a refusal too, which often means that the data has changed. */
     write: <Answer = ResponseOf<E>>(...tags: Tag[]) =>
       build.mutation<NoInfer<Answer>, Arg<E>>({
         query,
-        invalidatesTags: (_, error) => {
+        invalidatesTags: (_, error, _request, meta) => {
           if (error?.code === 'offline') return [];
-          return error?.code === 'terms_changed' ? TAGS : tags;
+          if (error?.code === 'terms_changed') return TAGS;
+          return tags.filter(
+            (tag) => tag !== 'Bookings' || !meta?.broughtChanges,
+          );
         },
       }),
 
     pages: <
       Answer extends Page<unknown> = Extract<ResponseOf<E>, Page<unknown>>,
     >(
-      ...providesTags: Tag[]
+      ...tags: Tag[]
     ) =>
       build.infiniteQuery<NoInfer<Answer>, Arg<E>, string | null>({
         infiniteQueryOptions: {
@@ -144,7 +169,7 @@ export function from<E extends Endpoint>(build: Builder, endpoint: E) {
             query: { ...(request.query ?? {}), cursor: pageParam },
           });
         },
-        providesTags,
+        providesTags: providing(tags),
       }),
   };
 }

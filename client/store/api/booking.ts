@@ -9,7 +9,6 @@ export const bookingApi = api.injectEndpoints({
     createAppointment: from(build, endpoints.createAppointment).write(
       'Bookings',
       'Memberships',
-      'Clients',
     ),
   }),
 });

@@ -1,22 +1,67 @@
-import { endpoints, type AppointmentDetail } from '@barbershop/core';
-import type { AppDispatch, RootState } from '../index';
+import {
+  DAY,
+  endpoints,
+  type AppointmentDetail,
+  type Queue,
+} from '@barbershop/core';
 import { api, from } from './base';
+
+/** Changes are laid over such a query. Its tag is only for when they cannot be. */
+const followed = <Query>(id: string, query: Query): Query => ({
+  ...query,
+  providesTags: [{ type: 'Bookings', id }],
+});
+
+/** For the hook of a followed query: only what the device had kept is old enough to be read again. */
+export const FOLLOWED = {
+  refetchOnMountOrArgChange: (365 * DAY) / 1000,
+  refetchOnReconnect: false,
+};
+
+export const QUEUE_LISTS = {
+  requests: 'listRequests',
+  unsettled: 'listUnsettled',
+  stranded: 'listFlagged',
+  toCall: 'listToCall',
+} as const satisfies Record<Queue, string>;
 
 export const calendarApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getCalendar: from(build, endpoints.getCalendar).read('Bookings'),
-    getWorkload: from(build, endpoints.getWorkload).read('Bookings'),
-    getBooking: from(build, endpoints.getAppointment).read<AppointmentDetail>(
-      'Bookings',
+    getCalendar: followed(
+      'calendar',
+      from(build, endpoints.getCalendar).read(),
     ),
+    getWorkload: followed(
+      'workload',
+      from(build, endpoints.getWorkload).read(),
+    ),
+    getBooking: {
+      ...from(build, endpoints.getAppointment).read<AppointmentDetail>(),
+      providesTags: (
+        _detail: unknown,
+        _error: unknown,
+        request: { appointmentId: string },
+      ) => [{ type: 'Bookings', id: request.appointmentId }],
+    },
     changeBooking: from(
       build,
       endpoints.changeAppointment,
     ).write<AppointmentDetail>('Bookings'),
-    listRequests: from(build, endpoints.listRequests).pages('Bookings'),
+    listRequests: followed(
+      'requests',
+      from(build, endpoints.listRequests).pages(),
+    ),
     confirmRequests: from(build, endpoints.confirmRequests).write('Bookings'),
-    listUnsettled: from(build, endpoints.listUnsettled).pages('Bookings'),
+    listUnsettled: followed(
+      'unsettled',
+      from(build, endpoints.listUnsettled).pages(),
+    ),
     settleBookings: from(build, endpoints.settleAppointments).write('Bookings'),
+    listFlagged: followed(
+      'flagged',
+      from(build, endpoints.listFlagged).pages(),
+    ),
+    listToCall: followed('toCall', from(build, endpoints.listToCall).pages()),
     listStranded: from(build, endpoints.listStranded).read('Bookings'),
     resolveStranded: from(build, endpoints.resolveStranded).write('Bookings'),
     createBlock: from(build, endpoints.createBlock).write('Bookings'),
@@ -24,29 +69,3 @@ export const calendarApi = api.injectEndpoints({
     deleteBlock: from(build, endpoints.deleteBlock).write('Bookings'),
   }),
 });
-
-/** Shows a change at once, ahead of the reload that follows it. */
-export const showChangedBooking =
-  (detail: AppointmentDetail) =>
-  (dispatch: AppDispatch, getState: () => RootState) => {
-    const {
-      client,
-      membership,
-      history,
-      undoableUntil,
-      staffName,
-      ...booking
-    } = detail;
-    const { selectCachedArgsForQuery, updateQueryData } = calendarApi.util;
-    dispatch(
-      updateQueryData('getBooking', { appointmentId: detail.id }, () => detail),
-    );
-    for (const request of selectCachedArgsForQuery(getState(), 'getCalendar')) {
-      dispatch(
-        updateQueryData('getCalendar', request, ({ appointments }) => {
-          const index = appointments.findIndex(({ id }) => id === booking.id);
-          if (index >= 0) appointments[index] = booking;
-        }),
-      );
-    }
-  };

@@ -3,10 +3,10 @@ import { api, from } from './base';
 
 export const membershipsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listPlans: from(build, endpoints.listPlans).read('Memberships'),
-    createPlan: from(build, endpoints.createPlan).write('Memberships'),
-    updatePlan: from(build, endpoints.updatePlan).write('Memberships'),
-    deletePlan: from(build, endpoints.deletePlan).write('Memberships'),
+    listPlans: from(build, endpoints.listPlans).read('Plans', 'Salon'),
+    createPlan: from(build, endpoints.createPlan).write('Plans'),
+    updatePlan: from(build, endpoints.updatePlan).write('Plans'),
+    deletePlan: from(build, endpoints.deletePlan).write('Plans'),
     connectPayouts: from(build, endpoints.connectPayouts).write('Salon'),
     listSalonMemberships: from(build, endpoints.listSalonMemberships).pages(
       'Memberships',
@@ -19,8 +19,11 @@ export const membershipsApi = api.injectEndpoints({
       ...from(build, endpoints.getMembership).read(),
       keepUnusedDataFor: 0,
     },
-    buyMembership: from(build, endpoints.buyMembership).write('Memberships'),
-    sellAtDesk: from(build, endpoints.sellAtDesk).write('Memberships'),
+    buyMembership: from(build, endpoints.buyMembership).write(
+      'Memberships',
+      'Plans',
+    ),
+    sellAtDesk: from(build, endpoints.sellAtDesk).write('Memberships', 'Plans'),
     refundMembership: from(build, endpoints.refundMembership).write(
       'Memberships',
       'Bookings',

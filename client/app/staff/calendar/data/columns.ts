@@ -18,7 +18,7 @@ import {
   type Salon,
   type StaffMember,
 } from '@barbershop/core';
-import { shownName } from '@/i18n/shown-name';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { takesBookings } from './use-team';
 
 export interface Timed<Record> extends Range {
@@ -47,6 +47,18 @@ function minutesWithin(day: Range, { start, end }: Range, zone: string): Range {
   };
 }
 
+const lastCut = new WeakMap<StaffMember, Map<string, Column>>();
+
+/** A column in which nothing has changed stays the same object, and is not drawn again. */
+function unlessUnchanged(column: Column): Column {
+  const byDate = lastCut.get(column.barber) ?? new Map<string, Column>();
+  const before = byDate.get(column.date);
+  if (before && copyWithStructuralSharing(before, column) === before)
+    return before;
+  lastCut.set(column.barber, byDate.set(column.date, column));
+  return column;
+}
+
 export function columnsOn(
   date: string,
   barbers: StaffMember[],
@@ -71,7 +83,7 @@ export function columnsOn(
 
   return barbers.map((barber) => {
     const own = bookings.filter(({ record }) => record.staffId === barber.id);
-    return {
+    return unlessUnchanged({
       key: `${date}/${barber.id}`,
       date,
       barber,
@@ -84,7 +96,7 @@ export function columnsOn(
       blocks: blocks.filter(
         ({ record }) => record.staffId === null || record.staffId === barber.id,
       ),
-    };
+    });
   });
 }
 
@@ -99,9 +111,9 @@ export function barbersIn({ staff, appointments }: Calendar): StaffMember[] {
       .filter(({ status }) => status !== 'cancelled')
       .map(({ staffId }) => staffId),
   );
-  return staff
-    .filter((member) => takesBookings(member) || booked.has(member.id))
-    .map((member) => ({ ...member, name: shownName(member.name) }));
+  return staff.filter(
+    (member) => takesBookings(member) || booked.has(member.id),
+  );
 }
 
 const USUAL_DAY = { start: 9 * 60, end: 18 * 60 };

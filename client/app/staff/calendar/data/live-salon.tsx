@@ -1,36 +1,51 @@
-import { endpoints, shiftDate } from '@barbershop/core';
+import { QUEUES, endpoints, shiftDate, type Queue } from '@barbershop/core';
+import { useStore } from 'react-redux';
 import { useSalon } from '@/hooks/use-account';
 import { useLongPoll } from '@/hooks/use-long-poll';
 import { useToday } from '@/hooks/use-now';
-import { useAppDispatch } from '@/store';
-import { api } from '@/store/api/base';
+import { useAppSelector, type RootState } from '@/store';
+import { nextPoll, pollAnswered } from '@/store/live/position';
 import { useCalendarWeek } from './use-calendar';
+import { useQueueList } from './use-queue-list';
 import { useServices, useTeam } from './use-team';
+
+function KeptWeek({ date }: { date: string }) {
+  useCalendarWeek(date);
+  return null;
+}
+
+function KeptQueue({ queue }: { queue: Queue }) {
+  useQueueList(queue);
+  return null;
+}
 
 /** Keeps the staff screens current, and what is read offline at hand. It draws nothing. */
 export function LiveSalon() {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useStore<RootState>();
   const salon = useSalon();
   const today = useToday(salon.timeZone);
-  useCalendarWeek(today);
-  useCalendarWeek(shiftDate(today, 7));
+  const isFollowing = useAppSelector(
+    ({ position }) => position?.salonId === salon.id,
+  );
   useServices();
   useTeam();
-
   useLongPoll(
     endpoints.waitForChanges,
-    (previous) => ({ salonId: salon.id, query: { since: previous?.revision } }),
-    ({ revision }, previous) => {
-      if (revision === previous?.revision) return;
-      dispatch(
-        api.util.invalidateTags([
-          'Bookings',
-          'Salon',
-          'Clients',
-          'Memberships',
-        ]),
-      );
+    () => nextPoll(salon.id, getState().position),
+    (changes, _previous, request) => {
+      if ('mark' in changes) dispatch(pollAnswered(request, changes));
     },
   );
-  return null;
+
+  // What is read before following begins has to be read again.
+  if (!isFollowing) return null;
+  return (
+    <>
+      <KeptWeek date={today} />
+      <KeptWeek date={shiftDate(today, 7)} />
+      {QUEUES.map((queue) => (
+        <KeptQueue key={queue} queue={queue} />
+      ))}
+    </>
+  );
 }

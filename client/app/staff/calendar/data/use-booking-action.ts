@@ -12,8 +12,7 @@ import {
 } from '@/hooks/use-write';
 import { shownName } from '@/i18n/shown-name';
 import { shownPhone } from '@/i18n/shown-phone';
-import { useAppDispatch } from '@/store';
-import { calendarApi, showChangedBooking } from '@/store/api/calendar';
+import { calendarApi } from '@/store/api/calendar';
 
 /** The booking as the user saw it. The server refuses the action if it has changed since. */
 export interface Seen {
@@ -34,7 +33,6 @@ export const changeBooking = (
 /** Takes an action on a booking, and confirms it in a toast that offers Undo. */
 export function useBookingAction({ inline = false } = {}) {
   const { t } = useTranslation(['calendar', 'common']);
-  const dispatch = useAppDispatch();
   const write = useWrite({ inline });
   // Its own, since Undo is pressed on a toast and answers in one.
   const undoing = useWrite();
@@ -83,18 +81,11 @@ export function useBookingAction({ inline = false } = {}) {
       change: AppointmentChange,
       sequel?: Sequel<AppointmentDetail>,
     ): Promise<void> =>
-      run(
-        async (steps) => {
-          const detail = await changeBooking(steps, seen, change);
-          dispatch(showChangedBooking(detail));
-          return detail;
-        },
-        {
-          id: seen.id,
-          done: (detail) => confirmation(detail, change.action),
-          ...sequel,
-        },
-      );
+      run((steps) => changeBooking(steps, seen, change), {
+        id: seen.id,
+        done: (detail) => confirmation(detail, change.action),
+        ...sequel,
+      });
   }
 
   return { ...write, act: actWith(write) };

@@ -6,7 +6,7 @@ import {
 } from '@barbershop/core';
 import { useMemo } from 'react';
 import { useSalon } from '@/hooks/use-account';
-import { calendarApi } from '@/store/api/calendar';
+import { FOLLOWED, calendarApi } from '@/store/api/calendar';
 
 /** Fetches the week around `date`, and keeps it current for as long as it is in use. */
 export function useCalendarWeek(date: string) {
@@ -17,6 +17,7 @@ export function useCalendarWeek(date: string) {
     },
     // Without `isFetching`, a reload that changes nothing draws nothing.
     {
+      ...FOLLOWED,
       selectFromResult: ({ data, currentData, error }) => ({
         data,
         currentData,
@@ -30,7 +31,7 @@ export function useCalendarWeek(date: string) {
 export const useWorkload = () =>
   calendarApi.useGetWorkloadQuery(
     { salonId: useSalon().id },
-    { selectFromResult: ({ data }) => ({ data }) },
+    { ...FOLLOWED, selectFromResult: ({ data }) => ({ data }) },
   ).data;
 
 /** What the slot check needs, so that the app can answer before the server does. */
