@@ -1,23 +1,34 @@
 import {
   clockOfMinute,
+  type Block,
   type CalendarAppointment,
   type Range,
 } from '@barbershop/core';
 import type { TFunction } from 'i18next';
-import { shownName } from '@/i18n/shown-name';
-import { offeredIn, type Column } from './data/columns';
+import { useTranslation } from 'react-i18next';
+import { offeredIn, type Column, type Timed } from './data/columns';
 
-export type CalendarT = TFunction<['calendar', 'common']>;
+export type CalendarT = TFunction<['calendar', 'common', 'glance']>;
+
+export const useCalendarT = (): CalendarT =>
+  useTranslation(['calendar', 'common', 'glance']).t;
 
 export const clocksOf = ({ start, end }: Range) =>
   `${clockOfMinute(start)}–${clockOfMinute(end)}`;
 
-/** "Marek Wójcik" is "Marek W." where there is little room. */
-export function shortName(name: string): string {
-  const [first = '', ...rest] = name.split(' ');
-  const [initial] = rest.at(-1) ?? '';
-  return initial ? `${first} ${initial}.` : first;
+/** "75 min", "2 h" and "3 h 30". */
+export function lengthLabel(t: CalendarT, length: number): string {
+  if (length < 120) return t('glance:length.minutes', { minutes: length });
+  const [hours, minutes] = [Math.floor(length / 60), length % 60];
+  const rest = minutes > 0 ? ` ${String(minutes).padStart(2, '0')}` : '';
+  return t('glance:length.hours', { hours }) + rest;
 }
+
+export const hasArrived = ({ status, arrivedAt }: CalendarAppointment) =>
+  arrivedAt !== null && (status === 'confirmed' || status === 'pending');
+
+export const servicesOf = ({ serviceName, extras }: CalendarAppointment) =>
+  [serviceName, ...extras.map(({ name }) => name)].join(' + ');
 
 /** All that colour and icons say about a booking, for a screen reader. */
 export function bookingLabel(
@@ -27,16 +38,28 @@ export function bookingLabel(
   barber: string,
 ): string {
   return [
-    shownName(booking.clientName),
-    booking.serviceName,
+    booking.clientName,
+    servicesOf(booking),
     t('withBarber', { when: times, barber }),
     t(`common:status.${booking.status}`),
+    hasArrived(booking) && t('glance:arrived'),
     booking.membershipId && t('onMembership'),
+    booking.note && t('glance:hasNote'),
     booking.needsAttention && t('needsAttention'),
   ]
     .filter(Boolean)
     .join(', ');
 }
+
+export const blockNote = (t: CalendarT, block: Block | undefined) =>
+  block?.note ?? t('block.blocked');
+
+export const blockLabel = (t: CalendarT, block: Timed<Block>, barber: string) =>
+  t('block.label', {
+    note: blockNote(t, block.record),
+    when: clocksOf(block),
+    barber,
+  });
 
 /** Why a barber cannot be booked all day, if so. The longest block gives the reason. */
 export function absenceLabel(t: CalendarT, column: Column): string | undefined {
@@ -46,5 +69,5 @@ export function absenceLabel(t: CalendarT, column: Column): string | undefined {
   const [longest] = [...column.blocks].sort(
     (a, b) => b.end - b.start - (a.end - a.start),
   );
-  return longest?.record.note ?? t('block.blocked');
+  return blockNote(t, longest?.record);
 }

@@ -1,15 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, shadow, space } from '@/theme/tokens';
+import { colors } from '@/theme/tokens';
 
 export const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
   fill: { flex: 1, minWidth: 0 },
   cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.surface },
-  today: {
-    ...shadow,
-    position: 'absolute',
-    right: space.md,
-    bottom: space.md,
-    borderRadius: radius.full,
-  },
 });

@@ -1,17 +1,16 @@
-import { mondayOf, shiftDate, weekOf } from '@barbershop/core';
-import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { shiftDate } from '@barbershop/core';
+import { useState } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button } from '@/components/button';
 import { NoData } from '@/components/query-state';
 import { useWide } from '@/hooks/use-wide';
-import { useAppSelector } from '@/store';
 import { styles } from './calendar-screen-styles';
-import { barbersIn } from './data/columns';
 import { useCalendarWeek, useWorkload } from './data/use-calendar';
 import { EmptyCalendar } from './empty-calendar';
+import { GUTTER } from './grid/geometry';
+import { HEADS_HEIGHT } from './grid/grid-heads-styles';
 import { GridView } from './grid/grid-view';
+import { useZoom } from './grid/use-zoom';
 import { BarberFilter } from './header/barber-filter';
 import { BarberSwitch } from './header/barber-switch';
 import { CalendarHeader } from './header/calendar-header';
@@ -19,9 +18,10 @@ import { DayList } from './list/day-list';
 import { OpenPanel } from './panels';
 import { useCalendarPanels } from './use-calendar-panels';
 import { useCalendarRoute } from './use-calendar-route';
+import { useShownColumns } from './use-shown-columns';
 import { TeamWeek } from './week/team-week';
 
-const WIDE_HEADER = 640;
+const WIDE_HEADER = 720;
 
 /** Fetches a neighbouring week before it is asked for. It draws nothing. */
 function FetchAhead({ date }: { date: string }) {
@@ -30,33 +30,31 @@ function FetchAhead({ date }: { date: string }) {
 }
 
 export function CalendarScreen() {
-  const { t } = useTranslation();
-  // A side panel can leave a tablet no more room than a phone has.
-  const [wide, setWide] = useState(useWide());
   const route = useCalendarRoute();
   const { date, view, today, go } = route;
-  const { panel, setPanel, spotlight, showToday, showBooking, ...handlers } =
-    useCalendarPanels(route);
+  const panels = useCalendarPanels(route);
+  const { panel, openers, spotlight } = panels;
   const workload = useWorkload();
-  const hiddenIds = useAppSelector((state) => state.preferences.hiddenStaffIds);
 
   // While another week loads, the last one stays mounted under a cover and keeps the scroll position.
   const query = useCalendarWeek(date);
   const calendar = query.currentData ?? query.data;
-
-  const monday = mondayOf(date);
-  const week = useMemo(() => weekOf(monday), [monday]);
-  const day = useMemo(() => [date], [date]);
-  const team = useMemo(() => (calendar ? barbersIn(calendar) : []), [calendar]);
+  const { week, team, chosen, ...shown } = useShownColumns(route, calendar);
+  const page = query.currentData ? shown.dates.join() : 'loading';
   const isTeam = team.length > 1;
-  const chosen =
-    view === 'day' ? undefined : team.find(({ id }) => id === route.barberId);
-  const barbers = useMemo(() => {
-    const shown = chosen
-      ? [chosen]
-      : team.filter(({ id }) => view === 'list' || !hiddenIds.includes(id));
-    return shown.length > 0 ? shown : team;
-  }, [team, chosen, view, hiddenIds]);
+  const isTeamWeek = view === 'week' && isTeam && !chosen;
+
+  const [body, setBody] = useState({ width: 0, height: 0 });
+  // A hidden tab measures as nothing on the web; keeping the last size keeps the grid mounted.
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    layout.width > 0 && setBody(layout);
+  const viewport = {
+    width: body.width - GUTTER,
+    height: body.height - HEADS_HEIGHT,
+  };
+  const zoom = useZoom(shown.hours, viewport.height);
+  // A side panel can leave a tablet no more room than a phone has.
+  const wide = useWide() && (body.width === 0 || body.width >= WIDE_HEADER);
 
   const barberSwitch = isTeam ? (
     <BarberSwitch
@@ -66,10 +64,8 @@ export function CalendarScreen() {
     />
   ) : null;
   const corner = isTeam && !chosen && (
-    <BarberFilter barbers={team} shown={barbers} />
+    <BarberFilter barbers={team} shown={shown.barbers} />
   );
-  const reach = view === 'week' ? 7 : 1;
-  const showsToday = view === 'week' ? week.includes(today) : date === today;
 
   function renderView() {
     if (!calendar) return null;
@@ -77,72 +73,67 @@ export function CalendarScreen() {
     if (view === 'list')
       return (
         <DayList
-          {...handlers}
-          {...{ calendar, date, barbers }}
-          header={barberSwitch}
+          key={date}
+          {...{ date, barberSwitch, openers }}
+          columns={shown.columns}
+          isToday={date === today}
         />
       );
-    if (view === 'week' && isTeam && !chosen) {
+    if (body.width === 0) return null;
+    if (isTeamWeek)
       return (
         <TeamWeek
-          {...{ calendar, barbers, corner }}
-          dates={week}
-          onOpenDay={(picked) => go({ date: picked, view: 'day' })}
+          {...shown}
+          {...{ page, corner }}
+          room={viewport.width}
+          onOpenDay={panels.showDay}
         />
       );
-    }
-    const selectedId = panel?.kind === 'booking' ? panel.id : undefined;
     return (
       <GridView
-        {...handlers}
-        {...{ calendar, barbers, spotlight, selectedId, corner }}
-        dates={view === 'week' ? week : day}
+        {...shown}
+        {...{
+          calendar,
+          viewport,
+          zoom,
+          today,
+          page,
+          spotlight,
+          corner,
+          openers,
+        }}
+        selectedId={panels.selectedId}
+        onRunningLate={panels.onRunningLate}
       />
     );
   }
 
+  const reach = shown.dates.length;
   return (
     <View style={styles.screen}>
-      <SafeAreaView
-        role="main"
-        edges={['top']}
-        style={styles.fill}
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 && setWide(layout.width >= WIDE_HEADER)
-        }
-      >
+      <SafeAreaView role="main" edges={['top']} style={styles.fill}>
         <CalendarHeader
           {...{ route, week, wide, workload, barberSwitch }}
+          zoom={view === 'list' || isTeamWeek ? undefined : zoom}
           reloadError={query.currentData && query.error}
-          onToday={showToday}
-          onPickMonth={() => setPanel({ kind: 'month' })}
-          onAdd={() => handlers.onCreate({ date })}
-          onOpenQueue={(kind) => setPanel({ kind })}
+          onToday={panels.showToday}
+          onAdd={() => panels.setPanel({ kind: 'new', draft: { date } })}
+          onOpen={(kind) => panels.setPanel({ kind })}
         />
-        <View style={styles.fill}>
+        <View style={styles.fill} onLayout={measure}>
           {renderView()}
           {!query.currentData && (
             <View style={styles.cover}>
               <NoData query={query} />
             </View>
           )}
-          {!wide && !showsToday && (
-            <Button
-              label={t('days.today')}
-              icon="calendar"
-              kind="tinted"
-              compact
-              onPress={showToday}
-              style={styles.today}
-            />
-          )}
         </View>
       </SafeAreaView>
       {panel && (
         <OpenPanel
           {...{ panel, route, workload }}
-          onChange={setPanel}
-          onShow={showBooking}
+          onChange={panels.setPanel}
+          onShow={panels.showBooking}
         />
       )}
       <FetchAhead date={shiftDate(date, -reach)} />

@@ -16,18 +16,18 @@ export function Hatch() {
     >
       <Pattern
         id={id}
-        width={8}
-        height={8}
+        width={6}
+        height={6}
         patternUnits="userSpaceOnUse"
         patternTransform="rotate(45)"
       >
         <Line
-          x1={4}
+          x1={3}
           y1={0}
-          x2={4}
-          y2={8}
-          stroke={colors.hairline}
-          strokeWidth={2.5}
+          x2={3}
+          y2={6}
+          stroke={colors.outline}
+          strokeWidth={2}
         />
       </Pattern>
       <Rect width="100%" height="100%" fill={`url(#${id})`} />

@@ -14,6 +14,7 @@ import { NewEntrySheet } from './new-booking/new-entry-sheet';
 import { RequestsSheet } from './queues/requests-sheet';
 import { StrandedSheet } from './queues/stranded-sheet';
 import { UnsettledSheet } from './queues/unsettled-sheet';
+import { SearchSheet } from './search/search-sheet';
 import type { CalendarRoute } from './use-calendar-route';
 
 /** What is known when a new booking is started. */
@@ -25,12 +26,14 @@ export interface Draft {
 }
 
 export type Panel =
-  | { kind: QueueName | 'month' }
+  | { kind: QueueName | 'month' | 'search' }
   | {
       kind: 'booking';
       id: string;
       seen?: CalendarAppointment;
       from?: QueueName;
+      /** Opens at Running late, with these minutes. */
+      lateBy?: number;
     }
   | { kind: 'new'; draft: Draft }
   | { kind: 'block'; block: Block };
@@ -43,6 +46,7 @@ interface Props {
   /** Goes to a booking's day and scrolls to it. */
   onShow: (
     booking: Pick<CalendarAppointment, 'id' | 'startAt' | 'staffId'>,
+    outlined?: boolean,
   ) => void;
 }
 
@@ -90,6 +94,16 @@ export function OpenPanel({ panel, route, workload, onChange, onShow }: Props) {
       );
     case 'stranded':
       return <StrandedSheet onClose={onClose} />;
+    case 'search':
+      return (
+        <SearchSheet
+          onPick={(found) => {
+            onClose();
+            onShow(found, true);
+          }}
+          onClose={onClose}
+        />
+      );
     case 'month':
       return (
         <Sheet title={t('header.goToDate')} onClose={onClose}>

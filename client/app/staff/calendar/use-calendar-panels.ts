@@ -1,11 +1,17 @@
-import { dateAt, type Block, type CalendarAppointment } from '@barbershop/core';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { dateAt, instantAt, type CalendarAppointment } from '@barbershop/core';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from 'react';
 import { useSalon } from '@/hooks/use-account';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { preferencesChanged } from '@/store/preferences';
-import type { Spotlight } from './grid/grid-view';
-import type { Draft, Panel } from './panels';
+import type { Panel } from './panels';
 import type { CalendarRoute } from './use-calendar-route';
+import type { Openers, Spotlight } from './view-props';
 
 /** Which panel is open, and what the grid has been asked to scroll to. */
 export function useCalendarPanels(route: CalendarRoute) {
@@ -14,11 +20,14 @@ export function useCalendarPanels(route: CalendarRoute) {
   const hiddenIds = useAppSelector((state) => state.preferences.hiddenStaffIds);
   const [panel, setPanel] = useState<Panel | null>(null);
   const [spotlight, setSpotlight] = useState<Spotlight>({ count: 0 });
-  const shine = (bookingId?: string) =>
-    setSpotlight(({ count }) => ({ count: count + 1, bookingId }));
+  const shine = useCallback(
+    (on?: Omit<Spotlight, 'count'>) =>
+      setSpotlight(({ count }) => ({ ...on, count: count + 1 })),
+    [],
+  );
 
   // Other screens ask through the route. A request is taken out of it, so that it is met once.
-  const { bookingId, bookFor } = route;
+  const { bookingId, bookFor, go } = route;
   const request = bookingId ?? bookFor;
   const [met, setMet] = useState<string>();
   if (request !== met) {
@@ -34,31 +43,50 @@ export function useCalendarPanels(route: CalendarRoute) {
     if (request) clearRequest();
   }, [request]);
 
+  const openers = useMemo<Openers>(
+    () => ({
+      onOpenBooking: (seen) => setPanel({ kind: 'booking', id: seen.id, seen }),
+      onOpenBlock: (block) => setPanel({ kind: 'block', block }),
+      onCreateAt({ date, barber }, minute) {
+        const start = instantAt(date, minute, timeZone);
+        const place = { start, staffId: barber.id };
+        setPanel({ kind: 'new', draft: { date, place } });
+      },
+    }),
+    [timeZone],
+  );
+  const foundId = spotlight.outlined ? spotlight.bookingId : undefined;
+
   return {
     panel,
     setPanel,
     spotlight,
-    onOpenBooking: useCallback(
-      (seen: CalendarAppointment) =>
-        setPanel({ kind: 'booking', id: seen.id, seen }),
-      [],
+    openers,
+    selectedId: panel?.kind === 'booking' ? panel.id : foundId,
+    onRunningLate: (seen: CalendarAppointment, lateBy: number) =>
+      setPanel({ kind: 'booking', id: seen.id, seen, lateBy }),
+
+    showDay: useCallback(
+      (date: string, staffId?: string) => {
+        go({ date, view: 'day' });
+        shine({ date, staffId });
+      },
+      [go, shine],
     ),
-    onOpenBlock: useCallback(
-      (block: Block) => setPanel({ kind: 'block', block }),
-      [],
-    ),
-    onCreate: (draft: Draft) => setPanel({ kind: 'new', draft }),
 
     showToday() {
       route.go({ date: route.today });
       shine();
     },
 
-    showBooking({
-      id,
-      startAt,
-      staffId,
-    }: Pick<CalendarAppointment, 'id' | 'startAt' | 'staffId'>) {
+    showBooking(
+      {
+        id,
+        startAt,
+        staffId,
+      }: Pick<CalendarAppointment, 'id' | 'startAt' | 'staffId'>,
+      outlined = false,
+    ) {
       if (hiddenIds.includes(staffId)) {
         dispatch(
           preferencesChanged({
@@ -69,10 +97,11 @@ export function useCalendarPanels(route: CalendarRoute) {
       const date = dateAt(Date.parse(startAt), timeZone);
       const viewHoldsIt =
         route.view === 'day' ||
-        route.barberId === staffId ||
-        (route.view === 'list' && !route.barberId);
+        (route.view === 'week'
+          ? route.barberId === staffId
+          : !outlined && (route.barberId ?? staffId) === staffId);
       route.go(viewHoldsIt ? { date } : { date, view: 'day' });
-      shine(id);
+      shine({ bookingId: id, outlined });
     },
   };
 }

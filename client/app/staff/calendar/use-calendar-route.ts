@@ -5,6 +5,7 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useSalon } from '@/hooks/use-account';
 import { useToday } from '@/hooks/use-now';
 import type { CalendarParams, StaffTabs } from '../routes';
@@ -24,11 +25,14 @@ export function useCalendarRoute() {
     barberId: params.barber,
     bookingId: params.booking,
     bookFor: params.bookFor,
-    go(change: CalendarParams) {
-      navigation.setParams(
-        change.date === today ? { ...change, date: undefined } : change,
-      );
-    },
+    go: useCallback(
+      (change: CalendarParams) => {
+        navigation.setParams(
+          change.date === today ? { ...change, date: undefined } : change,
+        );
+      },
+      [navigation, today],
+    ),
   };
 }
 

@@ -1,60 +1,46 @@
-import type { AppointmentStatus } from '@barbershop/core';
+import Feather from '@expo/vector-icons/Feather';
 import { StyleSheet } from 'react-native';
-import { statusLooks } from '@/theme/status-looks';
+import { cardLooks } from '@/theme/status-looks';
 import { colors, fonts, radius, tones } from '@/theme/tokens';
+import { LINE_HEIGHT } from './card-text';
 
-const SOLID_EDGE = { borderLeftWidth: 3, paddingTop: 3 };
-const DASHED_EDGE = {
-  borderWidth: 1.5,
-  borderStyle: 'dashed',
-  paddingTop: 2,
+const STRIPE = 4;
+/** What a card's stripe and padding take of its width. */
+export const CARD_EDGES = STRIPE + 3;
+
+const card = {
+  position: 'absolute',
+  overflow: 'hidden',
+  paddingLeft: CARD_EDGES - 1,
+  borderRadius: radius.sm - 1,
 } as const;
 
-function stylesFor(status: AppointmentStatus) {
-  const { fill, edge, text: color } = statusLooks[status];
-  return StyleSheet.create({
-    frame: {
-      ...(status === 'pending' ? DASHED_EDGE : SOLID_EDGE),
-      overflow: 'hidden',
-      paddingLeft: 4,
-      paddingRight: 1,
-      borderRadius: radius.sm,
-      backgroundColor: fill,
-      borderColor: edge,
-    },
-    name: {
-      color,
-      fontFamily: fonts.semibold,
-      fontSize: 12,
-      lineHeight: 15,
-      letterSpacing: -0.2,
-      textDecorationLine: status === 'no_show' ? 'line-through' : 'none',
-    },
-    detail: { color, fontFamily: fonts.regular, fontSize: 11, lineHeight: 14 },
-  });
-}
+const edge = {
+  position: 'absolute',
+  top: 0,
+  right: 0,
+  bottom: 0,
+  left: 0,
+  borderRadius: card.borderRadius,
+} as const;
 
-// Made ahead for each status, since a day draws a hundred cards and inline styles are slow.
-export const statusStyles = {
-  pending: stylesFor('pending'),
-  confirmed: stylesFor('confirmed'),
-  completed: stylesFor('completed'),
-  no_show: stylesFor('no_show'),
-  cancelled: stylesFor('cancelled'),
-};
+const name = { fontFamily: fonts.semibold } as const;
+const line = { fontFamily: fonts.regular, letterSpacing: -0.2 } as const;
 
 export const styles = StyleSheet.create({
-  narrowFrame: { paddingLeft: 2, paddingRight: 0 },
-  narrowText: { fontSize: 10, letterSpacing: -0.3 },
-  stranded: {
+  card: { ...card, paddingTop: 2 },
+  lowCard: { ...card, justifyContent: 'center' },
+  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: STRIPE },
+  pendingEdge: {
+    ...edge,
     borderWidth: 1.5,
-    borderColor: tones.danger.strong,
-    paddingTop: 2,
+    borderStyle: 'dashed',
+    borderColor: cardLooks.pending.text,
   },
-  selected: {
-    outlineWidth: 2,
-    outlineStyle: 'solid',
-    outlineColor: colors.title,
-    outlineOffset: -1,
-  },
+  strandedEdge: { ...edge, borderWidth: 2, borderColor: tones.danger.strong },
+  selectedEdge: { ...edge, borderWidth: 2, borderColor: colors.title },
+  line: { ...line, lineHeight: LINE_HEIGHT },
+  name,
+  struckName: { ...name, textDecorationLine: 'line-through' },
+  marks: { fontFamily: Feather.getFontFamily(), letterSpacing: 1 },
 });

@@ -1,104 +1,107 @@
-import { clockOfMinute, type CalendarAppointment } from '@barbershop/core';
-import { Text } from 'react-native';
-import { Icon } from '@/components/icon';
-import { Touchable, type TouchableProps } from '@/components/touchable';
-import { shownName } from '@/i18n/shown-name';
-import { statusLooks } from '@/theme/status-looks';
-import { tones } from '@/theme/tokens';
-import { shortName } from '../booking-label';
-import { statusStyles, styles } from './booking-card-styles';
+import type { CalendarAppointment } from '@barbershop/core';
+import Feather from '@expo/vector-icons/Feather';
+import type { IconName } from '@/components/icon';
+import { cardLooks, statusLooks } from '@/theme/status-looks';
+import { clocksOf, hasArrived, servicesOf } from '../booking-label';
+import type { Timed } from '../data/columns';
+import type { LookOf } from '../data/use-service-looks';
+import { PlainButton, PlainSpan, PlainText, PlainView } from '../plain';
+import { CARD_EDGES, styles } from './booking-card-styles';
+import { LINE_HEIGHT, cardLines, type CardFacts } from './card-text';
+import type { Box } from './timeline-parts';
 
-interface Props extends TouchableProps {
-  booking: CalendarAppointment;
-  startMinute: number;
-  width: number;
-  height: number;
+interface Props {
+  booking: Timed<CalendarAppointment>;
+  box: Box;
+  lookOf: LookOf;
+  textScale: number;
   selected?: boolean;
+  /** Left out for the copy that a drag carries. */
+  button?: { label: string; onPress: () => void };
 }
 
-const LINE_HEIGHT = 14;
-const ICON_SIZE = 11;
-const LETTER_WIDTH = 6.5;
-/** What a card's borders and padding take of its width. */
-const EDGES = 10;
-/** Below this only a first name fits, and from the next the whole name does. */
-const NARROW = 64;
-const ROOMY = 150;
+const marks = (...names: (IconName | false)[]) =>
+  names.filter((name) => name !== false);
 
-// A card's height is its duration, so its text cannot grow. The list view follows the text size.
-const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 } as const;
+const glyphOf = (name: IconName) =>
+  String.fromCodePoint(Number(Feather.glyphMap[name]));
 
-function nameWithin(width: number, name: string) {
-  if (width < NARROW) return name.replace(/ .*/, '');
-  return width < ROOMY ? shortName(name) : name;
+function factsOf(timed: Props['booking'], label: string): CardFacts {
+  const booking = timed.record;
+  const { status, extras, serviceName, note } = booking;
+  const more = extras.length > 0 ? ` +${extras.length}` : '';
+  return {
+    name: booking.clientName,
+    services: [servicesOf(booking), serviceName + more, label + more],
+    statusMarks: marks(
+      booking.needsAttention && 'alert-triangle',
+      status !== 'confirmed' && statusLooks[status].icon,
+      hasArrived(booking) && 'user-check',
+    ),
+    otherMarks: marks(
+      Boolean(note) && 'message-square',
+      booking.membershipId !== null && 'award',
+    ),
+    times: clocksOf(timed),
+    note,
+  };
 }
 
-function markOf({ status, needsAttention }: CalendarAppointment) {
-  if (needsAttention)
-    return { name: 'alert-triangle', color: tones.danger.strong } as const;
-  const { icon, text } = statusLooks[status];
-  return status === 'confirmed' ? undefined : { name: icon, color: text };
-}
+/** A booking's face: its status as the fill, its service as the stripe, and as many words as fit. */
+export function BookingCard(props: Props) {
+  const { box, textScale, selected, button } = props;
+  const booking = props.booking.record;
+  const { status } = booking;
+  const service = props.lookOf(booking.serviceId);
+  const isInSalon = status === 'confirmed' && hasArrived(booking);
+  const { fill, text: color } = cardLooks[isInSalon ? 'arrived' : status];
+  const lines = cardLines(
+    factsOf(props.booking, service.label),
+    (box.width - CARD_EDGES) / textScale,
+    box.height / textScale,
+  );
+  const isFilled = box.height < (lines.length * LINE_HEIGHT + 6) * textScale;
+  const frame = {
+    look: isFilled ? styles.lowCard : styles.card,
+    place: { ...box, backgroundColor: fill },
+  };
 
-/** A booking's face. It says as much as its size allows, the client's name first. */
-export function BookingCard({
-  booking,
-  startMinute,
-  width,
-  height,
-  selected,
-  style,
-  ...props
-}: Props) {
-  const { status, needsAttention } = booking;
-  const look = statusStyles[status];
-  const lines = Math.floor((height - 4) / LINE_HEIGHT);
-  const narrow = width < NARROW;
-  const detail = [look.detail, narrow && styles.narrowText];
-  const mark = markOf(booking);
-  const icon = mark && (
+  const face = (
     <>
-      <Icon {...mark} size={ICON_SIZE} />
-      {'\u2009'}
+      {status === 'pending' && <PlainView look={styles.pendingEdge} />}
+      <PlainView
+        testID="stripe"
+        look={styles.stripe}
+        place={{ backgroundColor: service.color }}
+      />
+      {lines.map(({ name, detail, marks, fontSize }, row) => (
+        <PlainText key={row} look={styles.line} place={{ color, fontSize }}>
+          {name ? (
+            <PlainSpan
+              look={status === 'no_show' ? styles.struckName : styles.name}
+            >
+              {name}
+            </PlainSpan>
+          ) : null}
+          {(name && detail ? ` ${detail}` : (detail ?? '')) +
+            (marks?.length && (name || detail) ? '\u2009' : '')}
+          {marks?.length ? (
+            <PlainSpan look={styles.marks}>
+              {marks.map(glyphOf).join('')}
+            </PlainSpan>
+          ) : null}
+        </PlainText>
+      ))}
+      {booking.needsAttention && <PlainView look={styles.strandedEdge} />}
+      {selected && <PlainView testID="selected" look={styles.selectedEdge} />}
     </>
   );
-  const name = nameWithin(width, shownName(booking.clientName));
-  const nameFillsLine = name.length * LETTER_WIDTH + ICON_SIZE > width - EDGES;
-  const iconBelow = lines > 1 && nameFillsLine;
 
-  return (
-    <Touchable
-      {...props}
-      style={[
-        look.frame,
-        needsAttention && styles.stranded,
-        narrow && styles.narrowFrame,
-        selected && styles.selected,
-        style,
-      ]}
-    >
-      <Text {...oneLine} style={[look.name, narrow && styles.narrowText]}>
-        {!iconBelow && icon}
-        {name}
-      </Text>
-      {lines > 2 && (
-        <Text {...oneLine} style={detail}>
-          {booking.serviceName}
-        </Text>
-      )}
-      {lines > 1 && (
-        <Text {...oneLine} style={detail}>
-          {iconBelow && icon}
-          {clockOfMinute(startMinute)}{' '}
-          {booking.membershipId && !narrow && (
-            <Icon
-              name="award"
-              size={ICON_SIZE}
-              color={statusLooks[status].text}
-            />
-          )}
-        </Text>
-      )}
-    </Touchable>
+  return button ? (
+    <PlainButton {...frame} {...button}>
+      {face}
+    </PlainButton>
+  ) : (
+    <PlainView {...frame}>{face}</PlainView>
   );
 }

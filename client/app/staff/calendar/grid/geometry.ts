@@ -1,60 +1,65 @@
 import { LIMITS, MINUTES_PER_DAY, type Range } from '@barbershop/core';
-import { HOUR_HEIGHT } from './timeline-parts';
 
 export const GUTTER = 44;
 export const STEP_MIN = LIMITS.slotStepMin;
 
-/** Four of these fit a 360 px phone. */
-const MIN_COLUMN_WIDTH = 78;
 /** How much of the next column shows when there are more than fit. */
-const PEEK = 0.25;
-/** Room above the first hour for its label, and below the last for a toast. */
-const MARGIN_HOURS = { top: 0.25, bottom: 0.75 };
+export const PEEK = 22;
+/** Room above the first hour and below the last, for their labels. */
+const MARGIN = 10;
 
 export interface Point {
   x: number;
   y: number;
 }
 
-export interface Geometry {
-  topHour: number;
-  bottomHour: number;
-  columnWidth: number;
+export interface Size {
   width: number;
   height: number;
 }
 
-export function columnWidthFor(count: number, available: number): number {
-  const fitting = Math.max(1, Math.floor(available / MIN_COLUMN_WIDTH));
-  return available / (count <= fitting ? count : fitting + PEEK);
+export interface Geometry extends Size {
+  topHour: number;
+  bottomHour: number;
+  hourHeight: number;
+  columnWidth: number;
 }
+
+export function columnLayout(count: number, room: number, narrowest: number) {
+  if (count * narrowest <= room)
+    return { fitting: count, columnWidth: room / count };
+  const fitting = Math.max(1, Math.floor((room - PEEK) / narrowest));
+  return { fitting, columnWidth: (room - PEEK) / fitting };
+}
+
+/** The hour's height at which all of `hours` are on one screen. */
+export const wholeDayHourHeight = (hours: Range, viewportHeight: number) =>
+  (viewportHeight - 2 * MARGIN) / (hours.end - hours.start);
 
 export function geometryOf(
   hours: Range,
+  hourHeight: number,
   columnWidth: number,
   count: number,
 ): Geometry {
-  const topHour = hours.start - MARGIN_HOURS.top;
-  const bottomHour = hours.end + MARGIN_HOURS.bottom;
   return {
-    topHour,
-    bottomHour,
+    topHour: hours.start - MARGIN / hourHeight,
+    bottomHour: hours.end + MARGIN / hourHeight,
+    hourHeight,
     columnWidth,
     width: columnWidth * count,
-    height: (bottomHour - topHour) * HOUR_HEIGHT,
+    height: Math.round((hours.end - hours.start) * hourHeight + 2 * MARGIN),
   };
 }
 
 export const clamp = (value: number, min: number, max: number) =>
   Math.max(min, Math.min(value, max));
 
-export const heightOf = (minutes: number) => (minutes / 60) * HOUR_HEIGHT;
+export const yOf = (minute: number, { topHour, hourHeight }: Geometry) =>
+  (minute / 60 - topHour) * hourHeight;
 
-export const yOf = (minute: number, { topHour }: Geometry) =>
-  heightOf(minute - topHour * 60);
-
-export const minuteAtY = (y: number, { topHour }: Geometry) =>
-  (topHour + y / HOUR_HEIGHT) * 60;
+export const minuteAtY = (y: number, { topHour, hourHeight }: Geometry) =>
+  (topHour + y / hourHeight) * 60;
 
 export const columnIndexAt = (x: number, { columnWidth, width }: Geometry) =>
   Math.floor(clamp(x, 0, width - 1) / columnWidth);

@@ -1,99 +1,140 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { styles } from './time-grid-styles';
+import { colors, tones } from '@/theme/tokens';
+import { useCalendarT } from '../booking-label';
+import { PlainButton, PlainText, PlainView } from '../plain';
+import { fitText, useTextScale } from '../text-fit';
+import { styles } from './grid-heads-styles';
+import type { Sideways } from './use-column-scroll';
 
 export interface Head {
-  title: string;
-  subtitle: string;
+  /** From the longest to the shortest, as are `subtitles`. */
+  titles: string[];
+  subtitles: string[];
+  requests: number;
+  isFreeNow?: boolean;
   highlighted?: boolean;
+  button?: { label: string; onPress: () => void };
 }
 
-export function HeadCell({ head, width }: { head: Head; width: number }) {
+function HeadCell(props: { head: Head; width: number; room: number }) {
+  const { head, width, room } = props;
+  const title = fitText(head.titles, room, { largest: 13, smallest: 9 });
+  const subtitle = fitText(head.subtitles, room, { largest: 11, smallest: 9 });
+  const frame = {
+    look: head.highlighted ? styles.highlightedHead : styles.head,
+    place: { width },
+  };
+  const words = (
+    <>
+      <PlainText look={styles.title} place={{ fontSize: title.fontSize }}>
+        {title.text}
+      </PlainText>
+      <PlainText
+        look={head.isFreeNow ? styles.freeNow : styles.subtitle}
+        place={{ fontSize: subtitle.fontSize }}
+      >
+        {subtitle.text}
+      </PlainText>
+    </>
+  );
+  return head.button ? (
+    <PlainButton {...frame} {...head.button}>
+      {words}
+    </PlainButton>
+  ) : (
+    <PlainView {...frame}>{words}</PlainView>
+  );
+}
+
+interface PagerProps {
+  side: 'left' | 'right';
+  /** Those out of view on that side. */
+  heads: Head[];
+  onPress: () => void;
+}
+
+/** Says how many barbers lie to one side, and how many requests they have. */
+function Pager({ side, heads, onPress }: PagerProps) {
+  const t = useCalendarT();
+  const requests = heads.reduce((sum, head) => sum + head.requests, 0);
+  const label = [
+    t(`glance:beside.${side}`, { count: heads.length }),
+    requests > 0 && t('glance:requests', { count: requests }),
+  ];
   return (
-    <View
-      style={[
-        styles.head,
-        head.highlighted && styles.highlightedHead,
-        { width },
-      ]}
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      repeatable
+      onPress={onPress}
+      style={styles.pager}
     >
-      <Text
-        variant="label"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={styles.headTitle}
-      >
-        {head.title}
-      </Text>
-      <Text
-        variant="caption"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={styles.headSubtitle}
-      >
-        {head.subtitle}
-      </Text>
-    </View>
+      <View style={styles.pagerFace}>
+        <Icon name={`chevron-${side}`} size={14} color={tones.staff.strong} />
+        <PlainText look={styles.pagerCount} place={{ color: colors.body }}>
+          +{heads.length}
+        </PlainText>
+        {requests > 0 && (
+          <PlainText look={styles.pagerRequests}>{requests}</PlainText>
+        )}
+      </View>
+    </Touchable>
   );
 }
 
 interface Props {
   heads: Head[];
-  columnWidth: number;
-  scrollX: Animated.Value;
+  sideways: Sideways;
   corner: ReactNode;
-  /** For a mouse, which cannot swipe. Each is set while there are columns that way. */
-  onEarlier?: () => void;
-  onLater?: () => void;
 }
 
-/** The names above the columns. They follow the grid sideways and stay put as it scrolls down. */
-export function GridHeads({
-  heads,
-  columnWidth,
-  scrollX,
-  corner,
-  onEarlier,
-  onLater,
-}: Props) {
-  const { t } = useTranslation('calendar');
+/** The names above the columns. They follow the columns sideways and stay put as the day scrolls. */
+export function GridHeads({ heads, sideways, corner }: Props) {
+  const { columnWidth, first, fitting, scrollX, turnPage } = sideways;
+  const room = (columnWidth - 4) / useTextScale();
+  const toTheRight = heads.slice(first + fitting);
+  const following = useMemo(
+    () => [
+      styles.row,
+      { transform: [{ translateX: Animated.multiply(scrollX, -1) }] },
+    ],
+    [scrollX],
+  );
   return (
     <View style={styles.heads}>
-      <View style={styles.corner}>{corner}</View>
-      <View style={styles.headWindow}>
-        <Animated.View
-          style={[
-            styles.headRow,
-            { transform: [{ translateX: Animated.multiply(scrollX, -1) }] },
-          ]}
-        >
-          {heads.map((head, index) => (
-            <HeadCell key={index} head={head} width={columnWidth} />
-          ))}
-        </Animated.View>
-        {onEarlier && (
-          <Touchable
-            aria-label={t('grid.earlierColumns')}
-            onPress={onEarlier}
-            style={[styles.pager, { left: 0 }]}
-          >
-            <Icon name="chevron-left" />
-          </Touchable>
-        )}
-        {onLater && (
-          <Touchable
-            aria-label={t('grid.laterColumns')}
-            onPress={onLater}
-            style={[styles.pager, { right: 0 }]}
-          >
-            <Icon name="chevron-right" />
-          </Touchable>
+      <View style={styles.corner}>
+        {first > 0 ? (
+          <Pager
+            side="left"
+            heads={heads.slice(0, first)}
+            onPress={() => turnPage(-1)}
+          />
+        ) : (
+          corner
         )}
       </View>
+      <View style={styles.window}>
+        <Animated.View style={following}>
+          {heads.map((head, index) => (
+            <HeadCell
+              key={index}
+              // The focus would scroll a head that is out of view away from its column.
+              head={
+                index >= first && index < first + fitting
+                  ? head
+                  : { ...head, button: undefined }
+              }
+              width={columnWidth}
+              room={room}
+            />
+          ))}
+        </Animated.View>
+      </View>
+      {toTheRight.length > 0 && (
+        <Pager side="right" heads={toTheRight} onPress={() => turnPage(1)} />
+      )}
     </View>
   );
 }

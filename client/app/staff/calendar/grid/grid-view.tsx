@@ -1,154 +1,116 @@
-import {
-  instantAt,
-  minuteAt,
-  rangeOf,
-  toIso,
-  type Block,
-  type Calendar,
-  type CalendarAppointment,
-  type StaffMember,
-  scheduleOf,
-} from '@barbershop/core';
-import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { clockOfMinute, type StaffMember } from '@barbershop/core';
+import { useMemo } from 'react';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
-import { serverClock } from '@/services/server-clock';
-import { absenceLabel } from '../booking-label';
-import { columnsOn, hoursShown, type Column } from '../data/columns';
-import { useBookingAction } from '../data/use-booking-action';
-import type { Draft } from '../panels';
-import { TimeGrid, type GridFocus } from './time-grid';
+import { absenceLabel, useCalendarT } from '../booking-label';
+import { columnsOn, type Column } from '../data/columns';
+import { requestsIn } from '../data/requests';
+import { freeTimeIn, useMinutesPassed } from '../data/gaps';
+import { useServices } from '../data/use-team';
+import { formsOfName, formsOfNote } from '../text-fit';
+import type { Head } from './grid-heads';
+import { TimeGrid, type TimeGridProps } from './time-grid';
+import { useDrops, type DropHandlers } from './use-drops';
 
-/** A request to bring a booking into view, or the present when there is none. */
-export interface Spotlight {
-  count: number;
-  bookingId?: string;
-}
-
-interface Props {
-  calendar: Calendar;
+interface Props extends Omit<TimeGridProps, 'heads' | 'onDrop' | 'isWeek'> {
   /** One date with many barbers, or many dates with one. */
   dates: string[];
   barbers: StaffMember[];
-  spotlight: Spotlight;
-  selectedId: string | undefined;
-  corner: ReactNode;
-  onOpenBooking: (booking: CalendarAppointment) => void;
-  onOpenBlock: (block: Block) => void;
-  onCreate: (draft: Draft) => void;
+  onRunningLate: DropHandlers['onRunningLate'];
+  /** Left out for those who may not change hours. */
+  onOpenHours?: (day: { staffId: string; date: string }) => void;
 }
 
-function focusOf(
-  columns: Column[],
-  { count, bookingId }: Spotlight,
-  today: string,
-  zone: string,
-): GridFocus {
-  for (const [columnIndex, { bookings }] of columns.entries()) {
-    const booking = bookings.find(({ record }) => record.id === bookingId);
-    if (booking) return { key: count, minute: booking.start, columnIndex };
-  }
-  const minute = columns.some(({ date }) => date === today)
-    ? minuteAt(serverClock.now(), zone)
-    : 0;
-  return { key: bookingId ? null : count, minute, columnIndex: 0 };
-}
-
-/** The day's grid and one barber's week. A move shows at once, and goes back if it is refused. */
+/** The day's grid and one barber's week. */
 export function GridView({
-  calendar: stored,
   dates,
   barbers,
-  spotlight,
-  onCreate,
+  onRunningLate,
+  onOpenHours,
   ...props
 }: Props) {
-  const { t } = useTranslation(['calendar', 'common']);
+  const { calendar, columns: stored, today, spotlight } = props;
+  const t = useCalendarT();
   const salon = useSalon();
   const format = useFormat(salon);
-  const { act } = useBookingAction();
-  const [moving, setMoving] = useState<CalendarAppointment[]>([]);
-
-  const calendar = useMemo(
-    () => ({
-      ...stored,
-      appointments: stored.appointments.map(
-        (booking) => moving.find(({ id }) => id === booking.id) ?? booking,
-      ),
-    }),
-    [stored, moving],
-  );
-  const schedule = useMemo(
-    () => scheduleOf(salon, calendar),
-    [salon, calendar],
-  );
-  const columns = useMemo(
-    () => dates.flatMap((date) => columnsOn(date, barbers, calendar, salon)),
-    [dates, barbers, calendar, salon],
-  );
-  const hours = useMemo(() => hoursShown(salon, columns), [salon, columns]);
+  const services = useServices();
+  const passedOn = useMinutesPassed();
+  const { saving, onDrop, overtimeQuestion } = useDrops({
+    onOpenBooking: props.openers.onOpenBooking,
+    onRunningLate,
+  });
   const isWeek = dates.length > 1;
 
-  const heads = columns.map((column) =>
-    isWeek
+  const shown = useMemo(() => {
+    if (saving.length === 0) return { calendar, columns: stored };
+    const appointments = calendar.appointments.map(
+      (booking) => saving.find(({ id }) => id === booking.id) ?? booking,
+    );
+    const changed = { ...calendar, appointments };
+    return {
+      calendar: changed,
+      columns: dates.flatMap((date) =>
+        columnsOn(date, barbers, changed, salon),
+      ),
+    };
+  }, [calendar, stored, saving, dates, barbers, salon]);
+
+  function stateOf(column: Column): Pick<Head, 'subtitles' | 'isFreeNow'> {
+    const absence = absenceLabel(t, column);
+    if (absence) return { subtitles: formsOfNote(absence) };
+    const passed = passedOn(column.date);
+    if (
+      column.date !== today ||
+      column.working.every(({ end }) => end <= passed)
+    )
+      return {
+        subtitles: [t('grid.booked', { count: column.bookings.length })],
+      };
+    const [next] = freeTimeIn(column, passed, services);
+    if (!next) return { subtitles: [t('glance:head.full')] };
+    if (next.start <= passed)
+      return { subtitles: [t('glance:head.freeNow')], isFreeNow: true };
+    const time = clockOfMinute(next.start);
+    return { subtitles: [t('glance:head.freeAt', { time })] };
+  }
+
+  const dayNames = new Map(dates.map((date) => [date, format.date(date)]));
+
+  function headOf(column: Column): Head {
+    const { date, barber } = column;
+    const state = stateOf(column);
+    const button = onOpenHours && {
+      label: t('glance:head.hours', {
+        barber: barber.name,
+        state: state.subtitles[0] ?? '',
+        date: dayNames.get(date) ?? date,
+      }),
+      onPress: () => onOpenHours({ staffId: barber.id, date }),
+    };
+    const words = isWeek
       ? {
-          title: format.date(column.date, 'd'),
-          subtitle: format.date(column.date, 'EEE'),
-          highlighted: column.date === format.today,
+          titles: [format.date(date, 'd')],
+          subtitles: [format.date(date, 'EEE')],
+          highlighted: date === today,
         }
       : {
-          title: column.barber.name,
-          subtitle:
-            absenceLabel(t, column) ??
-            t('grid.booked', { count: column.bookings.length }),
-        },
-  );
-
-  const startOf = ({ date }: Column, minute: number) =>
-    instantAt(date, minute, salon.timeZone);
-
-  async function move(
-    booking: CalendarAppointment,
-    column: Column,
-    minute: number,
-  ) {
-    const { start, end } = rangeOf(booking);
-    const place = {
-      startAt: toIso(startOf(column, minute)),
-      staffId: column.barber.id,
-    };
-    const moved = {
-      ...booking,
-      ...place,
-      endAt: toIso(startOf(column, minute) + end - start),
-    };
-    setMoving((others) => [...others, moved]);
-    await act(
-      booking,
-      { action: 'reschedule', ...place },
-      {
-        failed: ({ message }) => t('toasts.notMoved', { reason: message }),
-        onRefused: ({ code }) =>
-          code === 'stale' && props.onOpenBooking(booking),
-      },
-    );
-    setMoving((all) => all.filter((other) => other !== moved));
+          ...state,
+          titles: formsOfName(barber.name),
+          highlighted:
+            barber.id === spotlight.staffId && date === spotlight.date,
+        };
+    return { ...words, button, requests: requestsIn(column).length };
   }
 
   return (
-    <TimeGrid
-      {...props}
-      {...{ columns, heads, hours, schedule }}
-      fitsAll={isWeek}
-      focus={focusOf(columns, spotlight, format.today, salon.timeZone)}
-      onCreate={(column, minute) =>
-        onCreate({
-          date: column.date,
-          place: { start: startOf(column, minute), staffId: column.barber.id },
-        })
-      }
-      onMove={move}
-    />
+    <>
+      <TimeGrid
+        {...props}
+        {...shown}
+        {...{ isWeek, onDrop }}
+        heads={shown.columns.map(headOf)}
+      />
+      {overtimeQuestion}
+    </>
   );
 }

@@ -1,45 +1,23 @@
-import { clockOfMinute, dateAt, minuteAt } from '@barbershop/core';
-import { View } from 'react-native';
+import { clockOfMinute } from '@barbershop/core';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/text';
-import { useSalon } from '@/hooks/use-account';
-import { useNow } from '@/hooks/use-now';
-import { colors } from '@/theme/tokens';
-import type { Column } from '../data/columns';
-import { yOf, type Geometry } from './geometry';
-import { styles } from './time-grid-styles';
+import { colors, fonts, radius } from '@/theme/tokens';
+import { PlainView } from '../plain';
+import { GUTTER } from './geometry';
 
-interface Props {
-  columns: Column[];
-  geometry: Geometry;
-}
-
-function useNowMark({ columns, geometry }: Props) {
-  const { timeZone } = useSalon();
-  const now = useNow();
-  const today = dateAt(now, timeZone);
-  const minute = minuteAt(now, timeZone);
-  const top = yOf(minute, geometry);
-  const lefts = columns.flatMap(({ date }, index) =>
-    date === today ? [index * geometry.columnWidth] : [],
-  );
-  return {
-    minute,
-    top,
-    lefts: top >= 0 && top <= geometry.height ? lefts : [],
-  };
+/** The present, where the grid shows it. */
+export interface Now {
+  minute: number;
+  top: number;
+  /** Of each of today's columns. */
+  lefts: number[];
 }
 
 /** The time, in the gutter. */
-export function NowLabel(props: Props) {
-  const { minute, top, lefts } = useNowMark(props);
-  if (lefts.length === 0) return null;
+export function NowLabel({ minute, top }: Now) {
   return (
-    <View testID="now" style={[styles.nowLabel, { top }]}>
-      <Text
-        color={colors.onAccent}
-        allowFontScaling={false}
-        style={styles.nowText}
-      >
+    <View testID="now" style={[styles.label, { top }]}>
+      <Text allowFontScaling={false} style={styles.time}>
         {clockOfMinute(minute)}
       </Text>
     </View>
@@ -47,20 +25,49 @@ export function NowLabel(props: Props) {
 }
 
 /** Drawn under the bookings, so that it never strikes through a name. */
-export function NowLine(props: Props) {
-  const { top, lefts } = useNowMark(props);
+export function NowLine({ top, lefts, width }: Now & { width: number }) {
   return lefts.map((left) => (
-    <View
-      key={left}
-      style={[styles.nowLine, { top, left, width: props.geometry.columnWidth }]}
-    />
+    <PlainView key={left} look={styles.line} place={{ top, left, width }} />
   ));
 }
 
 /** Drawn over the bookings at each column's edge, so that a full day still shows the time. */
-export function NowDots(props: Props) {
-  const { top, lefts } = useNowMark(props);
+export function NowDots({ top, lefts }: Now) {
   return lefts.map((left) => (
-    <View key={left} style={[styles.nowDot, { top, left }]} />
+    <PlainView key={left} look={styles.dot} place={{ top, left }} />
   ));
 }
+
+const mark = {
+  position: 'absolute',
+  pointerEvents: 'none',
+  backgroundColor: colors.now,
+} as const;
+
+const styles = StyleSheet.create({
+  line: { ...mark, height: 2, marginTop: -1 },
+  dot: {
+    ...mark,
+    width: 9,
+    height: 9,
+    marginTop: -4.5,
+    marginLeft: -4,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    borderRadius: radius.full,
+  },
+  label: {
+    ...mark,
+    left: 1,
+    width: GUTTER - 5,
+    marginTop: -9,
+    alignItems: 'center',
+    borderRadius: radius.full,
+  },
+  time: {
+    fontFamily: fonts.bold,
+    fontSize: 11,
+    lineHeight: 18,
+    color: colors.onAccent,
+  },
+});

@@ -1,182 +1,166 @@
-import type { Block, CalendarAppointment, Range } from '@barbershop/core';
-import {
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
-import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, View } from 'react-native';
-import { useWide } from '@/hooks/use-wide';
+import type { Range } from '@barbershop/core';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { colors } from '@/theme/tokens';
+import { useCalendarT } from '../booking-label';
 import type { Column } from '../data/columns';
-import { GUTTER, columnWidthFor, geometryOf, heightOf, yOf } from './geometry';
+import { useMinutesPassed } from '../data/gaps';
+import { useServiceLooks } from '../data/use-service-looks';
+import { useServices } from '../data/use-team';
+import { useTextScale } from '../text-fit';
+import type { Openers, Spotlight } from '../view-props';
+import { DragLayer, type DragLayerProps } from './drag-layer';
+import { geometryOf, yOf, GUTTER, type Size } from './geometry';
 import { GridColumn } from './grid-column';
 import { GridHeads, type Head } from './grid-heads';
-import { HoldLayer, type HoldLayerProps } from './hold-layer';
 import { NowDots, NowLabel, NowLine } from './now-line';
-import { styles } from './time-grid-styles';
+import { RequestPointer } from './request-pointer';
 import { HourRuling } from './timeline-parts';
-import { useGridScroll } from './use-grid-scroll';
+import { useColumnScroll } from './use-column-scroll';
+import { useOpeningPlace } from './use-opening-place';
+import { usePinch } from './use-pinch';
+import { useTimeScroll } from './use-time-scroll';
+import type { Zoom } from './use-zoom';
 
-/** Where the grid should scroll to. It scrolls when it opens and once for each `key`. */
-export interface GridFocus {
-  /** Null while the wanted booking is not in the grid. */
-  key: number | null;
-  minute: number;
-  columnIndex: number;
-}
-
-interface Props extends Pick<
-  HoldLayerProps,
-  'schedule' | 'onCreate' | 'onMove'
+export interface TimeGridProps extends Pick<
+  DragLayerProps,
+  'calendar' | 'onDrop'
 > {
   columns: Column[];
   heads: Head[];
   /** In hours. */
   hours: Range;
-  /** Squeezes every column in, where otherwise they would scroll sideways. */
-  fitsAll: boolean;
-  focus: GridFocus;
+  /** The part of the screen that the columns show in. */
+  viewport: Size;
+  zoom: Zoom;
+  today: string;
+  isWeek: boolean;
+  /** Names the days shown, and changes again when they have loaded. */
+  page: string;
+  spotlight: Spotlight;
   selectedId: string | undefined;
   corner: ReactNode;
-  onOpenBooking: (booking: CalendarAppointment) => void;
-  onOpenBlock: (block: Block) => void;
+  openers: Openers;
 }
 
-/** Mounted beyond each side of the viewport, so that scrolling finds them drawn. */
-const SPARE_COLUMNS = 2;
-/** How far below the top the focused time lands: clear of a sheet, with the last visit in view. */
-const FOCUS_INSET = 90;
+export function TimeGrid(props: TimeGridProps) {
+  const { columns, viewport, zoom, page, today, openers } = props;
+  const t = useCalendarT();
+  const services = useServices();
+  const lookOf = useServiceLooks();
+  const textScale = useTextScale();
+  const passedOn = useMinutesPassed();
+  const [dragging, setDragging] = useState(false);
 
-export function TimeGrid({
-  columns,
-  heads,
-  hours,
-  fitsAll,
-  focus,
-  selectedId,
-  corner,
-  ...handlers
-}: Props) {
-  const { t } = useTranslation('calendar');
-  const wide = useWide();
-  const { scroller, scrollX, left, verticalProps, horizontalProps } =
-    useGridScroll();
-  const [holding, setHolding] = useState(false);
-  const { viewport } = scroller;
   const count = columns.length;
-  const columnWidth = fitsAll
-    ? viewport.width / count
-    : columnWidthFor(count, viewport.width);
-  const { start, end } = hours;
+  const { sideways, sidewaysProps } = useColumnScroll({
+    count,
+    page,
+    room: viewport.width,
+    fitsAll: props.isWeek,
+  });
+  const { start, end } = props.hours;
   const geometry = useMemo(
-    () => geometryOf({ start, end }, columnWidth, count),
-    [start, end, columnWidth, count],
+    () =>
+      geometryOf({ start, end }, zoom.hourHeight, sideways.columnWidth, count),
+    [start, end, zoom.hourHeight, sideways.columnWidth, count],
   );
-  const measured = viewport.width > 0 && viewport.height > 0;
+  const { downwards, downwardsProps } = useTimeScroll(
+    geometry,
+    viewport.height,
+  );
+  const pinch = usePinch(zoom, geometry, viewport.height, downwards);
+  const frame = { columns, geometry, sideways, downwards };
 
-  // New opening hours move the grid's top, and the time in view stays where it is.
-  const firstHour = useRef(start);
-  const keepTimeInView = useEffectEvent(() => {
-    const added = heightOf((firstHour.current - start) * 60);
-    firstHour.current = start;
-    if (added) scroller.scrollTo({ y: scroller.offset().y + added }, geometry);
+  const lefts = columns.flatMap(({ date }, index) =>
+    date === today ? [index * geometry.columnWidth] : [],
+  );
+  const minute = passedOn(today);
+  const now = { minute, lefts, top: yOf(minute, geometry) };
+  const showsNow =
+    lefts.length > 0 && now.top >= 0 && now.top <= geometry.height;
+  useOpeningPlace({
+    ...frame,
+    page,
+    spotlight: props.spotlight,
+    minuteNow: lefts.length > 0 ? minute : undefined,
   });
-  useLayoutEffect(() => keepTimeInView(), [start]);
 
-  const focused = useRef<GridFocus['key']>(undefined);
-  const scrollToFocus = useEffectEvent(() => {
-    if (
-      focused.current !== undefined &&
-      (focus.key === null || focus.key === focused.current)
-    )
-      return;
-    focused.current = focus.key;
-    const x = (focus.columnIndex + 0.5) * columnWidth - viewport.width / 2;
-    scroller.scrollTo(
-      { x, y: yOf(focus.minute, geometry) - FOCUS_INSET },
-      geometry,
-    );
-  });
-  useLayoutEffect(() => {
-    if (measured) scrollToFocus();
-  }, [focus.key, measured]);
+  // In a browser, the drag layer holds the scrolling back.
+  const scrollEnabled = Platform.OS === 'web' || !(dragging || pinch.pinching);
 
-  const first = Math.floor(left / columnWidth) - SPARE_COLUMNS;
-  const last =
-    Math.floor((left + viewport.width) / columnWidth) + SPARE_COLUMNS - 1;
-  const turnPage = (direction: number) => () =>
-    scroller.scrollTo(
-      { x: scroller.offset().x + direction * (viewport.width - columnWidth) },
-      geometry,
-      true,
+  const renderColumn = (column: Column, index: number) =>
+    sideways.isDrawn(index) && (
+      <GridColumn
+        key={props.isWeek ? column.key : column.barber.id}
+        {...{ column, index, geometry, services, lookOf, textScale, t }}
+        {...openers}
+        passed={passedOn(column.date)}
+        selectedId={
+          column.bookings.find(({ record }) => record.id === props.selectedId)
+            ?.record.id
+        }
+      />
     );
 
   return (
     <View style={styles.frame}>
       <GridHeads
-        {...{ heads, columnWidth, scrollX, corner }}
-        onEarlier={wide && left > 0 ? turnPage(-1) : undefined}
-        onLater={
-          wide && left + viewport.width < geometry.width - 1
-            ? turnPage(1)
-            : undefined
-        }
+        heads={props.heads}
+        sideways={sideways}
+        corner={props.corner}
       />
-      <ScrollView
-        {...verticalProps}
-        role="region"
-        aria-label={t('grid.label')}
-        tabIndex={0}
-        scrollEnabled={!holding}
-        contentContainerStyle={[styles.body, { height: geometry.height }]}
-      >
-        <HourRuling
-          topHour={geometry.topHour}
-          hours={hours}
-          gutter={GUTTER}
-          width={viewport.width}
-        />
-        <Animated.ScrollView
-          {...horizontalProps}
-          horizontal
-          bounces={false}
-          scrollEnabled={!holding}
-          showsHorizontalScrollIndicator={false}
-          style={styles.columns}
-        >
-          {measured && (
-            <HoldLayer
-              {...handlers}
-              {...{ columns, geometry, scroller }}
-              onHoldChange={setHolding}
-            >
-              <NowLine columns={columns} geometry={geometry} />
-              {columns.map(
-                (column, index) =>
-                  index >= first &&
-                  index <= last && (
-                    <GridColumn
-                      key={column.key}
-                      {...{ column, index, geometry }}
-                      selectedId={
-                        column.bookings.find(
-                          ({ record }) => record.id === selectedId,
-                        )?.record.id
-                      }
-                      onOpenBooking={handlers.onOpenBooking}
-                      onOpenBlock={handlers.onOpenBlock}
-                    />
-                  ),
-              )}
-              <NowDots columns={columns} geometry={geometry} />
-            </HoldLayer>
-          )}
-        </Animated.ScrollView>
-        <NowLabel columns={columns} geometry={geometry} />
-      </ScrollView>
+      <GestureDetector gesture={pinch.gesture} touchAction="manipulation">
+        <View collapsable={false} style={styles.frame}>
+          <ScrollView
+            {...downwardsProps}
+            role="region"
+            aria-label={t('grid.label')}
+            tabIndex={0}
+            scrollEnabled={scrollEnabled}
+            contentContainerStyle={styles.clipped}
+          >
+            <Animated.View style={[pinch.style, { height: geometry.height }]}>
+              <HourRuling geometry={geometry} width={viewport.width} />
+              <Animated.ScrollView
+                {...sidewaysProps}
+                scrollEnabled={scrollEnabled}
+                style={styles.columns}
+              >
+                <DragLayer
+                  {...frame}
+                  {...{ viewport, openers }}
+                  calendar={props.calendar}
+                  onDrop={props.onDrop}
+                  onDraggingChange={setDragging}
+                >
+                  {showsNow && (
+                    <NowLine {...now} width={geometry.columnWidth} />
+                  )}
+                  {columns.map(renderColumn)}
+                  {showsNow && <NowDots {...now} />}
+                </DragLayer>
+              </Animated.ScrollView>
+              {showsNow && <NowLabel {...now} />}
+            </Animated.View>
+          </ScrollView>
+          {(['up', 'down'] as const).map((side) => (
+            <RequestPointer
+              key={side}
+              {...frame}
+              side={side}
+              viewportHeight={viewport.height}
+            />
+          ))}
+        </View>
+      </GestureDetector>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.surface, userSelect: 'none' },
+  clipped: { overflow: 'hidden' },
+  columns: { marginLeft: GUTTER },
+});

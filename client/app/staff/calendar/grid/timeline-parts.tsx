@@ -12,8 +12,7 @@ import {
 } from 'react-native-calendars/src/timeline/Packer';
 import TimelineHours from 'react-native-calendars/src/timeline/TimelineHours';
 import { colors, type } from '@/theme/tokens';
-
-export const HOUR_HEIGHT = HOUR_BLOCK_HEIGHT;
+import { GUTTER, yOf, type Geometry } from './geometry';
 
 export interface Box {
   top: number;
@@ -28,63 +27,54 @@ const packerTime = (minute: number) =>
     ? '2001-01-17 00:00:00'
     : `2001-01-16 ${clockOfMinute(minute)}:00`;
 
+/** Keeps a card clear of its neighbours, so that two bookings never read as one. */
+const clearance = (size: number) => (size < 16 ? 1 : 2);
+
 /** Places ranges of minutes in a column; those that overlap sit side by side. */
 export function pack<Item extends Range>(
   items: Item[],
-  width: number,
-  topHour: number,
+  { columnWidth, topHour, hourHeight }: Geometry,
 ): { item: Item; box: Box }[] {
   const events = items.map(({ start, end }) => ({
     title: '',
     start: packerTime(start),
     end: packerTime(end),
   }));
-  const options = {
-    screenWidth: width,
+  return populateEvents(events, {
+    screenWidth: columnWidth - 1,
     dayStart: topHour,
+    hourBlockHeight: hourHeight,
     rightEdgeSpacing: 0,
     overlapEventsSpacing: 0,
-  };
-  return populateEvents(events, options)
-    .sort((a, b) => a.index - b.index)
-    .flatMap(({ index, ...box }) => {
-      const item = items[index];
-      return item
-        ? [
-            {
-              item,
-              box: {
-                top: box.top,
-                left: box.left,
-                width: box.width,
-                height: box.height,
-              },
-            },
-          ]
-        : [];
-    });
+  }).flatMap(({ index, top, left, width, height }) => {
+    const item = items[index];
+    const box = {
+      top,
+      left,
+      width: width - 1,
+      height: height - clearance(height),
+    };
+    return item ? [{ item, box }] : [];
+  });
 }
 
-export function shadeBoxes(
-  minutes: Range[],
-  topHour: number,
-  bottomHour: number,
-) {
-  const hours = minutes.map(({ start, end }) => ({
-    start: start / 60,
-    end: end / 60,
-  }));
-  return buildUnavailableHoursBlocks(hours, {
-    dayStart: topHour,
-    dayEnd: bottomHour,
-  }).filter((box) => box !== undefined);
+/** The library draws at one scale, which the grid stretches to its own. */
+const stretchOf = ({ hourHeight }: Geometry) => hourHeight / HOUR_BLOCK_HEIGHT;
+
+export function shadeBoxes(minutes: Range[], geometry: Geometry) {
+  const stretch = stretchOf(geometry);
+  return buildUnavailableHoursBlocks(
+    minutes.map(({ start, end }) => ({ start: start / 60, end: end / 60 })),
+    { dayStart: geometry.topHour, dayEnd: geometry.bottomHour },
+  ).flatMap((box) =>
+    box && box.height > 0
+      ? [{ top: box.top * stretch, height: box.height * stretch }]
+      : [],
+  );
 }
 
 interface RulingProps {
-  topHour: number;
-  /** In hours. */
-  hours: Range;
-  gutter: number;
+  geometry: Geometry;
   width: number;
 }
 
@@ -100,28 +90,34 @@ const untouchable = {
 
 /** The hour labels, and the lines behind the columns. */
 export const HourRuling = memo(function HourRuling({
-  topHour,
-  hours,
-  gutter,
+  geometry,
   width,
 }: RulingProps) {
   // The library leaves its first hour without a label, and calls midnight "23:59".
-  const start = hours.start - 1;
+  const start = Math.ceil(geometry.topHour) - 1;
+  const top = yOf(start * 60, geometry);
+  const stretch = stretchOf(geometry);
+  const unstretched = { transform: [{ scaleY: 1 / stretch }] };
   return (
     <View
       {...untouchable}
-      style={[styles.ruling, { top: (start - topHour) * HOUR_HEIGHT }]}
+      style={[styles.ruling, { top, transform: [{ scaleY: stretch }] }]}
     >
       <TimelineHours
         format24h
         start={start}
-        end={Math.min(hours.end, 23)}
+        end={Math.min(Math.floor(geometry.bottomHour), 23)}
         numberOfDays={0}
         width={width}
-        timelineLeftInset={gutter + LINE_OVERHANG}
+        timelineLeftInset={GUTTER + LINE_OVERHANG}
         styles={{
-          timeLabel: styles.label,
-          line: { ...styles.line, minWidth: width, maxWidth: width },
+          timeLabel: { ...styles.label, ...unstretched },
+          line: {
+            ...styles.line,
+            ...unstretched,
+            minWidth: width,
+            maxWidth: width,
+          },
         }}
       />
     </View>
@@ -129,7 +125,7 @@ export const HourRuling = memo(function HourRuling({
 });
 
 const styles = {
-  ruling: { position: 'absolute', left: 0, right: 0 },
+  ruling: { position: 'absolute', left: 0, right: 0, height: 0 },
   label: {
     ...type.caption,
     position: 'absolute',
@@ -141,6 +137,6 @@ const styles = {
   line: {
     position: 'absolute',
     height: StyleSheet.hairlineWidth,
-    backgroundColor: colors.hairline,
+    backgroundColor: colors.ruling,
   },
 } as const;

@@ -1,31 +1,60 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { MouseHandlers } from './use-browser-gestures';
 
-/** Keeps the browser from scrolling under a hold, and from ending one with a click. */
-export function useBrowserGestures(holding: boolean) {
+/** Follows the mouse, and keeps the browser from scrolling or clicking under a drag or a pinch. */
+export function useBrowserGestures(dragging: boolean, mouse: MouseHandlers) {
   const surface = useRef<HTMLElement>(null);
-  // It outlives the hold, because the touch's end and its click come after the drop.
-  const held = useRef(false);
+  const [hasMouse, setHasMouse] = useState(
+    () => matchMedia('(hover: hover)').matches,
+  );
+  // It outlives the drag, because the touch's end and its click come after the drop.
+  const dragged = useRef(false);
+  const onHover = useEffectEvent(mouse.onHover);
+  const onBareClick = useEffectEvent(mouse.onBareClick);
 
   useEffect(() => {
-    if (holding) held.current = true;
-  }, [holding]);
+    if (dragging) dragged.current = true;
+  }, [dragging]);
 
   useEffect(() => {
+    const grid = surface.current;
+    if (!grid) return;
     const stop = new AbortController();
-    const options = { capture: true, passive: false, signal: stop.signal };
-    const listen = (type: string, listener: (event: Event) => void) =>
-      surface.current?.addEventListener(type, listener, options);
-    const swallow = (event: Event) => {
-      if (!held.current) return;
-      if (event.cancelable) event.preventDefault();
-      if (event.type === 'click') event.stopPropagation();
+    const listen = <Type extends keyof HTMLElementEventMap>(
+      types: Type[],
+      listener: (event: HTMLElementEventMap[Type]) => void,
+    ) => {
+      const options = { capture: true, passive: false, signal: stop.signal };
+      for (const type of types) grid.addEventListener(type, listener, options);
     };
-    for (const type of ['touchmove', 'touchend', 'click'])
-      listen(type, swallow);
-    for (const type of ['pointerdown', 'keydown'])
-      listen(type, () => (held.current = false));
+    const pointOf = ({ clientX, clientY }: MouseEvent) => {
+      const { left, top } = grid.getBoundingClientRect();
+      return { x: clientX - left, y: clientY - top };
+    };
+    let byMouse = false;
+
+    listen(['pointerover'], ({ pointerType }) => {
+      byMouse = pointerType === 'mouse';
+      setHasMouse(byMouse);
+    });
+    listen(['pointerdown', 'keydown'], () => (dragged.current = false));
+    listen(['pointerdown', 'wheel'], () => onHover());
+    listen(['pointerleave'], ({ target }) => target === grid && onHover());
+    listen(['pointermove'], (event) => {
+      if (byMouse && !event.buttons && event.target instanceof HTMLElement)
+        event.target.style.cursor = onHover(pointOf(event)) ?? '';
+    });
+    listen(['touchmove', 'touchend'], (event) => {
+      if (event.cancelable && (dragged.current || event.touches.length > 1))
+        event.preventDefault();
+    });
+    listen(['click'], (event) => {
+      if (dragged.current) event.stopPropagation();
+      else if (byMouse && !(event.target as Element).closest('button'))
+        onBareClick(pointOf(event));
+    });
     return () => stop.abort();
   }, []);
 
-  return surface;
+  return { surface, hasMouse };
 }

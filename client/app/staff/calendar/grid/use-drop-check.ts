@@ -1,92 +1,134 @@
 import {
-  MINUTE,
+  LIMITS,
   checkSlot,
-  freeStarts,
+  coversMoveTo,
   instantAt,
   mergeRanges,
   minuteAt,
-  coversMoveTo,
-  overlaps,
-  staffWindow,
+  needInPlace,
   needOfBooking,
-  type CalendarAppointment,
+  overtimeNeeded,
+  scheduleOf,
+  staffStarts,
+  staffWindow,
+  type Calendar,
   type Range,
-  type Schedule,
+  type SlotNeed,
 } from '@barbershop/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useSalon } from '@/hooks/use-account';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { calendarApi } from '@/store/api/calendar';
+import { useCalendarT } from '../booking-label';
 import type { Column } from '../data/columns';
+import type { Grip } from './drag';
+
+export interface Verdict {
+  /** `late` is a longer booking that would push the next one. */
+  kind: 'fits' | 'overtime' | 'late' | 'refused';
+  /** In a few words, unless it fits. */
+  reason?: string;
+}
 
 export interface DropCheck {
   /** For each column, the minutes in which the booking fits. */
   fits: Range[][];
-  /** Why the booking cannot be dropped there, in a few words; null when it can. */
-  refusalAt(column: Column, minute: number): string | null;
+  verdictAt(column: Column, minutes: Range): Verdict;
 }
+
+const refused = (reason: string): Verdict => ({ kind: 'refused', reason });
 
 /** Asks the slot check that the server will ask, before the drop. */
 export function useDropCheck(
-  booking: CalendarAppointment | undefined,
+  grip: Grip | undefined,
   columns: Column[],
-  schedule: Schedule,
+  calendar: Calendar,
 ): DropCheck | undefined {
-  const { t } = useTranslation(['calendar', 'common']);
+  const t = useCalendarT();
+  const salon = useSalon();
   const now = useNow();
   const online = useOnline();
+  const booking = grip && 'booking' in grip ? grip.booking.record : undefined;
+  const isResized = grip?.kind === 'edge';
   const membership = calendarApi.useGetBookingQuery(
     booking?.membershipId ? { appointmentId: booking.id } : skipToken,
   ).currentData?.membership;
 
   return useMemo(() => {
     if (!booking) return undefined;
-    const zone = schedule.timeZone;
-    const need = needOfBooking(booking, staffWindow(now));
+    const zone = salon.timeZone;
+    const schedule = scheduleOf(salon, calendar);
+    const needToMove = needOfBooking(booking, staffWindow(now));
     const isCovered = (start: number) =>
       !membership || coversMoveTo(membership, start);
     const dayOf = ({ barber, date }: Column) =>
       schedule.on(date).find((day) => day.barber.id === barber.id);
 
-    const fits = columns.map((column) => {
+    function fitsIn(column: Column) {
       const day = dayOf(column);
-      const starts =
-        day && online ? freeStarts(day, need).filter(isCovered) : [];
+      if (!day || !online || isResized) return [];
       return mergeRanges(
-        starts
+        staffStarts(day, needToMove)
+          .filter(isCovered)
           .map((start) => minuteAt(start, zone))
-          .map((start) => ({ start, end: start + need.durationMin })),
+          .map((start) => ({ start, end: start + needToMove.durationMin })),
       );
-    });
+    }
 
-    function refusalAt(column: Column, minute: number) {
-      if (!online) return t('common:offline.title');
+    const canRunLate = (need: SlotNeed) =>
+      isResized &&
+      booking.status === 'confirmed' &&
+      need.durationMin - booking.durationMin <= LIMITS.longestDelayMin;
+
+    function judge(column: Column, need: SlotNeed, start: number): Verdict {
       const day = dayOf(column);
-      const start = instantAt(column.date, minute, zone);
-      const range = { start, end: start + need.durationMin * MINUTE };
-      switch (checkSlot(day, need, start)) {
+      switch (checkSlot(day, { ...need, overtime: true }, start)) {
         case 'staff_unavailable':
-          return t('refusals.notOffered', { barber: column.barber.name });
-        case 'outside_window':
-          return t(start < now ? 'refusals.past' : 'refusals.tooFar');
-        case 'outside_hours':
-          return t('refusals.offHours');
-        case 'off_step':
-        case 'slot_taken':
-          return t(
-            day?.busyTimes.some(
-              (busy) => busy.kind === 'block' && overlaps(busy, range),
-            )
-              ? 'refusals.blocked'
-              : 'refusals.taken',
+          return refused(
+            t('refusals.notOffered', { barber: column.barber.name }),
           );
+        case 'outside_window':
+          return refused(t(start < now ? 'refusals.past' : 'refusals.tooFar'));
+        case 'off_step':
+        case 'outside_hours':
+          return refused(t('refusals.offHours'));
+        case 'slot_taken':
+          return canRunLate(need)
+            ? { kind: 'late', reason: t('glance:drag.late') }
+            : refused(t('refusals.taken'));
         case null:
-          return isCovered(start) ? null : t('refusals.membershipEnds');
+          if (!isResized && !isCovered(start))
+            return refused(t('refusals.membershipEnds'));
+          return overtimeNeeded(day, need, start)
+            ? { kind: 'overtime', reason: t('glance:drag.overtime') }
+            : { kind: 'fits' };
       }
     }
 
-    return { fits, refusalAt };
-  }, [booking, columns, schedule, membership, now, online, t]);
+    return {
+      fits: columns.map(fitsIn),
+      verdictAt(column, { start, end }) {
+        if (!online) return refused(t('common:offline.title'));
+        return isResized
+          ? judge(
+              column,
+              needInPlace(booking, end - start),
+              Date.parse(booking.startAt),
+            )
+          : judge(column, needToMove, instantAt(column.date, start, zone));
+      },
+    };
+  }, [
+    booking,
+    isResized,
+    columns,
+    calendar,
+    salon,
+    membership,
+    now,
+    online,
+    t,
+  ]);
 }

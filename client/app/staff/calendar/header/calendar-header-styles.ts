@@ -3,12 +3,13 @@ import { colors, fonts, radius, size, space, tones } from '@/theme/tokens';
 
 export const styles = StyleSheet.create({
   header: {
-    paddingTop: space.md,
+    paddingTop: space.sm,
     paddingBottom: space.sm,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
   padded: { paddingHorizontal: space.md },
+  topRow: { paddingHorizontal: 10 },
   spacer: { flex: 1 },
   titleRoom: { flex: 1, flexDirection: 'row' },
   titleButton: {
@@ -29,17 +30,34 @@ export const styles = StyleSheet.create({
   },
   wideStrip: { flexGrow: 1, flexBasis: 380, maxWidth: 560 },
   arrow: {
-    width: 32,
-    height: 48,
+    width: 28,
+    height: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,
+  },
+  pillArea: { padding: 2, borderRadius: radius.full },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    height: size.round,
+    paddingHorizontal: 9,
+    borderWidth: 1,
+    borderRadius: radius.full,
+  },
+  keyCap: {
+    width: space.xxl,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.sm,
   },
   chips: { gap: 6, alignItems: 'center' },
 
   tile: {
     flex: 1,
-    minHeight: 48,
+    minHeight: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,

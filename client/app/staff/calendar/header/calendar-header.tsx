@@ -1,40 +1,44 @@
 import { shiftDate, type Workload } from '@barbershop/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { Row, Stack } from '@/components/layout';
 import { OfflineNotice } from '@/components/offline-notice';
 import { RoundButton } from '@/components/round-button';
-import { Segmented } from '@/components/segmented';
 import { Touchable } from '@/components/touchable';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat, type Format } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
 import { asApiError } from '@/services/http';
 import { tones } from '@/theme/tokens';
-import { VIEWS, type CalendarRoute } from '../use-calendar-route';
+import { useCalendarT } from '../booking-label';
+import type { Zoom } from '../grid/use-zoom';
+import type { CalendarRoute, CalendarView } from '../use-calendar-route';
 import { styles } from './calendar-header-styles';
 import { DateTitle } from './date-title';
+import { HeaderPill } from './header-pill';
 import { QueueBar, type QueueName } from './queue-bar';
+import { Shortcuts } from './shortcuts';
 import { StaleNotice } from './stale-notice';
+import { ViewMenu, ViewTabs } from './view-menu';
 import { WeekStrip } from './week-strip';
+import { ZoomButtons } from './zoom-buttons';
 
 interface Props {
   route: CalendarRoute;
   week: string[];
-  /** There is room for the day's arrows and Today, and for the queues beside the strip. */
+  /** There is room for the day's arrows, the views and the zoom, and for the queues beside the strip. */
   wide: boolean;
   workload: Workload | undefined;
   /** Why the week on screen could not be fetched again. */
   reloadError: unknown;
   /** Takes the strip's place in the week view of a team. */
   barberSwitch: ReactNode;
+  /** Left out for a view that has no scale. */
+  zoom: Zoom | undefined;
   onToday: () => void;
-  onPickMonth: () => void;
   onAdd: () => void;
-  onOpenQueue: (queue: QueueName) => void;
+  onOpen: (panel: QueueName | 'month' | 'search') => void;
 }
 
 function weekTitle(week: string[], format: Format): string {
@@ -43,40 +47,49 @@ function weekTitle(week: string[], format: Format): string {
   return `${format.date(first, sameMonth ? 'd' : 'd MMM')}–${format.date(last, 'd MMM')}`;
 }
 
-export function CalendarHeader({
-  route,
-  week,
-  wide,
-  workload,
-  reloadError,
-  barberSwitch,
-  onToday,
-  onPickMonth,
-  onAdd,
-  onOpenQueue,
-}: Props) {
-  const { t } = useTranslation(['calendar', 'common']);
+export function CalendarHeader(props: Props) {
+  const { week, wide, workload, reloadError, zoom, onToday, onOpen } = props;
+  const t = useCalendarT();
   const format = useFormat(useSalon());
   const online = useOnline();
-  const { date, view, go } = route;
+  const { date, view, today, go } = props.route;
   const isStale =
     reloadError !== undefined && asApiError(reloadError).code !== 'offline';
   const isWeek = view === 'week';
+  const showsToday = isWeek ? week.includes(today) : date === today;
   const title = isWeek ? weekTitle(week, format) : format.date(date);
   const step = (days: number) => () => go({ date: shiftDate(date, days) });
+  const showView = (picked: CalendarView) => go({ view: picked });
+  const search = () => onOpen('search');
   const queues = (
-    <QueueBar workload={workload} fillsRow={!wide} onOpen={onOpenQueue} />
+    <QueueBar workload={workload} fillsRow={!wide} onOpen={onOpen} />
   );
+
+  const page = isWeek ? 7 : 1;
+  const shortcuts = (
+    [
+      ['today', 't', 'T', onToday],
+      ['previous', 'arrowleft', '←', step(-page)],
+      ['next', 'arrowright', '→', step(page)],
+      ['search', '/', '/', search],
+      ['add', 'n', 'N', online ? props.onAdd : undefined],
+      ['zoomIn', '+', '+', zoom?.zoomIn],
+      ['zoomOut', '-', '−', zoom?.zoomOut],
+    ] as const
+  ).map(([name, key, cap, onPress]) => {
+    return { key, cap, onPress, label: t(`glance:keys.${name}`) };
+  });
 
   const weekArrow = (direction: 'previous' | 'next') => (
     <Touchable
+      repeatable
       aria-label={t(`header.${direction}Week`)}
       onPress={step(direction === 'next' ? 7 : -7)}
       style={styles.arrow}
     >
       <Icon
         name={direction === 'next' ? 'chevron-right' : 'chevron-left'}
-        size={22}
+        size={20}
         color={tones.staff.strong}
       />
     </Touchable>
@@ -84,51 +97,51 @@ export function CalendarHeader({
 
   return (
     <Stack gap="sm" style={styles.header}>
-      <Row gap={wide ? 'sm' : 'xs'} style={styles.padded}>
+      <Row gap={wide ? 'sm' : 'none'} style={styles.topRow}>
         {wide && !isWeek && (
-          <Row gap="xs">
+          <Row gap="none">
             <RoundButton
+              repeatable
               icon="chevron-left"
               label={t('header.previousDay')}
               onPress={step(-1)}
             />
             <RoundButton
+              repeatable
               icon="chevron-right"
               label={t('header.nextDay')}
               onPress={step(1)}
             />
           </Row>
         )}
-        <DateTitle title={title} onPress={onPickMonth} />
-        {wide && (
-          <Button
-            label={t('common:days.today')}
-            kind="outlined"
-            compact
-            onPress={onToday}
-          />
+        <DateTitle title={title} onPress={() => onOpen('month')} />
+        {(wide || !showsToday) && (
+          <HeaderPill label={t('common:days.today')} onPress={onToday} />
         )}
-        <Segmented
-          label={t('header.view')}
-          options={VIEWS.map((value) => ({
-            value,
-            label: t(`views.${value}`),
-          }))}
-          value={view}
-          onChange={(value) => go({ view: value })}
+        {wide ? (
+          <ViewTabs view={view} onChange={showView} />
+        ) : (
+          <ViewMenu view={view} zoom={zoom} onChange={showView} />
+        )}
+        {wide && zoom && <ZoomButtons zoom={zoom} />}
+        <Shortcuts shortcuts={shortcuts} listed={wide} />
+        <RoundButton
+          icon="search"
+          label={t('glance:search.title')}
+          onPress={search}
         />
         <RoundButton
           icon="plus"
           kind="filled"
           label={t('new.title')}
           disabled={!online}
-          onPress={onAdd}
+          onPress={props.onAdd}
         />
       </Row>
       <Row wrap={wide} style={wide && styles.wideRow}>
         <Row gap="none" style={wide ? styles.wideStrip : styles.spacer}>
           {weekArrow('previous')}
-          {(isWeek && barberSwitch) || (
+          {(isWeek && props.barberSwitch) || (
             <WeekStrip
               dates={week}
               selected={isWeek ? undefined : date}

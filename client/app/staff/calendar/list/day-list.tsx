@@ -1,155 +1,170 @@
-import {
-  MINUTES_PER_DAY,
-  instantAt,
-  minuteAt,
-  type Block,
-  type Calendar,
-  type CalendarAppointment,
-  type StaffMember,
-} from '@barbershop/core';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
 import { Icon } from '@/components/icon';
 import { Row, Stack } from '@/components/layout';
-import { StatusTag, Tag } from '@/components/tag';
+import { Segmented } from '@/components/segmented';
 import { Text } from '@/components/text';
-import { useSalon } from '@/hooks/use-account';
-import { useFormat } from '@/hooks/use-format';
-import { useNow } from '@/hooks/use-now';
-import { shownName } from '@/i18n/shown-name';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { LIST_ORDERS, preferencesChanged } from '@/store/preferences';
 import { colors, size, space, tones } from '@/theme/tokens';
-import { absenceLabel, bookingLabel, clocksOf } from '../booking-label';
-import { columnsOn } from '../data/columns';
-import { quarterOf } from '../grid/geometry';
+import {
+  absenceLabel,
+  blockLabel,
+  blockNote,
+  clocksOf,
+  lengthLabel,
+  useCalendarT,
+} from '../booking-label';
+import type { Column } from '../data/columns';
+import { useMinutesPassed } from '../data/gaps';
+import { useBookingAction } from '../data/use-booking-action';
+import { useServiceLooks } from '../data/use-service-looks';
+import { useServices } from '../data/use-team';
 import { Hatch } from '../hatch';
-import type { Draft } from '../panels';
-import { entriesOf, type DayEntry } from './day-entries';
+import type { Openers } from '../view-props';
+import { BookingRow } from './booking-row';
+import {
+  entriesByTime,
+  entriesOfBarber,
+  isStillToCome,
+  type DayEntry,
+} from './day-entries';
 
 interface Props {
-  calendar: Calendar;
+  columns: Column[];
   date: string;
-  barbers: StaffMember[];
-  header: ReactElement | null;
-  onOpenBooking: (booking: CalendarAppointment) => void;
-  onOpenBlock: (block: Block) => void;
-  onCreate: (draft: Draft) => void;
+  isToday: boolean;
+  barberSwitch: ReactElement | null;
+  openers: Openers;
 }
 
 /** The day as text: it follows the text size, and needs no gesture but a tap. */
-export function DayList({
-  calendar,
-  date,
-  barbers,
-  header,
-  onOpenBooking,
-  onOpenBlock,
-  onCreate,
-}: Props) {
-  const { t } = useTranslation(['calendar', 'common']);
-  const salon = useSalon();
-  const { today } = useFormat(salon);
-  const now = useNow();
-  const wholeDay = date < today ? MINUTES_PER_DAY : 0;
-  const fromMinute =
-    date === today ? quarterOf(minuteAt(now, salon.timeZone)) : wholeDay;
-  const sections = columnsOn(date, barbers, calendar, salon).map((column) => ({
-    key: column.key,
-    column,
-    data: entriesOf(column, fromMinute),
-  }));
+export function DayList({ columns, isToday, openers, ...props }: Props) {
+  const t = useCalendarT();
+  const dispatch = useAppDispatch();
+  const services = useServices();
+  const lookOf = useServiceLooks();
+  const action = useBookingAction();
+  const passed = useMinutesPassed()(props.date);
+  const order = useAppSelector((state) => state.preferences.listOrder);
+  const [showsEarlier, setShowsEarlier] = useState(!isToday);
+
+  const isTeam = columns.length > 1;
+  const isByTime = isTeam && order === 'time';
+  const bookings = isByTime ? entriesByTime(columns) : [];
+  const fromNow = bookings.filter(
+    (entry) => showsEarlier || isStillToCome(entry, passed),
+  );
+  const earlier = bookings.length - fromNow.length;
+  const entries: DayEntry[] = isByTime
+    ? fromNow
+    : columns.flatMap((column) => entriesOfBarber(column, passed, services));
 
   function renderEntry(entry: DayEntry) {
-    const { barber } = entry.column;
-    const when = clocksOf(entry);
-    if (entry.kind === 'gap') {
-      const place = {
-        start: instantAt(date, entry.start, salon.timeZone),
-        staffId: barber.id,
-      };
-      return (
-        <Card
-          aria-label={t('list.bookGap', { when, barber: barber.name })}
-          onPress={() => onCreate({ date, place })}
-          style={styles.gap}
-        >
-          <Row>
-            <Icon name="plus" color={tones.staff.strong} />
-            <Text
-              variant="label"
-              color={tones.staff.strong}
-              style={styles.fill}
-            >
-              {when} · {t('list.free', { count: entry.end - entry.start })}
-            </Text>
-          </Row>
-        </Card>
-      );
-    }
-    if (entry.kind === 'block') {
-      const note = entry.record.note ?? t('block.blocked');
-      return (
-        <Card
-          tone="neutral"
-          aria-label={t('block.label', { note, when, barber: barber.name })}
-          onPress={() => onOpenBlock(entry.record)}
-          style={styles.block}
-        >
-          <Hatch />
-          <Text variant="label">
-            {when} · {note}
-          </Text>
-        </Card>
-      );
-    }
-    const booking = entry.record;
-    return (
-      <Card
-        aria-label={bookingLabel(t, booking, when, barber.name)}
-        onPress={() => onOpenBooking(booking)}
-      >
-        <Row wrap>
-          <Stack gap="none" style={styles.names}>
-            <Text variant="name">{shownName(booking.clientName)}</Text>
-            <Text>
-              {when} · {booking.serviceName}
-            </Text>
+    const { column } = entry;
+    const barber = column.barber.name;
+    switch (entry.kind) {
+      case 'barber':
+        return (
+          <Stack gap="xs" style={styles.section}>
+            <Text variant="section">{barber}</Text>
+            {entry.isEmpty && (
+              <Text color={colors.secondary}>
+                {absenceLabel(t, column) ?? t('list.nothing')}
+              </Text>
+            )}
           </Stack>
-          {booking.needsAttention && (
-            <Tag
-              tone="danger"
-              icon="alert-triangle"
-              label={t('needsAttention')}
-            />
-          )}
-          <StatusTag status={booking.status} />
-        </Row>
-      </Card>
-    );
+        );
+      case 'gap':
+        return (
+          <Card
+            aria-label={t('list.bookGap', { when: clocksOf(entry), barber })}
+            onPress={() => openers.onCreateAt(column, entry.firstStart)}
+            style={styles.gap}
+          >
+            <Row>
+              <Icon name="plus" color={tones.staff.strong} />
+              <Text
+                variant="label"
+                color={tones.staff.strong}
+                style={styles.fill}
+              >
+                {clocksOf(entry)} ·{' '}
+                {t('glance:free', {
+                  length: lengthLabel(t, entry.end - entry.start),
+                })}
+              </Text>
+            </Row>
+          </Card>
+        );
+      case 'block':
+        return (
+          <Card
+            tone="neutral"
+            aria-label={blockLabel(t, entry, barber)}
+            onPress={() => openers.onOpenBlock(entry.record)}
+            style={styles.block}
+          >
+            <Hatch />
+            <Text variant="label">
+              {clocksOf(entry)} · {blockNote(t, entry.record)}
+            </Text>
+          </Card>
+        );
+      case 'booking':
+        return (
+          <BookingRow
+            {...{ entry, isToday, action }}
+            stripe={lookOf(entry.record.serviceId).color}
+            namesBarber={isByTime}
+            onOpen={openers.onOpenBooking}
+          />
+        );
+    }
   }
 
-  return (
-    <SectionList
-      sections={sections}
-      initialNumToRender={30}
-      stickySectionHeadersEnabled={false}
-      tabIndex={0}
-      keyExtractor={(entry) =>
-        entry.kind === 'gap' ? `gap ${entry.start}` : entry.record.id
-      }
-      renderItem={({ item }) => renderEntry(item)}
-      renderSectionHeader={({ section }) => (
-        <Stack gap="xs" style={styles.section}>
-          <Text variant="section">{section.column.barber.name}</Text>
-          {section.data.length === 0 && (
-            <Text color={colors.secondary}>
-              {absenceLabel(t, section.column) ?? t('list.nothing')}
-            </Text>
-          )}
-        </Stack>
+  const header = (
+    <Stack gap="xs">
+      {props.barberSwitch}
+      {isTeam && (
+        <Segmented
+          label={t('glance:list.order')}
+          options={LIST_ORDERS.map((value) => ({
+            value,
+            label: t(`glance:list.${value}`),
+          }))}
+          value={order}
+          onChange={(listOrder) => dispatch(preferencesChanged({ listOrder }))}
+        />
       )}
+      {earlier > 0 && (
+        <Button
+          compact
+          kind="plain"
+          icon="chevron-up"
+          label={t('glance:list.earlier', { count: earlier })}
+          onPress={() => setShowsEarlier(true)}
+        />
+      )}
+    </Stack>
+  );
+
+  return (
+    <FlatList
+      data={entries}
+      initialNumToRender={20}
+      tabIndex={0}
+      renderItem={({ item }) => renderEntry(item)}
       ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          icon="calendar"
+          title={t(earlier > 0 ? 'glance:list.noMore' : 'list.nothing')}
+        />
+      }
       contentContainerStyle={styles.content}
     />
   );

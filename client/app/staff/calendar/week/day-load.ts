@@ -33,3 +33,14 @@ export const stretchesOf = ({ bookings }: Column) =>
       (range) => ({ ...range, status }),
     ),
   );
+
+/** The room that an hour's mark needs. */
+const MARK_WIDTH = 16;
+
+/** Evenly spaced hours, as many as can be read under a bar of this width. */
+export function hourMarksOf(first: number, last: number, width: number) {
+  const hourWidth = width / (last - first);
+  const step = Math.ceil(MARK_WIDTH / hourWidth);
+  const count = Math.floor((last - first - MARK_WIDTH / hourWidth) / step) + 1;
+  return Array.from({ length: count }, (_, index) => first + index * step);
+}

@@ -1,93 +1,137 @@
-import type { Range } from '@barbershop/core';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { totalLength, type Range, type Service } from '@barbershop/core';
+import { memo } from 'react';
 import { Icon } from '@/components/icon';
-import { Row } from '@/components/layout';
-import { Tag } from '@/components/tag';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
 import { statusLooks } from '@/theme/status-looks';
 import { colors, tones } from '@/theme/tokens';
-import { absenceLabel } from '../booking-label';
-import type { Column } from '../data/columns';
+import { absenceLabel, lengthLabel, type CalendarT } from '../booking-label';
+import { offeredIn, type Column } from '../data/columns';
+import { requestsIn } from '../data/requests';
+import { gapsBetweenCards } from '../data/gaps';
 import { Hatch } from '../hatch';
-import { stretchesOf } from './day-load';
-import { styles } from './team-week-styles';
+import { PlainButton, PlainText, PlainView } from '../plain';
+import { fitText, formsOfNote } from '../text-fit';
+import { hourMarksOf, stretchesOf } from './day-load';
+import { CELL_EDGES, styles } from './team-week-styles';
 
 interface Props {
   column: Column;
   dayName: string;
-  /** The hours that the load bar spans. */
-  hours: Range;
+  /** The hours that the bar spans. */
+  firstHour: number;
+  lastHour: number;
+  left: number;
   width: number;
-  onPress: () => void;
+  /** The minutes of the column's date that are over. */
+  passed: number;
+  services: Service[];
+  textScale: number;
+  t: CalendarT;
+  onPress: (column: Column) => void;
 }
 
 /** One barber's day in the team's week. */
-export function LoadCell({ column, dayName, hours, width, onPress }: Props) {
-  const { t } = useTranslation(['calendar', 'common']);
+export const LoadCell = memo(function LoadCell(props: Props) {
+  const { column, firstHour, lastHour, left, width, passed, t } = props;
   const count = column.bookings.length;
-  const pending = column.bookings.filter(
-    ({ record }) => record.status === 'pending',
-  ).length;
+  const requests = requestsIn(column).length;
   const stranded = column.bookings.some(({ record }) => record.needsAttention);
-  const absence = count === 0 ? absenceLabel(t, column) : undefined;
-  const isOff = absence !== undefined;
-  const share = (minutes: number) =>
-    `${(100 * minutes) / 60 / (hours.end - hours.start)}%` as const;
-  const label = [
-    column.barber.name,
-    dayName,
-    absence ?? t('grid.booked', { count }),
-    pending > 0 && t('queues.requests.short', { count: pending }),
-    stranded && t('needsAttention'),
-  ];
+  const absence = absenceLabel(t, column);
+  const booked = t('grid.booked', { count });
+  const free = totalLength(gapsBetweenCards(column, passed, props.services));
+  const freeLength = free > 0 && lengthLabel(t, free);
+  const freeText = freeLength && t('glance:free', { length: freeLength });
+  const isOver = column.working.every(({ end }) => end <= passed);
 
-  return (
-    <Touchable
-      aria-label={label.filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={[styles.cell, isOff && styles.offCell, { width }]}
-    >
-      {isOff && column.working.length > 0 && <Hatch />}
-      {isOff ? (
-        <Text variant="caption" color={colors.muted} centered numberOfLines={2}>
-          {absence}
-        </Text>
-      ) : (
-        <>
-          <Row gap="xs" style={styles.counts}>
-            <Text variant="label" maxFontSizeMultiplier={1.3}>
-              {count}
-            </Text>
-            {stranded && (
-              <Icon
-                name="alert-triangle"
-                size={12}
-                color={tones.danger.strong}
-              />
-            )}
-            {pending > 0 && (
-              <Tag tone="warning" icon="clock" label={String(pending)} />
-            )}
-          </Row>
-          <View style={styles.bar}>
-            {stretchesOf(column).map(({ start, end, status }) => (
-              <View
-                key={`${status}${start}`}
-                style={[
-                  styles.stretch,
-                  {
-                    left: share(start - hours.start * 60),
-                    width: share(end - start),
-                    backgroundColor: statusLooks[status].solid,
-                  },
-                ]}
-              />
-            ))}
-          </View>
-        </>
-      )}
-    </Touchable>
+  const room = width - CELL_EDGES;
+  const xOf = (minute: number) =>
+    ((minute / 60 - firstHour) / (lastHour - firstHour)) * room;
+  const stretch = ({ start, end }: Range, backgroundColor: string) => (
+    <PlainView
+      key={backgroundColor + start}
+      look={styles.stretch}
+      place={{
+        left: xOf(start),
+        width: xOf(end) - xOf(start),
+        backgroundColor,
+      }}
+    />
   );
-}
+
+  function line(wordings: string[], look: object, taken = 0) {
+    const { text, fontSize } = fitText(
+      wordings,
+      (room - taken) / props.textScale,
+      { largest: room > 90 ? 12 : 11, smallest: 9 },
+    );
+    return (
+      <PlainText look={look} place={{ fontSize }}>
+        {text}
+      </PlainText>
+    );
+  }
+
+  const button = {
+    label: [
+      column.barber.name,
+      props.dayName,
+      absence,
+      (count > 0 || !absence) && booked,
+      requests > 0 && t('glance:requests', { count: requests }),
+      freeText,
+      stranded && t('needsAttention'),
+    ]
+      .filter(Boolean)
+      .join(', '),
+    place: { left, width },
+    onPress: () => props.onPress(column),
+  };
+
+  if (absence && count === 0)
+    return (
+      <PlainButton {...button} look={styles.offCell}>
+        {column.working.length > 0 && <Hatch />}
+        {line(formsOfNote(absence), styles.absence)}
+      </PlainButton>
+    );
+
+  const noRoom = absence ?? (isOver ? ' ' : t('glance:head.full'));
+  return (
+    <PlainButton {...button} look={styles.cell}>
+      <PlainView look={styles.counts}>
+        {line(
+          [booked, String(count)],
+          styles.count,
+          (requests > 0 ? 20 : 0) + (stranded ? 14 : 0) + 10,
+        )}
+        {stranded && (
+          <Icon name="alert-triangle" size={12} color={tones.danger.strong} />
+        )}
+        {requests > 0 && (
+          <PlainText look={styles.requests}>{requests}</PlainText>
+        )}
+      </PlainView>
+      <PlainView look={styles.bar}>
+        {offeredIn(column).map((range) => stretch(range, colors.surface))}
+        {stretchesOf(column).map((range) =>
+          stretch(range, statusLooks[range.status].solid),
+        )}
+      </PlainView>
+      <PlainView look={styles.hourMarks}>
+        {hourMarksOf(firstHour, lastHour, room / props.textScale).map(
+          (hour) => (
+            <PlainText
+              key={hour}
+              look={styles.hourMark}
+              place={{ left: xOf(hour * 60) }}
+            >
+              {hour}
+            </PlainText>
+          ),
+        )}
+      </PlainView>
+      {freeText
+        ? line([freeText], styles.free)
+        : line(formsOfNote(noRoom), styles.noRoom)}
+    </PlainButton>
+  );
+});

@@ -1,39 +1,67 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, size, space, tones } from '@/theme/tokens';
+import { colors, fonts, space, tones } from '@/theme/tokens';
 import { GUTTER } from '../grid/geometry';
+import { requestCount } from '../grid/grid-heads-styles';
 
-const ruled = {
-  flexDirection: 'row',
-  borderBottomWidth: 1,
+/** What a cell's border and padding take of its width. */
+export const CELL_EDGES = 2 * space.xs + 1;
+export const ROW_HEIGHT = 72;
+
+const cell = {
+  position: 'absolute',
+  top: 0,
+  bottom: 0,
+  justifyContent: 'center',
+  paddingHorizontal: space.xs,
+  borderLeftWidth: 1,
   borderColor: colors.hairline,
 } as const;
+
+const words = { fontFamily: fonts.regular, lineHeight: 14 };
 
 export const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.surface },
   table: { flexGrow: 1, flexDirection: 'row' },
-  headRow: { ...ruled, height: size.touch + 1 },
-  row: { ...ruled, flex: 1, minHeight: 68 },
+  row: { flex: 1, borderBottomWidth: 1, borderColor: colors.hairline },
   today: { backgroundColor: tones.staff.tint },
-  dayLabel: {
-    width: GUTTER,
-    flexDirection: 'column',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  cell: {
-    justifyContent: 'center',
-    gap: space.xs,
-    paddingHorizontal: 6,
-    borderLeftWidth: 1,
-    borderColor: colors.hairline,
-  },
-  offCell: { backgroundColor: colors.well },
-  counts: { minHeight: 24, justifyContent: 'space-between' },
-  bar: {
-    height: 20,
-    overflow: 'hidden',
-    borderRadius: radius.sm,
+  dayLabel: { width: GUTTER, alignItems: 'center', justifyContent: 'center' },
+  cell,
+  offCell: { ...cell, alignItems: 'center', backgroundColor: colors.well },
+  absence: {
+    ...words,
+    position: 'relative',
+    color: colors.muted,
     backgroundColor: colors.well,
   },
-  stretch: { position: 'absolute', top: 0, bottom: 0, borderRadius: 2 },
+  counts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  count: { ...words, fontFamily: fonts.semibold, color: colors.title },
+  requests: { ...requestCount },
+  bar: {
+    flexGrow: 1,
+    minHeight: 16,
+    maxHeight: 24,
+    marginTop: 2,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.outline,
+  },
+  stretch: { position: 'absolute', top: 0, bottom: 0 },
+  hourMarks: { height: 14 },
+  hourMark: {
+    ...words,
+    position: 'absolute',
+    paddingLeft: 1,
+    fontSize: 9,
+    lineHeight: 11,
+    color: colors.muted,
+    borderLeftWidth: 1,
+    borderColor: colors.faint,
+  },
+  free: { ...words, fontFamily: fonts.medium, color: tones.staff.strong },
+  noRoom: { ...words, color: colors.muted },
 });

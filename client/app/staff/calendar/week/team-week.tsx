@@ -1,113 +1,129 @@
-import type { Calendar, StaffMember } from '@barbershop/core';
-import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import type { Range, StaffMember } from '@barbershop/core';
+import { useCallback, type ReactNode } from 'react';
+import { Animated, ScrollView, View } from 'react-native';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
-import { columnsOn, hoursShown } from '../data/columns';
-import { columnWidthFor } from '../grid/geometry';
-import { HeadCell } from '../grid/grid-heads';
+import { useCalendarT } from '../booking-label';
+import { type Column } from '../data/columns';
+import { requestsIn } from '../data/requests';
+import { useMinutesPassed } from '../data/gaps';
+import { useServices } from '../data/use-team';
+import { GridHeads, type Head } from '../grid/grid-heads';
+import { useColumnScroll } from '../grid/use-column-scroll';
+import { formsOfName, useTextScale } from '../text-fit';
 import { percentFull } from './day-load';
 import { LoadCell } from './load-cell';
-import { styles } from './team-week-styles';
+import { ROW_HEIGHT, styles } from './team-week-styles';
 
 interface Props {
-  calendar: Calendar;
+  columns: Column[];
   dates: string[];
   barbers: StaffMember[];
+  hours: Range;
+  /** The width that the barbers' columns show in. */
+  room: number;
+  page: string;
   corner: ReactNode;
-  onOpenDay: (date: string) => void;
+  onOpenDay: (date: string, staffId?: string) => void;
 }
 
 /** A column for each barber and a row for each day. */
-export function TeamWeek({
-  calendar,
-  dates,
-  barbers,
-  corner,
-  onOpenDay,
-}: Props) {
-  const { t } = useTranslation('calendar');
-  const salon = useSalon();
-  const format = useFormat(salon);
-  const [available, setAvailable] = useState(0);
-  const days = useMemo(
-    () =>
-      dates.map((date) => ({
-        date,
-        columns: columnsOn(date, barbers, calendar, salon),
-      })),
-    [dates, barbers, calendar, salon],
+export function TeamWeek(props: Props) {
+  const { columns, barbers, hours, room, page, onOpenDay } = props;
+  const t = useCalendarT();
+  const format = useFormat(useSalon());
+  const services = useServices();
+  const textScale = useTextScale();
+  const passedOn = useMinutesPassed();
+  const count = barbers.length;
+  const { sideways, sidewaysProps } = useColumnScroll({ count, room, page });
+  const width = sideways.columnWidth;
+  const openColumn = useCallback(
+    ({ date, barber }: Column) => onOpenDay(date, barber.id),
+    [onOpenDay],
   );
-  const all = days.flatMap(({ columns }) => columns);
-  const hours = hoursShown(salon, all);
-  const width = columnWidthFor(barbers.length, available);
-  const rowStyle = (date: string) => [
-    styles.row,
-    date === format.today && styles.today,
-  ];
+
+  const days = props.dates.map((date) => ({
+    date,
+    dayName: format.date(date, 'EEEE d MMMM'),
+    style: [
+      styles.row,
+      { minHeight: ROW_HEIGHT * textScale },
+      date === format.today && styles.today,
+    ],
+  }));
+
+  function headOf({ id, name }: StaffMember): Head {
+    const own = columns.filter(({ barber }) => barber.id === id);
+    return {
+      titles: formsOfName(name),
+      subtitles: [t('week.full', { percent: percentFull(own) })],
+      requests: own.flatMap(requestsIn).length,
+    };
+  }
 
   return (
-    <ScrollView style={styles.frame} contentContainerStyle={styles.table}>
-      <View>
-        <View style={styles.headRow}>{corner}</View>
-        {dates.map((date) => (
-          <Touchable
-            key={date}
-            aria-label={format.date(date, 'EEEE d MMMM')}
-            onPress={() => onOpenDay(date)}
-            style={[rowStyle(date), styles.dayLabel]}
-          >
-            <Text variant="caption" maxFontSizeMultiplier={1.2}>
-              {format.date(date, 'EEE')}
-            </Text>
-            <Text variant="name" maxFontSizeMultiplier={1.2}>
-              {format.date(date, 'd')}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
+    <View style={styles.frame}>
+      <GridHeads
+        heads={barbers.map(headOf)}
+        sideways={sideways}
+        corner={props.corner}
+      />
       <ScrollView
-        horizontal
-        style={styles.frame}
-        onLayout={({ nativeEvent }) => setAvailable(nativeEvent.layout.width)}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.table}
       >
-        {available > 0 && (
-          <View>
-            <View style={styles.headRow}>
-              {barbers.map(({ id, name }) => {
-                const percent = percentFull(
-                  all.filter(({ barber }) => barber.id === id),
-                );
-                return (
-                  <HeadCell
-                    key={id}
-                    width={width}
-                    head={{
-                      title: name,
-                      subtitle: t('week.full', { percent }),
-                    }}
-                  />
-                );
-              })}
-            </View>
-            {days.map(({ date, columns }) => (
-              <View key={date} style={rowStyle(date)}>
-                {columns.map((column) => (
-                  <LoadCell
-                    key={column.key}
-                    {...{ column, hours, width }}
-                    dayName={format.date(date, 'EEEE d MMMM')}
-                    onPress={() => onOpenDay(date)}
-                  />
-                ))}
+        <View>
+          {days.map(({ date, dayName, style }) => (
+            <Touchable
+              key={date}
+              aria-label={dayName}
+              onPress={() => onOpenDay(date)}
+              style={[style, styles.dayLabel]}
+            >
+              <Text variant="caption" maxFontSizeMultiplier={1.2}>
+                {format.date(date, 'EEE')}
+              </Text>
+              <Text variant="name" maxFontSizeMultiplier={1.2}>
+                {format.date(date, 'd')}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+        <Animated.ScrollView {...sidewaysProps} style={styles.frame}>
+          <View style={{ width: width * count }}>
+            {days.map(({ date, dayName, style }) => (
+              <View key={date} style={style}>
+                {columns
+                  .filter((column) => column.date === date)
+                  .map(
+                    (column, index) =>
+                      sideways.isDrawn(index) && (
+                        <LoadCell
+                          key={column.key}
+                          {...{
+                            column,
+                            dayName,
+                            width,
+                            services,
+                            textScale,
+                            t,
+                          }}
+                          firstHour={hours.start}
+                          lastHour={hours.end}
+                          left={index * width}
+                          passed={passedOn(date)}
+                          onPress={openColumn}
+                        />
+                      ),
+                  )}
               </View>
             ))}
           </View>
-        )}
+        </Animated.ScrollView>
       </ScrollView>
-    </ScrollView>
+    </View>
   );
 }

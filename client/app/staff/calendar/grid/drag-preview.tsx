@@ -1,22 +1,16 @@
 import { clockOfMinute, type Range } from '@barbershop/core';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/text';
 import { colors, radius, shadow, space, tones } from '@/theme/tokens';
-import type { Column } from '../data/columns';
+import { lengthLabel, useCalendarT } from '../booking-label';
+import { useServiceLooks } from '../data/use-service-looks';
+import { useTextScale } from '../text-fit';
 import { BookingCard } from './booking-card';
-import {
-  STEP_MIN,
-  bandOf,
-  clamp,
-  heightOf,
-  yOf,
-  type Geometry,
-} from './geometry';
-import { isSameCell } from './hold';
+import { isSameTarget } from './drag';
+import { bandOf, clamp, yOf, type Geometry } from './geometry';
+import type { Drag, GridFrame } from './use-drag';
 import type { DropCheck } from './use-drop-check';
-import type { Hold } from './use-hold';
 
 const Fits = memo(function Fits({
   fits,
@@ -45,66 +39,85 @@ const Fits = memo(function Fits({
   );
 });
 
-interface Props {
-  hold: Hold;
+interface Props extends Pick<GridFrame, 'columns' | 'geometry' | 'viewport'> {
+  drag: Drag;
   check: DropCheck | undefined;
-  columns: Column[];
-  geometry: Geometry;
-  viewportWidth: number;
 }
 
 const LABEL = { width: 220, rise: 52 };
+const GHOST_EDGE = 2;
+
+const VERDICT_COLORS = {
+  fits: tones.staff.strong,
+  overtime: tones.warning.strong,
+  late: tones.warning.strong,
+  refused: tones.danger.strong,
+};
 
 /** The places where a carried booking fits, its ghost, and a label above the finger. */
-export function HoldPreview({
-  hold: { grip, cell, scrolled },
+export function DragPreview({
+  drag,
   check,
   columns,
   geometry,
-  viewportWidth,
+  viewport,
 }: Props) {
-  const { t } = useTranslation('calendar');
-  const column = columns[cell.columnIndex];
+  const t = useCalendarT();
+  const lookOf = useServiceLooks();
+  const textScale = useTextScale();
+  const { grip, target, scrolled } = drag;
+  const column = columns[target.columnIndex];
   if (!column || grip.kind === 'block') return null;
 
-  const booking = grip.kind === 'booking' ? grip.booking : undefined;
-  const isHome =
-    grip.kind === 'booking' &&
-    isSameCell(cell, {
-      columnIndex: grip.columnIndex,
-      minute: grip.booking.start,
-    });
-  const refusal = isHome ? null : check?.refusalAt(column, cell.minute);
+  const hasMoved = grip.kind !== 'free' && !isSameTarget(target, grip.home);
+  const verdict = hasMoved ? check?.verdictAt(column, target) : undefined;
+  const color = VERDICT_COLORS[verdict?.kind ?? 'fits'];
   const { columnWidth: width } = geometry;
-  const height = heightOf(booking ? booking.end - booking.start : STEP_MIN);
-  const [x, y] = [cell.columnIndex * width, yOf(cell.minute, geometry)];
+  const [x, y] = [target.columnIndex * width, yOf(target.start, geometry)];
+  const height = yOf(target.end, geometry) - y;
   const labelX = clamp(
     x + (width - LABEL.width) / 2,
     scrolled.x,
-    scrolled.x + viewportWidth - LABEL.width,
+    scrolled.x + viewport.width - LABEL.width,
   );
   const labelY =
-    y - LABEL.rise >= scrolled.y ? y - LABEL.rise : y + height + space.xl;
-  const when = clockOfMinute(cell.minute);
+    y - LABEL.rise >= scrolled.y
+      ? y - LABEL.rise
+      : Math.min(y + height + space.xl, scrolled.y + viewport.height / 2);
+
+  const when =
+    grip.kind === 'edge'
+      ? t('glance:drag.until', {
+          time: clockOfMinute(target.end),
+          length: lengthLabel(t, target.end - target.start),
+        })
+      : clockOfMinute(target.start);
+  const where =
+    grip.kind === 'edge'
+      ? when
+      : t('withBarber', { when, barber: column.barber.name });
 
   return (
     <View style={styles.layer}>
       {check && <Fits fits={check.fits} geometry={geometry} />}
       <View
+        aria-hidden
         style={[
           styles.ghost,
-          Boolean(refusal) && styles.refusedGhost,
-          { width, height, transform: [{ translateX: x }, { translateY: y }] },
+          { width, height, borderColor: color },
+          { transform: [{ translateX: x }, { translateY: y }] },
         ]}
       >
-        {booking && (
+        {grip.kind !== 'free' && (
           <BookingCard
-            booking={booking.record}
-            startMinute={cell.minute}
-            {...{ width, height }}
-            aria-hidden
-            tabIndex={-1}
-            style={styles.carried}
+            booking={{ ...target, record: grip.booking.record }}
+            box={{
+              top: 0,
+              left: 0,
+              width: width - 2 * GHOST_EDGE,
+              height: height - 2 * GHOST_EDGE,
+            }}
+            {...{ lookOf, textScale }}
           />
         )}
       </View>
@@ -119,11 +132,9 @@ export function HoldPreview({
           variant="label"
           color={colors.onAccent}
           centered
-          style={[styles.label, Boolean(refusal) && styles.refusedLabel]}
+          style={[styles.label, { backgroundColor: color }]}
         >
-          {refusal
-            ? `${when} · ${refusal}`
-            : t('withBarber', { when, barber: column.barber.name })}
+          {verdict?.reason ? `${when} · ${verdict.reason}` : where}
         </Text>
       </View>
     </View>
@@ -146,20 +157,15 @@ const styles = StyleSheet.create({
   ghost: {
     ...floating,
     ...shadow,
-    borderWidth: 2,
-    borderRadius: radius.sm + 2,
-    borderColor: tones.staff.strong,
+    borderWidth: GHOST_EDGE,
+    borderRadius: radius.sm + 1,
     backgroundColor: tones.staff.edge,
   },
-  carried: { flex: 1 },
-  refusedGhost: { borderColor: tones.danger.strong },
   labelRow: { ...floating, width: LABEL.width, alignItems: 'center' },
   label: {
     overflow: 'hidden',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.md,
-    backgroundColor: colors.toast,
   },
-  refusedLabel: { backgroundColor: tones.danger.strong },
 });
