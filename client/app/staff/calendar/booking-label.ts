@@ -18,10 +18,10 @@ export const clocksOf = ({ start, end }: Range) =>
 
 /** "75 min", "2 h" and "3 h 30". */
 export function lengthLabel(t: CalendarT, length: number): string {
-  if (length < 120) return t('glance:length.minutes', { minutes: length });
+  if (length < 120) return t('glance:length.minutes', { minutes: String(length) });
   const [hours, minutes] = [Math.floor(length / 60), length % 60];
   const rest = minutes > 0 ? ` ${String(minutes).padStart(2, '0')}` : '';
-  return t('glance:length.hours', { hours }) + rest;
+  return t('glance:length.hours', { hours: String(hours) }) + rest;
 }
 
 export const hasArrived = ({ status, arrivedAt }: CalendarAppointment) =>
