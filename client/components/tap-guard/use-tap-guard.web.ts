@@ -60,7 +60,7 @@ function shieldSpot(click: MouseEvent) {
   openWhileStepperStays();
 }
 
-window.addEventListener('click', shieldSpot, { capture: true });
+document.addEventListener('click', shieldSpot, { capture: true });
 
 /** The props of a pressable that ignores a second tap on one spot. */
 export const useTapGuard = (onPress?: () => void, repeatable = false) => ({
