@@ -4,7 +4,14 @@ import {
   succeeds,
 } from '../server/test/fixtures';
 import { DESK, PHONE } from './support/browser';
-import { at, card, request, stored, walkIn } from './support/calendar';
+import {
+  at,
+  card,
+  request,
+  showView,
+  stored,
+  walkIn,
+} from './support/calendar';
 import { button, sheet } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
@@ -59,18 +66,12 @@ for (const [name, device] of Object.entries({
       };
       const close = () => button(sheet(page).last(), 'Close').click();
 
-      await check(
-        page.getByRole('tab', { name: 'List' }),
-        card(page, 'Was cancel'),
-      );
-      await check(
-        page.getByRole('tab', { name: 'Week' }),
-        page.getByText(/% full/).first(),
-      );
-      await check(
-        page.getByRole('tab', { name: 'Day' }),
-        page.getByTestId('grid'),
-      );
+      for (const [view, shows] of [
+        ['List', card(page, 'Was cancel')],
+        ['Week', page.getByText(/% full/).first()],
+        ['Day', page.getByTestId('grid')],
+      ])
+        await check({ click: () => showView(page, view) }, shows);
       for (const opener of [
         /request waiting/,
         /booking to move/,

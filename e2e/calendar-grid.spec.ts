@@ -14,15 +14,16 @@ import {
   longPress,
   press,
   request,
-  slotPoint,
+  showView,
   storedDay,
+  timeLine,
   title,
   walkIn,
 } from './support/calendar';
 import { button, sheet } from './support/locators';
 import { expect, test } from './support/test';
 
-test('four columns fit a phone, and a fifth scrolls in under its name', async ({
+test('a column that does not fit scrolls in under its name', async ({
   page,
   shop,
   openAs,
@@ -32,7 +33,7 @@ test('four columns fit a phone, and a fifth scrolls in under its name', async ({
   const fourth = await column(page, 'D').boundingBox();
   expect(fourth.x + fourth.width).toBeCloseTo(390, 0);
 
-  await addBarbers(shop, ['E', 'F']);
+  await addBarbers(shop, ['E', 'G', 'F']);
   await expect(column(page, 'E')).toBeAttached();
   const swipe = await press(page, { x: 360, y: 500 });
   await swipe.moveTo({ x: 60, y: 500 }, 3);
@@ -97,7 +98,7 @@ test('on the day the clocks change, 13:00 sits on the 13:00 line, under shaded h
     .getByTestId('off hours')
     .first()
     .boundingBox();
-  const line = (await slotPoint(page, 'A', '13:00', '2027-03-28')).y - 12.5;
+  const line = (await timeLine(page, '13:00')).y;
   expect(booking.y).toBeCloseTo(line, 0);
   expect(shade.y + shade.height).toBeCloseTo(line, 0);
 });
@@ -110,7 +111,7 @@ test('it opens at the now line, and a long press finds its row after scrolling b
   const shop = await openSalon(api, {
     openingHours: everyDay('09:00', '22:00'),
   });
-  await addBarbers(shop, ['C', 'D', 'E', 'F']);
+  await addBarbers(shop, [...'CDEFGH']);
   await api.setClock(at('17:00'));
   await openAs(shop.owner);
   await expect(page.getByTestId('now')).toBeInViewport();
@@ -208,10 +209,10 @@ test("the team's week shows load and requests, opens a day, and becomes one barb
   });
   await openAs(shop.owner, '/calendar?view=week');
   await expect(page.getByText('2% full')).toBeVisible();
-  await button(page, 'A, Tuesday 2 February, 2 booked, 1 request').click();
+  await card(page, 'A, Tuesday 2 February, 2 booked, 1 request').click();
   await expect(title(page)).toHaveText('Tue 2 Feb');
 
-  await page.getByRole('tab', { name: 'Week' }).click();
+  await showView(page, 'Week');
   await page.getByRole('radio', { name: 'A', exact: true }).click();
   await expect(page.getByTestId(/^column/)).toHaveCount(7);
   await longPress(page, 'A', '11:30', '2027-02-05');

@@ -9,6 +9,7 @@ import {
   card,
   longPress,
   request,
+  showView,
   stored,
   storedDay,
   toast,
@@ -126,7 +127,7 @@ test('a salon holiday covers every barber for several days', async ({
   await page.getByRole('button', { name: /^Last day/ }).click();
   await page.getByRole('radio', { name: 'Thursday 4 February 2027' }).click();
   await button(page, 'Block this time').click();
-  await page.getByRole('tab', { name: 'Week' }).click();
+  await showView(page, 'Week');
   await expect(
     page.getByRole('button', { name: /Salon holiday$/ }),
   ).toHaveCount(6);

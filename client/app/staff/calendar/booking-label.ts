@@ -17,8 +17,13 @@ export const clocksOf = ({ start, end }: Range) =>
   `${clockOfMinute(start)}–${clockOfMinute(end)}`;
 
 /** "75 min", "2 h" and "3 h 30". */
-export function lengthLabel(t: CalendarT, length: number): string {
-  if (length < 120) return t('glance:length.minutes', { minutes: String(length) });
+export function lengthLabel(
+  t: CalendarT,
+  length: number,
+  hoursFrom = 120,
+): string {
+  if (length < hoursFrom)
+    return t('glance:length.minutes', { minutes: String(length) });
   const [hours, minutes] = [Math.floor(length / 60), length % 60];
   const rest = minutes > 0 ? ` ${String(minutes).padStart(2, '0')}` : '';
   return t('glance:length.hours', { hours: String(hours) }) + rest;

@@ -20,7 +20,7 @@ async function layOut() {
     ({ type, props }) => typeof type === 'string' && props.onLayout,
   )) {
     await fireEventAsync(view, 'layout', {
-      nativeEvent: { layout: { x: 0, y: 0, width: 346, height: 600 } },
+      nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } },
     });
   }
 }
@@ -31,18 +31,23 @@ async function openCalendar(pickAccount) {
   const client = await joinAsClient(api, shop.salon);
   const { id } = await book(client, shop, '2027-02-01T11:00:00Z');
   await renderApp({ account: pickAccount(shop), path: '/calendar' });
-  await screen.findByLabelText('Time grid');
+  await screen.findByRole('button', { name: 'View: Day' });
   await layOut();
+  await screen.findByLabelText('Time grid');
   return () => succeeds(client.api.get(`/appointments/${id}`));
 }
 
-/** A long press in the first column that passes through these hours. The grid starts at 08:45. */
+/** The grid shows 09:00 to 18:00, with 10 points above and below. */
+const hourHeight = () =>
+  (screen.getByTestId('grid').props.style.height - 20) / 9;
+
+/** A long press in the first column that passes through these hours. */
 const holdThrough = (...hours) =>
   act(async () =>
     fireGestureHandler(
       getByGestureTestId('grid hold'),
       [hours[0], ...hours].map((hour) => {
-        const y = (hour - 8.75) * 100 + 5;
+        const y = (hour - 9) * hourHeight() + 15;
         return { x: 20, y, absoluteX: 20, absoluteY: y };
       }),
     ),
@@ -77,9 +82,38 @@ test('a long press blocks a day, whose booking goes to a colleague', async () =>
   await screen.findByRole('button', { name: /^Celina Client.*with B/ });
   expect((await booking()).staffId).not.toBe(before.staffId);
 
+  await press('View: Day');
   await press('Week', 'tab');
   await layOut();
   await screen.findByRole('button', { name: 'A, Monday 1 February, Day off' });
+  await press('View: Week');
   await press('List', 'tab');
   await screen.findByText('00:00–24:00 · Day off');
+});
+
+test('a pinch zooms the grid, and stops at the whole day', async () => {
+  await openCalendar(({ owner }) => owner);
+  const pinch = (scale) =>
+    act(async () =>
+      fireGestureHandler(getByGestureTestId('grid pinch'), [
+        { scale: 1 },
+        { scale },
+        { scale },
+      ]),
+    );
+  const before = hourHeight();
+  await pinch(1.5);
+  expect(hourHeight()).toBeCloseTo(before * 1.5);
+  await pinch(0.1);
+  expect(screen.getByTestId('grid')).toHaveStyle({ height: 555 });
+});
+
+test('a tap in a long gap starts a booking at the time under the finger', async () => {
+  await openCalendar(({ a }) => a.account);
+  const gap = await screen.findByRole('button', { name: /^Free 12:30–18:00/ });
+  await fireEventAsync(gap, 'touchStart', {
+    nativeEvent: { locationY: 2.3 * hourHeight() },
+  });
+  await fireEventAsync.press(gap);
+  expect(await screen.findAllByText(/14:45/)).not.toHaveLength(0);
 });

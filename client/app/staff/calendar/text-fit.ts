@@ -9,9 +9,9 @@ const WIDE_LETTERS = new Set('mwMW%');
 export function widthOf(text: string): number {
   let width = 0;
   for (const letter of text) {
-    if (NARROW_LETTERS.has(letter)) width += 0.34;
-    else if (WIDE_LETTERS.has(letter) || letter > '\u2e7f') width += 0.95;
-    else width += letter >= 'A' && letter <= 'Z' ? 0.7 : 0.6;
+    if (NARROW_LETTERS.has(letter)) width += 0.32;
+    else if (WIDE_LETTERS.has(letter) || letter > '\u2e7f') width += 0.92;
+    else width += letter >= 'A' && letter <= 'Z' ? 0.7 : 0.59;
   }
   return width;
 }

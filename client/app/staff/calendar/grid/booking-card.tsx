@@ -60,9 +60,11 @@ export function BookingCard(props: Props) {
     (box.width - CARD_EDGES) / textScale,
     box.height / textScale,
   );
-  const isFilled = box.height < (lines.length * LINE_HEIGHT + 6) * textScale;
+  const isLow =
+    lines.length === 1 ||
+    box.height < (lines.length * LINE_HEIGHT + 6) * textScale;
   const frame = {
-    look: isFilled ? styles.lowCard : styles.card,
+    look: isLow ? styles.lowCard : styles.card,
     place: { ...box, backgroundColor: fill },
   };
 

@@ -115,6 +115,8 @@ export function CalendarHeader(props: Props) {
           </Row>
         )}
         <DateTitle title={title} onPress={() => onOpen('month')} />
+        {wide && zoom && <ZoomButtons zoom={zoom} />}
+        <Shortcuts shortcuts={shortcuts} listed={wide} />
         {(wide || !showsToday) && (
           <HeaderPill label={t('common:days.today')} onPress={onToday} />
         )}
@@ -123,8 +125,6 @@ export function CalendarHeader(props: Props) {
         ) : (
           <ViewMenu view={view} zoom={zoom} onChange={showView} />
         )}
-        {wide && zoom && <ZoomButtons zoom={zoom} />}
-        <Shortcuts shortcuts={shortcuts} listed={wide} />
         <RoundButton
           icon="search"
           label={t('glance:search.title')}

@@ -38,7 +38,7 @@ export const LoadCell = memo(function LoadCell(props: Props) {
   const absence = absenceLabel(t, column);
   const booked = t('grid.booked', { count });
   const free = totalLength(gapsBetweenCards(column, passed, props.services));
-  const freeLength = free > 0 && lengthLabel(t, free);
+  const freeLength = free > 0 && lengthLabel(t, free, 60);
   const freeText = freeLength && t('glance:free', { length: freeLength });
   const isOver = column.working.every(({ end }) => end <= passed);
 
