@@ -6,8 +6,9 @@
 import { PASSWORD, everyDay } from './fixtures';
 
 const OWNER = ['owner'];
+const DESK = [...OWNER, 'frontDesk'];
 /** The records are all in this barber's column. */
-const COLUMN = ['owner', 'barber'];
+const COLUMN = [...DESK, 'barber'];
 const STAFF = [...COLUMN, 'colleague'];
 const CONCERNED = [...COLUMN, 'client'];
 const HOME_CLIENTS = ['client', 'fellowClient'];
@@ -170,7 +171,7 @@ export const ACCESS = {
   listBlocks: allow(STAFF),
   createBlock: [
     allow(COLUMN, (id) => ({ body: block(id) })),
-    allow(OWNER, () => ({ body: block({ barber: null }) })),
+    allow(DESK, () => ({ body: block({ barber: null }) })),
   ],
   updateBlock: allow(COLUMN, (id) => ({ itemId: id.block, body: block(id) })),
   deleteBlock: allow(COLUMN, (id) => ({ itemId: id.block })),
@@ -180,7 +181,13 @@ export const ACCESS = {
       ['client'],
       (id) => ({ body: { ...booking(id), membershipId: id.membership } }),
       {
-        others: { owner: 400, barber: 400, colleague: 400, fellowClient: 422 },
+        others: {
+          owner: 400,
+          frontDesk: 400,
+          barber: 400,
+          colleague: 400,
+          fellowClient: 422,
+        },
       },
     ),
     allow(CONCERNED, (id) => ({
@@ -193,6 +200,8 @@ export const ACCESS = {
     allow(COLUMN, (id) => ({
       body: { ...booking(id), newClient: { name: 'New' } },
     })),
+    allow(COLUMN, (id) => ({ body: { ...booking(id), noName: true } })),
+    allow(COLUMN, (id) => ({ body: { ...booking(id), noName: true } })),
   ],
   getAppointment: allow(CONCERNED, (id) => ({ itemId: id.request })),
   changeAppointment: [
@@ -222,6 +231,24 @@ export const ACCESS = {
     ),
     allow(COLUMN, (id) => ({ itemId: id.ended, body: { action: 'complete' } })),
     allow(COLUMN, (id) => ({ itemId: id.ended, body: { action: 'no-show' } })),
+    allow(COLUMN, (id) => ({ itemId: id.ended, body: { action: 'arrive' } })),
+    allow(
+      COLUMN,
+      onRequest(() => ({ action: 'cancel', byClient: true })),
+    ),
+    allow(
+      COLUMN,
+      onRequest(() => ({ action: 'edit', note: 'Fringe' })),
+    ),
+    allow(COLUMN, (id) => ({ itemId: id.ended, body: { action: 'arrive' } })),
+    allow(
+      COLUMN,
+      onRequest(() => ({ action: 'cancel', byClient: true })),
+    ),
+    allow(
+      COLUMN,
+      onRequest(() => ({ action: 'edit', note: 'Fringe' })),
+    ),
     allow(
       COLUMN,
       onRequest(() => ({ action: 'undo' })),
@@ -249,6 +276,62 @@ export const ACCESS = {
     (id) => ({ body: { ids: [id.ended], action: 'complete' } }),
     SKIPS,
   ),
+  cancelAppointments: allow(
+    COLUMN,
+    (id) => ({ body: { ids: [id.stranded], reason: 'Ill' } }),
+    SKIPS,
+  ),
+  findTime: [
+    allow(STAFF, (id) => ({ query: { serviceIds: id.service } })),
+    allow(COLUMN, (id) => ({
+      query: {
+        serviceIds: id.service,
+        staffId: id.barber,
+        appointmentId: id.request,
+      },
+    })),
+  ],
+  listSameDay: allow(STAFF, (id) => ({
+    ...card(id),
+    query: { date: '2027-02-09' },
+  })),
+  delayAppointment: allow(COLUMN, (id) => ({
+    itemId: id.ended,
+    body: { minutes: 10 },
+  })),
+  listToCall: allow(STAFF),
+  listDatedHours: allow(STAFF),
+  setDatedHours: allow(OWNER, (id) => ({
+    body: { staffId: id.barber, date: '2027-02-14', ranges: [] },
+  })),
+  cancelAppointments: allow(
+    COLUMN,
+    (id) => ({ body: { ids: [id.stranded], reason: 'Ill' } }),
+    SKIPS,
+  ),
+  findTime: [
+    allow(STAFF, (id) => ({ query: { serviceIds: id.service } })),
+    allow(COLUMN, (id) => ({
+      query: {
+        serviceIds: id.service,
+        staffId: id.barber,
+        appointmentId: id.request,
+      },
+    })),
+  ],
+  listSameDay: allow(STAFF, (id) => ({
+    ...card(id),
+    query: { date: '2027-02-09' },
+  })),
+  delayAppointment: allow(COLUMN, (id) => ({
+    itemId: id.ended,
+    body: { minutes: 10 },
+  })),
+  listToCall: allow(STAFF),
+  listDatedHours: allow(STAFF),
+  setDatedHours: allow(OWNER, (id) => ({
+    body: { staffId: id.barber, date: '2027-02-14', ranges: [] },
+  })),
   listStranded: allow(STAFF),
   resolveStranded: allow(COLUMN, (id) => ({
     body: {
@@ -269,7 +352,7 @@ export const ACCESS = {
   deletePlan: allow(OWNER, (id) => ({ itemId: id.plan })),
   connectPayouts: allow(OWNER),
   listSalonMemberships: allow(OWNER),
-  sellAtDesk: allow(OWNER, (id) => ({
+  sellAtDesk: allow(DESK, (id) => ({
     ...card(id),
     body: { planId: id.plan },
   })),

@@ -18,6 +18,12 @@ export async function outcome(request) {
   return [status, body?.error?.code].filter(Boolean).join(' ');
 }
 
+/** The fields that a 400 names. */
+export async function invalidFields(request) {
+  const { status, body } = await request;
+  return status === 400 ? Object.keys(body.error.fields) : status;
+}
+
 /** The test salon with one client who has an account. */
 export async function openDesk(api, overrides = {}) {
   const shop = await openSalon(api, overrides);
@@ -68,6 +74,26 @@ export async function openDesk(api, overrides = {}) {
     change: (suffix, input) => succeeds(owner.api.patch(path + suffix, input)),
     block: (startAt, endAt, staffId = a.id) =>
       succeeds(owner.api.post(`${path}/blocks`, { staffId, startAt, endAt })),
+    delay: (booking, input, who = owner) =>
+      who.api.post(`/appointments/${booking.id}/delay`, input),
+    setHours: (staffId, date, ranges, input = {}) =>
+      owner.api.post(`${path}/dated-hours`, {
+        staffId,
+        date,
+        ranges,
+        ...input,
+      }),
+    /** A 20-minute service, for both barbers unless `input` says otherwise. */
+    addBeard: (input = {}) =>
+      succeeds(
+        owner.api.post(`${path}/services`, {
+          name: 'Beard',
+          durationMin: 20,
+          priceMinor: 4000,
+          staffIds: [a.id, shop.b.id],
+          ...input,
+        }),
+      ),
     calendar: (date = D, who = owner) =>
       read('/calendar', { from: date, to: date }, who),
     /** The free starts for a Cut with A on D, unless `query` says otherwise. */

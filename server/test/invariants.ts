@@ -18,10 +18,11 @@ const BREACHES = {
       or (visit_state = 'reserved') <> (${OPEN})
       or (status = 'completed' and visit_state <> 'used')`,
   notCovered: `select a.id from appointments a join memberships m on m.id = a.membership_id
-    where m.client_profile_id <> a.client_profile_id or m.expires_at <= a.start_at
+    where m.client_profile_id is distinct from a.client_profile_id or m.expires_at <= a.start_at
       or not m.plan_snapshot -> 'serviceIds' ? a.service_id::text`,
   gapsInHistory: `select a.id from appointments a left join appointment_events e on e.appointment_id = a.id
     group by a.id having count(e.version) <> a.version`,
+  flaggedThoughSettled: `select id from appointments where stranded and not ${OPEN}`,
   halfCancelled: `select id from appointments where (status = 'cancelled') <> (cancelled_by is not null)`,
 };
 

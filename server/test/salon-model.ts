@@ -4,18 +4,23 @@
  * minutes past midnight. Each method gives the answer that the server must give.
  */
 const isOpen = ({ status }) => status === 'pending' || status === 'confirmed';
+export const endOf = ({ start, length }) => start + length;
+const isIn = (column, staffId) => (column ?? staffId) === staffId;
 const meet = (a, b) =>
-  (a.staffId ?? b.staffId) === b.staffId &&
-  a.start < b.start + b.length &&
-  b.start < a.start + a.length;
+  isIn(a.staffId, b.staffId) && a.start < endOf(b) && b.start < endOf(a);
+const minutesOf = ({ start, length }) =>
+  Array.from({ length }, (_, minute) => start + minute);
 
 const REFUSED = 'invalid_transition';
 const NOT_VALID = 'membership_not_valid';
+const CUTOFF = 120;
 
 export class SalonModel {
   now = 10 * 60;
   bookings = [];
   blocks = [];
+  /** Today's `[open, close]`, by barber, or by null for the salon. */
+  hours = new Map();
   /** Total visits, by id. */
   memberships = new Map();
   private tick = 0;
@@ -29,8 +34,7 @@ export class SalonModel {
   isFlagged(booking) {
     return (
       isOpen(booking) &&
-      booking.start + booking.length > this.now &&
-      this.blocks.some((block) => meet(block, booking))
+      this.obstacles(booking).some((one) => !booking.accepted.includes(one))
     );
   }
 
@@ -39,45 +43,84 @@ export class SalonModel {
   }
 
   /** Give the booking its id afterwards. */
-  book(booking, byClient) {
+  book(booking, byClient, overtime) {
     const uncovered = this.bookings.filter(
-      (one) => one.status === 'pending' && !one.membershipId,
+      (one) =>
+        one.status === 'pending' && !one.membershipId && one.start >= this.now,
     );
     const refusal =
-      this.checkPlace(booking, byClient ? this.now + 60 : 0) ??
+      this.checkStart(booking, byClient ? this.now + 60 : 0, byClient) ??
+      this.checkTime(booking, overtime) ??
       this.checkVisit(booking.membershipId) ??
       (byClient && !booking.membershipId && uncovered.length >= 5
         ? 'too_many_pending'
         : undefined);
     if (refusal) return refusal;
-    const visit = booking.membershipId && 'reserved';
     Object.assign(booking, {
       status: byClient ? 'pending' : 'confirmed',
-      visit,
+      visit: booking.membershipId && 'reserved',
+      accepted: this.obstacles(booking),
+      isFree: false,
     });
     this.bookings.push(booking);
   }
 
-  move(booking, to) {
+  move(booking, to, overtime) {
     if (!isOpen(booking)) return REFUSED;
     if (to.start === booking.start && to.staffId === booking.staffId) return;
+    const moved = { ...booking, ...to };
     return (
-      this.checkPlace({ ...booking, ...to }, this.now - (this.now % 15)) ??
-      this.change(booking, to, 'undoable')
+      this.checkStart(moved, this.now - (this.now % 15)) ??
+      this.checkTime(moved, overtime) ??
+      this.change(booking, this.placed(booking, to), 'undoable')
     );
   }
 
-  edit(booking, { length, membershipId }) {
+  /** `main` is the main service's length, and `extra` the extra's, or 0. */
+  edit(booking, { main, extra, ownLength, membershipId }, overtime) {
     if (!isOpen(booking)) return REFUSED;
-    const isResized = length !== booking.length;
-    const isSwitched = membershipId !== booking.membershipId;
-    if (!isResized && !isSwitched) return;
-    const visit = membershipId && 'reserved';
-    return (
-      (isResized ? this.checkPlace({ ...booking, length }, 0) : undefined) ??
-      (isSwitched ? this.checkVisit(membershipId) : undefined) ??
-      this.change(booking, { length, membershipId, visit })
+    const length =
+      ownLength ??
+      (main === booking.main
+        ? Math.max(15, booking.length + extra - booking.extra)
+        : main + extra);
+    const changes = { main, extra, length, membershipId };
+    const isSame = Object.keys(changes).every(
+      (name) => changes[name] === booking[name],
     );
+    if (isSame && !(overtime && this.isFlagged(booking))) return;
+    const isSwitched = membershipId !== booking.membershipId;
+    return (
+      this.checkLonger(booking, length, overtime) ??
+      (isSwitched ? this.checkVisit(membershipId) : undefined) ??
+      this.change(booking, {
+        ...changes,
+        ...this.resized(booking, length, overtime),
+        visit: membershipId && 'reserved',
+      })
+    );
+  }
+
+  delay(booking, minutes, overtime) {
+    if (booking.status !== 'confirmed') return REFUSED;
+    const length = booking.length + minutes;
+    if (length > 480) return 'invalid';
+    const chain = new Map();
+    let end = endOf(booking) + minutes;
+    for (const next of this.bookings.toSorted((a, b) => a.start - b.start)) {
+      const isBehind =
+        next.staffId === booking.staffId && next.start > booking.start;
+      if (!isOpen(next) || !isBehind || next.start >= end) continue;
+      chain.set(next, end);
+      end += next.length;
+    }
+    const whole = end - booking.start;
+    const refusal = this.checkLonger(booking, whole, overtime, chain);
+    if (refusal) return refusal;
+    for (const [next, start] of chain)
+      this.change(next, this.placed(next, { start }));
+    this.change(booking, this.resized(booking, length, overtime), 'undoable');
+    booking.last.pushed = [...chain.keys()].map((one) => [one, one.last]);
   }
 
   confirm(booking) {
@@ -86,17 +129,24 @@ export class SalonModel {
     this.change(booking, { status: 'confirmed' });
   }
 
-  /** The salon's cutoff is two hours. */
-  cancel(booking, byClient) {
-    if (booking.status === 'cancelled') return;
-    if (!isOpen(booking) || (byClient && booking.start <= this.now))
-      return REFUSED;
-    const isLate = byClient && booking.start - this.now < 120;
-    const visit = booking.membershipId && (isLate ? 'used' : 'released');
+  /** `how` is "salon", "phoned" or "client". */
+  cancel(booking, how) {
+    const user = how === 'client' ? 'client' : 'owner';
+    if (booking.status === 'cancelled')
+      return booking.canceller === user ? undefined : REFUSED;
+    const isPending = booking.status === 'pending';
+    const isTooLate = how === 'client' && booking.start <= this.now;
+    if (!isOpen(booking) || (isTooLate && !isPending)) return REFUSED;
+    const isFree =
+      how === 'salon' ||
+      booking.isFree ||
+      (isPending && booking.start < this.now) ||
+      booking.start - this.now >= CUTOFF;
+    const visit = booking.membershipId && (isFree ? 'released' : 'used');
     this.change(
       booking,
-      { status: 'cancelled', visit },
-      !byClient && 'undoable',
+      { status: 'cancelled', visit, canceller: user },
+      how !== 'client' && 'undoable',
     );
   }
 
@@ -116,16 +166,19 @@ export class SalonModel {
   }
 
   undo(booking) {
-    const { kind, before, at, tick } = booking.last ?? {};
+    const { kind, at, tick, pushed = [] } = booking.last ?? {};
     if (kind === 'undo') return;
     if (kind !== 'undoable' || this.now - at > 10) return REFUSED;
+    if (pushed.some(([one, last]) => one.last !== last)) return REFUSED;
+    const all = new Map([[booking, booking.last], ...pushed]);
     const newer = this.blocks.filter((block) => block.tick > tick);
-    if (this.isTaken(before, newer)) return 'slot_taken';
+    const isLost = ({ before }) =>
+      this.isTaken(before, all) || newer.some((one) => meet(one, before));
+    if ([...all.values()].some(isLost)) return 'slot_taken';
     const isHeld = ['reserved', 'used'].includes(booking.visit);
-    return (
-      (isHeld ? undefined : this.checkVisit(before.membershipId)) ??
-      this.change(booking, before, 'undo')
-    );
+    if (!isHeld && this.checkVisit(booking.last.before.membershipId))
+      return NOT_VALID;
+    for (const [one, { before }] of all) this.change(one, before, 'undo');
   }
 
   private change(booking, changes, kind?) {
@@ -135,18 +188,73 @@ export class SalonModel {
     return undefined;
   }
 
-  private isTaken(booking, blocks) {
-    const others = this.bookings.filter(
-      (one) => one.id !== booking.id && isOpen(one),
-    );
-    return [...others, ...blocks].some((one) => meet(one, booking));
+  /** A `"minute cause"` for each minute that is outside the hours or blocked. */
+  private obstacles(time) {
+    const isWithin = (minute, column) => {
+      const [open, close] = this.hours.get(column) ?? [9 * 60, 18 * 60];
+      return open <= minute && minute < close;
+    };
+    return minutesOf(time).flatMap((start) => [
+      ...(isWithin(start, null) && isWithin(start, time.staffId)
+        ? []
+        : [`${start} closed`]),
+      ...this.blocks
+        .filter((block) => meet(block, { ...time, start, length: 1 }))
+        .map(({ id }) => `${start} ${id}`),
+    ]);
   }
 
-  private checkPlace(booking, earliest) {
-    const { start, length } = booking;
-    if (start < earliest) return 'outside_window';
-    if (start < 9 * 60 || start + length > 18 * 60) return 'outside_hours';
-    return this.isTaken(booking, this.blocks) ? 'slot_taken' : undefined;
+  private placed(booking, to) {
+    const isFree =
+      to.start === booking.start
+        ? booking.isFree
+        : to.start - this.now < CUTOFF;
+    return { ...to, isFree, accepted: this.obstacles({ ...booking, ...to }) };
+  }
+
+  private resized(booking, length, overtime) {
+    const accepted = overtime
+      ? this.obstacles({ ...booking, length })
+      : booking.accepted.filter(
+          (one) => parseInt(one) < booking.start + length,
+        );
+    return { length, accepted };
+  }
+
+  private isTaken(time, moving = new Map()) {
+    return this.bookings.some(
+      (one) =>
+        one.id !== time.id &&
+        !moving.has(one) &&
+        isOpen(one) &&
+        meet(one, time),
+    );
+  }
+
+  private checkStart({ id, staffId, start }, earliest, byClient = false) {
+    const isFlush = [...this.bookings, ...this.blocks].some(
+      (one) =>
+        one.id !== id &&
+        one.status !== 'cancelled' &&
+        isIn(one.staffId, staffId) &&
+        endOf(one) === start,
+    );
+    if (start % 15 && (byClient || !isFlush)) return 'invalid';
+    return start < earliest ? 'outside_window' : undefined;
+  }
+
+  private checkTime(time, overtime, moving?) {
+    const inTheWay = overtime ? [] : this.obstacles(time);
+    if (endOf(time) > 24 * 60 || inTheWay.some((one) => one.endsWith('closed')))
+      return 'outside_hours';
+    const isTaken = inTheWay.length > 0 || this.isTaken(time, moving);
+    return isTaken ? 'slot_taken' : undefined;
+  }
+
+  private checkLonger(booking, length, overtime, moving?) {
+    if (length <= booking.length) return undefined;
+    const added = { start: endOf(booking), length: length - booking.length };
+    return this.checkTime({ ...booking, ...added }, overtime, moving);
   }
 
   private checkVisit(id) {

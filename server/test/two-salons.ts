@@ -30,6 +30,18 @@ async function busySalon(api) {
   );
   const membership = await grantMembership(shop, clientProfileId);
   const request = await book(client, shop, '2027-02-09T09:00:00Z');
+  await succeeds(
+    owner.api.patch(`/appointments/${request.id}`, {
+      action: 'edit',
+      note: STAFF_NOTE,
+    }),
+  );
+  await succeeds(
+    owner.api.patch(`/appointments/${request.id}`, {
+      action: 'edit',
+      note: STAFF_NOTE,
+    }),
+  );
   const ended = await book(owner, shop, '2027-02-01T08:00:00Z', {
     clientProfileId,
   });
@@ -62,6 +74,8 @@ async function busySalon(api) {
 async function twoSalons(api) {
   const [home, other] = await Promise.all([busySalon(api), busySalon(api)]);
   const fellowClient = await joinAsClient(api, home.salon);
+  const frontDesk = await hireBarber(home, { frontDesk: true });
+  const frontDesk = await hireBarber(home, { frontDesk: true });
   const deactivated = await hireBarber(home);
   await succeeds(
     home.owner.api.patch(`/salons/${home.salon.id}/staff/${deactivated.id}`, {
@@ -77,6 +91,8 @@ async function twoSalons(api) {
       home.owner.email,
       home.a.email,
       home.b.email,
+      frontDesk.email,
+      frontDesk.email,
       deactivated.email,
     ],
     newcomer: { email: newcomer, code: await mailedCode(api, newcomer) },
@@ -90,6 +106,8 @@ async function twoSalons(api) {
       fellowClient: fellowClient.token,
       barber: home.a.account.token,
       colleague: home.b.account.token,
+      frontDesk: frontDesk.account.token,
+      frontDesk: frontDesk.account.token,
       deactivated: deactivated.account.token,
       owner: home.owner.token,
       otherClient: other.client.token,

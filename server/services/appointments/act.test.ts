@@ -109,7 +109,7 @@ describe('versions and repeats', () => {
   });
 
   test('a retry of any action succeeds, and changes and sends nothing', async () => {
-    let booking = await desk.request(at('11:00', TODAY), await desk.cover());
+    let booking = await desk.request(at('13:00', TODAY), await desk.cover());
     await standIn.api.setClock(at('12:00', TODAY));
     const steps = [
       ['confirm'],

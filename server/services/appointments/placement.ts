@@ -34,15 +34,21 @@ export function placedOn(
 ) {
   const { serviceId, extraServiceIds = [], durationMin, overtime } = need;
   const time = { start, end: start + durationMin * MINUTE };
-  const acceptedOvertime = overtime ? obstaclesOf(day, time) : accepted;
+  const length = time.end - start;
+  const acceptedOvertime = overtime
+    ? obstaclesOf(day, time)
+    : accepted
+        .filter((obstacle) => obstacle.start < length)
+        .map((obstacle) => ({
+          ...obstacle,
+          end: Math.min(obstacle.end, length),
+        }));
   const booking = { ...time, serviceId, extraServiceIds, acceptedOvertime };
   return {
     staffId: day.barber.id,
     startAt: toIso(time.start),
     endAt: toIso(time.end),
-    acceptedOvertime: acceptedOvertime.filter(
-      (obstacle) => start + obstacle.start < time.end,
-    ),
+    acceptedOvertime,
     stranded: isStranded(day, booking),
   };
 }

@@ -39,6 +39,11 @@ describe('the calendar', () => {
     expect(calendar.appointments).toEqual([
       {
         ...early,
+        note: null,
+        arrivedAt: null,
+        overtime: false,
+        previousStartAt: null,
+        clientReachable: true,
         clientName: 'Celina Client',
         serviceName: 'Cut',
         needsAttention: false,
@@ -112,11 +117,13 @@ test('the workload counts what waits in the columns that the caller sees', async
     requestsByDate: { [TODAY]: 1, [D]: 2 },
     stranded: 1,
     unsettled: 1,
+    toCall: 0,
   });
   expect(await desk.read('/workload', {}, desk.b.account)).toEqual({
     requests: 1,
     requestsByDate: { [D]: 1 },
     stranded: 1,
     unsettled: 0,
+    toCall: 0,
   });
 });

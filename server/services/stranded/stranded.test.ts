@@ -69,7 +69,7 @@ describe('a booking stays, flagged', () => {
     expect(await flags()).toEqual([false, false]);
   });
 
-  test('when its barber is deactivated, until it is moved, cancelled or over', async () => {
+  test('when its barber is deactivated, until it is moved, cancelled or settled', async () => {
     await desk.book(at('15:00'));
     await desk.change(`/staff/${desk.a.id}`, { active: false });
     const [first, second, third] = await stranded();
@@ -79,6 +79,8 @@ describe('a booking stays, flagged', () => {
     expect(await flags()).toEqual([false, true, true]);
     await desk.act(third, 'cancel', { reason: 'Left' });
     await standIn.api.setClock(at('12:30'));
+    expect(await flags()).toEqual([false, true, false]);
+    await desk.act(second, 'complete');
     expect(await flags()).toEqual([false, false, false]);
     expect(await stranded()).toEqual([]);
   });
