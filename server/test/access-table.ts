@@ -201,7 +201,6 @@ export const ACCESS = {
       body: { ...booking(id), newClient: { name: 'New' } },
     })),
     allow(COLUMN, (id) => ({ body: { ...booking(id), noName: true } })),
-    allow(COLUMN, (id) => ({ body: { ...booking(id), noName: true } })),
   ],
   getAppointment: allow(CONCERNED, (id) => ({ itemId: id.request })),
   changeAppointment: [
@@ -240,15 +239,6 @@ export const ACCESS = {
       COLUMN,
       onRequest(() => ({ action: 'edit', note: 'Fringe' })),
     ),
-    allow(COLUMN, (id) => ({ itemId: id.ended, body: { action: 'arrive' } })),
-    allow(
-      COLUMN,
-      onRequest(() => ({ action: 'cancel', byClient: true })),
-    ),
-    allow(
-      COLUMN,
-      onRequest(() => ({ action: 'edit', note: 'Fringe' })),
-    ),
     allow(
       COLUMN,
       onRequest(() => ({ action: 'undo' })),
@@ -276,34 +266,6 @@ export const ACCESS = {
     (id) => ({ body: { ids: [id.ended], action: 'complete' } }),
     SKIPS,
   ),
-  cancelAppointments: allow(
-    COLUMN,
-    (id) => ({ body: { ids: [id.stranded], reason: 'Ill' } }),
-    SKIPS,
-  ),
-  findTime: [
-    allow(STAFF, (id) => ({ query: { serviceIds: id.service } })),
-    allow(COLUMN, (id) => ({
-      query: {
-        serviceIds: id.service,
-        staffId: id.barber,
-        appointmentId: id.request,
-      },
-    })),
-  ],
-  listSameDay: allow(STAFF, (id) => ({
-    ...card(id),
-    query: { date: '2027-02-09' },
-  })),
-  delayAppointment: allow(COLUMN, (id) => ({
-    itemId: id.ended,
-    body: { minutes: 10 },
-  })),
-  listToCall: allow(STAFF),
-  listDatedHours: allow(STAFF),
-  setDatedHours: allow(OWNER, (id) => ({
-    body: { staffId: id.barber, date: '2027-02-14', ranges: [] },
-  })),
   cancelAppointments: allow(
     COLUMN,
     (id) => ({ body: { ids: [id.stranded], reason: 'Ill' } }),

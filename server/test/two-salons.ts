@@ -36,12 +36,6 @@ async function busySalon(api) {
       note: STAFF_NOTE,
     }),
   );
-  await succeeds(
-    owner.api.patch(`/appointments/${request.id}`, {
-      action: 'edit',
-      note: STAFF_NOTE,
-    }),
-  );
   const ended = await book(owner, shop, '2027-02-01T08:00:00Z', {
     clientProfileId,
   });
@@ -75,7 +69,6 @@ async function twoSalons(api) {
   const [home, other] = await Promise.all([busySalon(api), busySalon(api)]);
   const fellowClient = await joinAsClient(api, home.salon);
   const frontDesk = await hireBarber(home, { frontDesk: true });
-  const frontDesk = await hireBarber(home, { frontDesk: true });
   const deactivated = await hireBarber(home);
   await succeeds(
     home.owner.api.patch(`/salons/${home.salon.id}/staff/${deactivated.id}`, {
@@ -92,7 +85,6 @@ async function twoSalons(api) {
       home.a.email,
       home.b.email,
       frontDesk.email,
-      frontDesk.email,
       deactivated.email,
     ],
     newcomer: { email: newcomer, code: await mailedCode(api, newcomer) },
@@ -106,7 +98,6 @@ async function twoSalons(api) {
       fellowClient: fellowClient.token,
       barber: home.a.account.token,
       colleague: home.b.account.token,
-      frontDesk: frontDesk.account.token,
       frontDesk: frontDesk.account.token,
       deactivated: deactivated.account.token,
       owner: home.owner.token,
