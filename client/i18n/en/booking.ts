@@ -160,7 +160,6 @@ export const booking = {
     moreMatches: 'More clients match. Type more of the name or phone.',
     add: 'Add',
     addNamed: 'Add “{{name}}”',
-    added: 'added {{when}}',
     change: 'Change the client',
     name: 'Name',
     phone: 'Phone (optional)',
@@ -185,6 +184,7 @@ export const booking = {
     noRoom: 'It no longer fits before the next booking',
     noRoomFor: 'With {{service}}, it no longer fits before the next booking',
     confirmFirst: 'Confirm this request first',
+    pastMidnight: 'That would run past midnight',
     stale:
       'Nothing was moved, because these bookings have just changed. Check the new times.',
     ends: 'ends',

@@ -168,7 +168,6 @@ export const booking: Polish<typeof english> = {
       'Pasuje więcej klientów. Wpisz dalszą część nazwiska lub numeru.',
     add: 'Dodaj',
     addNamed: 'Dodaj „{{name}}”',
-    added: 'dodano: {{when}}',
     change: 'Zmień klienta',
     name: 'Imię i nazwisko',
     phone: 'Telefon (opcjonalnie)',
@@ -193,6 +192,7 @@ export const booking: Polish<typeof english> = {
     noRoom: 'Nie mieści się już przed następną wizytą',
     noRoomFor: 'Z usługą „{{service}}” nie mieści się przed następną wizytą',
     confirmFirst: 'Najpierw potwierdź tę wizytę',
+    pastMidnight: 'Wizyty skończyłyby się po północy',
     stale:
       'Nic nie przesunięto, bo te wizyty właśnie się zmieniły. Sprawdź nowe godziny.',
     ends: 'koniec',

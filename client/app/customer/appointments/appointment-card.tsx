@@ -6,6 +6,7 @@ import { IconLine } from '@/components/icon-line';
 import { Row, Stack } from '@/components/layout';
 import { StatusTag } from '@/components/tag';
 import { Text } from '@/components/text';
+import { serviceNamesOf } from '@/hooks/use-bill-wording';
 import { useFormat } from '@/hooks/use-format';
 import { shownName } from '@/i18n/shown-name';
 import { useTone } from '@/theme/accent';
@@ -37,7 +38,7 @@ export function AppointmentCard({ appointment, onPress }: Props) {
         <Stack gap="xs" grow>
           <Row wrap gap="xs" style={styles.heading}>
             <Text variant="name" style={styles.service}>
-              {appointment.serviceName}
+              {serviceNamesOf(appointment)}
             </Text>
             <StatusTag status={appointment.status} />
           </Row>

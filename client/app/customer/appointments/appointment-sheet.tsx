@@ -7,19 +7,18 @@ import { MembershipCard } from '@/components/membership-card';
 import { Notice } from '@/components/notice';
 import { NoData } from '@/components/query-state';
 import { Sheet } from '@/components/sheet';
-import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useWrite } from '@/hooks/use-write';
 import { itemsOf } from '@/store/api/base';
 import { customerApi } from '@/store/api/customer';
 import { useMyAppointments, useMyMemberships } from '../use-my-records';
 import { AppointmentCard } from './appointment-card';
+import { Bill } from './bill';
 import { CancelButtons, CancelConsequence } from './cancellation';
 
 function Details({ appointment }: { appointment: OwnAppointment }) {
-  const { t } = useTranslation(['customer', 'common']);
+  const { t } = useTranslation('customer');
   const { salon, status, visitState, cancelledBy, cancelReason } = appointment;
-  const format = useFormat(salon);
   const membership = itemsOf(useMyMemberships().currentData).find(
     ({ id }) => id === appointment.membershipId,
   );
@@ -37,15 +36,10 @@ function Details({ appointment }: { appointment: OwnAppointment }) {
           }
         />
       )}
+      <Bill appointment={appointment} />
       {membership && <MembershipCard membership={membership} salon={salon} />}
       {visitState && (
         <IconLine icon="award" text={t(`appointments.visit.${visitState}`)} />
-      )}
-      {!visitState && status !== 'cancelled' && (
-        <IconLine
-          icon="credit-card"
-          text={`${t('common:payInSalon')} · ${format.price(appointment.priceMinor)}`}
-        />
       )}
       {status === 'pending' && (
         <IconLine icon="clock" text={t('appointments.waiting')} />

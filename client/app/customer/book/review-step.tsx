@@ -10,6 +10,7 @@ import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { cutoffOf, useIsLate } from '../appointments/cancellation';
 import type { StepProps } from './choice-steps';
+import { SameDayNotice } from './same-day-notice';
 
 function PaymentChoice({ offer, booking }: StepProps) {
   const { t } = useTranslation(['customer', 'common', 'memberships']);
@@ -86,6 +87,7 @@ export function ReviewStep({
 
   return (
     <>
+      {!props.booking.write.busy && <SameDayNotice startAt={startAt} />}
       <Card>
         <Text variant="name">{service.name}</Text>
         <IconLine

@@ -20,7 +20,7 @@ import type { CalendarRoute } from './use-calendar-route';
 /** What is known when a new booking is started. */
 export interface Draft {
   date: string;
-  /** Left out for the + button, which takes the next free place. */
+  /** Left out for the + button, which searches for a time. */
   place?: Place;
   clientId?: string;
 }
@@ -63,11 +63,11 @@ export function OpenPanel({ panel, route, workload, onChange, onShow }: Props) {
 
   switch (panel.kind) {
     case 'booking': {
-      const { id, seen, from } = panel;
+      const { id, seen, from, lateBy } = panel;
       return (
         <BookingSheet
-          key={id}
-          {...{ id, seen, onClose }}
+          key={`${id} ${lateBy}`}
+          {...{ id, seen, lateBy, onClose }}
           onBack={from && (() => onChange({ kind: from }))}
           onLocated={onShow}
         />

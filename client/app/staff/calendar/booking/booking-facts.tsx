@@ -1,147 +1,189 @@
 import {
-  MINUTE,
-  rangeOf,
-  type AppointmentDetail,
+  LIMITS,
+  isOpen,
   type CalendarAppointment,
+  type Membership,
 } from '@barbershop/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CallButton } from '@/components/call-button';
+import { View } from 'react-native';
 import { Card } from '@/components/card';
+import { Chip, ChipGroup } from '@/components/chip';
 import { Icon } from '@/components/icon';
-import { LastAttended } from '@/components/last-attended';
 import { Row, Stack } from '@/components/layout';
 import { RoundButton } from '@/components/round-button';
 import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { useSalon } from '@/hooks/use-account';
+import { billLinesOf, useBillWording } from '@/hooks/use-bill-wording';
 import { useFormat } from '@/hooks/use-format';
-import { shownPhone } from '@/i18n/shown-phone';
+import { useOnline } from '@/hooks/use-online';
 import { colors, tones } from '@/theme/tokens';
+import { useServiceLooks } from '../data/use-service-looks';
 import { useTeam } from '../data/use-team';
+import { styles } from './booking-styles';
+import type { QuickEdits } from './use-quick-edits';
 
-/** All that the calendar itself knows, so it shows at once and offline. */
-export function VisitCard({ booking }: { booking: CalendarAppointment }) {
-  const { t } = useTranslation(['calendar', 'common']);
-  const format = useFormat(useSalon());
-  const { nameOf } = useTeam();
-  const { start, end } = rangeOf(booking);
-  const when = `${format.day(format.dateOf(start))}, ${format.span(booking)}`;
-  return (
-    <Card>
-      <Row>
-        <Stack grow>
-          <Text variant="name">
-            {booking.serviceName} ·{' '}
-            {t('common:minutes', { count: (end - start) / MINUTE })}
-          </Text>
-        </Stack>
-        <Text variant="label" color={tones.staff.strong}>
-          {format.price(booking.priceMinor)}
-        </Text>
-      </Row>
-      <Row>
-        <Icon name="calendar" size={16} />
-        <Stack grow>
-          <Text>
-            {t('withBarber', { when, barber: nameOf(booking.staffId) })}
-          </Text>
-        </Stack>
-      </Row>
-      {booking.cancelledBy && (
-        <Text color={tones.danger.strong}>
-          {[
-            t(`detail.cancelledBy.${booking.cancelledBy}`),
-            booking.cancelReason,
-          ]
-            .filter(Boolean)
-            .join(': ')}
-        </Text>
-      )}
-    </Card>
-  );
+interface Props {
+  booking: CalendarAppointment;
+  edits: QuickEdits;
 }
 
-export function MembershipCard({
-  detail: { membership, visitState },
-}: {
-  detail: AppointmentDetail;
-}) {
-  const { t } = useTranslation(['calendar', 'common']);
+function Times({ booking, edits }: Props) {
+  const { t } = useTranslation(['booking', 'common']);
   const format = useFormat(useSalon());
-  if (!membership || !visitState) return null;
-  const ends =
-    membership.expiresAt &&
-    t('detail.membershipEnds', {
-      date: format.shortDate(membership.expiresAt),
-    });
+  const online = useOnline();
+  const barber = useTeam().nameOf(booking.staffId);
+  const count = LIMITS.lengthStepMin;
+  const { durationMin } = edits;
   return (
-    <Card tone="accent">
-      <Row>
-        <Icon name="award" size={16} color={tones.staff.strong} />
-        <Stack grow>
-          <Text variant="label">{membership.planSnapshot.name}</Text>
-        </Stack>
+    <View style={[styles.line, styles.tall, styles.spread]}>
+      <View style={styles.words}>
         <Text variant="label">
-          {t('common:visitsLeft', {
-            left: membership.visitsLeft,
-            total: membership.visitsTotal,
+          {format.day(format.dateOf(booking.startAt))}, {format.span(booking)}
+        </Text>
+        <Text variant="caption">
+          {t(booking.overtime ? 'detail.withOvertime' : 'detail.with', {
+            barber,
           })}
         </Text>
+      </View>
+      <Row gap="none">
+        {isOpen(booking) && (
+          <RoundButton
+            repeatable
+            icon="minus"
+            label={t('detail.shorter', { count })}
+            disabled={!online || durationMin <= LIMITS.shortestBookingMin}
+            onPress={() => edits.lengthen(-count)}
+          />
+        )}
+        <Text variant="label" centered aria-live="polite" style={styles.length}>
+          {t('common:minutes', { count: durationMin })}
+        </Text>
+        {isOpen(booking) && (
+          <RoundButton
+            repeatable
+            icon="plus"
+            label={t('detail.longer', { count })}
+            disabled={!online || durationMin >= LIMITS.longestBookingMin}
+            onPress={() => edits.lengthen(count)}
+          />
+        )}
       </Row>
-      <Text variant="caption" color={colors.muted}>
-        {[t(`detail.visit.${visitState}`), ends].filter(Boolean).join(' · ')}
-      </Text>
-    </Card>
+    </View>
   );
 }
 
-/** "14 visits · 1 no-show". */
-export function useTrackRecord() {
-  const { t } = useTranslation(['calendar', 'common']);
-  return (visits: number, noShows: number) =>
-    [
-      visits > 0
-        ? t('common:visits', { count: visits })
-        : t('detail.firstVisit'),
-      noShows > 0 && t('common:noShows', { count: noShows }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
-}
-
-export function ClientSummary({
-  detail: { client },
-  onOpenCard,
-}: {
-  detail: AppointmentDetail;
-  onOpenCard: () => void;
+/** When, what and what to pay. The calendar itself knows it, so it shows at once and offline. */
+export function BookingFacts({
+  booking,
+  edits,
+  membership,
+  busy,
+  onEdit,
+}: Props & {
+  membership: Membership | null | undefined;
+  busy: boolean;
+  onEdit: () => void;
 }) {
-  const { t } = useTranslation('calendar');
-  const trackRecord = useTrackRecord();
-  if (!client) return null;
-  const contact = [
-    shownPhone(client.phone),
-    client.userId === null && t('untold.noAccount'),
+  const { t } = useTranslation(['booking', 'common', 'memberships']);
+  const bill = useBillWording(useSalon());
+  const lookOf = useServiceLooks();
+  const online = useOnline();
+  const [isAdding, setAdding] = useState(false);
+  const { visitState } = booking;
+  const canEdit = isOpen(booking) && online;
+  const canAdd = canEdit && edits.addable.length > 0;
+  const prepaidWith = [
+    membership?.planSnapshot.name,
+    membership?.status === 'active'
+      ? t('common:visitsLeft', {
+          left: membership.visitsLeft,
+          total: membership.visitsTotal,
+        })
+      : membership && t(`memberships:status.${membership.status}`),
+    visitState && visitState !== 'reserved' && t(`detail.visit.${visitState}`),
   ]
     .filter(Boolean)
     .join(' · ');
+  const total = bill.total(booking);
+
   return (
-    <Card>
-      <Row gap="xs">
-        <Stack gap="none" grow>
-          <Text variant="label">
-            {trackRecord(client.visits, client.noShows)}
+    <Card style={styles.card}>
+      <Times booking={booking} edits={edits} />
+      {billLinesOf(booking).map((line, index) => (
+        <View key={index} style={[styles.line, styles.divided]}>
+          <View
+            style={[
+              styles.stripe,
+              { backgroundColor: lookOf(line.serviceId).color },
+            ]}
+          />
+          <Stack gap="none" grow>
+            <Text variant="label">{line.name}</Text>
+            {line.isPrepaid && (
+              <Text variant="caption">
+                <Icon name="award" size={12} /> {prepaidWith}
+              </Text>
+            )}
+          </Stack>
+          <Text color={line.isPrepaid ? colors.secondary : undefined}>
+            {bill.amount(line)}
           </Text>
-          <LastAttended booking={client.lastVisit} />
-          {contact ? <Text variant="caption">{contact}</Text> : null}
-        </Stack>
-        <CallButton name={client.name} phone={client.phone} />
-        <RoundButton
-          icon="user"
-          label={t('detail.openClient')}
-          onPress={onOpenCard}
-        />
-      </Row>
-      {client.notes ? <Text>{client.notes}</Text> : null}
+        </View>
+      ))}
+      {total && (
+        <View style={[styles.line, styles.divided, styles.spread]}>
+          {canAdd ? (
+            <Touchable
+              aria-expanded={isAdding}
+              onPress={() => setAdding(!isAdding)}
+              style={styles.link}
+            >
+              <Icon
+                name={isAdding ? 'chevron-up' : 'plus'}
+                size={16}
+                color={tones.staff.strong}
+              />
+              <Text variant="label" color={tones.staff.strong}>
+                {t('detail.addService')}
+              </Text>
+            </Touchable>
+          ) : (
+            <View />
+          )}
+          {canEdit ? (
+            <Touchable
+              aria-label={`${t('common:actions.edit')}, ${total}`}
+              onPress={onEdit}
+              style={styles.link}
+            >
+              <Text variant="name">{total}</Text>
+              <Icon name="edit-2" size={14} color={tones.staff.strong} />
+            </Touchable>
+          ) : (
+            <Text variant="name">{total}</Text>
+          )}
+        </View>
+      )}
+      {canAdd && isAdding && (
+        <View style={styles.tall}>
+          <ChipGroup hideLabel label={t('detail.addService')}>
+            {edits.addable.map((service) => (
+              <Chip
+                key={service.id}
+                label={`${service.name} · ${service.durationMin}`}
+                disabled={busy}
+                onPress={() => {
+                  setAdding(false);
+                  edits.add(service);
+                }}
+              />
+            ))}
+          </ChipGroup>
+        </View>
+      )}
     </Card>
   );
 }

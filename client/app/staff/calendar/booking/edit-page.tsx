@@ -1,104 +1,171 @@
 import {
-  coveringMemberships,
-  moveVisit,
-  visitsLeft,
+  fieldMessage,
+  parsePrice,
+  reviseBooking,
   type ChangeOf,
-  type Membership,
 } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
-import { Chip, ChipGroup } from '@/components/chip';
 import { Notice } from '@/components/notice';
-import { QueryState } from '@/components/query-state';
-import { Sheet } from '@/components/sheet';
+import { priceToEdit } from '@/components/price-field';
+import { NoData } from '@/components/query-state';
+import { Text } from '@/components/text';
+import { TextField } from '@/components/text-field';
 import { useSalon } from '@/hooks/use-account';
-import { useNow } from '@/hooks/use-now';
-import { clientsApi } from '@/store/api/clients';
-import { useServices, useTeam } from '../data/use-team';
-import { MembershipChoice, useMembershipChoice } from '../membership-choice';
+import { useLocale } from '@/i18n';
+import { colors } from '@/theme/tokens';
+import { listTermsOf } from '../choices/booking-terms';
+import { PaymentChoice } from '../choices/payment-choice';
+import { ServiceChips, servicesWithIds } from '../choices/service-chips';
+import { useClientCard } from '../choices/use-client-card';
+import { usePayment } from '../choices/use-payment';
+import { ActionPage } from './action-page';
 import type { PageProps } from './page-props';
+import { RunningLatePage } from './running-late-page';
+import type { Delay } from './use-delay';
+import { useServicesFor } from './use-quick-edits';
+import { useRoom } from './use-room';
 
-/** Changes a booking's service or the membership that pays for it. */
+interface Props extends PageProps<ChangeOf<'edit'>> {
+  onDelayed: (booking: { version: number }) => void;
+}
+
+/** Changes a booking's services, its membership and the amount to pay. */
 export function EditPage({
   booking,
   notices,
-  busy,
   onSubmit,
-  onClose,
-}: PageProps<ChangeOf<'edit'>>) {
-  const { t } = useTranslation(['calendar', 'common']);
-  const now = useNow();
-  const card = clientsApi.useGetClientQuery({
-    salonId: useSalon().id,
-    itemId: booking.clientProfileId ?? '',
-  });
-  const [serviceId, setServiceId] = useState(booking.serviceId);
-  const barber = useTeam().barbers.find(({ id }) => id === booking.staffId);
-  const services = useServices().filter(
-    ({ id, active }) =>
-      id === booking.serviceId || (active && barber?.serviceIds.includes(id)),
-  );
+  onDelayed,
+  ...page
+}: Props) {
+  const { t } = useTranslation('booking');
+  const { currency } = useSalon();
+  const locale = useLocale();
+  const room = useRoom(booking);
+  const card = useClientCard(booking.clientProfileId);
+  const isLoaded = card.isUninitialized || card.currentData !== undefined;
+  const { ownIds, services } = useServicesFor(booking);
 
-  // The visit that this booking holds is its own to use again.
-  const withOwnVisit = (membership: Membership) => {
-    if (membership.id !== booking.membershipId) return membership;
-    const released = moveVisit(membership, 'reserved', null, now);
-    return { ...released, visitsLeft: visitsLeft(released) };
-  };
-  const start = Date.parse(booking.startAt);
-  const covering = coveringMemberships(
-    card.currentData?.memberships.map(withOwnVisit) ?? [],
-    { serviceId, start },
-    now,
+  // Only what the user touched is kept and sent, so that the rest follows another device's edit.
+  const [touched, setTouched] = useState<Record<string, boolean>>({});
+  const [typedAmount, setTypedAmount] = useState<string>();
+  const [delay, setDelay] = useState<Delay>();
+  const chosenIds = [...new Set([...ownIds, ...Object.keys(touched)])].filter(
+    (id) => touched[id] ?? true,
   );
-  const payment = useMembershipChoice(covering, booking.membershipId);
-  const losesMembership =
-    card.currentData && booking.membershipId !== null && covering.length === 0;
+  const payment = usePayment({
+    memberships: card.currentData?.memberships,
+    serviceIds: chosenIds,
+    start: Date.parse(booking.startAt),
+    expectedId: booking.membershipId,
+    membershipId: booking.membershipId,
+  });
+  const membershipId = isLoaded ? payment.membershipId : booking.membershipId;
+  const chosen = servicesWithIds(services, payment.serviceIds);
+  const [main, ...extras] = chosen;
+  const newExtras = {
+    extraServiceIds: extras.map(({ id }) => id),
+    terms: { ...listTermsOf(chosen), currency },
+  };
+  const revised = reviseBooking(booking, {
+    main,
+    extras,
+    isPrepaid: membershipId !== null,
+  });
+  const amount =
+    typedAmount === undefined ? undefined : parsePrice(typedAmount, currency);
+  const amountError =
+    amount && 'problem' in amount
+      ? fieldMessage(amount.problem, locale)
+      : undefined;
+  const minutes = page.busy ? undefined : room.delayFor(revised.durationMin);
+
+  const save = () =>
+    room.proceed(revised.durationMin, (overtime) =>
+      onSubmit({
+        action: 'edit',
+        ...(payment.serviceIds.join() !== ownIds.join() && {
+          serviceId: main?.id,
+          ...newExtras,
+        }),
+        ...(membershipId !== booking.membershipId && { membershipId }),
+        ...(amount && 'minor' in amount && { toPayMinor: amount.minor }),
+        overtime,
+      }),
+    );
 
   return (
-    <Sheet
+    <ActionPage
+      {...page}
       title={t('edit.title')}
-      onClose={onClose}
-      footer={
+      dirty={typedAmount !== undefined}
+      notices={
         <>
           {notices}
-          <Button
-            label={t('common:actions.save')}
-            needsConnection
-            busy={busy}
-            disabled={!card.currentData}
-            onPress={() =>
-              onSubmit({
-                action: 'edit',
-                serviceId,
-                membershipId: payment.chosenId,
-              })
-            }
-          />
+          {minutes && (
+            <Notice tone="warning" message={t('late.noRoom')}>
+              <Button
+                compact
+                kind="outlined"
+                icon="clock"
+                label={t('late.action')}
+                onPress={() =>
+                  setDelay({
+                    minutes,
+                    ...(main?.id === booking.serviceId && {
+                      extras: newExtras,
+                    }),
+                  })
+                }
+              />
+            </Notice>
+          )}
+          {room.question}
+          {delay && (
+            <RunningLatePage
+              booking={booking}
+              cause={delay}
+              onClose={() => setDelay(undefined)}
+              onDelayed={(delayed) => {
+                onDelayed(delayed);
+                setDelay(undefined);
+              }}
+            />
+          )}
         </>
       }
+      button={{
+        disabled:
+          !isLoaded ||
+          !main ||
+          payment.needsChoice ||
+          Boolean(minutes ?? amountError),
+        onPress: save,
+      }}
     >
-      <ChipGroup label={t('service')}>
-        {services.map(({ id, name, durationMin }) => (
-          <Chip
-            key={id}
-            label={`${name} · ${durationMin}`}
-            selected={id === serviceId}
-            onPress={() => setServiceId(id)}
-          />
-        ))}
-      </ChipGroup>
-      <QueryState query={card}>
-        {() => <MembershipChoice {...payment} />}
-      </QueryState>
-      {losesMembership && (
-        <Notice
-          tone="warning"
-          icon="award"
-          message={t('edit.losesMembership')}
-        />
+      <ServiceChips
+        {...{ services, chosenIds }}
+        isCovered={payment.isCovered}
+        onToggle={(id) =>
+          setTouched({ ...touched, [id]: !chosenIds.includes(id) })
+        }
+      />
+      {isLoaded ? (
+        <PaymentChoice payment={payment} busy={page.busy} />
+      ) : (
+        <NoData query={card} />
       )}
-    </Sheet>
+      <TextField
+        label={t('edit.toPay')}
+        inputMode="decimal"
+        autoComplete="off"
+        selectTextOnFocus
+        value={typedAmount ?? priceToEdit(revised.toPayMinor, currency)}
+        error={amountError}
+        trailing={<Text color={colors.secondary}>{currency}</Text>}
+        onChangeText={setTypedAmount}
+      />
+    </ActionPage>
   );
 }

@@ -1,6 +1,9 @@
 import type { AppointmentChange, CalendarAppointment } from '@barbershop/core';
 import type { ReactNode } from 'react';
 
+export type PageName =
+  'reschedule' | 'cancel' | 'edit' | 'note' | 'client' | 'again' | 'late';
+
 /** A page that asks for the details of one action on a booking. */
 export interface PageProps<Change extends AppointmentChange> {
   booking: CalendarAppointment;

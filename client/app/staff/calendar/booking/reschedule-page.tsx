@@ -1,17 +1,24 @@
-import type { ChangeOf } from '@barbershop/core';
+import {
+  needOfBooking,
+  staffWindow,
+  toIso,
+  type ChangeOf,
+  type Place,
+} from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
-import { Sheet } from '@/components/sheet';
-import { SlotPicker } from '@/components/slot-picker';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
-import { shownName } from '@/i18n/shown-name';
-import { BarberChips } from '../barber-chips';
+import { useNow } from '@/hooks/use-now';
+import { placeOf } from '../data/use-barber-day';
 import { useTeam } from '../data/use-team';
+import { TimeFinder } from '../find-time/time-finder';
+import { useFit } from '../find-time/use-fit';
+import { ActionPage } from './action-page';
 import type { PageProps } from './page-props';
+import { useSummary } from './use-summary';
 
 interface Props extends PageProps<
   ChangeOf<'reschedule'> & { staffId: string }
@@ -19,36 +26,56 @@ interface Props extends PageProps<
   membershipExpiresAt: string | null;
 }
 
+const differenceOf = (
+  { start, staffId }: Place,
+  from: Place,
+): Partial<Place> => ({
+  ...(start !== from.start && { start }),
+  ...(staffId !== from.staffId && { staffId }),
+});
+
 export function ReschedulePage({
   booking,
   membershipExpiresAt,
   notices,
-  busy,
   onSubmit,
-  onClose,
+  ...page
 }: Props) {
-  const { t } = useTranslation('calendar');
+  const { t } = useTranslation(['booking', 'calendar']);
   const format = useFormat(useSalon());
-  const { barbers, nameOf } = useTeam();
-  const [chosenId, setChosenId] = useState(booking.staffId);
-  const [startAt, setStartAt] = useState<string>();
-  const able = barbers.filter(({ serviceIds }) =>
-    serviceIds.includes(booking.serviceId),
-  );
-  const staffId =
-    (able.find(({ id }) => id === chosenId) ?? able[0])?.id ?? chosenId;
+  const { nameOf } = useTeam();
+  const summary = useSummary(booking);
+  const need = needOfBooking(booking, staffWindow(useNow()));
+  const current = placeOf(booking);
+  // Only what the user changed is kept, so that the rest follows another device's move.
+  const [move, setMove] = useState<Partial<Place>>();
+  const place = move && { ...current, ...move };
+  const fit = useFit(place);
+  const problem = page.busy ? undefined : fit.problemOf(need);
   const payInSalon =
-    startAt !== undefined &&
+    place !== undefined &&
     membershipExpiresAt !== null &&
-    startAt >= membershipExpiresAt;
+    place.start >= Date.parse(membershipExpiresAt);
+
+  const submit = ({ start, staffId }: Place) =>
+    fit.proceed(need, (overtime) =>
+      onSubmit({
+        action: 'reschedule',
+        startAt: toIso(start),
+        staffId,
+        payInSalon,
+        overtime,
+      }),
+    );
 
   return (
-    <Sheet
-      title={t('actions.reschedule')}
-      onClose={onClose}
-      footer={
+    <ActionPage
+      {...page}
+      title={t('calendar:actions.reschedule')}
+      notices={
         <>
           {notices}
+          <Notice tone="warning" message={problem} />
           {payInSalon && (
             <Notice
               tone="warning"
@@ -58,46 +85,34 @@ export function ReschedulePage({
               })}
             />
           )}
-          <Button
-            label={
-              startAt
-                ? t('reschedule.moveTo', { when: format.moment(startAt) })
-                : t('reschedule.choose')
-            }
-            needsConnection
-            busy={busy}
-            disabled={!startAt}
-            onPress={() =>
-              startAt &&
-              onSubmit({ action: 'reschedule', startAt, staffId, payInSalon })
-            }
-          />
+          {fit.question}
         </>
       }
+      button={{
+        label: place
+          ? t('reschedule.moveTo', {
+              when: format.moment(place.start),
+              barber: nameOf(place.staffId),
+            })
+          : t('find.choose'),
+        disabled: !place || problem !== undefined,
+        onPress: place && (() => submit(place)),
+      }}
     >
       <Text>
-        {shownName(booking.clientName)} · {booking.serviceName} ·{' '}
-        {t('withBarber', {
-          when: format.moment(booking.startAt),
-          barber: nameOf(booking.staffId),
-        })}
+        {booking.clientName} · {summary}
       </Text>
-      <BarberChips
-        serviceId={booking.serviceId}
-        selectedId={staffId}
-        onSelect={(id) => {
-          setChosenId(id);
-          setStartAt(undefined);
+      <TimeFinder
+        opensOnEvery
+        need={need}
+        // The barber of a flagged booking is seldom the one to look at.
+        from={{
+          date: format.dateOf(current.start),
+          staffId: booking.needsAttention ? null : current.staffId,
         }}
+        place={place}
+        onPick={(picked) => setMove(picked && differenceOf(picked, current))}
       />
-      <SlotPicker
-        serviceId={booking.serviceId}
-        staffId={staffId}
-        appointmentId={booking.id}
-        fromDate={format.dateOf(booking.startAt)}
-        selectedStart={startAt}
-        onSelect={(slot) => setStartAt(slot?.startAt)}
-      />
-    </Sheet>
+    </ActionPage>
   );
 }

@@ -39,9 +39,9 @@ export function useBookingAction({ inline = false } = {}) {
   const call = useCall();
   const format = useFormat(useSalon());
 
-  const undo = (detail: AppointmentDetail) =>
+  const undo = (seen: Seen) =>
     actWith(undoing)(
-      detail,
+      seen,
       { action: 'undo' },
       {
         failed: ({ message }) => t('toasts.notUndone', { reason: message }),
@@ -88,5 +88,5 @@ export function useBookingAction({ inline = false } = {}) {
       });
   }
 
-  return { ...write, act: actWith(write) };
+  return { ...write, act: actWith(write), undo };
 }

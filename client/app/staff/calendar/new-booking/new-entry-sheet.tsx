@@ -1,20 +1,25 @@
-import type { Appointment, Place } from '@barbershop/core';
+import {
+  floorToStep,
+  instantAt,
+  type Appointment,
+  type Place,
+} from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
 import { NoData } from '@/components/query-state';
 import { Segmented } from '@/components/segmented';
 import { Sheet } from '@/components/sheet';
 import { useSalon } from '@/hooks/use-account';
-import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
+import { salonsApi } from '@/store/api/salons';
 import { BlockFields, BlockFooter } from '../blocks/block-form';
 import { useBlockDraft } from '../blocks/use-block-draft';
-import { useCalendarWeek, useSchedule } from '../data/use-calendar';
-import { useServices, useTeam } from '../data/use-team';
+import { useTeam } from '../data/use-team';
 import { EmptyCalendar } from '../empty-calendar';
 import type { Draft } from '../panels';
-import { BookingFields, BookingFooter } from './booking-form';
-import { firstPlace } from './first-place';
+import { BookingFooter } from './booking-footer';
+import { BookingFields } from './booking-form';
 import { useBookingDraft } from './use-booking-draft';
 
 interface Props {
@@ -25,29 +30,47 @@ interface Props {
 }
 
 const KINDS = ['appointment', 'block'] as const;
+const NOON = 12 * 60;
 
 function EntryForm({
-  place,
+  blockPlace,
   draft,
   onClose,
   onBooked,
   onBlocked,
-}: Props & { place: Place }) {
-  const { t } = useTranslation('calendar');
+}: Props & { blockPlace: Place }) {
+  const { t } = useTranslation(['booking', 'calendar']);
   const [kind, setKind] = useState<(typeof KINDS)[number]>('appointment');
-  const block = useBlockDraft(place, onBlocked);
-  const booking = useBookingDraft(place, draft.clientId, (booked) => {
+  const block = useBlockDraft(blockPlace, onBlocked);
+  const booking = useBookingDraft(draft, (booked) => {
     onClose();
     // One made by a long press is in view already.
-    if (!draft.place || draft.place.start !== Date.parse(booked.startAt))
+    if (
+      draft.place?.start !== Date.parse(booked.startAt) ||
+      draft.place.staffId !== booked.staffId
+    )
       onBooked(booked);
   });
   const isBooking = kind === 'appointment';
+  const isSearch = isBooking && !draft.place;
+  const bookingTitle = t(isSearch ? 'find.title' : 'calendar:new.title');
   return (
     <Sheet
-      title={t(isBooking ? 'new.title' : 'new.kinds.block')}
+      title={isBooking ? bookingTitle : t('new.kinds.block')}
       dirty={booking.isTyped || block.isTyped}
+      busy={booking.write.busy || block.write.busy}
       onClose={onClose}
+      accessory={
+        isSearch && (
+          <Button
+            compact
+            kind="plain"
+            icon="slash"
+            label={t('new.kinds.block')}
+            onPress={() => setKind('block')}
+          />
+        )
+      }
       footer={
         isBooking ? (
           <BookingFooter draft={booking} />
@@ -56,17 +79,19 @@ function EntryForm({
         )
       }
     >
-      <Segmented
-        label={t('new.kind')}
-        options={KINDS.map((value) => ({
-          value,
-          label: t(`new.kinds.${value}`),
-        }))}
-        value={kind}
-        onChange={setKind}
-      />
+      {!isSearch && (
+        <Segmented
+          label={t('new.kind')}
+          options={KINDS.map((value) => ({
+            value,
+            label: t(`new.kinds.${value}`),
+          }))}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
       {isBooking ? (
-        <BookingFields draft={booking} />
+        <BookingFields draft={booking} date={draft.date} />
       ) : (
         <BlockFields draft={block} />
       )}
@@ -74,31 +99,35 @@ function EntryForm({
   );
 }
 
-/** A new booking or block, at the pressed place or else the next free one. */
+/** A new booking or block: at the pressed place, or else wherever a search finds room. */
 export function NewEntrySheet(props: Props) {
   const { t } = useTranslation('calendar');
-  const salon = useSalon();
-  const { today } = useFormat(salon);
+  const { id: salonId, myStaffId, timeZone } = useSalon();
   const now = useNow();
-  const date = props.draft.date < today ? today : props.draft.date;
-  const week = useCalendarWeek(date);
-  const schedule = useSchedule(week.currentData);
-  const services = useServices().filter(({ active }) => active);
-  const isMine = (id: string) => Number(id === salon.myStaffId);
-  const [first, ...others] = useTeam()
-    .barbers.map(({ id }) => id)
-    .sort((a, b) => isMine(b) - isMine(a));
-  const [place, setPlace] = useState(props.draft.place);
-  if (!place && schedule && first)
-    setPlace(firstPlace(schedule, date, [first, ...others], services, now));
+  const missing = [
+    salonsApi.useListServicesQuery({ salonId }),
+    salonsApi.useListStaffQuery({ salonId }),
+  ].find(({ data }) => !data);
+  const { barbers } = useTeam();
+  const barber = barbers.find(({ id }) => id === myStaffId) ?? barbers[0];
+  const start = Math.max(
+    floorToStep(now),
+    instantAt(props.draft.date, NOON, timeZone),
+  );
 
-  if (place) return <EntryForm {...props} place={place} />;
+  if (barber && !missing)
+    return (
+      <EntryForm
+        {...props}
+        blockPlace={props.draft.place ?? { staffId: barber.id, start }}
+      />
+    );
   return (
     <Sheet title={t('new.title')} onClose={props.onClose}>
-      {schedule ? (
-        <EmptyCalendar onLeave={props.onClose} />
+      {missing ? (
+        <NoData query={missing} />
       ) : (
-        <NoData query={week} />
+        <EmptyCalendar onLeave={props.onClose} />
       )}
     </Sheet>
   );

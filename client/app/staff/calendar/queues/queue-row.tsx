@@ -10,7 +10,7 @@ import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { shownName } from '@/i18n/shown-name';
 import { space } from '@/theme/tokens';
-import { useTrackRecord } from '../booking/booking-facts';
+import { useTrackRecord } from '../use-track-record';
 
 interface Props {
   booking: ListedAppointment;

@@ -7,8 +7,9 @@ import { clientsApi } from '@/store/api/clients';
 const MATCHES_SHOWN = 5;
 
 /** The few clients that best match what has been typed. */
-export function useMatches(text: string, { skip = false } = {}) {
+export function useMatches(text: string) {
   const q = useDebounced(text.trim());
+  const skip = text.trim() === '' || q === '';
   const query = clientsApi.useListClientsInfiniteQuery(
     { salonId: useSalon().id, query: { q } },
     { skip },
@@ -19,11 +20,9 @@ export function useMatches(text: string, { skip = false } = {}) {
   const found = itemsOf(skip ? undefined : query.data)
     .filter(({ erasedAt }) => !erasedAt)
     .sort((a, b) => startsWord(b.name) - startsWord(a.name));
-  const isLong = found.length > MATCHES_SHOWN;
   return {
-    // Before any typing, the first few of a long list would be of no use.
-    matches: isLong && q === '' ? [] : found.slice(0, MATCHES_SHOWN),
-    hasMore: isLong && q !== '',
+    matches: found.slice(0, MATCHES_SHOWN),
+    hasMore: found.length > MATCHES_SHOWN,
     error: query.error && asApiError(query.error),
   };
 }

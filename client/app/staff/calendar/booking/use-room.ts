@@ -1,0 +1,46 @@
+import {
+  LIMITS,
+  MINUTE,
+  checkSlot,
+  needInPlace,
+  overtimeNeeded,
+  overtimeOf,
+  rangeOf,
+  type CalendarAppointment,
+} from '@barbershop/core';
+import { placeOf, useBarberDay } from '../data/use-barber-day';
+import { useOvertimeQuestion } from '../overtime/overtime-sheet';
+
+/** Whether a booking can grow where it is. */
+export function useRoom(booking: CalendarAppointment) {
+  const { day } = useBarberDay(placeOf(booking));
+  const [question, ask] = useOvertimeQuestion();
+  const { start, end } = rangeOf(booking);
+  // Staff have said yes to this stretch already, and are not asked for each further step.
+  const endsInOvertime =
+    booking.overtime &&
+    !booking.needsAttention &&
+    day &&
+    overtimeOf(day, { start: end - MINUTE, end });
+
+  return {
+    question,
+
+    /** The minutes of running late that this length takes, if it runs into the next booking. */
+    delayFor(durationMin: number) {
+      const need = { ...needInPlace(booking, durationMin), overtime: true };
+      return checkSlot(day, need, start) === 'slot_taken'
+        ? Math.min(durationMin - booking.durationMin, LIMITS.longestDelayMin)
+        : undefined;
+    },
+
+    /** Calls `send` at once or, where this length takes overtime, after a yes. */
+    proceed(durationMin: number, send: (overtime?: true) => void) {
+      if (!overtimeNeeded(day, needInPlace(booking, durationMin), start))
+        return send();
+      if (endsInOvertime) return send(true);
+      const range = { start, end: start + durationMin * MINUTE };
+      ask({ staffId: booking.staffId, range, onAccept: () => send(true) });
+    },
+  };
+}
