@@ -200,6 +200,7 @@ test('8. Salon cancellation', async ({
 
   const detail = await openBooking(await openElsewhere(shop.owner, TUESDAY));
   await button(detail, 'Cancel').click();
+  await detail.getByRole('radio', { name: 'The salon' }).click();
   await detail.getByText('Barber is ill').click();
   await button(detail, 'Cancel booking').click();
   await expect(shown(page, '5/5 visits left')).toBeVisible();

@@ -87,7 +87,7 @@ for (const [name, device] of Object.entries({
         card(page, 'Celina Client'),
         sheet(page).getByText('4 of 5 left'),
       );
-      for (const action of ['Reschedule', 'Cancel', 'Edit', 'Book again']) {
+      for (const action of ['Reschedule', 'Cancel', /^Edit/, 'Book again']) {
         await check(
           button(page, action),
           page.locator('[aria-modal]').getByRole('radio').first(),
@@ -135,7 +135,7 @@ test.describe('by keyboard', () => {
     await page.keyboard.press('Enter');
     await use(page, button(page, 'Reschedule'));
     await use(page, page.getByRole('radio', { name: '10:15' }), 'Space');
-    await use(page, button(page, 'Move to Today 10:15'));
+    await use(page, button(page, 'Move to Today 10:15 with A'));
     await expect(card(page, 'Keys')).toHaveAccessibleName(/10:15–10:45/);
     expect((await stored(shop, booking)).startAt).toBe(at('10:15'));
   });
@@ -144,10 +144,12 @@ test.describe('by keyboard', () => {
     await openAs(shop.owner);
     await expect(page.getByTestId('grid')).toBeVisible();
     await use(page, button(page, 'New booking'));
+    await use(page, page.getByRole('checkbox', { name: 'Cut' }), 'Space');
+    await use(page, page.getByRole('radio', { name: 'Now A' }), 'Space');
     await tabTo(page, sheet(page).getByLabel('Client', { exact: true }));
     await page.keyboard.type('No Mouse');
     await use(page, button(page, 'Add “No Mouse”'));
-    await use(page, button(page, 'Book 10:00–10:30'));
+    await use(page, button(page, 'Book 10:00–10:30 with A'));
     await expect(card(page, 'No Mouse')).toBeVisible();
   });
 });

@@ -3,6 +3,7 @@ import {
   joinAsClient,
   succeeds,
 } from '../server/test/fixtures';
+import { checkbox } from './support/booking';
 import {
   TOMORROW,
   at,
@@ -13,7 +14,7 @@ import {
   toast,
   walkIn,
 } from './support/calendar';
-import { button, sheet } from './support/locators';
+import { button, radio, sheet } from './support/locators';
 import { expect, test as base } from './support/test';
 
 const test = base.extend({
@@ -70,9 +71,11 @@ test('the detail tells all about a request, and two taps confirm it', async ({
 
   await openBooking(page);
   for (const fact of [
-    'Cut · 30 min',
-    '60.00',
-    'Today, 12:00–12:30 with A',
+    'Cut',
+    '30 min',
+    'Prepaid',
+    'Today, 12:00–12:30',
+    'with A',
     'Five visits',
     '4 of 5 left',
     '1 no-show',
@@ -82,7 +85,7 @@ test('the detail tells all about a request, and two taps confirm it', async ({
     await expect(sheet(page)).toContainText(fact);
   }
   await expect(button(page, 'Call Celina Client')).toBeVisible();
-  await expect(button(page, 'Completed')).toHaveCount(0);
+  await expect(button(page, 'Mark completed')).toHaveCount(0);
 
   await button(page, 'Confirm').click();
   await expect(card(page, 'Celina Client')).toHaveAccessibleName(/Confirmed/);
@@ -115,7 +118,7 @@ test('a slip of the thumb on No-show or Completed costs no visit', async ({
   await expect(card(page, 'Celina Client')).toHaveAccessibleName(/Confirmed/);
 
   await openBooking(page);
-  await button(page, 'Completed').click();
+  await button(page, 'Mark completed').click();
   await expect(card(page, 'Celina Client')).toHaveAccessibleName(/Completed/);
   await openBooking(page);
   await button(sheet(page), 'Undo').click();
@@ -155,6 +158,7 @@ test('cancelling needs a reason, and says whom to call when the client has no ac
   await openAs(shop.owner);
   await card(page, 'Old School').click();
   await button(page, 'Cancel').click();
+  await radio(page, 'The salon').click();
   await button(page, 'Cancel booking').click();
   await expect(sheet(page)).toContainText('Give a reason');
   await page.getByRole('radio', { name: 'Barber is ill' }).click();
@@ -185,7 +189,9 @@ test('the reschedule picker offers only free times', async ({
   await openAs(shop.owner);
   await openBooking(page);
   await button(page, 'Reschedule').click();
-  await sheet(page).getByRole('radio', { name: 'B', exact: true }).click();
+  await button(page, 'Barber, A').click();
+  await radio(sheet(page), 'B').click();
+  await button(page, 'Day, Today').click();
   await sheet(page)
     .getByRole('radio', { name: 'Tuesday 2 February 2027' })
     .click();
@@ -194,7 +200,7 @@ test('the reschedule picker offers only free times', async ({
     .getByRole('radio');
   await expect(times.nth(3)).toHaveText('10:30');
   await times.nth(3).click();
-  await button(page, 'Move to Tomorrow 10:30').click();
+  await button(page, 'Move to Tomorrow 10:30 with B').click();
   await expect(toast(page)).toContainText('Moved to Tomorrow 10:30 with B');
   expect(await stored(shop, booking)).toMatchObject({
     startAt: at('10:30', TOMORROW),
@@ -214,6 +220,7 @@ test("a move past the membership's end says so, and switches to paying in the sa
   await openBooking(page);
   await expect(sheet(page)).toContainText('Five visits');
   await button(page, 'Reschedule').click();
+  await button(page, 'Day, Today').click();
   await button(page, 'Next month').click();
   await page.getByRole('radio', { name: 'Wednesday 10 March 2027' }).click();
   await page
@@ -238,8 +245,9 @@ test('staff change the service and the payment of a booking under way', async ({
   await api.setClock(at('10:20'));
   await openAs(shop.a.account);
   await openBooking(page);
-  await button(page, 'Edit').click();
-  await page.getByRole('radio', { name: 'Combo · 60' }).click();
+  await button(page, /^Edit/).click();
+  await checkbox(page, 'Combo · 60').click();
+  await checkbox(page, 'Cut · 30').click();
   await page.getByRole('radio', { name: 'Pay in salon' }).click();
   await button(page, 'Save').click();
   await expect(card(page, 'Celina Client')).toHaveAccessibleName(

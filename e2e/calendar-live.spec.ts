@@ -86,13 +86,14 @@ test('an action on a booking that someone has just changed is refused, and shows
   await openAs(shop.a.account);
   await card(page, 'Contested').click();
   await button(page, 'Cancel').click();
+  await page.getByRole('radio', { name: 'The salon' }).click();
   await page.getByLabel('Reason', { exact: true }).fill('Typed with care');
 
   const desk = await openElsewhere(shop.owner);
   await card(desk, 'Contested').click();
   await button(desk, 'Reschedule').click();
   await desk.getByRole('radio', { name: '16:00' }).click();
-  await button(desk, 'Move to Today 16:00').click();
+  await button(desk, 'Move to Today 16:00 with A').click();
   await expect(card(desk, 'Contested')).toHaveAccessibleName(/16:00/);
 
   await button(page, 'Cancel booking').click();

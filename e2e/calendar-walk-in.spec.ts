@@ -1,4 +1,5 @@
 import { grantMembership, succeeds } from '../server/test/fixtures';
+import { pickSoonest } from './support/booking';
 import { DESK } from './support/browser';
 import {
   at,
@@ -39,7 +40,7 @@ test('a regular takes a long press and three taps, with their usual service and 
   await expect(
     page.getByRole('radio', { name: 'Five visits · 5 left' }),
   ).toBeChecked();
-  await button(page, 'Book 11:15–12:15').tap();
+  await button(page, 'Book 11:15–12:15 with B').tap();
 
   await expect(card(page, 'Łukasz Żółć')).toHaveCount(2);
   expect((await storedDay(shop)).appointments[1]).toMatchObject({
@@ -80,11 +81,11 @@ test('a service that does not fit says so, and offers times at which it does', a
   await openAs(shop.a.account);
   await longPress(page, 'A', '11:00');
   await addClient(page, 'Big Job');
-  await page.getByRole('radio', { name: 'Combo · 60 · no room' }).click();
+  await page.getByRole('checkbox', { name: 'Combo · 60 · no room' }).click();
   await expect(sheet(page)).toContainText('only 30 min are free');
-  await expect(button(page, 'Book 11:00–12:00')).toBeDisabled();
+  await expect(button(page, 'Book 11:00–12:00 with A')).toBeDisabled();
   await button(page, '10:30 · A').click();
-  await button(page, 'Book 10:30–11:30').click();
+  await button(page, 'Book 10:30–11:30 with A').click();
   await expect(card(page, 'Big Job')).toHaveAccessibleName(
     /Combo, 10:30–11:30/,
   );
@@ -102,12 +103,12 @@ test('a time taken meanwhile is refused, and what was typed stays', async ({
   await page.getByLabel('Phone (optional)').fill('500 000 003');
   await walkIn(shop, 'Quicker', at('11:00'));
 
-  await button(page, 'Book 11:00–11:30').click();
+  await button(page, 'Book 11:00–11:30 with A').click();
   await expect(sheet(page)).toContainText('That time was just taken');
   await expect(card(page, 'Quicker')).toBeAttached();
   await expect(page.getByLabel('Phone (optional)')).toHaveValue('500 000 003');
   await button(page, '11:30 · A').click();
-  await button(page, 'Book 11:30–12:00').click();
+  await button(page, 'Book 11:30–12:00 with A').click();
   await expect(card(page, 'Patient Person')).toBeVisible();
   expect(
     (
@@ -127,14 +128,14 @@ test('a bad phone is flagged on its field, and closing asks before it drops the 
   await longPress(page, 'A', '11:00');
   await addClient(page, 'Typo');
   await page.getByLabel('Phone (optional)').fill('abc');
-  await button(page, 'Book 11:00–11:30').click();
+  await button(page, 'Book 11:00–11:30 with A').click();
   await expect(sheet(page)).toContainText('Enter a phone number');
   await button(page, 'Close').click();
   await button(page, 'Keep editing').click();
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Typo');
 });
 
-test('the + button takes the next free time, and enters a walk-in after the fact', async ({
+test('the + button finds the next free time, and enters a walk-in after the fact', async ({
   page,
   api,
   shop,
@@ -143,10 +144,12 @@ test('the + button takes the next free time, and enters a walk-in after the fact
   await api.setClock(at('12:07'));
   await openAs(shop.b.account);
   await button(page, 'New booking').click();
-  await page.getByRole('button', { name: /Today 12:00 with B/ }).click();
+  await pickSoonest(page);
+  await expect(button(page, 'Book 12:00–12:30 with B')).toBeVisible();
+  await button(page, 'All times').click();
   await page.getByRole('radio', { name: '09:15' }).click();
   await addClient(page, 'Early Bird');
-  await button(page, 'Book 09:15–09:45').click();
+  await button(page, 'Book 09:15–09:45 with B').click();
   await expect(card(page, 'Early Bird')).toBeInViewport();
 });
 
@@ -163,7 +166,7 @@ test('a booking whose answer is lost is made once', async ({
     (route) => route.fetch().then(() => route.abort('timedout')),
     { times: 1 },
   );
-  await button(page, 'Book 11:00–11:30').click();
+  await button(page, 'Book 11:00–11:30 with A').click();
   await expect(card(page, 'Only Once')).toBeAttached();
   await expect(sheet(page)).toHaveCount(0);
   expect((await storedDay(shop)).appointments).toHaveLength(1);
@@ -181,7 +184,7 @@ test.describe('with a mouse', () => {
     const { x, y } = await slotPoint(page, 'B', '12:45');
     await page.mouse.click(x, y);
     await addClient(page, 'Eager');
-    await button(page, 'Book 12:45–13:15').evaluate((book) => [
+    await button(page, 'Book 12:45–13:15 with B').evaluate((book) => [
       book.click(),
       book.click(),
     ]);

@@ -93,7 +93,7 @@ test('the card shows memberships, saves notes, and leads to the calendar', async
   await page.goto(`/clients/${id}`);
   await button(page, 'Book').click();
   await expect(
-    sheet(page, 'New booking').getByText('Walter Walkin'),
+    sheet(page, 'Find a time').getByText('Walter Walkin'),
   ).toBeVisible();
 });
 

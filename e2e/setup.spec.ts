@@ -7,6 +7,7 @@ import {
   signUp,
 } from '../server/test/fixtures';
 import { chooseTimeZone, setUpSalon, signUpInApp } from './support/accounts';
+import { pickSoonest } from './support/booking';
 import { button, input, openTab, radio, sheet } from './support/locators';
 import { expect, expectAccessible, test } from './support/test';
 
@@ -20,9 +21,10 @@ test('a new owner goes from the welcome screen to a first walk-in', async ({
   await signUpInApp(page, api, 'owner');
   await setUpSalon(page);
   await button(page, 'New booking').click();
+  await pickSoonest(page);
   await input(sheet(page), 'Client').fill('Marek Walk');
   await button(page, 'Add “Marek Walk”').click();
-  await button(page, 'Book 10:00–10:30').click();
+  await button(page, /^Book 10:00–10:30/).click();
   await expect(sheet(page)).toBeHidden();
   await expect(button(page, /Marek Walk/)).toBeVisible();
 });
