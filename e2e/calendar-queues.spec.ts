@@ -16,9 +16,9 @@ import {
   walkIn,
 } from './support/calendar';
 import { button, sheet } from './support/locators';
+import { queueRows } from './support/queues';
 import { expect, test } from './support/test';
 
-const rows = (page) => sheet(page).getByTestId('queue row');
 const joinAs = (api, shop, displayName) =>
   joinAsClient(api, shop.salon, { displayName });
 
@@ -40,23 +40,25 @@ test('requests come soonest first, and are confirmed one by one or all at once',
   await openAs(shop.owner);
 
   await button(page, '4 requests waiting').click();
-  await expect(rows(page)).toContainText([
+  await expect(queueRows(page)).toContainText([
     /Early.*Overdue/,
     'Middle',
     'Late',
     'Gone',
   ]);
   await button(page, 'Confirm: Middle').click();
-  await expect(rows(page)).toHaveCount(3);
+  await expect(queueRows(page)).toHaveCount(3);
 
   await succeeds(
     gone.api.patch(`/appointments/${withdrawn.id}`, { action: 'cancel' }),
   );
-  await button(page, 'Confirm all 3').click();
+  await button(page, 'Confirm all 2').click();
   await expect(sheet(page)).toContainText('1 was skipped');
   await expect(sheet(page)).toContainText(
     'Gone: Someone has just changed this',
   );
+  await expect(queueRows(page)).toHaveText([/Early.*Overdue/]);
+  await button(page, 'Confirm: Early').click();
   await expect(sheet(page)).toContainText('No requests waiting');
   expect((await stored(shop, last)).status).toBe('confirmed');
 });
@@ -155,7 +157,7 @@ test('when a barber calls in sick, their bookings are settled in one step', asyn
   await page.getByRole('tab', { name: 'Block time' }).click();
   await page.getByRole('radio', { name: 'Day off' }).click();
   await button(page, 'Block this time').click();
-  await expect(rows(page)).toContainText([
+  await expect(queueRows(page)).toContainText([
     'Today 11:00 with B',
     'Today 12:30 with B',
     'Today 15:00 with B',
@@ -180,7 +182,7 @@ test('when a barber calls in sick, their bookings are settled in one step', asyn
   await button(page, 'Apply 4 changes').click();
 
   await expect(sheet(page, 'Clients to call')).toContainText('+48 500 000 004');
-  await expect(rows(page)).toHaveCount(3);
+  await expect(queueRows(page)).toHaveCount(3);
   expect(
     await Promise.all(
       [same, nearest, dropped, changed].map((booking) => stored(shop, booking)),
@@ -211,7 +213,7 @@ test("a deactivated barber's bookings stay flagged, and reach the same list", as
     /Needs attention/,
   );
   await button(page, '1 booking to move').click();
-  await expect(rows(page)).toContainText(['Today 12:00 with B']);
+  await expect(queueRows(page)).toContainText(['Today 12:00 with B']);
 });
 
 test('a barber who is away is offered only their own column', async ({
@@ -229,7 +231,7 @@ test('a barber who is away is offered only their own column', async ({
   );
   await openAs(shop.a.account);
   await button(page, '1 booking to move').click();
-  await expect(rows(page)).toContainText(['Today 14:00 with A']);
+  await expect(queueRows(page)).toContainText(['Today 14:00 with A']);
   await button(page, 'Change: Loyal').click();
   await expect(page.getByRole('group', { name: /Free times/ })).toBeVisible();
   await expect(

@@ -64,6 +64,7 @@ export const calendarApi = api.injectEndpoints({
     listToCall: followed('toCall', from(build, endpoints.listToCall).pages()),
     listStranded: from(build, endpoints.listStranded).read('Bookings'),
     resolveStranded: from(build, endpoints.resolveStranded).write('Bookings'),
+    cancelBookings: from(build, endpoints.cancelAppointments).write('Bookings'),
     createBlock: from(build, endpoints.createBlock).write('Bookings'),
     updateBlock: from(build, endpoints.updateBlock).write('Bookings'),
     deleteBlock: from(build, endpoints.deleteBlock).write('Bookings'),

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { NoData } from '@/components/query-state';
+import { useCan } from '@/hooks/use-can';
 import { useWide } from '@/hooks/use-wide';
 import { styles } from './calendar-screen-styles';
 import { useCalendarWeek, useWorkload } from './data/use-calendar';
@@ -67,6 +68,12 @@ export function CalendarScreen() {
     <BarberFilter barbers={team} shown={shown.barbers} />
   );
 
+  const setsHours = useCan('manageSalon');
+  function openHours(day: { staffId: string; date: string }) {
+    const barber = team.find(({ id }) => id === day.staffId);
+    if (barber) panels.setPanel({ kind: 'hours', barber, date: day.date });
+  }
+
   function renderView() {
     if (!calendar) return null;
     if (team.length === 0) return <EmptyCalendar />;
@@ -104,6 +111,7 @@ export function CalendarScreen() {
         }}
         selectedId={panels.selectedId}
         onRunningLate={panels.onRunningLate}
+        onOpenHours={setsHours ? openHours : undefined}
       />
     );
   }

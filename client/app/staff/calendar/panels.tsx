@@ -1,18 +1,22 @@
-import type {
-  Block,
-  CalendarAppointment,
-  Place,
-  Workload,
+import {
+  type Block,
+  type CalendarAppointment,
+  type Place,
+  type Queue,
+  type Workload,
 } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
 import { MonthPicker } from '@/components/month-picker';
 import { Sheet } from '@/components/sheet';
+import { DatedHoursSheet } from '../salon/hours/dated-hours-sheet';
+import { type HoursOwner } from '../salon/hours/use-dated-hours-draft';
 import { BlockSheet } from './blocks/block-sheet';
 import { BookingSheet } from './booking/booking-sheet';
-import type { QueueName } from './header/queue-bar';
 import { NewEntrySheet } from './new-booking/new-entry-sheet';
 import { RequestsSheet } from './queues/requests-sheet';
 import { StrandedSheet } from './queues/stranded-sheet';
+import { ToCallSheet } from './queues/to-call-sheet';
 import { UnsettledSheet } from './queues/unsettled-sheet';
 import { SearchSheet } from './search/search-sheet';
 import type { CalendarRoute } from './use-calendar-route';
@@ -26,16 +30,17 @@ export interface Draft {
 }
 
 export type Panel =
-  | { kind: QueueName | 'month' | 'search' }
+  | { kind: Queue | 'month' | 'search' }
   | {
       kind: 'booking';
       id: string;
       seen?: CalendarAppointment;
-      from?: QueueName;
+      from?: Queue;
       /** Opens at Running late, with these minutes. */
       lateBy?: number;
     }
   | { kind: 'new'; draft: Draft }
+  | { kind: 'hours'; barber: HoursOwner; date: string }
   | { kind: 'block'; block: Block };
 
 interface Props {
@@ -56,7 +61,7 @@ export function OpenPanel({ panel, route, workload, onChange, onShow }: Props) {
   const onClose = () => onChange(null);
   const onBlocked = (strandsBookings: boolean) =>
     onChange(strandsBookings ? { kind: 'stranded' } : null);
-  const openFrom = (from: QueueName) => (booking: CalendarAppointment) => {
+  const openFrom = (from: Queue) => (booking: CalendarAppointment) => {
     onShow(booking);
     onChange({ kind: 'booking', id: booking.id, seen: booking, from });
   };
@@ -90,10 +95,32 @@ export function OpenPanel({ panel, route, workload, onChange, onShow }: Props) {
       return <RequestsSheet onClose={onClose} onOpen={openFrom('requests')} />;
     case 'unsettled':
       return (
-        <UnsettledSheet onClose={onClose} onOpen={openFrom('unsettled')} />
+        <UnsettledSheet
+          date={route.date < route.today ? route.date : route.today}
+          onClose={onClose}
+          onOpen={openFrom('unsettled')}
+        />
       );
     case 'stranded':
-      return <StrandedSheet onClose={onClose} />;
+      return (
+        <StrandedSheet
+          onClose={onClose}
+          onOpen={openFrom('stranded')}
+          onChanged={(hasPeopleToCall) =>
+            onChange(hasPeopleToCall ? { kind: 'toCall' } : null)
+          }
+        />
+      );
+    case 'toCall':
+      return <ToCallSheet onClose={onClose} onOpen={openFrom('toCall')} />;
+    case 'hours':
+      return (
+        <DatedHoursSheet
+          barber={panel.barber}
+          date={panel.date < route.today ? route.today : panel.date}
+          onClose={onClose}
+        />
+      );
     case 'search':
       return (
         <SearchSheet
@@ -106,7 +133,19 @@ export function OpenPanel({ panel, route, workload, onChange, onShow }: Props) {
       );
     case 'month':
       return (
-        <Sheet title={t('header.goToDate')} onClose={onClose}>
+        <Sheet
+          title={t('header.goToDate')}
+          onClose={onClose}
+          footer={
+            <Button
+              label={t('queues.unsettled.title')}
+              icon="check-square"
+              kind="outlined"
+              compact
+              onPress={() => onChange({ kind: 'unsettled' })}
+            />
+          }
+        >
           <MonthPicker
             selected={route.date}
             today={route.today}

@@ -1,30 +1,18 @@
-import {
-  cancellationUsesVisit,
-  field,
-  isOpen,
-  type ChangeOf,
-} from '@barbershop/core';
+import { cancellationUsesVisit, isOpen, type ChangeOf } from '@barbershop/core';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { Chip, ChipGroup } from '@/components/chip';
 import { ChoiceCard } from '@/components/choice-card';
 import { Stack } from '@/components/layout';
 import { Text } from '@/components/text';
-import { FormField } from '@/components/text-field';
 import { useSalon } from '@/hooks/use-account';
-import { useApiForm } from '@/hooks/use-api-form';
 import { useNow } from '@/hooks/use-now';
 import { ActionPage } from './action-page';
+import { CancelReason, useCancelReason } from './cancel-reason';
 import type { PageProps } from './page-props';
 import { useSummary } from './use-summary';
 
-const COMMON_REASONS = ['barberIll', 'salonClosed', 'mistake'] as const;
 const PARTIES = ['client', 'salon'] as const;
 type Party = (typeof PARTIES)[number];
-
-const cancelForm = z.object({ reason: field.reason });
 
 interface Props extends PageProps<ChangeOf<'cancel'> & { reason: string }> {
   /** Records the cancellation as the client's. Without it, the page does not ask who cancelled. */
@@ -49,17 +37,13 @@ export function CancelPage({
   const [party, setParty] = useState<Party | undefined>(
     onClientCancelled ? undefined : 'salon',
   );
-  const form = useApiForm(cancelForm, { reason: '' });
-  const typed = useWatch({ control: form.control, name: 'reason' });
-  const common: string[] = COMMON_REASONS.map((name) =>
-    t(`cancel.reasons.${name}`),
+  const reason = useCancelReason((text) =>
+    onSubmit({ action: 'cancel', reason: text }),
   );
   const isPrepaid = booking.membershipId !== null;
 
   const cancelAs = {
-    salon: form.submit(async ({ reason }) =>
-      onSubmit({ action: 'cancel', reason }),
-    ),
+    salon: reason.submit,
     client: () =>
       onClientCancelled?.({
         action: 'cancel',
@@ -74,7 +58,7 @@ export function CancelPage({
     <ActionPage
       {...page}
       title={t('cancel.title')}
-      dirty={typed.trim() !== '' && !common.includes(typed)}
+      dirty={reason.isTyped}
       button={{
         label: t('cancel.confirm'),
         tone: 'danger',
@@ -100,25 +84,10 @@ export function CancelPage({
         </Stack>
       )}
       {party === 'salon' && (
-        <>
-          <ChipGroup label={t('cancel.common')}>
-            {common.map((reason) => (
-              <Chip
-                key={reason}
-                label={reason}
-                selected={reason === typed}
-                onPress={() =>
-                  form.setValue('reason', reason, { shouldValidate: true })
-                }
-              />
-            ))}
-          </ChipGroup>
-          <FormField
-            {...form.field('reason', cancelAs.salon)}
-            label={t('cancel.reason')}
-            hint={t(isPrepaid ? 'cancel.hintWithVisit' : 'cancel.hint')}
-          />
-        </>
+        <CancelReason
+          reason={reason}
+          hint={t(isPrepaid ? 'cancel.hintWithVisit' : 'cancel.hint')}
+        />
       )}
     </ActionPage>
   );

@@ -1,4 +1,4 @@
-import { shiftDate, type Workload } from '@barbershop/core';
+import { shiftDate, type Queue, type Workload } from '@barbershop/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
@@ -17,7 +17,7 @@ import type { CalendarRoute, CalendarView } from '../use-calendar-route';
 import { styles } from './calendar-header-styles';
 import { DateTitle } from './date-title';
 import { HeaderPill } from './header-pill';
-import { QueueBar, type QueueName } from './queue-bar';
+import { QueueBar } from './queue-bar';
 import { Shortcuts } from './shortcuts';
 import { StaleNotice } from './stale-notice';
 import { ViewMenu, ViewTabs } from './view-menu';
@@ -38,7 +38,7 @@ interface Props {
   zoom: Zoom | undefined;
   onToday: () => void;
   onAdd: () => void;
-  onOpen: (panel: QueueName | 'month' | 'search') => void;
+  onOpen: (panel: Queue | 'month' | 'search') => void;
 }
 
 function weekTitle(week: string[], format: Format): string {

@@ -1,28 +1,27 @@
-import type { Workload } from '@barbershop/core';
+import type { Queue, Workload } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { tones } from '@/theme/tokens';
-import { styles } from './calendar-header-styles';
+import { radius, size, space, tones } from '@/theme/tokens';
 
 const QUEUES = [
   { name: 'requests', icon: 'clock', tone: tones.warning },
   { name: 'stranded', icon: 'alert-triangle', tone: tones.danger },
+  { name: 'toCall', icon: 'phone', tone: tones.neutral },
   { name: 'unsettled', icon: 'check-square', tone: tones.neutral },
 ] as const;
-
-export type QueueName = (typeof QUEUES)[number]['name'];
 
 interface Props {
   workload: Workload | undefined;
   /** On a phone the bar has a row of its own, which its first button fills. */
   fillsRow: boolean;
-  onOpen: (queue: QueueName) => void;
+  onOpen: (queue: Queue) => void;
 }
 
-/** What waits for staff: requests, stranded bookings and visits to close. */
+/** What waits for staff, in one row. */
 export function QueueBar({ workload, fillsRow, onOpen }: Props) {
   const { t } = useTranslation('calendar');
   const waiting = QUEUES.map((queue) => ({
@@ -30,44 +29,56 @@ export function QueueBar({ workload, fillsRow, onOpen }: Props) {
     count: workload?.[queue.name] ?? 0,
   })).filter(({ count }) => count > 0);
   if (waiting.length === 0) return null;
-  const spelledOut = fillsRow && waiting.length === 1;
+  const isCrowded = fillsRow && waiting.length > 2;
+  const length = fillsRow && waiting.length === 1 ? 'long' : 'short';
 
   return (
-    <Row wrap gap="xs" style={fillsRow && styles.padded}>
-      {waiting.map(({ name, icon, tone, count }, index) => (
-        <Touchable
-          key={name}
-          aria-label={t(`queues.${name}.long`, { count })}
-          onPress={() => onOpen(name)}
-          style={[
-            styles.queue,
-            { backgroundColor: tone.tint, borderColor: tone.edge },
-            fillsRow && index === 0 && styles.firstQueue,
-          ]}
-        >
-          <Icon name={icon} size={16} color={tone.strong} />
-          <Text
-            variant="label"
-            color={tone.strong}
-            maxFontSizeMultiplier={1.4}
-            style={styles.queueText}
+    <Row gap="xs" style={[styles.bar, fillsRow && styles.ownRow]}>
+      {waiting.map(({ name, icon, tone, count }, index) => {
+        const leads = fillsRow && index === 0;
+        const isCountOnly = isCrowded && !leads;
+        return (
+          <Touchable
+            key={name}
+            aria-label={t(`queues.${name}.long`, { count })}
+            onPress={() => onOpen(name)}
+            style={[
+              styles.queue,
+              { backgroundColor: tone.tint, borderColor: tone.edge },
+              leads && styles.stretchy,
+            ]}
           >
-            {t(`queues.${name}.${spelledOut ? 'long' : 'short'}`, { count })}
-          </Text>
-          {spelledOut && (
+            <Icon name={icon} size={16} color={tone.strong} />
             <Text
               variant="label"
               color={tone.strong}
+              numberOfLines={1}
               maxFontSizeMultiplier={1.4}
+              style={styles.stretchy}
             >
-              {t('queues.review')}
+              {isCountOnly ? count : t(`queues.${name}.${length}`, { count })}
             </Text>
-          )}
-          {fillsRow && index === 0 && waiting.length < 3 && (
-            <Icon name="chevron-right" size={16} color={tone.strong} />
-          )}
-        </Touchable>
-      ))}
+            {leads && !isCrowded && (
+              <Icon name="chevron-right" size={16} color={tone.strong} />
+            )}
+          </Touchable>
+        );
+      })}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { flexShrink: 1, flexWrap: 'wrap' },
+  ownRow: { flexWrap: 'nowrap', paddingHorizontal: space.md },
+  queue: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: size.touch,
+    paddingHorizontal: 10,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
+  stretchy: { flexGrow: 1, flexShrink: 1 },
+});

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/card';
 import { Row, Stack } from '@/components/layout';
+import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
-import { shownName } from '@/i18n/shown-name';
 import { space } from '@/theme/tokens';
 import { useTrackRecord } from '../use-track-record';
 
@@ -24,20 +24,27 @@ interface Props {
 }
 
 export function QueueRow({ booking, tag, buttons, children, onOpen }: Props) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'calendar']);
   const format = useFormat(useSalon());
   const trackRecord = useTrackRecord();
   const facts = (
     <>
       <Row wrap>
         <Text variant="name" style={styles.name}>
-          {shownName(booking.clientName)}
+          {booking.clientName}
         </Text>
         {tag}
+        {booking.needsAttention && (
+          <Tag
+            tone="danger"
+            icon="alert-triangle"
+            label={t('calendar:needsAttention')}
+          />
+        )}
       </Row>
       <Text>
         {format.moment(booking.startAt)} · {booking.serviceName} ·{' '}
-        {shownName(booking.staffName)}
+        {booking.staffName}
       </Text>
       <Text variant="caption">
         {booking.membershipName ?? t('payInSalon')} ·{' '}

@@ -4,31 +4,28 @@ import { Button } from '@/components/button';
 import { Tag } from '@/components/tag';
 import { useSalon } from '@/hooks/use-account';
 import { useNow } from '@/hooks/use-now';
-import { shownName } from '@/i18n/shown-name';
 import { calendarApi } from '@/store/api/calendar';
 import { QueueRow } from './queue-row';
-import { QueueSheet } from './queue-sheet';
+import { QueueSheet, type QueueSheetProps } from './queue-sheet';
 import { useQueue } from './use-queue';
-
-export interface QueueSheetProps {
-  onOpen: (booking: ListedAppointment) => void;
-  onClose: () => void;
-}
 
 export function RequestsSheet({ onOpen, onClose }: QueueSheetProps) {
   const { t } = useTranslation('calendar');
   const salonId = useSalon().id;
   const now = useNow();
-  const query = calendarApi.useListRequestsInfiniteQuery({ salonId });
-  const queue = useQueue(query.currentData);
+  const queue = useQueue('requests');
+  const batch = queue.batchFor('confirm');
+  const leavesNone =
+    batch.length === queue.bookings.length && !queue.query.hasNextPage;
 
   const confirmAll = () =>
     queue.actOnAll(
+      batch,
       (body, { send }) =>
         send(calendarApi.endpoints.confirmRequests, { salonId, body }),
       {
         done: (count) => t('queues.requests.done', { count }),
-        onAllDone: () => query.hasNextPage || onClose(),
+        onAllDone: () => leavesNone && onClose(),
       },
     );
 
@@ -37,27 +34,18 @@ export function RequestsSheet({ onOpen, onClose }: QueueSheetProps) {
       key={booking.id}
       {...{ booking, onOpen }}
       tag={
-        <>
-          {isOverdue(booking, now) && (
-            <Tag
-              tone="danger"
-              icon="clock"
-              label={t('queues.requests.overdue')}
-            />
-          )}
-          {booking.needsAttention && (
-            <Tag
-              tone="danger"
-              icon="alert-triangle"
-              label={t('needsAttention')}
-            />
-          )}
-        </>
+        isOverdue(booking, now) && (
+          <Tag
+            tone="danger"
+            icon="clock"
+            label={t('queues.requests.overdue')}
+          />
+        )
       }
       buttons={
         <Button
           label={t('actions.confirm')}
-          aria-label={`${t('actions.confirm')}: ${shownName(booking.clientName)}`}
+          aria-label={`${t('actions.confirm')}: ${booking.clientName}`}
           kind="tinted"
           compact
           needsConnection
@@ -71,14 +59,16 @@ export function RequestsSheet({ onOpen, onClose }: QueueSheetProps) {
   return (
     <QueueSheet
       name="requests"
-      {...{ query, queue, renderRow, onClose }}
+      {...{ queue, renderRow, onClose }}
       forAll={
-        <Button
-          label={t('queues.requests.all', { count: queue.batchSize })}
-          needsConnection
-          disabled={queue.isBusy()}
-          onPress={confirmAll}
-        />
+        batch.length > 0 && (
+          <Button
+            label={t('queues.requests.all', { count: batch.length })}
+            needsConnection
+            disabled={queue.isBusy()}
+            onPress={confirmAll}
+          />
+        )
       }
     />
   );

@@ -26,8 +26,20 @@ function placeOf({ booking, change }: Omit<PlanRow, 'collides'>) {
   if (change?.action !== 'reschedule') return undefined;
   const { start, end } = rangeOf(booking);
   const moved = Date.parse(change.startAt);
-  return { staffId: change.staffId, start: moved, end: moved + end - start };
+  return {
+    clientId: booking.clientProfileId,
+    was: { start, end },
+    staffId: change.staffId ?? booking.staffId,
+    start: moved,
+    end: moved + end - start,
+  };
 }
+
+type NewPlace = NonNullable<ReturnType<typeof placeOf>>;
+
+/** Two bookings of one client that already overlapped are for two people, such as a father and son. */
+const isSamePerson = (a: NewPlace, b: NewPlace) =>
+  a.clientId !== null && a.clientId === b.clientId && !overlaps(a.was, b.was);
 
 /** The server's proposals never collide, but one that staff have changed can. */
 export function planFor(
@@ -50,7 +62,7 @@ export function planFor(
         own &&
         other &&
         other !== own &&
-        other.staffId === own.staffId &&
+        (other.staffId === own.staffId || isSamePerson(own, other)) &&
         overlaps(own, other),
     );
     return { ...row, collides };

@@ -3,10 +3,10 @@ import { Button } from '@/components/button';
 import { FieldError } from '@/components/field-frame';
 import { Icon } from '@/components/icon';
 import { Row, Stack } from '@/components/layout';
+import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
-import { shownName } from '@/i18n/shown-name';
 import { colors, tones } from '@/theme/tokens';
 import { useTeam } from '../data/use-team';
 import { QueueRow } from './queue-row';
@@ -14,6 +14,8 @@ import type { PlanRow } from './stranded-plan';
 
 interface Props {
   row: PlanRow;
+  /** Its proposal has changed since the list was opened. */
+  isRenewed: boolean;
   error: string | undefined;
   onOpenPage: (page: 'reschedule' | 'cancel') => void;
   onLeave: () => void;
@@ -21,6 +23,7 @@ interface Props {
 
 export function StrandedRow({
   row: { booking, change, collides },
+  isRenewed,
   error,
   onOpenPage,
   onLeave,
@@ -60,7 +63,7 @@ export function StrandedRow({
   const button = (label: string, onPress: () => void) => (
     <Button
       label={label}
-      aria-label={`${label}: ${shownName(booking.clientName)}`}
+      aria-label={`${label}: ${booking.clientName}`}
       kind="outlined"
       compact
       onPress={onPress}
@@ -68,7 +71,12 @@ export function StrandedRow({
   );
 
   return (
-    <QueueRow booking={booking}>
+    <QueueRow
+      booking={booking}
+      tag={
+        isRenewed && <Tag tone="warning" label={t('queues.stranded.renewed')} />
+      }
+    >
       <Row>
         <Icon name={icon} size={16} color={color} />
         <Stack grow>

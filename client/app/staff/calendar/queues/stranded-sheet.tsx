@@ -1,81 +1,61 @@
-import type {
-  ListedAppointment,
-  Page,
-  StrandedAppointment,
-  StrandedChange,
-} from '@barbershop/core';
+import type { StrandedAppointment, StrandedChange } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
-import { CallButton } from '@/components/call-button';
 import { EmptyState } from '@/components/empty-state';
 import { Stack } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { QueryState } from '@/components/query-state';
 import { Sheet } from '@/components/sheet';
-import { StatusTag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { WriteNotice } from '@/components/write-notice';
 import { useSalon } from '@/hooks/use-account';
+import { useOnline } from '@/hooks/use-online';
 import { useWrite } from '@/hooks/use-write';
-import { shownPhone } from '@/i18n/shown-phone';
 import { calendarApi } from '@/store/api/calendar';
 import { CancelPage } from '../booking/cancel-page';
 import { ReschedulePage } from '../booking/reschedule-page';
+import { CancelManySheet } from './cancel-many-sheet';
 import { QueueRow } from './queue-row';
+import { QueueSheet, type QueueSheetProps } from './queue-sheet';
 import { planFor, type Overrides } from './stranded-plan';
 import { StrandedRow } from './stranded-row';
+import { needsCall } from './to-call-sheet';
+import { useQueue } from './use-queue';
+import { useReadProposals } from './use-read-proposals';
 
-/** The clients who have no account, and so were not told. */
-function CallList({
-  bookings,
-  onClose,
-}: {
-  bookings: ListedAppointment[];
-  onClose: () => void;
-}) {
-  const { t } = useTranslation(['calendar', 'common']);
+/** Proposals need the server, but the bookings themselves are kept on the device. */
+function WithoutProposals({ onOpen, onClose }: QueueSheetProps) {
+  const queue = useQueue('stranded');
   return (
-    <Sheet
-      title={t('untold.title')}
-      onClose={onClose}
-      footer={<Button label={t('common:actions.done')} onPress={onClose} />}
-    >
-      <Text>{t('untold.list')}</Text>
-      {bookings.map((booking) => (
-        <QueueRow
-          key={booking.id}
-          booking={booking}
-          tag={<StatusTag status={booking.status} />}
-          buttons={
-            <CallButton name={booking.clientName} phone={booking.clientPhone} />
-          }
-        >
-          <Text variant="label" selectable>
-            {shownPhone(booking.clientPhone) ?? t('untold.noNumber')}
-          </Text>
-        </QueueRow>
-      ))}
-    </Sheet>
+    <QueueSheet
+      name="stranded"
+      {...{ queue, onClose }}
+      renderRow={(booking) => (
+        <QueueRow key={booking.id} {...{ booking, onOpen }} />
+      )}
+    />
   );
 }
 
+interface Props extends QueueSheetProps {
+  onChanged: (hasPeopleToCall: boolean) => void;
+}
+
 /** Bookings left behind by a block, new hours or a barber who has gone, each with a proposal. */
-export function StrandedSheet({ onClose }: { onClose: () => void }) {
+export function StrandedSheet({ onOpen, onChanged, onClose }: Props) {
   const { t } = useTranslation('calendar');
   const salonId = useSalon().id;
-  const query = calendarApi.useListStrandedQuery(
-    { salonId },
-    { refetchOnMountOrArgChange: true },
-  );
+  const online = useOnline();
+  const { query, ...proposals } = useReadProposals();
   const write = useWrite({ inline: true });
   const [overrides, setOverrides] = useState<Overrides>({});
   const [page, setPage] = useState<{
     name: 'reschedule' | 'cancel';
     booking: StrandedAppointment;
   }>();
-  const [toCall, setToCall] = useState<ListedAppointment[]>();
-  const plan = planFor(query.currentData?.items ?? [], overrides);
+  const [cancelsMany, setCancelsMany] = useState(false);
+  const plan = planFor(query.currentData ?? [], overrides);
   const changes = plan.flatMap(({ change }) => change ?? []);
   const { error } = write;
 
@@ -85,20 +65,31 @@ export function StrandedSheet({ onClose }: { onClose: () => void }) {
     write.reset();
   }
 
-  const untoldIn = ({ items }: Page<ListedAppointment>) =>
-    items.filter(({ clientHasAccount }) => !clientHasAccount);
+  function showNewer() {
+    proposals.showNewer();
+    write.reset();
+  }
+
   const apply = () =>
     write.send(
       calendarApi.endpoints.resolveStranded,
       { salonId, body: { changes } },
       {
         done: ({ items }) => t('queues.stranded.done', { count: items.length }),
-        onDone: (answer) =>
-          untoldIn(answer).length > 0 ? setToCall(untoldIn(answer)) : onClose(),
+        onDone: ({ items }) => onChanged(items.some(needsCall)),
       },
     );
 
-  if (toCall) return <CallList bookings={toCall} onClose={onClose} />;
+  if (!online && !query.currentData)
+    return <WithoutProposals {...{ onOpen, onClose }} />;
+  if (cancelsMany)
+    return (
+      <CancelManySheet
+        shownIds={plan.map(({ booking }) => booking.id)}
+        onCancelled={onChanged}
+        onClose={() => setCancelsMany(false)}
+      />
+    );
   if (page) {
     const { booking } = page;
     const shared = { booking, onClose: () => setPage(undefined) };
@@ -123,25 +114,37 @@ export function StrandedSheet({ onClose }: { onClose: () => void }) {
     <Sheet
       title={t('queues.stranded.title')}
       dirty={Object.keys(overrides).length > 0}
+      busy={write.busy}
       onClose={onClose}
       footer={
-        plan.length > 0 && (
+        proposals.hasNewer && !write.busy ? (
           <>
-            <Notice
-              message={error && t('queues.stranded.notApplied')}
-              detail={error?.message}
-            />
-            {write.unknown && <WriteNotice write={write} />}
+            <Notice tone="warning" message={t('queues.stranded.outdated')} />
             <Button
-              label={t('queues.stranded.apply', { count: changes.length })}
-              needsConnection
-              busy={write.busy}
-              disabled={
-                changes.length === 0 || plan.some(({ collides }) => collides)
-              }
-              onPress={apply}
+              label={t('queues.stranded.showNewer')}
+              kind="tinted"
+              onPress={showNewer}
             />
           </>
+        ) : (
+          plan.length > 0 && (
+            <>
+              <Notice
+                message={error && t('queues.stranded.notApplied')}
+                detail={error?.message}
+              />
+              {write.unknown && <WriteNotice write={write} />}
+              <Button
+                label={t('queues.stranded.apply', { count: changes.length })}
+                needsConnection
+                busy={write.busy}
+                disabled={
+                  changes.length === 0 || plan.some(({ collides }) => collides)
+                }
+                onPress={apply}
+              />
+            </>
+          )
         )
       }
     >
@@ -155,10 +158,18 @@ export function StrandedSheet({ onClose }: { onClose: () => void }) {
           ) : (
             <Stack gap="sm">
               <Text>{t('queues.stranded.intro')}</Text>
+              <Button
+                label={t('queues.cancelMany.title')}
+                icon="x-circle"
+                kind="outlined"
+                compact
+                onPress={() => setCancelsMany(true)}
+              />
               {plan.map((row) => (
                 <StrandedRow
                   key={row.booking.id}
                   row={row}
+                  isRenewed={proposals.renewedIds.includes(row.booking.id)}
                   error={
                     error?.appointmentId === row.booking.id
                       ? error.message

@@ -5,38 +5,38 @@ import { Button } from '@/components/button';
 import { RoundButton } from '@/components/round-button';
 import { useSalon } from '@/hooks/use-account';
 import { useOnline } from '@/hooks/use-online';
-import { shownName } from '@/i18n/shown-name';
 import { calendarApi } from '@/store/api/calendar';
+import { DayTotals } from './day-totals';
 import { QueueRow } from './queue-row';
-import { QueueSheet } from './queue-sheet';
-import type { QueueSheetProps } from './requests-sheet';
+import { QueueSheet, type QueueSheetProps } from './queue-sheet';
 import { useQueue } from './use-queue';
 
-/** Closing the day: confirmed bookings that have ended, whose visits are still reserved. */
-export function UnsettledSheet({ onOpen, onClose }: QueueSheetProps) {
+/** Closing the day: the confirmed bookings that have ended, and the count for `date`. */
+export function UnsettledSheet({
+  date,
+  onOpen,
+  onClose,
+}: QueueSheetProps & { date: string }) {
   const { t } = useTranslation('calendar');
   const salonId = useSalon().id;
   const online = useOnline();
-  const query = calendarApi.useListUnsettledInfiniteQuery(
-    { salonId },
-    { refetchOnMountOrArgChange: true },
-  );
-  const queue = useQueue(query.currentData);
+  const queue = useQueue('unsettled');
+  const batch = queue.batchFor('complete');
   // It goes on every client's record, so it takes a second tap.
   const [noShowsArmed, setNoShowsArmed] = useState(false);
-  const count = queue.batchSize;
+  const count = batch.length;
 
   function settleAll(action: 'complete' | 'no-show') {
     setNoShowsArmed(false);
     return queue.actOnAll(
-      (batch, { send }) =>
+      batch,
+      (named, { send }) =>
         send(calendarApi.endpoints.settleBookings, {
           salonId,
-          body: { ...batch, action },
+          body: { ...named, action },
         }),
       {
         done: (settled) => t('queues.unsettled.done', { count: settled }),
-        onAllDone: () => query.hasNextPage || onClose(),
         undoable: true,
       },
     );
@@ -53,13 +53,13 @@ export function UnsettledSheet({ onOpen, onClose }: QueueSheetProps) {
             <RoundButton
               icon="user-x"
               tone="neutral"
-              label={`${t('actions.noShow')}: ${shownName(booking.clientName)}`}
+              label={`${t('actions.noShow')}: ${booking.clientName}`}
               disabled={disabled}
               onPress={() => queue.actOn(booking, { action: 'no-show' })}
             />
             <RoundButton
               icon="check"
-              label={`${t('actions.complete')}: ${shownName(booking.clientName)}`}
+              label={`${t('actions.complete')}: ${booking.clientName}`}
               disabled={disabled}
               onPress={() => queue.actOn(booking, { action: 'complete' })}
             />
@@ -73,31 +73,34 @@ export function UnsettledSheet({ onOpen, onClose }: QueueSheetProps) {
   return (
     <QueueSheet
       name="unsettled"
-      {...{ query, queue, renderRow, onClose }}
+      {...{ queue, renderRow, onClose }}
+      summary={<DayTotals date={date} />}
       forAll={
-        <>
-          <Button
-            {...shared}
-            icon="check"
-            label={t('queues.unsettled.allCompleted', { count })}
-            onPress={() => settleAll('complete')}
-          />
-          <Button
-            {...shared}
-            compact
-            kind={noShowsArmed ? 'tinted' : 'plain'}
-            tone={noShowsArmed ? 'danger' : 'neutral'}
-            label={t(
-              noShowsArmed
-                ? 'queues.unsettled.confirmNoShows'
-                : 'queues.unsettled.allNoShows',
-              { count },
-            )}
-            onPress={() =>
-              noShowsArmed ? settleAll('no-show') : setNoShowsArmed(true)
-            }
-          />
-        </>
+        count > 0 && (
+          <>
+            <Button
+              {...shared}
+              icon="check"
+              label={t('queues.unsettled.allCompleted', { count })}
+              onPress={() => settleAll('complete')}
+            />
+            <Button
+              {...shared}
+              compact
+              kind={noShowsArmed ? 'tinted' : 'plain'}
+              tone={noShowsArmed ? 'danger' : 'neutral'}
+              label={t(
+                noShowsArmed
+                  ? 'queues.unsettled.confirmNoShows'
+                  : 'queues.unsettled.allNoShows',
+                { count },
+              )}
+              onPress={() =>
+                noShowsArmed ? settleAll('no-show') : setNoShowsArmed(true)
+              }
+            />
+          </>
+        )
       }
     />
   );

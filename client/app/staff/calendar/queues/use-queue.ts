@@ -1,31 +1,34 @@
 import {
   LIMITS,
+  checkBulkAction,
   errorMessage,
   type AppointmentChange,
   type Batch,
   type ListedAppointment,
-  type Page,
+  type Queue,
   type Skipped,
+  type StatusAction,
 } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '@/hooks/use-now';
 import { useWrite, type Steps } from '@/hooks/use-write';
 import { useLocale } from '@/i18n';
-import { shownName } from '@/i18n/shown-name';
 import { itemsOf } from '@/store/api/base';
 import { changeBooking, useBookingAction } from '../data/use-booking-action';
+import { useQueueList } from '../data/use-queue-list';
 
 interface BatchSequel {
   done: (count: number) => string;
   /** When nothing was skipped. */
-  onAllDone: () => void;
+  onAllDone?: () => void;
   undoable?: boolean;
 }
 
 /** Acting on a list of bookings, one at a time or all that are shown. */
-export function useQueue(
-  data: { pages: Page<ListedAppointment>[] } | undefined,
-) {
+export function useQueue(name: Queue) {
+  const query = useQueueList(name);
+  const now = useNow();
   const { t } = useTranslation(['calendar', 'common', 'writes']);
   const locale = useLocale();
   const write = useBookingAction({ inline: true });
@@ -34,8 +37,7 @@ export function useQueue(
     message: string;
     detail?: string;
   }>();
-  const bookings = itemsOf(data);
-  const batch = bookings.slice(0, LIMITS.batch);
+  const bookings = itemsOf(query.currentData);
 
   const undoAll = (changed: ListedAppointment[]) =>
     undoing.run(
@@ -65,12 +67,17 @@ export function useQueue(
     );
 
   const lineOf = ({ id, code }: Skipped[number]) =>
-    `${shownName(batch.find((booking) => booking.id === id)?.clientName ?? '')}: ${errorMessage(code, locale)}`;
+    `${bookings.find((booking) => booking.id === id)?.clientName ?? ''}: ${errorMessage(code, locale)}`;
 
   return {
+    query,
     bookings,
     problem: write.unknown ? { message: t('writes:unknown') } : problem,
-    batchSize: batch.length,
+    /** The rows that one action on all of them would take. */
+    batchFor: (action: StatusAction) =>
+      bookings
+        .filter((booking) => !checkBulkAction(booking, action, now))
+        .slice(0, LIMITS.batch),
     isBusy: (booking?: ListedAppointment) =>
       booking ? write.isBusy(booking.id) || write.isBusy('all') : write.busy,
 
@@ -78,11 +85,12 @@ export function useQueue(
       setProblem(undefined);
       return write.act(booking, change, {
         onRefused: ({ message: detail }) =>
-          setProblem({ message: shownName(booking.clientName), detail }),
+          setProblem({ message: booking.clientName, detail }),
       });
     },
 
     actOnAll(
+      batch: ListedAppointment[],
       send: (body: Batch, steps: Steps) => Promise<{ skipped: Skipped }>,
       { done, onAllDone, undoable }: BatchSequel,
     ) {
@@ -107,13 +115,13 @@ export function useQueue(
           };
         },
         onDone({ skipped }) {
-          if (skipped.length === 0) return onAllDone();
+          if (skipped.length === 0) return onAllDone?.();
           setProblem({
             message: t('queues.skipped', { count: skipped.length }),
             detail: skipped.map(lineOf).join('\n'),
           });
         },
-        onRefused: setProblem,
+        onRefused: ({ message }) => setProblem({ message }),
       });
     },
   };
