@@ -11,6 +11,8 @@ interface SessionState {
   credentials: Credentials | null;
   /** The server ended the last session, so sign-in comes first. */
   expired: boolean;
+  /** The account is being deleted, which other requests may find out first. */
+  isDeleting?: boolean;
 }
 
 const initialState: SessionState = {
@@ -23,6 +25,10 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
+    deletionUnderWay: (state, { payload }: PayloadAction<boolean>) => ({
+      ...state,
+      isDeleting: payload,
+    }),
     sessionOpened: (_, { payload }: PayloadAction<Credentials>) => ({
       ready: true,
       credentials: payload,
@@ -36,4 +42,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionOpened, sessionClosed } = sessionSlice.actions;
+export const { sessionOpened, sessionClosed, deletionUnderWay } =
+  sessionSlice.actions;

@@ -10,7 +10,7 @@ import { useMySalons } from '@/hooks/use-salon-of';
 import { useWrite } from '@/hooks/use-write';
 import { useAppDispatch } from '@/store';
 import { accountsApi } from '@/store/api/accounts';
-import { sessionClosed } from '@/store/session';
+import { deletionUnderWay, sessionClosed } from '@/store/session';
 import { CloseSalons } from './close-salons';
 
 function Confirmation({ ownsSalon }: { ownsSalon: boolean }) {
@@ -21,7 +21,10 @@ function Confirmation({ ownsSalon }: { ownsSalon: boolean }) {
   const confirm = () =>
     write.run(
       async ({ send }) => {
-        await send(accountsApi.endpoints.deleteMe, {});
+        dispatch(deletionUnderWay(true));
+        await send(accountsApi.endpoints.deleteMe, {}).finally(() =>
+          dispatch(deletionUnderWay(false)),
+        );
         dispatch(sessionClosed({ expired: false }));
       },
       { done: () => t('delete.done') },

@@ -28,9 +28,9 @@ import { takeOwnChanges, type Meta } from '../live/own-changes';
 import type { Position } from '../live/position';
 import { sessionClosed, type sessionSlice } from '../session';
 
-const tokenIn = (state: unknown) =>
-  (state as { session: ReturnType<typeof sessionSlice.reducer> }).session
-    .credentials?.token;
+const sessionIn = (state: unknown) =>
+  (state as { session: ReturnType<typeof sessionSlice.reducer> }).session;
+const tokenIn = (state: unknown) => sessionIn(state).credentials?.token;
 
 type Caller = Pick<BaseQueryApi, 'dispatch' | 'getState' | 'signal'>;
 
@@ -60,7 +60,9 @@ export async function baseQuery(
       call.endpoint.access !== 'public' &&
       token &&
       token === tokenIn(getState());
-    if (error.code === 'unauthenticated' && isThisSession)
+    const awaitsDeletion =
+      sessionIn(getState()).isDeleting && call.endpoint !== endpoints.deleteMe;
+    if (error.code === 'unauthenticated' && isThisSession && !awaitsDeletion)
       dispatch(sessionClosed({ expired: true }));
     return { error: { ...error, mayBeSaved: mayBeSaved(call, error) } };
   };
