@@ -5,6 +5,7 @@ export * from './api/errors';
 export * as field from './api/fields';
 export {
   APPOINTMENT_STATUSES,
+  INVITATION_STATES,
   MEMBERSHIP_STATUSES,
   NOTIFICATION_KINDS,
   PAYMENT_METHODS,

@@ -18,11 +18,13 @@ Settings, from the environment or a .env file in the current folder:
   DATA_DIR      the folder of the embedded database (./data)
   LOG_LEVEL     debug, info, warn, error or silent
   SENTRY_DSN    lets the web app send crash reports there
-  TRUST_PROXY   how many proxies stand in front, or their addresses (none)
+  TRUST_PROXY   how many proxies stand in front, or their addresses (loopback)
+  PUBLIC_URL    where people open the app, for links in mail
 For live mode:
   SMTP_URL      required: smtps://user:password@mail.example.com
   MAIL_FROM     the sender (the SMTP user)
-  DATABASE_URL  PostgreSQL, in actor of the embedded database
+  OWNERS        who may sign up as an owner after the first: addresses, or anyone
+  DATABASE_URL  PostgreSQL, in place of the embedded database
   CORS_ORIGINS  web apps on other origins that may call the API (none)`;
 
 function parsePort(text: string): number {

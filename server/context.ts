@@ -35,6 +35,10 @@ export interface Context {
   rateLimits: boolean;
   /** Where the web app sends crash reports. */
   sentryDsn?: string;
+  /** Where people reach the web app, with no slash at the end. Without it, mail has no links. */
+  publicUrl?: string;
+  /** Who may sign up as an owner, after the first. */
+  owners: 'anyone' | string[];
   signingKey: KeyObject;
   log: Logger;
   /** Those of the write being served, until its first transaction commits. */

@@ -12,7 +12,7 @@ import { PAYMENT_WEBHOOK_PATH } from './routes/payment-webhook';
 /** All that sets the three modes apart. */
 interface Mode extends Pick<
   Context,
-  'clock' | 'log' | 'mail' | 'push' | 'rateLimits'
+  'clock' | 'log' | 'mail' | 'push' | 'rateLimits' | 'owners' | 'publicUrl'
 > {
   address: Address;
   /** A live server has no test processor and no demo sign-in. */
@@ -35,7 +35,7 @@ export async function startServer(
   mode: Mode,
 ): Promise<RunningServer> {
   await migrate(db);
-  const { clock, log, mail, push, rateLimits } = mode;
+  const { clock, log, mail, push, rateLimits, owners, publicUrl } = mode;
   const signingKey = await loadSigningKey(db);
   const processor = mode.live ? null : localProcessor({ db, signingKey, log });
   const context: Context = {
@@ -46,6 +46,8 @@ export async function startServer(
     mail,
     push,
     rateLimits,
+    owners,
+    publicUrl,
     signingKey,
     processor,
     demo: !mode.live,
@@ -63,6 +65,8 @@ export async function startServer(
       processor: processor?.router,
     }),
   );
+  // Only a live server's mail leaves this machine.
+  if (!mode.live) context.publicUrl ??= listener.url;
   processor?.start(listener.url + PAYMENT_WEBHOOK_PATH);
   const stopJobs = startJobs(context, { scheduled: mode.scheduledJobs });
 

@@ -1,10 +1,14 @@
 import { join, resolve, sep } from 'node:path';
+import { field } from '@barbershop/core';
 import { z } from 'zod';
 import { isPostgresUrl } from './adapters/database';
 import { SetupError } from './setup-error';
 
 const url = (protocol: RegExp, error: string) => z.url({ protocol, error });
 
+const OWNERS_HINT = 'must be a list of e-mail addresses, or "anyone"';
+const PUBLIC_URL_HINT =
+  'must be where people open the app, like https://book.example.com, with no path';
 const PORT_HINT = 'must be a number from 0 to 65535';
 
 export const port = z.coerce
@@ -34,6 +38,25 @@ const origin = url(
   'must be a list of origins, like https://app.example.com',
 ).transform((text) => new URL(text).origin);
 
+const owners = z
+  .string()
+  .toLowerCase()
+  .transform((text, { issues }) => {
+    if (text === 'anyone') return text;
+    const { data } = z.array(field.email).safeParse(text.match(/[^\s,;]+/g));
+    if (!data)
+      issues.push({ code: 'custom', message: OWNERS_HINT, input: text });
+    return data ?? [];
+  });
+
+export const linkSettings = z.object({
+  PUBLIC_URL: url(/^https?$/, PUBLIC_URL_HINT)
+    .transform((text) => new URL(text))
+    .refine(({ pathname }) => pathname === '/', PUBLIC_URL_HINT)
+    .transform(({ origin }) => origin)
+    .optional(),
+});
+
 export const storageSettings = z.object({
   DATA_DIR: z
     .string()
@@ -53,6 +76,7 @@ export const storageSettings = z.object({
 });
 
 export const trialSettings = storageSettings.pick({ DATA_DIR: true }).extend({
+  ...linkSettings.shape,
   HOST: z.string().default('127.0.0.1'),
   PORT: port.default(3000),
   LOG_LEVEL: z
@@ -71,10 +95,9 @@ export const liveSettings = trialSettings.extend({
     /^smtps?$/,
     'must be set to the mail server, like smtps://user:password@mail.example.com',
   ),
-  MAIL_FROM: z
-    .string()
-    .regex(/\S@\S/, 'must be an address, like "Salon <hello@example.com>"')
-    .optional(),
+  // Checked by the mail adapter, since mail trouble must not stop the start.
+  MAIL_FROM: z.string().optional(),
+  OWNERS: owners.default([]),
   CORS_ORIGINS: list.pipe(z.array(origin)).default([]),
 });
 

@@ -5,7 +5,7 @@ self.importScripts('/precache.js');
 const { version, files } = self.PRECACHE;
 
 const PAGE = '/index.html';
-const NOT_THE_APP = /^\/(api|processor)(\/|$)/;
+const NOT_THE_APP = /^\/(api|mail|processor)(\/|$)/;
 /** For Wi-Fi that is connected but leads nowhere. */
 const PAGE_TIMEOUT_MS = 3000;
 

@@ -67,6 +67,7 @@ export const shortNote = clearable(
     .meta({ maxLength: LIMITS.shortNoteLength }),
 );
 export const shortLabel = clearable(line().max(SHORT_LABEL_LENGTH));
+export const streetAddress = clearable(line().max(200));
 export const searchText = line().max(EMAIL_LENGTH);
 export const opaqueText = (max: number) => text().min(1).max(max);
 
@@ -121,6 +122,11 @@ export const mailedCode = withoutSpaces().regex(
   /^\d{6}$/,
   problem('code_format'),
 );
+
+/** The mailed 6 digits, or the long code that comes with them. */
+export const resetCode = withoutSpaces()
+  .toLowerCase()
+  .regex(/^(\d{6}|[\da-f]{40})$/, problem('code_format'));
 
 export const inviteCode = withoutSpaces()
   .toUpperCase()

@@ -55,6 +55,8 @@ export const salon = z.object({
   id,
   name: z.string(),
   city: z.string(),
+  address: z.string().nullable(),
+  phone: z.string().nullable(),
   country: z.string(),
   timeZone: z.string(),
   currency: z.string(),
@@ -72,14 +74,18 @@ export const salon = z.object({
 
 export const STAFF_ROLES = ['owner', 'barber'] as const;
 
+/** What the mail server has done with a barber's latest invitation. */
+export const INVITATION_STATES = ['queued', 'sent', 'refused'] as const;
+
 export const staffMember = z.object({
   id,
   salonId: id,
   userId: id.nullable(),
   role: z.enum(STAFF_ROLES),
   name: z.string(),
-  /** The invited address. Only the owner gets it. */
+  /** The invited address. Only the owner gets these two. */
   email: z.string().nullable().optional(),
+  invitation: z.enum(INVITATION_STATES).nullable().optional(),
   serviceIds: z.array(id),
   workingHours: z.array(hoursRange),
   /** Works every column, and sells at the desk. */
@@ -122,6 +128,9 @@ export const clientProfile = z.object({
   phone: z.string().nullable(),
   email: z.string().nullable(),
   notes: z.string(),
+  /** Whether a client with no account gets mail. */
+  mail: z.boolean(),
+  blocked: z.boolean(),
   erasedAt: instant.nullable(),
   createdAt: instant,
   version: z.int(),
@@ -262,6 +271,7 @@ export const NOTIFICATION_KINDS = [
   'reminder',
   'membership_expiring',
   'membership_exhausted',
+  'membership_refunded',
 ] as const;
 
 export const notification = z.object({

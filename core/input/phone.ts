@@ -36,3 +36,7 @@ export function toE164(text: string, country: string): string | null {
     parse(typed, country) ?? parse(typed.replace(/^\(?(00|\+)/, '+'), country)
   );
 }
+
+/** An E.164 number, grouped as its country does. */
+export const formatPhone = (phone: string) =>
+  parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;

@@ -38,11 +38,17 @@ export const en = {
     invitation_needed: 'No salon has invited this address',
     email_taken:
       'This address has an account already. Sign in, or reset your password',
+    cannot_join_team:
+      "This address has a client's or an owner's account, so it cannot join a team. Ask the salon to invite another address",
+    owner_not_listed:
+      'This server takes new salons only by arrangement. Ask whoever runs it to add your address to OWNERS',
+    client_blocked: 'The salon takes no bookings or purchases from this client',
     limit_reached: 'The salon has reached the limit for these',
     rate_limited: 'Too many attempts. Try again in a few minutes',
     internal: 'Something went wrong on the server',
     unavailable: 'The service is unavailable. Try again shortly',
   } satisfies Record<ErrorCode, string>,
+  dailyLimit: 'The limit for one day has been reached. Try again tomorrow',
   fields: {
     required: 'This is required',
     invalid: 'This is not valid',
@@ -53,6 +59,7 @@ export const en = {
     name_length: `Enter 1 to ${LIMITS.nameLength} characters`,
     reason_length: `Give a reason of 1 to ${LIMITS.reasonLength} characters`,
     email_format: 'Enter an e-mail address, like name@example.com',
+    email_refused: 'The mail server refuses this address. Check its spelling',
     email_on_team: 'This address is on the team already',
     email_linked: 'This barber has signed up, so their address cannot change',
     email_no_account: 'This address has no account yet. Sign up instead',

@@ -13,6 +13,9 @@ const MESSAGES = { en, pl };
 export const errorMessage = (code: ErrorCode, locale: Locale) =>
   MESSAGES[locale].errors[code];
 
+export const dailyLimitMessage = (locale: Locale) =>
+  MESSAGES[locale].dailyLimit;
+
 export const fieldMessage = (name: FieldProblem, locale: Locale) =>
   MESSAGES[locale].fields[name];
 

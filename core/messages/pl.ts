@@ -37,11 +37,18 @@ export const pl: typeof en = {
       'Nie można wyłączyć właściciela. Aby ukryć jego kolumnę, odznacz jego usługi',
     invitation_needed: 'Żaden salon nie zaprosił tego adresu',
     email_taken: 'Ten adres ma już konto. Zaloguj się lub zresetuj hasło',
+    cannot_join_team:
+      'Ten adres ma konto klienta lub właściciela, więc nie może dołączyć do zespołu. Poproś salon o zaproszenie na inny adres',
+    owner_not_listed:
+      'Ten serwer przyjmuje nowe salony tylko po uzgodnieniu. Poproś administratora o dopisanie Twojego adresu do OWNERS',
+    client_blocked:
+      'Salon nie przyjmuje rezerwacji ani zakupów od tego klienta',
     limit_reached: 'Salon osiągnął limit takich pozycji',
     rate_limited: 'Zbyt wiele prób. Spróbuj ponownie za kilka minut',
     internal: 'Wystąpił błąd serwera',
     unavailable: 'Usługa jest niedostępna. Spróbuj za chwilę',
   },
+  dailyLimit: 'Dzienny limit został wyczerpany. Spróbuj jutro',
   fields: {
     required: 'To pole jest wymagane',
     invalid: 'Ta wartość jest nieprawidłowa',
@@ -52,6 +59,7 @@ export const pl: typeof en = {
     name_length: `Wpisz od 1 do ${LIMITS.nameLength} znaków`,
     reason_length: `Podaj powód: od 1 do ${LIMITS.reasonLength} znaków`,
     email_format: 'Wpisz adres e-mail, np. imie@example.com',
+    email_refused: 'Serwer pocztowy odrzuca ten adres. Sprawdź pisownię',
     email_on_team: 'Ten adres jest już w zespole',
     email_linked: 'Ten barber ma już konto, więc nie można zmienić adresu',
     email_no_account: 'Ten adres nie ma jeszcze konta. Zarejestruj się',

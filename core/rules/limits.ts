@@ -15,6 +15,10 @@ export const LIMITS = {
   clientLeadHours: 1,
   bookingWindowDays: 60,
   uncoveredPendingPerClient: 5,
+  /** From one mailbox at one salon. */
+  dailyRequests: 20,
+  /** Accounts that one device proves it has signed in to. */
+  deviceTokens: 20,
   undoMinutes: 10,
   calendarDays: 31,
   blockDays: 366,

@@ -110,6 +110,7 @@ it('expires at the same wall time, across a clock change', () => {
 
 it('proposes the share of the price that was not used', () => {
   const share = (visitsUsed) =>
-    unusedShare(membership({ visitsUsed, visitsReserved: 1 }));
+    unusedShare(membership({ visitsUsed, visitsReserved: 1 }), 0);
+  expect(unusedShare(membership({ visitsReserved: 3 }), 2)).toBe(15_001);
   expect([0, 2, 4].map(share)).toEqual([25_001, 15_001, 5000]);
 });

@@ -87,12 +87,14 @@ export const membershipExpiry = (
   zone: string,
 ) => shiftWallDays(startsAt, validityDays, zone);
 
-/** The proposed refund. Reserved visits count as unused: a refund cancels them. */
+/** The proposed refund. It cancels the reserved visits, but for those that have started. */
 export function unusedShare(
   membership: Counts & Pick<Membership, 'planSnapshot'>,
+  visitsStarted: number,
 ): number {
   const { visitsTotal, visitsUsed, planSnapshot } = membership;
   return Math.round(
-    (planSnapshot.priceMinor * (visitsTotal - visitsUsed)) / visitsTotal,
+    (planSnapshot.priceMinor * (visitsTotal - visitsUsed - visitsStarted)) /
+      visitsTotal,
   );
 }

@@ -4,6 +4,8 @@ import type { Context } from '../context';
 import { Refusal } from '../errors';
 import { routes } from '../routes';
 import { paymentWebhook } from '../routes/payment-webhook';
+import { stopMailPage } from '../routes/stop-mail';
+import { isLoopback } from '../services/auth/rate-limits';
 import { allowOrigins, floodLimit, securityHeaders } from './guards';
 import { openApiRouter } from './openapi';
 import { answerErrors } from './refusals';
@@ -15,7 +17,7 @@ import { watchWrites } from './write-health';
 export interface AppOptions {
   /** Web apps on other origins that may call the API. */
   origins: (string | RegExp)[];
-  /** A count of proxies, or their addresses. Without it, forwarded headers are ignored. */
+  /** A count of proxies, or their addresses. By default, only one on this machine is believed. */
   trustProxy?: number | string;
   sentryDsn?: string;
   webFolder?: string;
@@ -24,15 +26,11 @@ export interface AppOptions {
   processor?: RequestHandler;
 }
 
-const LOOPBACK = /^(::ffff:)?127\.|^::1$/;
-
 /** Over loopback, compressing costs more time than it saves. */
 function compressForNetwork(): RequestHandler {
   const compress = compression({ level: 1 });
   return (request, response, next) =>
-    LOOPBACK.test(request.ip ?? '')
-      ? next()
-      : compress(request, response, next);
+    isLoopback(request.ip) ? next() : compress(request, response, next);
 }
 
 const notFound: RequestHandler = (_request, _response, next) =>
@@ -46,7 +44,7 @@ export function createApp(
   const app = express();
   const writes = watchWrites(context.clock);
   app.disable('x-powered-by');
-  app.set('trust proxy', options.trustProxy ?? false);
+  app.set('trust proxy', options.trustProxy ?? 'loopback');
   if (context.log.isLevelEnabled('info')) app.use(logRequests(context.log));
   app.use(securityHeaders(options.sentryDsn), allowOrigins(options.origins));
   if (options.controls) app.use(options.controls);
@@ -62,6 +60,7 @@ export function createApp(
     openApiRouter(context),
     notFound,
   );
+  app.use(stopMailPage(context));
   if (options.processor) app.use(options.processor);
   app.use('/processor', notFound);
   if (options.webFolder) app.use(webApp(options.webFolder));

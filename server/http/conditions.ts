@@ -6,7 +6,7 @@ import {
 } from '@barbershop/core';
 import type { Request } from 'express';
 import type { Context } from '../context';
-import { keyedHash } from '../services/auth/keyed-hash';
+import { keyedHash } from '../services/keyed-hash';
 import type { Conditions } from '../services/writes/conditions';
 import { readIdempotencyKey, validate } from './input';
 

@@ -62,8 +62,8 @@ describe('the flood limit', () => {
   const remaining = async (answer) =>
     Number((await answer).headers['ratelimit-remaining']);
 
-  it('refuses one address past its limit, and still serves others', async () => {
-    const get = await serve({ trustProxy: 'loopback' }, { rateLimits: true });
+  it('refuses one address past its limit, and still serves others and health', async () => {
+    const get = await serve({}, { rateLimits: true });
     const flood = () => get('/api/features', from('192.0.2.1'));
     for (let sent = 0; sent < REQUESTS_PER_MINUTE; sent += 50) {
       const answers = await Promise.all(Array.from({ length: 50 }, flood));
@@ -76,10 +76,11 @@ describe('the flood limit', () => {
     ]);
     expect(Number(headers['retry-after'])).toBeGreaterThan(0);
     expect((await get('/api/features', from('192.0.2.2'))).status).toBe(200);
+    expect((await get('/api/health', from('192.0.2.1'))).status).toBe(200);
   });
 
-  it('ignores a forwarded address unless a proxy is trusted', async () => {
-    const get = await serve({}, { rateLimits: true });
+  it('ignores a forwarded address from anyone but the proxy', async () => {
+    const get = await serve({ trustProxy: '192.0.2.9' }, { rateLimits: true });
     const first = await remaining(get('/api/health', from('192.0.2.1')));
     const second = await remaining(get('/api/health', from('192.0.2.2')));
     expect(second).toBe(first - 1);

@@ -1,6 +1,6 @@
 import { MINUTE, SERVER_TIME_HEADER } from '@barbershop/core';
 import cors from 'cors';
-import { rateLimit } from 'express-rate-limit';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import helmet from 'helmet';
 import { Refusal } from '../errors';
 
@@ -40,6 +40,9 @@ export const floodLimit = () =>
   rateLimit({
     windowMs: MINUTE,
     limit: REQUESTS_PER_MINUTE,
+    // A monitor must not be refused because users are, nor the other way round.
+    keyGenerator: ({ ip = '', path }) =>
+      `${ipKeyGenerator(ip)} ${path === '/api/health'}`,
     standardHeaders: true,
     legacyHeaders: false,
     // Its checks print addresses, and take a forged header for a bad setting.

@@ -25,8 +25,13 @@ export async function listen(
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
   const server = createServer(
-    // Keep-alive outlasts the usual 60 s of a proxy, which then closes first.
-    { requestTimeout: 30_000, keepAliveTimeout: 65_000 },
+    {
+      requestTimeout: 30_000,
+      // Node looks for overdue requests only this often, by default every 30 s.
+      connectionsCheckingInterval: 500,
+      // Keep-alive outlasts the usual 60 s of a proxy, which then closes first.
+      keepAliveTimeout: 65_000,
+    },
     createListener(stopping.signal),
   );
   await once(server.listen(port, host), 'listening').catch((error) => {

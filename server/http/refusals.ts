@@ -1,5 +1,6 @@
 import {
   ERROR_STATUS,
+  dailyLimitMessage,
   errorMessage,
   fieldMessage,
   fieldMessages,
@@ -56,9 +57,13 @@ export const answerErrors =
     if (status === 401) response.setHeader('WWW-Authenticate', 'Bearer');
     if (err instanceof RateLimited)
       response.setHeader('Retry-After', err.secondsLeft);
+    const isForToday = err instanceof RateLimited && err.secondsLeft > 3600;
+    const message = isForToday
+      ? dailyLimitMessage(locale)
+      : errorMessage(code, locale);
     // Set already if a precompressed file was about to be sent.
     response.removeHeader('Content-Encoding');
     answer(response, clock, status, {
-      error: { code, message: errorMessage(code, locale), ...details },
+      error: { code, message, ...details },
     } satisfies ErrorBody);
   };

@@ -4,7 +4,7 @@ import { and, eq, inArray, lt, lte } from 'drizzle-orm';
 import type { Context } from '../context';
 import { flagChecks, memberships, notifications } from '../models';
 import { discardUnpaid } from '../services/memberships/unpaid';
-import { deleteNotifications } from '../services/notifications/outbox';
+import { deleteNotifications } from '../services/notifications/forget';
 import { changeSalon } from '../services/salon-change';
 
 export const NOTIFICATIONS_KEPT_DAYS = 180;

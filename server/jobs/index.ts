@@ -4,8 +4,7 @@ import type { Context } from '../context';
 import { CHANNELS } from '../models';
 import { cancelOverdueRequests } from '../services/appointments/overdue';
 import { deleteExpiredCredentials } from '../services/auth/expired-credentials';
-import { sendInvitations } from '../services/auth/invitations';
-import { deliver } from '../services/notifications/deliver';
+import { URGENT_MAIL_TOPIC } from '../services/auth/invitation-mail';
 import { settleOwedRefunds } from '../services/payments/refunds';
 import { OUTBOX_TOPIC } from '../services/salon-change';
 import { pruneRequestKeys } from '../services/writes/forget';
@@ -15,6 +14,7 @@ import {
   removeUnpaidMemberships,
   resumeFlagging,
 } from './clean-up';
+import { Courier } from './outbox/courier';
 import { queueAppointmentReminders, queueExpiryReminders } from './reminders';
 import { Worker } from './worker';
 
@@ -26,7 +26,7 @@ const TIMED_JOBS_EVERY_MS = MINUTE / 2;
 
 type Job = (context: Context) => Promise<unknown>;
 
-/** Lanes run side by side, so that a dead mail server or processor delays only its own. */
+/** Lanes run side by side, so that a dead processor delays only its own. */
 const LANES: Job[][] = [
   [
     async ({ processor }) => processor?.resendEvents(),
@@ -43,7 +43,6 @@ const LANES: Job[][] = [
     pruneRequestKeys,
     deleteExpiredCredentials,
   ],
-  [sendInvitations],
 ];
 
 /** One job's failure does not keep the rest from running. */
@@ -64,10 +63,7 @@ function createWorkers(context: Context) {
       (jobs) =>
         new Worker((stopping) => runLane(context, jobs, stopping), report),
     ),
-    outbox: CHANNELS.map(
-      (channel) =>
-        new Worker((stopping) => deliver(context, channel, stopping), report),
-    ),
+    outbox: CHANNELS.map((channel) => new Courier(context, channel, report)),
   };
 }
 
@@ -88,19 +84,19 @@ export function startJobs(
   const workers = createWorkers(context);
   const { timed, outbox } = workers;
   started.set(context, workers);
-  const lull = setTimeout(
-    () => outbox.forEach((worker) => worker.wake(0)),
-    QUIET_MS,
-  ).unref();
-  const unsubscribe = context.signals.subscribe(OUTBOX_TOPIC, () =>
-    lull.refresh(),
-  );
-  if (scheduled) {
-    timed.forEach((worker) => worker.repeat(TIMED_JOBS_EVERY_MS));
-    outbox.forEach((worker) => worker.repeat(OUTBOX_EVERY_MS));
-  }
+  const deliver = () => outbox.forEach((courier) => courier.wake());
+  const lull = setTimeout(deliver, QUIET_MS).unref();
+  const subscriptions = [
+    context.signals.subscribe(OUTBOX_TOPIC, () => lull.refresh()),
+    context.signals.subscribe(URGENT_MAIL_TOPIC, deliver),
+  ];
+  const retries = scheduled
+    ? setInterval(deliver, OUTBOX_EVERY_MS).unref()
+    : undefined;
+  if (scheduled) timed.forEach((worker) => worker.repeat(TIMED_JOBS_EVERY_MS));
   return async () => {
-    unsubscribe();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    clearInterval(retries);
     clearTimeout(lull);
     started.delete(context);
     await Promise.all([...timed, ...outbox].map((worker) => worker.stop()));

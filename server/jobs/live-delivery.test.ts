@@ -43,7 +43,7 @@ test('a live server sends the mail of an outage by itself, after a restart too',
   await succeeds(
     client.post('/appointments', { ...booking, staffId: 'any', startAt }),
   );
-  await expect.poll(first.output).toContain('A notification was not taken');
+  await expect.poll(first.output).toContain('A message was not taken');
   await first.stop();
 
   const after = await startMailServer(before.port);

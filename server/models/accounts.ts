@@ -4,14 +4,17 @@ import {
   type NotificationSettings,
 } from '@barbershop/core';
 import {
+  boolean,
   index,
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, primaryId, recordVersion } from './columns';
+import { mailboxIn } from './mailbox';
 
 export const users = pgTable(
   'users',
@@ -37,7 +40,10 @@ export const users = pgTable(
     deletedAt: instant(),
     version: recordVersion(),
   },
-  (table) => [index().using('gin', table.pushTokens)],
+  (table) => [
+    index().using('gin', table.pushTokens),
+    index('users_mailbox').on(mailboxIn(table.email)),
+  ],
 );
 
 /** A token is good only while its row is here. */
@@ -55,12 +61,18 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
-export const mailedCodes = pgTable('mailed_codes', {
-  email: text().primaryKey(),
-  codeHash: text().notNull(),
-  guesses: integer().notNull().default(0),
-  expiresAt: instant().notNull(),
-});
+export const mailedCodes = pgTable(
+  'mailed_codes',
+  {
+    email: text().notNull(),
+    /** Those have a code of their own, which a stranger can neither replace nor use up. */
+    forKnownDevice: boolean().notNull().default(false),
+    codeHash: text().notNull(),
+    guesses: integer().notNull().default(0),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.email, table.forKnownDevice] })],
+);
 
 /** Rate-limit counters. They are here so that every process shares them. */
 export const attempts = pgTable('attempts', {

@@ -6,6 +6,7 @@ import type { Db } from '../context';
 const UNSEEN = [
   'salon_changes',
   'notifications',
+  'blocked_mailboxes',
   'request_keys',
   'flag_checks',
 ];

@@ -1,4 +1,5 @@
 import {
+  INVITATION_STATES,
   PAYOUT_STATUSES,
   SERVICE_COLORS,
   STAFF_ROLES,
@@ -12,6 +13,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -34,6 +36,8 @@ export const salons = pgTable(
     id: primaryId(),
     name: text().notNull(),
     city: text().notNull(),
+    address: text(),
+    phone: text(),
     /** Name and city, folded. */
     searchText: text().notNull(),
     country: text().notNull().default(DEFAULT_COUNTRY),
@@ -72,8 +76,7 @@ export const staffMembers = pgTable(
     role: text({ enum: STAFF_ROLES }).notNull().default('barber'),
     name: text().notNull(),
     email: text(),
-    /** Set until the mail server has taken the invitation. */
-    invitationDueAt: instant(),
+    invitation: text({ enum: INVITATION_STATES }),
     serviceIds: uuid().array().notNull(),
     workingHours: jsonb().$type<HoursRange[]>().notNull(),
     frontDesk: boolean().notNull().default(false),
@@ -85,9 +88,6 @@ export const staffMembers = pgTable(
     index().on(table.salonId, table.position),
     unique().on(table.userId, table.salonId),
     index().on(table.email),
-    index()
-      .on(table.invitationDueAt)
-      .where(sql`invitation_due_at is not null`),
   ],
 );
 
@@ -126,6 +126,9 @@ export const clientProfiles = pgTable(
         sql`search_name || ' ' || coalesce(phone, '') || ' ' || coalesce(split_part(email, '@', 1), '')`,
       ),
     notes: text().notNull().default(''),
+    /** Whether a client with no account gets mail. */
+    mail: boolean().notNull().default(true),
+    blocked: boolean().notNull().default(false),
     erasedAt: instant(),
     createdAt: instant().notNull(),
     version: recordVersion(),
@@ -138,4 +141,11 @@ export const clientProfiles = pgTable(
     trigramIndex('client_profiles_email', table.email.op('gin_trgm_ops')),
     mentionsIndex('client_profiles_mentions', 'notes'),
   ],
+);
+
+/** Outlives the client's record and account, and so holds a hash and no link to either. */
+export const blockedMailboxes = pgTable(
+  'blocked_mailboxes',
+  { salonId: salonId(), hash: text().notNull() },
+  (table) => [primaryKey({ columns: [table.salonId, table.hash] })],
 );

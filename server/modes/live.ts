@@ -13,12 +13,17 @@ export async function runLive(webFolder: string): Promise<void> {
   const settings = readSettings(liveSettings);
   const log = createLog(settings.LOG_LEVEL ?? 'info');
   const location = locationOf('live', settings);
+  const mail = smtpMail(settings.SMTP_URL, log, settings.MAIL_FROM);
+  if (!settings.PUBLIC_URL)
+    log.warn('PUBLIC_URL is not set, so mail has no links');
   await withDatabase(location, log, async (database) => {
     const server = await startServer(database, {
       address: { host: settings.HOST, port: settings.PORT },
       clock: systemClock,
       log,
-      mail: smtpMail(settings.SMTP_URL, settings.MAIL_FROM),
+      mail,
+      publicUrl: settings.PUBLIC_URL,
+      owners: settings.OWNERS,
       push: localPush(({ kind }) => log.debug({ kind }, 'Push')),
       live: true,
       rateLimits: true,
@@ -30,6 +35,8 @@ export async function runLive(webFolder: string): Promise<void> {
         webFolder,
       },
     });
+    // Not awaited: mail trouble must not keep the calendar from starting.
+    void mail.check();
     const backupStops = settings.DATABASE_URL
       ? []
       : [

@@ -28,6 +28,8 @@ export async function runTrial(webFolder: string): Promise<void> {
       log,
       mail: printedMail,
       push: printedPush,
+      publicUrl: settings.PUBLIC_URL,
+      owners: 'anyone',
       live: false,
       sample: 'small',
       rateLimits: true,

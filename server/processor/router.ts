@@ -3,13 +3,14 @@ import express, { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
 import type { Db } from '../context';
 import { invalidField } from '../errors';
+import { sendPage } from '../plain-page';
 import {
   finishOnboarding,
   ONBOARDING_PATH,
   onboardingStatus,
 } from './accounts';
 import { confirmIntent } from './intents';
-import { onboardingPage, PAGE_POLICY } from './onboarding-page';
+import { onboardingPage } from './onboarding-page';
 
 /** What is malformed becomes an empty text, which matches no record and no card. */
 const token = field.opaqueText(200).catch('');
@@ -31,13 +32,10 @@ export function processorRouter(db: Db, onEvent: () => void): Router {
       db,
       token.parse(request.params.token),
     );
-    response
-      .status(status === 'unknown' ? 404 : 200)
-      .set({
-        'content-security-policy': PAGE_POLICY,
-        'cache-control': 'no-store',
-      })
-      .send(onboardingPage(status, language.parse(request.query.lang)));
+    sendPage(
+      response.status(status === 'unknown' ? 404 : 200),
+      onboardingPage(status, language.parse(request.query.lang)),
+    );
   }
 
   async function finish(request: Request, response: Response) {

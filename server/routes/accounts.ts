@@ -2,9 +2,10 @@ import { endpoints } from '@barbershop/core';
 import { sql } from 'drizzle-orm';
 import { route, type Route } from '../http/route';
 import { getProfile, updateProfile } from '../services/account/profile';
+import { findAsker } from '../services/auth/asker';
 import { offersDemo, signInToDemo } from '../services/auth/demo';
 import { acceptInvitations } from '../services/auth/invitations';
-import { sendCode } from '../services/auth/mailed-codes';
+import { sendCode } from '../services/auth/send-code';
 import { signOut } from '../services/auth/sessions';
 import { resetPassword, signIn } from '../services/auth/sign-in';
 import { signUp } from '../services/auth/sign-up';
@@ -19,15 +20,20 @@ export const accountRoutes: Route[] = [
   route(endpoints.getFeatures, async ({ context }) => ({
     demo: await offersDemo(context),
     cardPayments: context.processor !== null,
+    publicUrl: context.publicUrl,
     sentryDsn: context.sentryDsn,
   })),
-  route(endpoints.sendCode, (call) =>
-    sendCode(call.context, call, call.body.email),
+  route(endpoints.sendCode, async (call) =>
+    sendCode(call.context, await findAsker(call), call.signal),
   ),
-  route(endpoints.signUp, (call) => signUp(call.context, call, call.body)),
-  route(endpoints.signIn, (call) => signIn(call.context, call, call.body)),
-  route(endpoints.resetPassword, (call) =>
-    resetPassword(call.context, call, call.body),
+  route(endpoints.signUp, async (call) =>
+    signUp(call.context, await findAsker(call), call.body),
+  ),
+  route(endpoints.signIn, async (call) =>
+    signIn(call.context, await findAsker(call), call.body.password),
+  ),
+  route(endpoints.resetPassword, async (call) =>
+    resetPassword(call.context, await findAsker(call), call.body),
   ),
   route(endpoints.signOut, ({ context, caller }) =>
     signOut(context.db, caller.sessionId),

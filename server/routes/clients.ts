@@ -4,10 +4,11 @@ import {
   getClientCard,
   listClientAppointments,
 } from '../services/clients/client-card';
-import { createClient, updateClient } from '../services/clients/save-client';
+import { createClient } from '../services/clients/save-client';
 import { searchClients } from '../services/clients/search-clients';
 import { eraseClient } from '../services/privacy/erase-client';
 import { exportClient } from '../services/privacy/export';
+import { updateClient } from '../services/salons/update-client';
 
 export const clientRoutes: Route[] = [
   route(endpoints.listClients, ({ context, actor, query }) =>
@@ -22,8 +23,8 @@ export const clientRoutes: Route[] = [
   route(endpoints.listClientAppointments, ({ context, actor, params, query }) =>
     listClientAppointments(context.db, actor, params.itemId, query.cursor),
   ),
-  route(endpoints.updateClient, ({ context, params, body }) =>
-    updateClient(context, params, body),
+  route(endpoints.updateClient, ({ context, actor, params, body }) =>
+    updateClient(context, actor, params.itemId, body),
   ),
   route(endpoints.eraseClient, ({ context, actor, params }) =>
     eraseClient(context, actor, params.itemId),

@@ -19,7 +19,7 @@ export const isClient = (actor: Actor) => actor.role === 'client';
 /** The signed-in user behind a request. */
 export interface Caller extends Pick<
   typeof users.$inferSelect,
-  'id' | 'role' | 'locale'
+  'id' | 'email' | 'role' | 'locale'
 > {
   sessionId: string;
   actors: Actor[];

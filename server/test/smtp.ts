@@ -2,10 +2,18 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
+import { smtpMail } from '../adapters/smtp-mail';
 import { PASSWORD, succeeds } from './fixtures';
 
-/** A real mail server on loopback, for the length of a test. */
+export const smtpReply = (responseCode) =>
+  Object.assign(new Error('Refused'), { responseCode });
+
+/**
+ * A real mail server on loopback, for the length of a test. A habit can wait, and
+ * can give a reply to refuse with; `afterData` can also give 'drop'.
+ */
 export async function startMailServer(port = 0) {
+  const habits = {};
   const received = [];
   const logins = [];
   const smtp = new SMTPServer({
@@ -16,12 +24,18 @@ export async function startMailServer(port = 0) {
     closeTimeout: 100,
     onAuth({ username, password }, _session, done) {
       logins.push({ username, password });
-      done(null, { user: username });
+      done(habits.onLogin?.(), { user: username });
     },
-    async onData(stream, _session, done) {
-      const { from, to, subject, text } = await simpleParser(stream);
-      received.push({ from: from.text, to: to.text, subject, text });
-      done();
+    onMailFrom: (_address, _session, done) => done(habits.onSender?.()),
+    onRcptTo: async ({ address }, _session, done) =>
+      done(await habits.onRecipient?.(address)),
+    async onData(stream, session, done) {
+      const parsed = await simpleParser(stream);
+      const mail = { ...parsed, from: parsed.from.text, to: parsed.to.text };
+      received.push(mail);
+      const reply = await habits.afterData?.(mail);
+      if (reply !== 'drop') return done(reply);
+      [...smtp.connections].find(({ id }) => id === session.id).close();
     },
   });
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
@@ -34,18 +48,19 @@ export async function startMailServer(port = 0) {
     port: address.port,
     received,
     logins,
+    habits,
     stop,
   };
 }
 
-/** Signs up as `role@example.com` on a live server, which has no `/_test/mail`. */
+/** Signs up on a live server, which has no `/_test/mail`. */
 export async function signUpByMail(
   api,
   mailServer,
   role,
   displayName = 'Olga',
+  email = `${role}@example.com`,
 ) {
-  const email = `${role}@example.com`;
   await succeeds(api.post('/auth/code', { email }));
   const [code] = mailServer.received.at(-1).text.match(/\b\d{6}\b/);
   return succeeds(
@@ -58,4 +73,19 @@ export async function signUpByMail(
       consent: true,
     }),
   );
+}
+
+/** Has a stand-in send through a real mail server from now on. */
+export async function mailThroughSmtp({ api, context }) {
+  await api.runJobs();
+  const server = await startMailServer();
+  context.mail = smtpMail(server.url, context.log, 'salon@example.com');
+  return server;
+}
+
+/** A promise for a habit to wait on, and the function that ends the wait. */
+export function gate() {
+  let open;
+  const opened = new Promise((resolve) => (open = () => resolve()));
+  return { opened, open };
 }

@@ -19,10 +19,10 @@ const PATHS: Paths<AuthRoutes> = {
     Welcome: 'welcome',
     SignIn: 'sign-in',
     SignUp: { path: 'sign-up/:role', parse: { role: asRole } },
-    // The address stays out of the browser's history.
+    // The address and the code stay out of the browser's history.
     ResetPassword: {
       path: 'reset-password',
-      stringify: { email: () => '' },
+      stringify: { email: () => '', code: () => '' },
     },
   },
 };

@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { SubmitButton } from '@/components/form-sheet';
 import { inputKinds } from '@/components/input-kinds';
 import { Stack } from '@/components/layout';
+import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import {
@@ -13,15 +14,25 @@ import {
   TextField,
   type FormFieldProps,
 } from '@/components/text-field';
-import { useToast } from '@/components/toast';
 import { useApiForm } from '@/hooks/use-api-form';
-import { useAttempt } from '@/hooks/use-attempt';
+import { useWrite, type Steps } from '@/hooks/use-write';
+import { asApiError } from '@/services/http';
 import { accountsApi } from '@/store/api/accounts';
+import { asThisDevice } from './enter';
+import { useCodeStep } from './use-code-step';
+
+const addressForm = codeInput.pick({ email: true });
+
+type Outcome = 'sent' | 'unknown' | 'limited';
 
 interface Props {
   title: string;
   intro: string;
   email?: string;
+  /** A link in the mail has brought the code along. */
+  hasCode?: boolean;
+  /** That one is in the mailbox even when no more codes are sent. */
+  takesLongCode?: boolean;
   /** The form that takes the code, once one has been mailed to this address. */
   children: (email: string, resendButton: ReactNode) => ReactNode;
 }
@@ -31,21 +42,34 @@ export function MailedCodeScreen({
   title,
   intro,
   email = '',
+  hasCode,
+  takesLongCode,
   children,
 }: Props) {
   const { t } = useTranslation(['auth', 'common']);
-  const toast = useToast();
-  const [sentTo, setSentTo] = useState<string>();
-  const [sendCode] = accountsApi.useSendCodeMutation();
-  const form = useApiForm(codeInput, { email });
-  const submit = form.submit(async (body) => {
-    await sendCode({ body }).unwrap();
-    setSentTo(body.email);
-  });
-  const [resend, resending] = useAttempt(async (address: string) => {
-    await sendCode({ body: { email: address } }).unwrap();
-    toast({ text: t('code.resent') });
-  });
+  const [sentTo, setSentTo] = useCodeStep(hasCode ? email : undefined);
+  const [outcome, setOutcome] = useState<Outcome>('sent');
+  const form = useApiForm(addressForm, { email });
+  const resending = useWrite();
+
+  async function askForCode(email: string, { send }: Steps) {
+    const result = await send(
+      accountsApi.endpoints.sendCode,
+      await asThisDevice({ email }),
+    ).then(
+      (): Outcome => 'sent',
+      (failure: unknown): Outcome => {
+        const { code } = asApiError(failure);
+        if (code === 'offline') return 'unknown';
+        if (code === 'rate_limited' && takesLongCode) return 'limited';
+        throw failure;
+      },
+    );
+    setOutcome(result);
+    setSentTo(email);
+    return result;
+  }
+  const submit = form.submit(({ email }, steps) => askForCode(email, steps));
 
   if (!sentTo) {
     return (
@@ -74,12 +98,19 @@ export function MailedCodeScreen({
       label={t('code.resend')}
       kind="plain"
       compact
-      busy={resending}
+      busy={resending.busy}
       needsConnection
-      onPress={() => resend(sentTo)}
+      onPress={() =>
+        resending.run((steps) => askForCode(sentTo, steps), {
+          done: (result) => (result === 'sent' ? t('code.resent') : undefined),
+        })
+      }
     />
   );
-  const changeAddress = () => setSentTo(undefined);
+  const changeAddress = () => {
+    form.setValue('email', sentTo);
+    setSentTo(undefined);
+  };
   return (
     <Screen title={title} pushed onBack={changeAddress}>
       <Stack role="form" gap="lg">
@@ -98,6 +129,9 @@ export function MailedCodeScreen({
             />
           }
         />
+        {outcome !== 'sent' && (
+          <Notice tone="warning" message={t(`code.${outcome}`)} />
+        )}
         {children(sentTo, resendButton)}
       </Stack>
     </Screen>

@@ -5,7 +5,7 @@ export type AuthRoutes = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: { role: User['role'] };
-  ResetPassword: { email?: string } | undefined;
+  ResetPassword: { email?: string; code?: string } | undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthRoutes> =

@@ -2,8 +2,8 @@ import { USER_ROLES, type User } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
 import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
-import { useAttempt } from '@/hooks/use-attempt';
 import { useOnline } from '@/hooks/use-online';
+import { useWrite } from '@/hooks/use-write';
 import { useLocale } from '@/i18n';
 import { useAppDispatch } from '@/store';
 import { accountsApi } from '@/store/api/accounts';
@@ -19,18 +19,16 @@ export function SampleSalon() {
   const locale = useLocale();
   const online = useOnline();
   const features = accountsApi.useGetFeaturesQuery();
-  const [signIn] = accountsApi.useSignInToDemoMutation();
+  const { run, busy } = useWrite();
 
-  const [enter, busy] = useAttempt(async (role: User['role']) => {
-    const { token, user } = await signIn({ body: { role } }).unwrap();
-    // The sample's accounts take the visitor's language, and not the other way round.
-    await dispatch(openSession({ token, user: { ...user, locale } }));
-    if (user.locale !== locale) {
-      await dispatch(
-        accountsApi.endpoints.updateMe.initiate({ body: { locale } }),
-      );
-    }
-  });
+  const enter = (role: User['role']) =>
+    run(async ({ send }) => {
+      const { signInToDemo, updateMe } = accountsApi.endpoints;
+      const { user, ...tokens } = await send(signInToDemo, { body: { role } });
+      // The sample's accounts take the visitor's language, and not the other way round.
+      await dispatch(openSession({ ...tokens, user: { ...user, locale } }));
+      if (user.locale !== locale) await send(updateMe, { body: { locale } });
+    });
 
   if (!features.data?.demo) return null;
   return (

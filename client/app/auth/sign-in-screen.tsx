@@ -9,8 +9,7 @@ import { Screen } from '@/components/screen';
 import { FormField } from '@/components/text-field';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useAppDispatch, useAppSelector } from '@/store';
-import { accountsApi } from '@/store/api/accounts';
-import { openSession } from '@/store/session-actions';
+import { enter, signIn } from './enter';
 import { PasswordField } from './password-field';
 import type { AuthScreenProps } from './routes';
 
@@ -18,10 +17,9 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
   const expired = useAppSelector((state) => state.session.expired);
-  const [signIn] = accountsApi.useSignInMutation();
   const form = useApiForm(signInInput, { email: '', password: '' });
-  const submit = form.submit(async (body) =>
-    dispatch(openSession(await signIn({ body }).unwrap())),
+  const submit = form.submit(async (body, steps) =>
+    dispatch(enter(await signIn(steps, body))),
   );
 
   return (

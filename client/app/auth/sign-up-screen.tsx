@@ -9,10 +9,10 @@ import { useApiForm } from '@/hooks/use-api-form';
 import { useLocale } from '@/i18n';
 import { useAppDispatch } from '@/store';
 import { accountsApi } from '@/store/api/accounts';
-import { openSession } from '@/store/session-actions';
 import { AccentContext } from '@/theme/accent';
 import { tones } from '@/theme/tokens';
 import { Consent } from './consent';
+import { asThisDevice, enter, spendCode } from './enter';
 import { CodeField, MailedCodeScreen } from './mailed-code-screen';
 import { PasswordField } from './password-field';
 import type { AuthScreenProps } from './routes';
@@ -26,7 +26,6 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
   const locale = useLocale();
-  const [signUp] = accountsApi.useSignUpMutation();
   const form = useApiForm(signUpForm, {
     code: '',
     displayName: '',
@@ -34,9 +33,10 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>) {
     consent: false,
   });
   const submitFor = (email: string) =>
-    form.submit(async (values) => {
-      const body = { ...values, email, role, locale };
-      await dispatch(openSession(await signUp({ body }).unwrap()));
+    form.submit(async (values, steps) => {
+      const request = await asThisDevice({ ...values, email, role, locale });
+      const signUp = () => steps.send(accountsApi.endpoints.signUp, request);
+      await dispatch(enter(await spendCode(steps, request.body, signUp)));
     });
 
   return (

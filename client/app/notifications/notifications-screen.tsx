@@ -17,6 +17,7 @@ const ICONS: Record<Notification['kind'], IconName> = {
   reminder: 'bell',
   membership_expiring: 'clock',
   membership_exhausted: 'award',
+  membership_refunded: 'rotate-ccw',
 };
 
 interface Props {

@@ -25,6 +25,8 @@ function usualSettings(): SalonSettings {
   return {
     name: '',
     city: '',
+    address: null,
+    phone: null,
     timeZone: timeZone && isTimeZone(timeZone) ? timeZone : 'Europe/Warsaw',
     openingHours: USUAL_WEEK,
     currency: 'PLN',

@@ -32,6 +32,9 @@ export const auth = {
     send: 'Send code',
     sentTo: 'We sent a code to',
     resend: 'Send again',
+    unknown: 'The connection was lost. If no code arrives, send it again.',
+    limited:
+      'Too many codes have been asked for. Use the link or the long code in our latest e-mail.',
     resent: 'A new code is on its way',
   },
   signUp: {
@@ -62,6 +65,7 @@ export const auth = {
     title: 'Reset your password',
     intro:
       'We mail you a code to set a new password. Your other devices are then signed out.',
+    codeHint: 'The long code from the e-mail works here too',
     submit: 'Save and sign in',
   },
 } as const;

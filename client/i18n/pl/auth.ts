@@ -35,6 +35,10 @@ export const auth: Polish<typeof english> = {
     send: 'Wyślij kod',
     sentTo: 'Wysłaliśmy kod na adres',
     resend: 'Wyślij ponownie',
+    unknown:
+      'Połączenie zostało przerwane. Jeśli kod nie dotrze, wyślij go ponownie.',
+    limited:
+      'Poproszono o zbyt wiele kodów. Użyj linku lub długiego kodu z naszej ostatniej wiadomości.',
     resent: 'Nowy kod jest w drodze',
   },
   signUp: {
@@ -65,6 +69,7 @@ export const auth: Polish<typeof english> = {
     title: 'Ustaw nowe hasło',
     intro:
       'Wyślemy Ci kod do ustawienia nowego hasła. Pozostałe urządzenia zostaną wylogowane.',
+    codeHint: 'Możesz tu też wkleić długi kod z wiadomości',
     submit: 'Zapisz i zaloguj się',
   },
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { problem } from '../../messages';
+import { LIMITS } from '../../rules/limits';
 import type { Endpoints } from '../endpoint';
 import * as field from '../fields';
 import {
@@ -12,7 +13,14 @@ import {
   user,
 } from '../records';
 
-export const codeInput = z.object({ email: field.email });
+export const codeInput = z.object({
+  email: field.email,
+  /** From this device's earlier sessions. With one of the account's, a stranger's attempts do not count against it. */
+  deviceTokens: z
+    .array(field.opaqueText(100))
+    .max(LIMITS.deviceTokens)
+    .optional(),
+});
 
 export const signUpInput = z.object({
   email: field.email,
@@ -24,15 +32,11 @@ export const signUpInput = z.object({
   locale: field.locale.optional(),
 });
 
-export const signInInput = z.object({
-  email: field.email,
-  password: field.password,
-});
+export const signInInput = codeInput.extend({ password: field.password });
 
-export const resetInput = signUpInput.pick({
-  email: true,
-  code: true,
-  password: true,
+export const resetInput = codeInput.extend({
+  code: field.resetCode,
+  password: field.newPassword,
 });
 
 export const profileInput = z
@@ -45,11 +49,10 @@ export const profileInput = z
   .partial();
 
 export type SignUpInput = z.output<typeof signUpInput>;
-export type SignInInput = z.output<typeof signInInput>;
 export type ResetInput = z.output<typeof resetInput>;
 export type ProfileInput = z.output<typeof profileInput>;
 
-const session = z.object({ token: z.string(), user });
+const session = z.object({ token: z.string(), deviceToken: z.string(), user });
 export type Session = z.infer<typeof session>;
 
 /** Its other lists are selected field by field. */
@@ -77,6 +80,8 @@ export const accountEndpoints = {
     response: z.object({
       demo: z.boolean(),
       cardPayments: z.boolean(),
+      /** Where people reach the web app, if the operator has said. */
+      publicUrl: z.string().optional(),
       sentryDsn: z.string().optional(),
     }),
   },

@@ -12,6 +12,11 @@ export const clientInput = z.object({
   notes: field.notes.optional(),
 });
 
+const clientChange = clientInput
+  .extend({ mail: z.boolean(), blocked: z.boolean() })
+  .partial();
+
+export type ClientChange = z.output<typeof clientChange>;
 export type ClientInput = z.output<typeof clientInput>;
 
 const listedClient = clientProfile.extend({
@@ -58,9 +63,10 @@ export const clientEndpoints = {
   updateClient: {
     method: 'PATCH',
     path: '/salons/:salonId/clients/:itemId',
-    summary: "Changes a client's details or notes",
+    summary:
+      "Changes a client's details, notes or mail; the owner can block them",
     access: 'keepClients',
-    body: clientInput.partial(),
+    body: clientChange,
     response: savedClient,
     edits: 'client',
   },

@@ -97,7 +97,10 @@ export const membershipEndpoints = {
     path: '/memberships/:membershipId',
     summary: 'Reads a membership and its payment',
     access: 'user',
-    response: paidMembership,
+    response: paidMembership.extend({
+      /** What a refund would propose. */
+      unusedMinor: z.int(),
+    }),
   },
   refundMembership: {
     method: 'POST',

@@ -10,6 +10,8 @@ import { publicSalon, joinedSalon, publicStaffMember } from '../views';
 export const salonInput = z.object({
   name: field.name,
   city: field.name,
+  address: field.streetAddress.optional(),
+  phone: field.optionalPhone.optional(),
   timeZone: field.timeZone,
   openingHours: field.weeklyHours,
   currency: field.currency.optional(),
@@ -80,7 +82,11 @@ export const salonEndpoints = {
     body: joinInput,
     response: z.object({
       salon: joinedSalon,
-      clientProfile: clientProfile.omit({ notes: true }),
+      clientProfile: clientProfile.omit({
+        notes: true,
+        mail: true,
+        blocked: true,
+      }),
     }),
     creates: true,
   },

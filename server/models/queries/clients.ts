@@ -59,7 +59,7 @@ export const NOT_ERASED = isNull(clientProfiles.erasedAt);
 
 const unerasedClientQuery = prepared((db) =>
   db
-    .select({ id: clientProfiles.id, userId: clientProfiles.userId })
+    .select({ id: clientProfiles.id, blocked: clientProfiles.blocked })
     .from(clientProfiles)
     .where(
       and(

@@ -7,13 +7,14 @@ export type StaffRow = typeof staffMembers.$inferSelect;
 
 /** Without the e-mail address, which only the owner may see. */
 export function toStaffMember(row: StaffRow): StaffMember {
-  const { email, invitationDueAt, position, ...member } = row;
+  const { email, invitation, position, ...member } = row;
   return member;
 }
 
 export const toStaffMemberForOwner = (row: StaffRow): StaffMember => ({
   ...toStaffMember(row),
   email: row.email,
+  invitation: row.invitation,
 });
 
 /** Deactivated ones too, in the order in which their salons must be locked. */

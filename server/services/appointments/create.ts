@@ -1,5 +1,4 @@
 import {
-  LIMITS,
   clientWindow,
   composeBooking,
   covers,
@@ -11,11 +10,8 @@ import {
   type Appointment,
   type BookingInput,
 } from '@barbershop/core';
-import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { Refusal, found } from '../../errors';
-import { appointments } from '../../models';
-import { hasStatus } from '../../models/queries/appointments';
 import type { MembershipRow } from '../../models/queries/memberships';
 import { actorIn, isClient, type Actor, type Caller } from '../access';
 import { changeSalon, type SalonChange } from '../salon-change';
@@ -25,6 +21,7 @@ import { findServices, withOwnValues } from './contents';
 import { insertBooking } from './insert';
 import { findMembership, type ServiceRow } from './look-ups';
 import { placedOn } from './placement';
+import { limitRequests } from './request-limits';
 import { authorOf, followUp } from './write';
 
 export function createAppointment(
@@ -33,9 +30,12 @@ export function createAppointment(
   input: BookingInput,
 ): Promise<Appointment> {
   const actor = actorIn(caller, input.salonId);
-  return changeSalon(context, actor.salonId, (change) =>
-    book(change, actor, input),
-  );
+  return changeSalon(context, actor.salonId, async (change) => {
+    const booking = await book(change, actor, input);
+    if (isClient(actor))
+      await limitRequests(context, change, caller.email, booking);
+    return booking;
+  });
 }
 
 export async function book(
@@ -47,6 +47,7 @@ export async function book(
   const byClient = isClient(actor);
   const start = Date.parse(input.startAt);
   const client = await clientOf(change, asAllowed(actor, input));
+  if (client?.blocked) throw new Refusal('client_blocked');
   const clientProfileId = client?.id ?? null;
   const { main: service, extras } = await findServices(change, input);
   const membership = await findMembership(change, input.membershipId);
@@ -67,8 +68,6 @@ export async function book(
     alternativesIn: windowUntil(listed, membership?.expiresAt),
   });
   checkOnOffer(change, { clientProfileId, service, membership, start });
-  if (byClient && !membership)
-    await checkPending(change, actor.clientProfileId);
 
   const booking = found(
     await insertBooking(tx, {
@@ -90,7 +89,6 @@ export async function book(
   await followUp(change, [{ before: undefined, after: booking }], {
     ...authorOf(actor),
     action: 'create',
-    silent: !client?.userId,
   });
   return booking;
 }
@@ -127,19 +125,5 @@ function checkOnOffer({ salon, now }: SalonChange, order: Order) {
     !covers(membership, { serviceId: service.id, start }, now)
   ) {
     throw new Refusal('membership_not_valid');
-  }
-}
-
-async function checkPending({ tx }: SalonChange, clientProfileId: string) {
-  const waiting = await tx.$count(
-    appointments,
-    and(
-      eq(appointments.clientProfileId, clientProfileId),
-      hasStatus('pending'),
-      isNull(appointments.membershipId),
-    ),
-  );
-  if (waiting >= LIMITS.uncoveredPendingPerClient) {
-    throw new Refusal('too_many_pending');
   }
 }

@@ -1,9 +1,9 @@
 import { moveVisit, type VisitState } from '@barbershop/core';
 import { and, eq } from 'drizzle-orm';
-import { clientProfiles, memberships, notifications } from '../../models';
+import { memberships, notifications } from '../../models';
 import { anyOf, type AppointmentRow } from '../../models/queries/appointments';
 import type { MembershipRow } from '../../models/queries/memberships';
-import { queueNotifications } from '../notifications/queue';
+import { queueMembershipNotices } from '../notifications/membership-notices';
 import type { SalonChange } from '../salon-change';
 import type { Step } from './write';
 
@@ -47,20 +47,13 @@ export async function moveVisits(change: SalonChange, steps: readonly Step[]) {
 
 /** Once only, however often an undo brings the last visit back. */
 async function announceExhausted(
-  change: SalonChange,
-  { id, clientProfileId }: MembershipRow,
+  { tx, now }: SalonChange,
+  { id }: MembershipRow,
 ) {
   const topic = 'membership_exhausted';
-  const [holder] = await change.tx
-    .select({ userId: clientProfiles.userId, told: notifications.id })
-    .from(clientProfiles)
-    .leftJoin(
-      notifications,
-      and(eq(notifications.refId, id), eq(notifications.topic, topic)),
-    )
-    .where(eq(clientProfiles.id, clientProfileId));
-  if (!holder?.userId || holder.told) return;
-  await queueNotifications(change, [
-    { userId: holder.userId, topic, refId: id },
-  ]);
+  const told = await tx.$count(
+    notifications,
+    and(eq(notifications.refId, id), eq(notifications.topic, topic)),
+  );
+  if (told === 0) await queueMembershipNotices(tx, topic, [id], now);
 }

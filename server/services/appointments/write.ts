@@ -82,11 +82,7 @@ export async function followUp(
 ): Promise<void> {
   await recordHistory(change, steps, deed);
   if (!deed.silent) {
-    await announce(
-      change,
-      steps.map(({ after }) => after),
-      deed,
-    );
+    await announce(change, steps, deed);
   }
   await moveVisits(change, steps);
 }

@@ -20,6 +20,7 @@ const callerQuery = prepared((db) =>
   db
     .select({
       id: users.id,
+      email: users.email,
       role: users.role,
       locale: users.locale,
       sessionId: sessions.id,

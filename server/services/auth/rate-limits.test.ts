@@ -13,8 +13,12 @@ import { RATE_LIMITS, countAttempt, networkOf } from './rate-limits';
 
 const standIn = useStandIn({ rateLimits: true });
 
+// From a range that is kept for documentation; it is only ever header text.
+const NETWORK = '192.0.2.1';
+const proxied = { headers: { 'x-forwarded-for': NETWORK } };
+
 const signIn = (email, password = 'a wrong one') =>
-  standIn.api.post('/auth/login', { email, password });
+  standIn.api.post('/auth/login', { email, password }, proxied);
 const askForCode = (email) => standIn.api.post('/auth/code', { email });
 
 /** How many of `count` requests at once got each status. */
@@ -54,12 +58,12 @@ it('locks an address for a quarter hour after ten wrong passwords, known or not'
 
 it('lets many devices sign in to one account at once', async () => {
   const { email } = await signUp(standIn.api, 'owner');
-  expect(await tally(20, () => signIn(email, PASSWORD))).toEqual({ 200: 20 });
+  expect(await tally(60, () => signIn(email, PASSWORD))).toEqual({ 200: 60 });
 });
 
 it('lifts a lock on a password reset', async () => {
   const { api, email } = await signUp(standIn.api, 'client');
-  await leaveOneAttempt('wrongPasswordsByEmail', email);
+  await leaveOneAttempt('wrongPasswordsByAsker', email);
   expect(await tally(2, () => signIn(email))).toEqual({ 401: 1, 429: 1 });
   const code = await mailedCode(api, email);
   await succeeds(api.post('/auth/reset', { email, code, password: PASSWORD }));
@@ -68,7 +72,7 @@ it('lifts a lock on a password reset', async () => {
 
 it('counts only wrong passwords against a network', async () => {
   const { email } = await signUp(standIn.api, 'client');
-  await leaveOneAttempt('wrongPasswordsByNetwork', '127.0.0.1');
+  await leaveOneAttempt('wrongPasswordsByNetwork', NETWORK);
   for (let count = 0; count < 3; count++)
     await succeeds(signIn(email, PASSWORD));
   expect(await tally(3, () => signIn(newEmail()))).toEqual({ 401: 1, 429: 2 });
@@ -96,11 +100,15 @@ it('limits the codes, and the wrong guesses, of one network', async () => {
     429: 2,
   });
   const guess = () =>
-    standIn.api.post('/auth/reset', {
-      email: newEmail(),
-      code: '123456',
-      password: PASSWORD,
-    });
+    standIn.api.post(
+      '/auth/reset',
+      {
+        email: newEmail(),
+        code: '123456',
+        password: PASSWORD,
+      },
+      proxied,
+    );
   expect(await tally(52, guess)).toEqual({ 400: 50, 429: 2 });
 });
 
@@ -118,7 +126,7 @@ it('does not count codes that the mail server refused', async () => {
 it("limits an owner's invitations, and saves nothing past the limit", async () => {
   const { salon, owner } = await openSalon(standIn.api);
   await standIn.api.setClock('2027-02-03T09:00:00Z');
-  await leaveOneAttempt('dailyInvitationsByOwner', owner.user.id);
+  await leaveOneAttempt('dailyInvitationsBySender', owner.email);
   const team = `/salons/${salon.id}/staff`;
   const invite = () =>
     owner.api.post(team, {

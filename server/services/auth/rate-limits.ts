@@ -1,26 +1,37 @@
-import { DAY, MINUTE, toIso, type Locale } from '@barbershop/core';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import {
+  DAY,
+  HOUR,
+  LIMITS,
+  MINUTE,
+  toIso,
+  type Locale,
+} from '@barbershop/core';
+import { and, eq, gt, gte, sql } from 'drizzle-orm';
 import { ipKeyGenerator } from 'express-rate-limit';
 import type { Context } from '../../context';
 import { RateLimited } from '../../errors';
 import { attempts } from '../../models';
-import { keyedHash } from './keyed-hash';
+import { keyedHash } from '../keyed-hash';
 
 const QUARTER_HOUR = 15 * MINUTE;
 
+/** An asker is a mailbox, or the devices that have signed in to its account. */
 export const RATE_LIMITS = {
   wrongPasswordsByNetwork: { max: 50, window: QUARTER_HOUR },
-  wrongPasswordsByEmail: { max: 10, window: QUARTER_HOUR },
+  wrongPasswordsByAsker: { max: 10, window: QUARTER_HOUR },
   wrongCodesByNetwork: { max: 50, window: QUARTER_HOUR },
   codesByNetwork: { max: 100, window: QUARTER_HOUR },
-  codesByEmail: { max: 5, window: QUARTER_HOUR },
-  dailyCodesByEmail: { max: 20, window: DAY },
-  dailyInvitationsByOwner: { max: 100, window: DAY },
+  codesByAsker: { max: 5, window: QUARTER_HOUR },
+  dailyCodesByAsker: { max: 20, window: DAY },
+  longCodesByAccount: { max: 1, window: HOUR },
+  dailyInvitationsBySender: { max: 30, window: DAY },
+  dailyInvitationsByRecipient: { max: 5, window: DAY },
+  dailyRequestsByMailbox: { max: LIMITS.dailyRequests, window: DAY },
 };
 
 type LimitName = keyof typeof RATE_LIMITS;
 
-/** Each limit with whom it counts. They are checked in the order written. */
+/** Each limit with whom it counts, if anyone. They are checked in the order written. */
 type Counters = Partial<Record<LimitName, string>>;
 
 /** Whoever is asking, before they have signed in. */
@@ -29,27 +40,43 @@ export interface Visitor {
   locale: Locale;
 }
 
+export const isLoopback = (address = '') =>
+  /^(::ffff:)?127\.|^::1$/.test(address);
+
 /** One IPv6 customer holds a whole subnet, which counts as one address. */
 export const networkOf = ({ address }: Visitor) => ipKeyGenerator(address);
 
-const keysOf = (context: Context, counters: Counters) =>
-  Object.entries(counters).map(([name, subject]) => ({
-    key: keyedHash(context, name, subject),
-    ...RATE_LIMITS[name as LimitName],
-  }));
+/** Behind a proxy that names no caller, loopback is everybody, and one person's failures are not theirs. */
+export const networkToBlame = (visitor: Visitor) =>
+  isLoopback(visitor.address) ? undefined : networkOf(visitor);
 
-async function secondsLeft({ db, clock }: Context, key: string) {
-  const [counter] = await db
+const keysOf = (context: Context, counters: Counters) =>
+  Object.entries(counters)
+    .filter(([, subject]) => context.rateLimits && subject !== undefined)
+    .map(([name, subject]) => ({
+      key: keyedHash(context, name, subject),
+      ...RATE_LIMITS[name as LimitName],
+    }));
+
+async function secondsBarred({ db, clock }: Context, key: string, max: number) {
+  const [full] = await db
     .select()
     .from(attempts)
-    .where(eq(attempts.key, key));
-  const left = counter ? Date.parse(counter.expiresAt) - clock.now() : 0;
-  return Math.max(1, Math.ceil(left / 1000));
+    .where(and(eq(attempts.key, key), gte(attempts.count, max)));
+  const left = full ? Date.parse(full.expiresAt) - clock.now() : 0;
+  return Math.ceil(left / 1000);
+}
+
+/** Refuses once a limit is used up, and counts nothing. */
+export async function requireAttemptLeft(context: Context, counters: Counters) {
+  for (const { key, max } of keysOf(context, counters)) {
+    const seconds = await secondsBarred(context, key, max);
+    if (seconds > 0) throw new RateLimited(seconds);
+  }
 }
 
 /** Call it before the outcome is told, so that parallel attempts cannot slip past. */
 export async function countAttempt(context: Context, counters: Counters) {
-  if (!context.rateLimits) return;
   const now = context.clock.now();
   const isRunning = gt(attempts.expiresAt, toIso(now));
   for (const { key, max, window } of keysOf(context, counters)) {
@@ -66,13 +93,14 @@ export async function countAttempt(context: Context, counters: Counters) {
       })
       .returning({ key: attempts.key });
     if (counted.length === 0)
-      throw new RateLimited(await secondsLeft(context, key));
+      throw new RateLimited(
+        Math.max(1, await secondsBarred(context, key, max)),
+      );
   }
 }
 
-/** Takes back an attempt that should not count, such as a right password. */
+/** Takes back an attempt that came to nothing through no fault of the caller's. */
 export async function uncountAttempt(context: Context, counters: Counters) {
-  if (!context.rateLimits) return;
   for (const { key } of keysOf(context, counters)) {
     await context.db
       .update(attempts)

@@ -6,6 +6,7 @@ import type { Context, Db } from '../../context';
 import { found } from '../../errors';
 import { sessions, users } from '../../models';
 import { toUser, type UserRow } from '../../models/queries/users';
+import { deviceTokenFor } from './known-device';
 
 const ALGORITHM = 'HS256';
 
@@ -13,9 +14,10 @@ const ALGORITHM = 'HS256';
 export const SESSION_DAYS = 365;
 
 export async function startSession(
-  { db, signingKey }: Context,
+  context: Context,
   user: UserRow,
 ): Promise<Session> {
+  const { db, signingKey } = context;
   const session = found(
     await db
       .insert(sessions)
@@ -27,7 +29,11 @@ export async function startSession(
     jwtid: session.id,
     expiresIn: `${SESSION_DAYS}d`,
   });
-  return { token, user: toUser(user) };
+  return {
+    token,
+    deviceToken: deviceTokenFor(context, user),
+    user: toUser(user),
+  };
 }
 
 /** Undefined for a token that is malformed, forged or expired. */

@@ -1,18 +1,19 @@
-import type { ResetInput, Session, SignInInput } from '@barbershop/core';
+import { field, type ResetInput, type Session } from '@barbershop/core';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { Refusal, invalidField } from '../../errors';
+import { Refusal, found, invalidField } from '../../errors';
 import { users } from '../../models';
-import { findUser, hasEmail } from '../../models/queries/users';
+import { mailboxOf } from '../../models/mailbox';
 import { inOneTransaction, lockUser } from '../account/transaction';
+import type { Asker } from './asker';
 import { acceptInvitations } from './invitations';
-import { checkCode, spendCode } from './mailed-codes';
+import { isLongCodeOf } from './long-code';
+import { checkCode, spendCode, wrongCode } from './mailed-codes';
 import { hashPassword, passwordMatches } from './passwords';
 import {
   countAttempt,
   forgetAttempts,
-  networkOf,
-  uncountAttempt,
-  type Visitor,
+  requireAttemptLeft,
 } from './rate-limits';
 import { endSessions, startSession } from './sessions';
 
@@ -21,18 +22,21 @@ const wrongPassword = () =>
 
 export async function signIn(
   outer: Context,
-  visitor: Visitor,
-  { email, password }: SignInInput,
+  { user: checked, id, networkToBlame }: Asker,
+  password: string,
 ): Promise<Session> {
-  const byNetwork = { wrongPasswordsByNetwork: networkOf(visitor) };
-  const byEmail = { wrongPasswordsByEmail: email };
-  await countAttempt(outer, byNetwork);
-  const checked = await findUser(outer.db, email);
+  const counters = {
+    wrongPasswordsByNetwork: networkToBlame,
+    wrongPasswordsByAsker: id,
+  };
+  await requireAttemptLeft(outer, counters);
   const matches = await passwordMatches(password, checked?.passwordHash);
-  // After the slow part, or right passwords waiting their turn would fill the count.
-  await countAttempt(outer, byEmail);
-  if (!checked || !matches) throw wrongPassword();
-  await uncountAttempt(outer, { ...byNetwork, ...byEmail });
+  if (!checked || !matches) {
+    await countAttempt(outer, counters);
+    throw wrongPassword();
+  }
+  // Again, since guesses sent together all passed the first look.
+  await requireAttemptLeft(outer, counters);
   return inOneTransaction(outer, async (context) => {
     const user = await lockUser(context.db, checked.id);
     // A reset may have landed while the old password was being checked.
@@ -45,21 +49,28 @@ export async function signIn(
 /** Signs every other device out, and lifts a lock that wrong passwords caused. */
 export async function resetPassword(
   outer: Context,
-  visitor: Visitor,
-  input: ResetInput,
+  asker: Asker,
+  { code, password }: ResetInput,
 ): Promise<Session> {
-  await checkCode(outer, visitor, input);
-  const passwordHash = await hashPassword(input.password);
+  const { user: account, email } = asker;
+  const isShort = field.mailedCode.safeParse(code).success;
+  if (isShort) await checkCode(outer, asker, code);
+  else if (!account || !isLongCodeOf(outer, account, code)) throw wrongCode();
+  if (!account) throw invalidField('email', 'email_no_account');
+  const passwordHash = await hashPassword(password);
   return inOneTransaction(outer, async (context) => {
-    const [user] = await context.db
-      .update(users)
-      .set({ passwordHash, pushTokens: [] })
-      .where(hasEmail(input.email))
-      .returning();
-    if (!user) throw invalidField('email', 'email_no_account');
-    await spendCode(context, input);
+    const before = await lockUser(context.db, account.id);
+    if (isShort) await spendCode(context, asker, code);
+    else if (!isLongCodeOf(context, before, code)) throw wrongCode();
+    const user = found(
+      await context.db
+        .update(users)
+        .set({ passwordHash, pushTokens: [] })
+        .where(eq(users.id, account.id))
+        .returning(),
+    );
     await endSessions(context.db, user.id);
-    await forgetAttempts(context, { wrongPasswordsByEmail: input.email });
+    await forgetAttempts(context, { wrongPasswordsByAsker: mailboxOf(email) });
     await acceptInvitations(context, user);
     return startSession(context, user);
   });

@@ -1,4 +1,4 @@
-import type { ClientInput, SavedClient } from '@barbershop/core';
+import type { ClientChange, ClientInput, SavedClient } from '@barbershop/core';
 import { and, eq, ne, or } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { Refusal, found } from '../../errors';
@@ -11,7 +11,7 @@ import {
   type ClientRef,
   type ClientRow,
 } from '../../models/queries/clients';
-import { changeSalon } from '../salon-change';
+import { changeSalon, type SalonChange } from '../salon-change';
 import { insertClient } from './create-client';
 
 const MOST_HINTS = 5;
@@ -26,25 +26,23 @@ export function createClient(
   );
 }
 
-export function updateClient(
-  context: Context,
+export async function saveClient(
+  { tx, salon }: SalonChange,
   ref: ClientRef,
-  input: Partial<ClientInput>,
+  input: ClientChange,
 ): Promise<SavedClient> {
-  return changeSalon(context, ref.salonId, async ({ tx, salon }) => {
-    const before = await findClient(tx, ref);
-    if (before.erasedAt) throw new Refusal('invalid_transition');
-    const saved = await tx
-      .update(clientProfiles)
-      .set({
-        ...input,
-        ...nameColumns(input.name ?? before.name),
-        phone: storedPhone(input.phone, salon.country),
-      })
-      .where(eq(clientProfiles.id, before.id))
-      .returning();
-    return withHints(tx, found(saved));
-  });
+  const before = await findClient(tx, ref);
+  if (before.erasedAt) throw new Refusal('invalid_transition');
+  const saved = await tx
+    .update(clientProfiles)
+    .set({
+      ...input,
+      ...nameColumns(input.name ?? before.name),
+      phone: storedPhone(input.phone, salon.country),
+    })
+    .where(eq(clientProfiles.id, before.id))
+    .returning();
+  return withHints(tx, found(saved));
 }
 
 async function withHints(db: Db, client: ClientRow): Promise<SavedClient> {

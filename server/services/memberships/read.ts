@@ -1,14 +1,23 @@
-import { field, LIMITS, type Api, type QueryOf } from '@barbershop/core';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import {
+  LIMITS,
+  field,
+  toIso,
+  unusedShare,
+  type Api,
+  type QueryOf,
+} from '@barbershop/core';
+import { and, desc, eq, lt, lte, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Context } from '../../context';
+import type { Context, Db } from '../../context';
 import { found, Refusal } from '../../errors';
-import { clientProfiles, memberships } from '../../models';
+import { appointments, clientProfiles, memberships } from '../../models';
+import { IS_OPEN } from '../../models/queries/appointments';
 import {
   isRunning,
   ownedBy,
   toMembership,
   toPaidMembership,
+  type MembershipRow,
 } from '../../models/queries/memberships';
 import { actorIn, isClient, ownProfileIds, type Caller } from '../access';
 import { decodeCursor, pageOf } from '../paging';
@@ -33,13 +42,31 @@ export async function findVisibleSale(
   return { sale, actor };
 }
 
+export async function proposedRefund(
+  db: Db,
+  membership: MembershipRow,
+  now: number,
+) {
+  const started = await db.$count(
+    appointments,
+    and(
+      eq(appointments.membershipId, membership.id),
+      IS_OPEN,
+      lte(appointments.startAt, toIso(now)),
+    ),
+  );
+  return unusedShare(membership, started);
+}
+
 export async function getMembership(
   context: Context,
   caller: Caller,
   membershipId: string,
 ) {
   const { sale } = await findVisibleSale(context, caller, membershipId);
-  return toPaidMembership(sale, context.clock.now());
+  const now = context.clock.now();
+  const unusedMinor = await proposedRefund(context.db, sale.membership, now);
+  return { ...toPaidMembership(sale, now), unusedMinor };
 }
 
 export async function listMyMemberships(

@@ -1,6 +1,5 @@
 import {
   toIso,
-  unusedShare,
   type PaidMembership,
   type Api,
   type BodyOf,
@@ -12,11 +11,12 @@ import { appointments, memberships } from '../../models';
 import { toPaidMembership } from '../../models/queries/memberships';
 import { permitted, type Caller } from '../access';
 import { cancelBookings } from '../appointments/cancel-bookings';
+import { queueMembershipNotices } from '../notifications/membership-notices';
 import { markRefunded, settleRefund } from '../payments/refunds';
 import { requireProcessor } from '../payments/require-processor';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { requireTerms } from '../writes/terms';
-import { findVisibleSale } from './read';
+import { findVisibleSale, proposedRefund } from './read';
 import { selectSales, type RecordedSale } from './sale';
 
 async function endMembership(
@@ -58,16 +58,23 @@ export async function refundMembership(
     if (membership.status === 'refunded') return sale;
     if (membership.status === 'pending_payment')
       throw new Refusal('invalid_transition');
-    const unusedMinor = unusedShare(membership);
+    const unusedMinor = await proposedRefund(change.tx, membership, change.now);
     requireTerms(terms, { unusedMinor });
     const amount = amountMinor ?? unusedMinor;
     if (amount > payment.amountMinor)
       throw invalidField('amountMinor', 'refund_too_large');
     if (payment.method === 'card' && amount > 0) requireProcessor(context);
-    return {
+    const ended = {
       membership: await endMembership(change, membership, owner.staffId),
       payment: await markRefunded(change, payment, amount),
     };
+    await queueMembershipNotices(
+      change.tx,
+      'membership_refunded',
+      [membershipId],
+      change.now,
+    );
+    return ended;
   });
   await settleRefund(context, refunded.payment);
   return toPaidMembership(refunded, context.clock.now());

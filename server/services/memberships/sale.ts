@@ -39,8 +39,10 @@ export const selectSales = (db: Db) =>
 /** Gives the plan, once the salon, the client and the plan all allow a sale. */
 export async function planOnSale(change: SalonChange, request: SaleRequest) {
   const plan = await findPlan(change.tx, change.salon.id, request.planId);
-  if (!(await hasClient(change, request.clientProfileId)))
-    throw new Refusal('not_found');
+  const client = found(
+    await unerasedClient(change.tx, change.salon.id, request.clientProfileId),
+  );
+  if (client.blocked) throw new Refusal('client_blocked');
   if (change.salon.closedAt) throw new Refusal('salon_closed');
   if (!plan.active) throw new Refusal('plan_unavailable');
   requireTerms(request.terms, termsOfPlan(plan, change.salon.currency));

@@ -1,17 +1,60 @@
 import { LIMITS, type Api, type QueryOf } from '@barbershop/core';
-import { and, desc, eq, gt, isNotNull, lt, max } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  isNotNull,
+  isNull,
+  lt,
+  max,
+  ne,
+  notInArray,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { z } from 'zod';
-import type { Context } from '../../context';
-import { notifications } from '../../models';
+import type { Context, Db } from '../../context';
+import { STAFF_TOPICS, notifications, staffMembers, users } from '../../models';
+import { ownerLocale } from '../../models/queries/owner-locale';
 import { isClient, type Caller } from '../access';
 import { decodeCursor, pageOf } from '../paging';
 import { salonTopic } from '../salon-change';
 import { waitFor } from '../wait-for';
 import { stampOfOwnRecords } from './own-records';
-import { selectSubjects } from './subjects';
+import { isAbout } from './subjects';
 import { toNotification } from './wording';
 
 export const pushTopic = (userId: string) => `push:${userId}`;
+
+/** A deactivated barber may no longer learn who booked what. */
+export const MAY_BE_READ = and(
+  isNull(users.deletedAt),
+  or(
+    notInArray(notifications.topic, [...STAFF_TOPICS]),
+    sql`(select reader.active from ${staffMembers} reader
+      where reader.user_id = ${notifications.userId} and reader.salon_id = ${notifications.salonId})`,
+  ),
+);
+
+const selectListed = (db: Db, where: SQL | undefined) =>
+  db
+    .select({
+      notification: notifications,
+      userId: users.id,
+      locale: users.locale,
+    })
+    .from(notifications)
+    .innerJoin(users, eq(users.id, notifications.userId))
+    .where(and(where, MAY_BE_READ, ne(notifications.topic, 'withdrawn')));
+
+type Listed = Awaited<ReturnType<typeof selectListed>>[number];
+
+const toEntry = ({ notification, userId, locale }: Listed) => ({
+  ...toNotification(notification, locale),
+  userId,
+});
 
 const isFor = (userId: string) => eq(notifications.userId, userId);
 
@@ -22,7 +65,7 @@ export async function listNotifications(
   cursor: string | undefined,
 ) {
   const before = decodeCursor(cursor, z.tuple([z.int()]));
-  const rows = await selectSubjects(
+  const rows = await selectListed(
     db,
     and(isFor(userId), before && lt(notifications.position, before[0])),
   )
@@ -31,7 +74,7 @@ export async function listNotifications(
   const page = pageOf(rows, LIMITS.pageSize, ({ notification }) => [
     notification.position,
   ]);
-  return { ...page, items: page.items.map(toNotification) };
+  return { ...page, items: page.items.map(toEntry) };
 }
 
 /** All of them, oldest first, for a data export. */
@@ -39,10 +82,26 @@ export async function notificationsOf(
   { db }: Pick<Context, 'db'>,
   userId: string,
 ) {
-  const rows = await selectSubjects(db, isFor(userId)).orderBy(
+  const rows = await selectListed(db, isFor(userId)).orderBy(
     notifications.position,
   );
-  return rows.map(toNotification);
+  return rows.map(toEntry);
+}
+
+/** What was mailed to clients while they had no account, for a data export. */
+export async function guestMailTo(db: Db, clientIds: string[]) {
+  if (clientIds.length === 0) return [];
+  const rows = await db
+    .select({
+      notification: notifications,
+      locale: ownerLocale(notifications.salonId),
+    })
+    .from(notifications)
+    .where(and(isNull(notifications.userId), isAbout(clientIds)))
+    .orderBy(notifications.position);
+  return rows.map(({ notification, locale }) =>
+    toNotification(notification, locale),
+  );
 }
 
 async function latestPush({ db }: Context, userId: string) {
@@ -54,7 +113,7 @@ async function latestPush({ db }: Context, userId: string) {
 }
 
 async function pushesAfter({ db }: Context, userId: string, since: number) {
-  const rows = await selectSubjects(
+  const rows = await selectListed(
     db,
     and(isFor(userId), gt(notifications.pushPosition, since)),
   )
@@ -63,7 +122,7 @@ async function pushesAfter({ db }: Context, userId: string, since: number) {
   const position = rows.at(-1)?.notification.pushPosition;
   if (!position) return undefined;
   rows.sort((a, b) => a.notification.position - b.notification.position);
-  return { position, items: rows.map(toNotification) };
+  return { position, items: rows.map(toEntry) };
 }
 
 /** How an open app gets what the local transport has sent, and a client's app the changes that come with no push. */

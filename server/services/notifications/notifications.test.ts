@@ -1,6 +1,6 @@
 import { endpoints, LIMITS } from '@barbershop/core';
 import { describe, expect, test, vi } from 'vitest';
-import { NOTIFICATION_TOPICS } from '../../models';
+import { BOOKING_TOPICS, MEMBERSHIP_TOPICS, deliveries } from '../../models';
 import {
   act,
   confirmedCut,
@@ -10,21 +10,18 @@ import {
   pushesTo,
   requestCut,
   sellAtDesk,
-  TUESDAY_AT_TEN,
 } from '../../test/commerce';
 import { signUp, succeeds } from '../../test/fixtures';
 import { START_OF_TESTS } from '../../test/stand-in';
 import { useShop } from '../../test/use-shop';
-import { changeSalon } from '../salon-change';
+import { queueBookingNotices } from './booking-notices';
+import { queueMembershipNotices } from './membership-notices';
 import { TOKENS_PER_USER } from './push-tokens';
-import { queueNotifications } from './queue';
 
 const { standIn, shop } = useShop({}, openShop);
 
-const queue = (notices) =>
-  changeSalon(standIn.context, shop.salon.id, (change) =>
-    queueNotifications(change, notices),
-  );
+const queue = (news) =>
+  queueBookingNotices(standIn.context.db, news, standIn.context.clock.now());
 
 describe('booking updates', () => {
   test('a confirmation reaches the client by itself: by push, by e-mail and in the list', async () => {
@@ -78,21 +75,29 @@ describe('booking updates', () => {
   test.each(['en', 'pl'])(
     'every topic has its own whole text in %s',
     async (locale) => {
-      await shop.owner.api.patch('/me', { locale });
+      for (const { api } of [shop.owner, shop.client])
+        await api.patch('/me', { locale });
       const membership = await succeeds(sellAtDesk(shop));
-      const booking = await succeeds(requestCut(shop));
-      await queue(
-        NOTIFICATION_TOPICS.map((topic) => ({
-          userId: shop.owner.user.id,
-          topic,
-          ...(topic.startsWith('membership')
-            ? { refId: membership.id }
-            : { refId: booking.id, startAt: TUESDAY_AT_TEN }),
-        })),
-      );
-      const items = await inboxOf(shop.owner);
+      const { id } = await succeeds(requestCut(shop));
+      const { db, clock } = standIn.context;
+      const listed = BOOKING_TOPICS.filter((topic) => topic !== 'withdrawn');
+      await db.transaction(async (tx) => {
+        await queueBookingNotices(
+          tx,
+          listed.map((topic) => ({ id, topic })),
+          clock.now(),
+        );
+        for (const topic of MEMBERSHIP_TOPICS)
+          await queueMembershipNotices(tx, topic, [membership.id], clock.now());
+        // Delivery would drop those that are not true of this booking.
+        await tx.delete(deliveries);
+      });
+      const items = [
+        ...(await inboxOf(shop.owner)),
+        ...(await inboxOf(shop.client)),
+      ];
       expect(new Set(items.map(({ title }) => title)).size).toBe(
-        NOTIFICATION_TOPICS.length,
+        listed.length + MEMBERSHIP_TOPICS.length,
       );
       for (const { body } of items)
         expect(body).toMatch(/^(Cut|Celina|.*Five visits).*\.$/);
@@ -118,12 +123,7 @@ describe('booking updates', () => {
 
   test('the list pages, newest first', async () => {
     const booking = await confirmedCut(shop);
-    const notice = {
-      userId: shop.client.user.id,
-      topic: 'moved',
-      refId: booking.id,
-      startAt: TUESDAY_AT_TEN,
-    };
+    const notice = { id: booking.id, topic: 'moved' };
     await queue(Array(LIMITS.pageSize).fill(notice));
     const first = await succeeds(shop.client.api.get('/me/notifications'));
     const second = await succeeds(

@@ -1,83 +1,16 @@
-/**
- * A notification stores ids only. Its names are read afresh each time, so that
- * erasing a person leaves no copy behind.
- */
-import { and, eq, isNull, notInArray, or, sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../../context';
-import {
-  appointments,
-  clientProfiles,
-  memberships,
-  notifications,
-  salons,
-  services,
-  staffMembers,
-  users,
-  type NotificationTopic,
-} from '../../models';
-import {
-  ITS_BARBER,
-  ITS_CLIENT,
-  ITS_SERVICE,
-} from '../../models/queries/appointments';
+/** A notification holds no client's id, so that it follows its booking or membership through a merge. */
+import { eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { clientProfiles, notifications } from '../../models';
 
-const STAFF_TOPICS: NotificationTopic[] = ['requested', 'client_cancelled'];
-
-export const isForStaff = (topic: NotificationTopic) =>
-  STAFF_TOPICS.includes(topic);
-
-/** A deactivated barber may no longer learn who booked what. */
-const MAY_BE_READ = and(
-  isNull(users.deletedAt),
-  or(
-    notInArray(notifications.topic, STAFF_TOPICS),
-    sql`(select reader.active from ${staffMembers} reader
-      where reader.user_id = ${notifications.userId} and reader.salon_id = ${notifications.salonId})`,
-  ),
+/** Joins the client whom a notification is about. */
+export const ITS_SUBJECT = eq(
+  clientProfiles.id,
+  sql`coalesce(
+    (select about.client_profile_id from appointments about where about.id = ${notifications.refId}),
+    (select about.client_profile_id from memberships about where about.id = ${notifications.refId}))`,
 );
 
-export const selectSubjects = (db: Db, where: SQL | undefined) =>
-  db
-    .select({
-      notification: notifications,
-      recipient: {
-        email: users.email,
-        locale: users.locale,
-        pushTokens: users.pushTokens,
-        settings: users.notifications,
-      },
-      salon: { name: salons.name, timeZone: salons.timeZone },
-      booking: {
-        status: appointments.status,
-        startAt: appointments.startAt,
-        cancelReason: appointments.cancelReason,
-      },
-      serviceName: services.name,
-      barberName: staffMembers.name,
-      clientName: clientProfiles.name,
-      membership: {
-        status: memberships.status,
-        planSnapshot: memberships.planSnapshot,
-        visitsTotal: memberships.visitsTotal,
-        visitsUsed: memberships.visitsUsed,
-        visitsReserved: memberships.visitsReserved,
-        expiresAt: memberships.expiresAt,
-      },
-    })
-    .from(notifications)
-    .innerJoin(users, eq(users.id, notifications.userId))
-    .innerJoin(salons, eq(salons.id, notifications.salonId))
-    .leftJoin(appointments, eq(appointments.id, notifications.refId))
-    .leftJoin(services, ITS_SERVICE)
-    .leftJoin(staffMembers, ITS_BARBER)
-    .leftJoin(clientProfiles, ITS_CLIENT)
-    .leftJoin(
-      memberships,
-      eq(
-        memberships.id,
-        sql`coalesce(${appointments.membershipId}, ${notifications.refId})`,
-      ),
-    )
-    .where(and(where, MAY_BE_READ));
-
-export type Subject = Awaited<ReturnType<typeof selectSubjects>>[number];
+export const isAbout = (clientIds: SQLWrapper | string[]) =>
+  sql`${notifications.refId} in (
+    select id from appointments where client_profile_id in ${clientIds}
+    union all select id from memberships where client_profile_id in ${clientIds})`;

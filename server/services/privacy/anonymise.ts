@@ -14,6 +14,10 @@ import {
   staffMembers,
 } from '../../models';
 import { NOT_ERASED, nameColumns } from '../../models/queries/clients';
+import {
+  forgetClientsInMessages,
+  forgetStaffInMessages,
+} from '../notifications/forget';
 import type { SalonChange } from '../salon-change';
 import { forgetSalonResults } from '../writes/forget';
 
@@ -27,6 +31,7 @@ export async function anonymiseClients(
     .select({ id: clientProfiles.id })
     .from(clientProfiles)
     .where(isChosen);
+  await forgetClientsInMessages(tx, ids);
   await tx
     .update(appointments)
     .set({ cancelReason: null })
@@ -61,13 +66,14 @@ export async function anonymiseStaff(
     );
   // A booking's history names barbers without their ids.
   await forgetSalonResults(tx, salon.id);
+  await forgetStaffInMessages(tx, salon.id, staffId);
   await tx
     .update(staffMembers)
     .set({
       name: FORMER_BARBER,
       userId: null,
       email: null,
-      invitationDueAt: null,
+      invitation: null,
       active: false,
     })
     .where(isChosen(staffMembers.salonId, staffMembers.id));

@@ -10,10 +10,13 @@ import type { UserRow } from '../../models/queries/users';
 import type { Caller } from '../access';
 import { inOneTransaction, lockUser } from '../account/transaction';
 import { cancelBookings } from '../appointments/cancel-bookings';
-import { forgetAttempts } from '../auth/rate-limits';
 import { endSessions } from '../auth/sessions';
 import { discardUnpaid } from '../memberships/unpaid';
-import { deleteNotifications } from '../notifications/outbox';
+import {
+  addressFarewells,
+  deleteNotifications,
+  isPastUse,
+} from '../notifications/forget';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { forgetUserResults } from '../writes/forget';
 import { anonymiseClients, anonymiseStaff } from './anonymise';
@@ -73,13 +76,14 @@ async function windUpSalon(change: SalonChange, owner: StaffRow) {
     and(eq(memberships.salonId, salon.id), isRunning(now)),
   );
   if (running > 0) throw new Refusal('memberships_running');
-  await deleteNotifications(tx, eq(notifications.salonId, salon.id));
+  await deleteNotifications(tx, isPastUse(change));
   // While the clients are still linked, so that they hear of it.
   await cancelBookings(change, isAhead(now), {
     cancelledBy: 'salon',
     actorStaffId: owner.id,
     notify: true,
   });
+  await addressFarewells(change);
   await anonymiseClients(change);
   await anonymiseStaff(change);
 }
@@ -90,12 +94,6 @@ async function forgetUser(context: Context, { id, email }: UserRow) {
   await db.delete(mailedCodes).where(eq(mailedCodes.email, email));
   await endSessions(db, id);
   await forgetUserResults(db, id);
-  await forgetAttempts(context, {
-    wrongPasswordsByEmail: email,
-    codesByEmail: email,
-    dailyCodesByEmail: email,
-    dailyInvitationsByOwner: id,
-  });
   await db
     .update(users)
     .set({

@@ -1,14 +1,14 @@
 import { toIso } from '@barbershop/core';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { appointments, clientProfiles, notifications } from '../../models';
+import { appointments, clientProfiles } from '../../models';
 import { findClient, type ClientRow } from '../../models/queries/clients';
 import { ownedBy } from '../../models/queries/memberships';
 import type { UserRow } from '../../models/queries/users';
 import type { StaffActor } from '../access';
 import { cancelBookings } from '../appointments/cancel-bookings';
 import { discardUnpaid } from '../memberships/unpaid';
-import { deleteNotifications } from '../notifications/outbox';
+import { deleteMessagesTo } from '../notifications/forget';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 import { forgetClientResults } from '../writes/forget';
 import { anonymiseClients } from './anonymise';
@@ -57,7 +57,7 @@ async function forgetClient(
   client: ClientRow,
   account?: UserRow,
 ) {
-  const { id, userId, salonId } = client;
+  const { id, salonId } = client;
   await anonymiseClients(change, eq(clientProfiles.id, id));
   await forgetClientResults(change.tx, salonId, id);
   await removeMentions(change, {
@@ -65,9 +65,5 @@ async function forgetClient(
     phones: [client.phone, account?.phone],
     emails: [client.email, account?.email],
   });
-  if (!userId) return;
-  await deleteNotifications(
-    change.tx,
-    and(eq(notifications.userId, userId), eq(notifications.salonId, salonId)),
-  );
+  await deleteMessagesTo(change.tx, id);
 }

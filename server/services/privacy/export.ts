@@ -31,7 +31,7 @@ import {
 } from '../../models/queries/staff';
 import type { Caller } from '../access';
 import { getProfile } from '../account/profile';
-import { notificationsOf } from '../notifications/inbox';
+import { guestMailTo, notificationsOf } from '../notifications/inbox';
 
 const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
 
@@ -93,6 +93,7 @@ async function clientRecords({ db, clock }: Context, profileIds: string[]) {
     .orderBy(payments.createdAt);
   return {
     memberships: held.map((row) => toMembership(row, clock.now())),
+    mail: await guestMailTo(db, profileIds),
     payments: paid.map(toPayment),
     appointments: await namedAppointments(db)
       .where(inArray(appointments.clientProfileId, profileIds))

@@ -11,6 +11,7 @@ import {
 import type { UserRow } from '../../models/queries/users';
 import { requireRole, type Caller } from '../access';
 import { inOneTransaction, lockUser } from '../account/transaction';
+import { isMailboxBlocked } from '../clients/blocked-mailboxes';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { toJoinedSalon } from './salon-record';
 
@@ -48,7 +49,8 @@ async function salonWithCode(db: Db, { inviteCode = '' }: JoinInput) {
 }
 
 /** Never adopts an offline record with the same details: relatives share them. */
-async function profileOf({ tx, salon, now }: SalonChange, user: UserRow) {
+async function profileOf(change: SalonChange, user: UserRow) {
+  const { tx, salon, now } = change;
   const profiles = await profilesOfUser(tx, user.id);
   const existing = profiles.find(({ salonId }) => salonId === salon.id);
   if (existing) return existing;
@@ -65,6 +67,7 @@ async function profileOf({ tx, salon, now }: SalonChange, user: UserRow) {
         userId: user.id,
         phone: user.phone,
         email: user.email,
+        blocked: await isMailboxBlocked(change, user.email),
         createdAt: toIso(now),
       })
       .returning(),

@@ -12,7 +12,8 @@ import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Context, Db } from '../../context';
 import { Refusal, found, invalidField } from '../../errors';
-import { payments, salons, staffMembers } from '../../models';
+import { DEFAULT_COUNTRY, payments, salons, staffMembers } from '../../models';
+import { storedPhone } from '../../models/queries/clients';
 import { requireRole, type Caller, type StaffActor } from '../access';
 import { lockUser } from '../account/transaction';
 import { changeSalon, type SalonChange, type SalonRow } from '../salon-change';
@@ -69,6 +70,7 @@ async function insertSalon(
     .insert(salons)
     .values({
       ...input,
+      phone: storedPhone(input.phone, input.country ?? DEFAULT_COUNTRY),
       searchText: searchTextOf(input),
       inviteCode: newInviteCode(),
       createdAt: toIso(now),
@@ -92,7 +94,11 @@ export function updateSalon(
     const salon = found(
       await tx
         .update(salons)
-        .set({ ...input, searchText: searchTextOf({ ...before, ...input }) })
+        .set({
+          ...input,
+          phone: storedPhone(input.phone, input.country ?? before.country),
+          searchText: searchTextOf({ ...before, ...input }),
+        })
         .where(eq(salons.id, before.id))
         .returning(),
     );

@@ -1,7 +1,6 @@
 import {
   LIMITS,
   can,
-  toIso,
   type Page,
   type StaffInput,
   type StaffMember,
@@ -17,8 +16,7 @@ import {
   type StaffRow,
 } from '../../models/queries/staff';
 import { isClient, type Actor, type Caller } from '../access';
-import { sendInvitations } from '../auth/invitations';
-import { countAttempt } from '../auth/rate-limits';
+import { invitationOutcome, inviteIfNeeded } from '../auth/invitation-mail';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { requireOwnIds, requireRoom } from '../salons/guards';
 
@@ -52,14 +50,13 @@ export async function createStaff(
     await requireRoom(change, staffMembers, LIMITS.staffPerSalon);
     await requireOwnIds(change, services, input.serviceIds, 'serviceIds');
     if (input.email) await requireNewAddress(change, input.email);
-    const invitation =
-      input.email && (await queueInvitation(context, change, owner));
-    return found(
+    const added = found(
       await change.tx
         .insert(staffMembers)
-        .values({ ...input, ...invitation, salonId })
+        .values({ ...input, salonId })
         .returning(),
     );
+    return inviteIfNeeded(context, change, owner, { after: added });
   });
   return afterSaving(context, member);
 }
@@ -76,17 +73,14 @@ export async function updateStaff(
     const before = found(await tx.select().from(staffMembers).where(isMember));
     const after = { ...before, ...input };
     await checkChange(change, before, after);
-    const invitation =
-      needsInvitation(before, after) &&
-      (await queueInvitation(context, change, owner));
     const saved = found(
       await tx
         .update(staffMembers)
-        .set({ ...input, ...invitation, salonId })
+        .set({ ...input, salonId })
         .where(isMember)
         .returning(),
     );
-    return saved;
+    return inviteIfNeeded(context, change, owner, { before, after: saved });
   });
   return afterSaving(context, member);
 }
@@ -105,11 +99,6 @@ async function checkChange(
   if (after.email) await requireNewAddress(change, after.email);
 }
 
-const needsInvitation = (before: StaffRow, after: StaffRow) =>
-  after.email !== null &&
-  after.userId === null &&
-  (after.email !== before.email || (after.active && !before.active));
-
 async function requireNewAddress({ tx, salon }: SalonChange, email: string) {
   const holders = await tx.$count(
     staffMembers,
@@ -118,19 +107,10 @@ async function requireNewAddress({ tx, salon }: SalonChange, email: string) {
   if (holders > 0) throw invalidField('email', 'email_on_team');
 }
 
-async function queueInvitation(
-  context: Context,
-  { tx, now }: SalonChange,
-  owner: Caller,
-) {
-  await countAttempt(
-    { ...context, db: tx },
-    { dailyInvitationsByOwner: owner.id },
-  );
-  return { invitationDueAt: toIso(now) };
-}
-
 async function afterSaving(context: Context, member: StaffRow) {
-  if (member.invitationDueAt) await sendInvitations(context, member.id);
-  return toStaffMemberForOwner(member);
+  const mailed =
+    member.active && member.email && !member.userId
+      ? await invitationOutcome(context, member)
+      : undefined;
+  return toStaffMemberForOwner(mailed ?? member);
 }

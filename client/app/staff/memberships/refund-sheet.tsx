@@ -1,8 +1,5 @@
-import {
-  refundInput,
-  unusedShare,
-  type PaidMembership,
-} from '@barbershop/core';
+import { refundInput } from '@barbershop/core';
+import type { Api, ResponseOf } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -19,7 +16,7 @@ import { useFormat } from '@/hooks/use-format';
 import { membershipsApi } from '@/store/api/memberships';
 
 interface FormProps {
-  membership: PaidMembership;
+  membership: ResponseOf<Api['getMembership']>;
   onOutdated: () => void;
   onClose: () => void;
 }
@@ -29,7 +26,7 @@ function RefundForm({ membership, onOutdated, onClose }: FormProps) {
   const salon = useSalon();
   const format = useFormat(salon);
   // It changes only with a refusal, so that the amount and its hint always agree.
-  const [share, setShare] = useState(unusedShare(membership));
+  const [share, setShare] = useState(membership.unusedMinor);
   const form = useApiForm(
     z.object({
       amountMinor: typedPrice(

@@ -1,76 +1,79 @@
-import { formatMoment, visitsLeft, type Notification } from '@barbershop/core';
-import type { Mail } from '../../../adapters/mail';
-import { isForStaff, type Subject } from '../subjects';
+import {
+  formatMoment,
+  formatPrice,
+  type Locale,
+  type Notification,
+} from '@barbershop/core';
+import type {
+  BookingFacts,
+  MembershipFacts,
+  NotificationRow,
+} from '../../../models';
+import { isForStaff } from '../topics';
 import { en } from './en';
 import { pl } from './pl';
 
-const wordsFor = ({ recipient }: Subject) => ({ en, pl })[recipient.locale];
+export const WORDS = { en, pl };
 
-const moment = ({ salon, recipient }: Subject, instant: string | null) =>
-  instant &&
-  formatMoment(Date.parse(instant), salon.timeZone, recipient.locale);
+const momentOf = ({ startAt, facts }: NotificationRow, locale: Locale) =>
+  startAt ? formatMoment(Date.parse(startAt), facts.timeZone, locale) : '';
 
-function whyCancelled(subject: Subject) {
-  const { booking, membership } = subject;
-  const words = wordsFor(subject);
-  if (booking?.cancelReason) return words.reason(booking.cancelReason);
-  return membership?.status === 'refunded' ? words.refunded : null;
+/** "Cut + Beard trim with Adam". */
+export function describeVisit(facts: BookingFacts, locale: Locale) {
+  const services = facts.services.join(' + ');
+  if (!facts.barber) return services;
+  return WORDS[locale].withBarber(services, facts.barber);
 }
 
-function aboutBooking(subject: Subject) {
-  const { topic, startAt } = subject.notification;
-  const words = wordsFor(subject);
-  const describe = isForStaff(topic) ? words.forStaff : words.forClient;
-  const isCancellation = topic === 'cancelled' || topic === 'client_cancelled';
+function aboutBooking(
+  row: NotificationRow,
+  facts: BookingFacts,
+  locale: Locale,
+) {
+  const words = WORDS[locale];
+  const visit = describeVisit(facts, locale);
+  const what = isForStaff(row.topic)
+    ? `${facts.client ?? words.deletedClient}: ${visit}`
+    : words.atSalon(visit, facts.salon);
   return [
-    describe({
-      salon: subject.salon.name,
-      service: subject.serviceName ?? '',
-      barber: subject.barberName ?? '',
-      client: subject.clientName ?? '',
-      when: moment(subject, startAt) ?? '',
-    }),
-    isCancellation ? whyCancelled(subject) : null,
+    `${what}, ${momentOf(row, locale)}.`,
+    facts.toPayMinor !== undefined &&
+      words.payInSalon(formatPrice(facts.toPayMinor, facts.currency, locale)),
+    facts.isRefunded && words.visitRefunded,
+    facts.hasSalonClosed && words.salonClosed,
+    facts.reason && words.reason(facts.reason),
   ];
 }
 
-function aboutMembership(subject: Subject) {
-  const { membership, salon, notification } = subject;
-  if (!membership) return [];
-  const words = wordsFor(subject);
-  const plan = membership.planSnapshot.name;
-  if (notification.topic === 'membership_exhausted')
-    return [words.exhausted(plan, salon.name)];
-  const left = visitsLeft(membership);
+function aboutMembership(
+  row: NotificationRow,
+  { plan, salon, currency, visitsLeft, refundedMinor }: MembershipFacts,
+  locale: Locale,
+) {
+  const words = WORDS[locale];
+  if (row.topic === 'membership_exhausted')
+    return [words.exhausted(plan, salon)];
+  if (row.topic === 'membership_refunded') {
+    const amount = formatPrice(refundedMinor, currency, locale);
+    return [words.refunded(plan, salon, amount)];
+  }
   return [
-    words.expiring(
-      plan,
-      salon.name,
-      moment(subject, membership.expiresAt) ?? '',
-    ),
-    left > 0 ? words.visitsLeft(left) : null,
+    words.expiring(plan, salon, momentOf(row, locale)),
+    visitsLeft > 0 && words.visitsLeft(visitsLeft),
   ];
 }
 
-/** In the recipient's language and on the salon's clock. */
-export function toNotification(subject: Subject): Notification {
-  const { topic, startAt, position, pushPosition, ...record } =
-    subject.notification;
-  const sentences = subject.booking
-    ? aboutBooking(subject)
-    : aboutMembership(subject);
-  return {
-    ...record,
-    title: wordsFor(subject).titles[topic],
-    body: sentences.filter(Boolean).join(' '),
-  };
-}
-
-export function toMail(subject: Subject): Mail {
-  const { title, body } = toNotification(subject);
-  return {
-    to: subject.recipient.email,
-    subject: `${subject.salon.name}: ${title}`,
-    text: `${title}\n\n${body}\n\n${wordsFor(subject).mailFooter}\n`,
-  };
+/** In the reader's language and on the salon's clock. */
+export function toNotification(
+  row: NotificationRow,
+  locale: Locale,
+): Omit<Notification, 'userId'> {
+  const { id, salonId, kind, refId, sendAt, sentAt, topic, facts } = row;
+  const sentences =
+    'plan' in facts
+      ? aboutMembership(row, facts, locale)
+      : aboutBooking(row, facts, locale);
+  const title = WORDS[locale].titles[topic];
+  const body = sentences.filter(Boolean).join(' ');
+  return { id, salonId, kind, refId, title, body, sendAt, sentAt };
 }

@@ -9,6 +9,9 @@ function visitsLeft(count: number) {
   return `Zostało Ci ${count} wizyt.`;
 }
 
+/** Many names start with the word itself. */
+const inSalon = (name: string) => `w salonie ${name.replace(/^salon\s+/i, '')}`;
+
 // Names cannot be declined here, so every sentence leaves them in the nominative.
 export const pl: typeof en = {
   titles: {
@@ -16,6 +19,7 @@ export const pl: typeof en = {
     confirmed: 'Wizyta potwierdzona',
     moved: 'Nowy termin wizyty',
     cancelled: 'Wizyta odwołana',
+    withdrawn: 'Potwierdzamy odwołanie wizyty',
     completed: 'Dziękujemy za wizytę',
     no_show: 'Nieobecność na wizycie',
     edited: 'Zmiana w wizycie',
@@ -24,19 +28,30 @@ export const pl: typeof en = {
     reminder: 'Przypomnienie o wizycie',
     membership_expiring: 'Twój karnet wkrótce wygasa',
     membership_exhausted: 'Twój karnet został wykorzystany',
+    membership_refunded: 'Zwrot za Twój karnet',
     requested: 'Nowa prośba o wizytę',
     client_cancelled: 'Wizyta odwołana przez klienta',
   },
-  forClient: ({ service, barber, salon, when }) =>
-    `${service} (${barber}) w salonie ${salon}, ${when}.`,
-  forStaff: ({ client, service, barber, when }) =>
-    `${client}: ${service} (${barber}), ${when}.`,
+  withBarber: (services, barber) => `${services} (${barber})`,
+  atSalon: (what, salon) => `${what} ${inSalon(salon)}`,
+  deletedClient: 'Usunięty klient',
   reason: (reason) => `Powód: ${reason}`,
-  refunded: 'Karnet na tę wizytę został zwrócony.',
+  visitRefunded: 'Karnet na tę wizytę został zwrócony.',
+  salonClosed: 'Salon został zamknięty.',
+  payInSalon: (amount) =>
+    `Karnet nie obejmuje już tej wizyty: płacisz w salonie (${amount}).`,
   expiring: (plan, salon, when) =>
-    `Karnet „${plan}” w salonie ${salon} wygasa: ${when}.`,
+    `Karnet „${plan}” ${inSalon(salon)} wygasa: ${when}.`,
   visitsLeft,
   exhausted: (plan, salon) =>
-    `Wykorzystano ostatnią wizytę z karnetu „${plan}” w salonie ${salon}.`,
-  mailFooter: 'Te wiadomości możesz wyłączyć w aplikacji, w Ustawieniach.',
+    `Wykorzystano ostatnią wizytę z karnetu „${plan}” ${inSalon(salon)}.`,
+  refunded: (plan, salon, amount) =>
+    `Karnet „${plan}” ${inSalon(salon)} został zakończony. Kwota zwrotu: ${amount}.`,
+  digest: (count) => `Zmiany w rezerwacjach (${count})`,
+  phone: 'Telefon',
+  openApp: 'Otwórz aplikację',
+  getApp: 'Umawiaj i sprawdzaj wizyty w aplikacji',
+  stopInApp: 'Te wiadomości możesz wyłączyć w aplikacji, w Ustawieniach.',
+  stopByLink: 'Aby zrezygnować z tych wiadomości',
+  stopByAsking: 'Aby zrezygnować z tych wiadomości, powiadom salon.',
 };

@@ -3,12 +3,19 @@ import { salonInput, type SalonInput, type Salon } from '@barbershop/core';
 import { typedNumber } from '@/components/number-field';
 import { useApiForm } from '@/hooks/use-api-form';
 import { currentLocale } from '@/i18n';
+import { shownPhone } from '@/i18n/shown-phone';
 import { describeWeek } from '../hours/week';
 
 const settings = salonInput.required();
 const { cancelCutoffHours, reminderHoursBefore } = salonInput.shape;
 
-const detailsForm = settings.pick({ name: true, city: true, timeZone: true });
+const detailsForm = settings.pick({
+  name: true,
+  city: true,
+  address: true,
+  phone: true,
+  timeZone: true,
+});
 const hoursForm = settings.pick({ openingHours: true });
 const rulesForm = settings.pick({ currency: true, country: true }).extend({
   cancelCutoffHours: typedNumber(cancelCutoffHours.unwrap()),
@@ -18,9 +25,20 @@ const rulesForm = settings.pick({ currency: true, country: true }).extend({
 export type SalonSettings = Required<SalonInput>;
 
 export const useDetailsForm = (
-  { name, city, timeZone }: SalonSettings,
+  { name, city, address, phone, timeZone }: SalonSettings,
   record?: Salon,
-) => useApiForm(detailsForm, { name, city, timeZone }, { record });
+) =>
+  useApiForm(
+    detailsForm,
+    {
+      name,
+      city,
+      address: address ?? '',
+      phone: shownPhone(phone) ?? '',
+      timeZone,
+    },
+    { record },
+  );
 
 export const useHoursForm = ({ openingHours }: SalonSettings, record?: Salon) =>
   useApiForm(

@@ -14,7 +14,7 @@ import {
 } from '../../test/commerce';
 import { succeeds } from '../../test/fixtures';
 import { useStandIn } from '../../test/stand-in';
-import { FIRST_RETRY, LEASE, MOST_ATTEMPTS } from './outbox';
+import { FIRST_RETRY, LEASE, MOST_ATTEMPTS } from './deliveries';
 
 let logged = '';
 const standIn = useStandIn({
