@@ -70,13 +70,6 @@ export const jsonRecord = <Shape extends Record<string, z.ZodType>>(
     }),
   );
 
-export const jsonTuple = (...fields: (Column | SQL)[]) =>
-  joined(
-    '[',
-    fields.map((field) => ['', field]),
-    ']',
-  );
-
 /** A subquery for an array of `item`. `source` is what follows `from`. */
 export const jsonList = (item: SQL, source: SQL) =>
   sql<string>`(select '[' || coalesce(string_agg(json, ','), '') || ']'

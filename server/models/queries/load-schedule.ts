@@ -15,13 +15,8 @@ import type { Db } from '../../context';
 import { found } from '../../errors';
 import { IS_OPEN, overlapping } from './appointments';
 import { BLOCKS_IN_RANGE } from './blocks';
-import {
-  inColumn,
-  jsonList,
-  jsonObject,
-  jsonTuple,
-  millisOf,
-} from './json-rows';
+import { inColumn, jsonList, jsonObject, millisOf } from './json-rows';
+import { packedBookings, unpackBookings } from './packed-bookings';
 import { prepared } from './prepared';
 
 type SalonHours = Pick<Salon, 'id' | 'timeZone' | 'openingHours'>;
@@ -53,33 +48,14 @@ export const HOURS_IN_RANGE = sql`${datedHours}
     and ${datedHours.date} between ${sql.placeholder('from')} and ${sql.placeholder('to')}
     and (${datedHours.staffId} is null or ${inColumn(datedHours.staffId)})`;
 
-/** Tuples, since two months of a busy salon are ten thousand of them. */
-type BusyTuple = [
-  id: string,
-  staffId: string | null,
-  start: number,
-  end: number,
-  revision?: number,
-];
-
-const busyFields = (table: typeof appointments | typeof blocks) => [
-  table.id,
-  table.staffId,
-  millisOf(table.startAt),
-  millisOf(table.endAt),
-];
-
-const busyTimesIn = (list: string, kind: BusyTime['kind']) =>
-  (JSON.parse(list) as BusyTuple[]).map(
-    ([id, staffId, start, end, revision]): BusyTime => ({
-      id,
-      staffId,
-      start,
-      end,
-      kind,
-      revision,
-    }),
-  );
+const BLOCKED = jsonObject({
+  id: blocks.id,
+  staffId: blocks.staffId,
+  start: millisOf(blocks.startAt),
+  end: millisOf(blocks.endAt),
+  kind: sql`'"block"'`,
+  revision: blocks.salonRevision,
+});
 
 const scheduleQuery = prepared((db) => {
   const { id, active, serviceIds, workingHours } = staffMembers;
@@ -90,21 +66,14 @@ const scheduleQuery = prepared((db) => {
         jsonObject({ id, active, serviceIds, workingHours }),
         TEAM,
       ),
-      booked: jsonList(
-        jsonTuple(...busyFields(appointments)),
-        sql`${appointments} where ${BOOKED_IN_RANGE} and ${IS_OPEN}`,
-      ),
-      finished: jsonList(
-        jsonTuple(...busyFields(appointments)),
-        sql`${appointments} where ${BOOKED_IN_RANGE}
+      booked: packedBookings(sql`${BOOKED_IN_RANGE} and ${IS_OPEN}`),
+      finished: packedBookings(
+        sql`${BOOKED_IN_RANGE}
           and ${appointments.startAt} <= ${sql.placeholder('finishedBy')}
           and ${appointments.status} in ('completed', 'no_show')`,
       ),
       dated: jsonList(jsonObject({ staffId, date, ranges }), HOURS_IN_RANGE),
-      blocked: jsonList(
-        jsonTuple(...busyFields(blocks), blocks.salonRevision),
-        BLOCKS_IN_RANGE,
-      ),
+      blocked: jsonList(BLOCKED, BLOCKS_IN_RANGE),
     })
     .from(salons)
     .where(eq(salons.id, salonId))
@@ -133,11 +102,10 @@ export async function loadSchedule(db: Db, salon: SalonHours, scope: Scope) {
   const staff: Barber[] = JSON.parse(lists.staff);
   // A barber who is not on this team belongs to another salon, or to none.
   if (scope.staffId) found(staff);
-  const busyTimes = busyTimesIn(lists.blocked, 'block').concat(
-    busyTimesIn(lists.booked, 'appointment'),
-  );
+  const blocked: BusyTime[] = JSON.parse(lists.blocked);
+  const busyTimes = blocked.concat(unpackBookings(lists.booked));
   const dated: HoursOfDate[] = JSON.parse(lists.dated);
-  const finished = busyTimesIn(lists.finished, 'appointment');
+  const finished = unpackBookings(lists.finished);
   return new Schedule({ salon, staff, busyTimes, datedHours: dated, finished });
 }
 

@@ -21,7 +21,7 @@ import type { StaffActor } from '../access';
 import { columnFor, findBooking } from '../appointments/access';
 
 /** Days that each read takes in. Most searches end with the first. */
-const READS = [1, 7, LIMITS.bookingWindowDays];
+const READS = [1, 8, 16, LIMITS.bookingWindowDays];
 
 export async function findTime(
   context: Context,
