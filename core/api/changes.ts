@@ -63,7 +63,7 @@ export const salonChanges = z.object({
   queuedClients: z.array(
     listedAppointment.pick({ clientProfileId: true, ...OF_THE_CLIENT }),
   ),
-  /** Clients whose record or memberships have changed. */
+  /** Clients whose card has changed, beyond what `appointments` tells. */
   clientIds: z.array(z.string()),
   /** `requestsByDate` is a count for each day from its `first`, which is a fifth of the size. */
   workload: workload.extend({

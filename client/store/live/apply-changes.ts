@@ -59,7 +59,10 @@ function mergersFor(state: RootState, salonId: string, changes: SalonChanges) {
   ]);
 }
 
-function mergeIntoCache({ salonId, changes }: Received, listener: Listener) {
+async function mergeIntoCache(
+  { salonId, changes }: Received,
+  listener: Listener,
+) {
   const mergers = mergersFor(listener.getState(), salonId, changes);
   const entries = (): CacheState['queries'] => listener.getState().api.queries;
 
@@ -77,25 +80,26 @@ function mergeIntoCache({ salonId, changes }: Received, listener: Listener) {
     );
   }
 
+  const underWay = new Map<string, string>();
   for (const [key, entry] of Object.entries(entries())) {
     if (!entry || !mergers.has(entry.endpointName ?? '')) continue;
     const request = entry.originalArgs as { salonId?: string };
     if ((request.salonId ?? salonId) !== salonId) continue;
     mergeInto(key);
-    // A read that is on its way may have been made before these changes.
-    if (entry.status === 'pending') {
-      listener.fork(
-        async () => {
-          await listener.condition(() => {
-            const now = entries()[key];
-            return (
-              now?.requestId !== entry.requestId || now.status !== 'pending'
-            );
-          });
-          mergeInto(key);
-        },
-        { autoJoin: true },
-      );
+    if (entry.status === 'pending') underWay.set(key, entry.requestId);
+  }
+
+  // A read that is on its way may have been made before these changes.
+  const arrived = () =>
+    [...underWay].filter(([key, requestId]) => {
+      const entry = entries()[key];
+      return entry?.status !== 'pending' || entry.requestId !== requestId;
+    });
+  while (underWay.size > 0) {
+    await listener.condition(() => arrived().length > 0);
+    for (const [key] of arrived()) {
+      underWay.delete(key);
+      mergeInto(key);
     }
   }
 }
@@ -120,7 +124,10 @@ export async function applyChanges(received: Received, listener: Listener) {
   if (detail) listener.dispatch(showDetail(detail));
   if (!isNews) return;
   listener.dispatch(positionReached({ salonId, revision, mark }));
-  mergeIntoCache(received, listener);
-  if (since === NOT_FOLLOWING) await refetchEarlierReads(revision, listener);
-  else await refetchWhatFollows(received, listener);
+  await Promise.all([
+    mergeIntoCache(received, listener),
+    since === NOT_FOLLOWING
+      ? refetchEarlierReads(revision, listener)
+      : refetchWhatFollows(received, listener),
+  ]);
 }

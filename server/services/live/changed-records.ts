@@ -1,6 +1,6 @@
 import { QUEUES, toIso, type Queue } from '@barbershop/core';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit/array';
+import { difference, union, uniqBy } from 'es-toolkit/array';
 import type { Db } from '../../context';
 import { appointments, blocks } from '../../models';
 import { anyOf } from '../../models/queries/appointments';
@@ -10,18 +10,19 @@ import { IN_QUEUE, IN_VIEW, viewOf } from '../../models/queries/queues';
 import type { StaffActor } from '../access';
 import { selectListed } from '../appointments/lists';
 
+const THEIR_CLIENTS = sql`array(select client_profile_id from ${appointments}
+  where id = any(${sql.placeholder('ids')}::uuid[]))`;
+
 // `is true` keeps a condition from choosing the index: the ids must, or the plan reads the history.
 const bookingsQuery = prepared((db) => {
-  const ids = sql.placeholder('ids');
   const isIn = (queue: Queue) =>
     sql`(${IN_QUEUE[queue](sql.placeholder('now'))})`;
   const queues = QUEUES.map(
     (queue) => sql`case when ${isIn(queue)} then ${sql.raw(`'${queue}'`)} end`,
   );
   // A row in a queue counts its client's visits, so their other rows change with it.
-  const candidates = sql`${ids}::uuid[] || array(select id from ${appointments}
-    where client_profile_id = any(${sql.placeholder('clientIds')}::uuid[]
-      || array(select client_profile_id from ${appointments} where id = any(${ids}::uuid[])))
+  const candidates = sql`${sql.placeholder('ids')}::uuid[] || array(select id from ${appointments}
+    where client_profile_id = any(${sql.placeholder('clientIds')}::uuid[] || ${THEIR_CLIENTS})
     and (${or(...QUEUES.map(isIn))}) is true)`;
   return selectListed(db, {
     queues: sql<
@@ -34,6 +35,17 @@ const bookingsQuery = prepared((db) => {
     .prepare('changed_bookings');
 });
 
+// Their visits and their next booking show beside the bookings that are in view.
+const sharedClientsQuery = prepared((db) =>
+  db
+    .selectDistinct({ id: sql<string>`${appointments.clientProfileId}` })
+    .from(appointments)
+    .where(
+      sql`client_profile_id = any(${THEIR_CLIENTS}) and (${IN_VIEW}) is true`,
+    )
+    .prepare('shared_clients'),
+);
+
 /** Those of `ids` that `actor` may see, and what the queues show beside them. */
 export async function readBookings(
   db: Db,
@@ -45,7 +57,19 @@ export async function readBookings(
   const rows = isNone ? [] : await bookingsQuery(db).execute(values);
   const queued = rows.filter(({ queues }) => queues.length > 0);
   const hasChanged = ({ id }: { id: string }) => ids.includes(id);
+  const elsewhere = difference(
+    ids,
+    rows.map(({ id }) => id),
+  );
+  const shared =
+    elsewhere.length > 0
+      ? await sharedClientsQuery(db).execute({ ...values, ids: elsewhere })
+      : [];
   return {
+    clientIds: union(
+      clientIds,
+      shared.map(({ id }) => id),
+    ),
     appointments: rows.filter(hasChanged),
     queued: queued.filter(hasChanged),
     queuedClients: uniqBy(queued, (row) => row.clientProfileId),

@@ -171,7 +171,7 @@ describe('the changes', () => {
     expect(elsewhere).toMatchObject({
       ...NOTHING,
       queuedClients: [],
-      clientIds: [],
+      clientIds: [own.clientProfileId],
     });
     const move = { startAt: own.startAt, staffId: b.id };
     expect(

@@ -92,7 +92,6 @@ async function describe(
     ...bookings,
     blocks,
     removed: difference(wereInView, areInView),
-    clientIds,
     workload: packWorkload(await readWorkload(db, actor, now)),
     refetch: uniq(refetched),
   };
