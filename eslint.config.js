@@ -28,6 +28,7 @@ const SERVICE_ORDER = [
   'catalog',
   'plans',
   'team',
+  'tables',
   'privacy',
 ];
 

@@ -30,6 +30,9 @@ export class RateLimited extends Refusal {
   }
 }
 
+export const tableTooLarge = () =>
+  new Refusal('too_large', { fields: { text: 'table_large' } });
+
 export const invalidField = (path: string, problem: FieldProblem) =>
   new Refusal('invalid', { fields: { [path]: problem } });
 

@@ -24,6 +24,8 @@ export interface Endpoint {
   edits?: EditedRecord;
   /** Commits in several steps and does no harm when sent again, so it takes no key. */
   repeatable?: true;
+  /** Its body may be as large as a table, and its answer may take minutes. */
+  carriesTable?: true;
   /** Held for up to `LONG_POLL_SECONDS`, until there is news. */
   longPoll?: true;
 }

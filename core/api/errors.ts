@@ -35,6 +35,7 @@ export const ERROR_STATUS = {
   cannot_join_team: 422,
   owner_not_listed: 422,
   client_blocked: 422,
+  both_have_accounts: 422,
   limit_reached: 422,
   rate_limited: 429,
   internal: 500,

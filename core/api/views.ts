@@ -164,11 +164,28 @@ export const ownAppointment = namedAppointment.extend({
   }),
 });
 
+const membershipCorrection = z.object({
+  id: z.string(),
+  membershipId: z.string(),
+  at: z.string(),
+  actorName: z.string(),
+  visitsLeftBefore: z.int(),
+  visitsLeft: z.int(),
+  lastDayBefore: z.string(),
+  lastDay: z.string(),
+  /** Null once the client has been erased. */
+  reason: z.string().nullable(),
+});
+
+/** Oldest first. */
+const corrections = z.array(membershipCorrection);
+
 export const clientCard = clientProfile.extend({
   ...attendance.shape,
   /** The service booked most often of late. */
   usualServiceId: z.string().nullable(),
   memberships: z.array(membership),
+  corrections,
   /** The first page, latest first. A barber gets only their own. */
   appointments: z.array(namedAppointment),
   appointmentsNext: z.string().optional(),
@@ -183,6 +200,10 @@ export const paidMembership = membership.extend({
   payment: payment.nullable(),
 });
 
+/** What staff get for one membership. */
+export const membershipDetail = paidMembership.extend({ corrections });
+
+export type MembershipCorrection = z.infer<typeof membershipCorrection>;
 export type JoinedSalon = z.infer<typeof joinedSalon>;
 export type PublicSalon = z.infer<typeof publicSalon>;
 export type CalendarAppointment = z.infer<typeof calendarAppointment>;

@@ -43,6 +43,8 @@ export const en = {
     owner_not_listed:
       'This server takes new salons only by arrangement. Ask whoever runs it to add your address to OWNERS',
     client_blocked: 'The salon takes no bookings or purchases from this client',
+    both_have_accounts:
+      'Both clients have an account, so their records cannot be merged',
     limit_reached: 'The salon has reached the limit for these',
     rate_limited: 'Too many attempts. Try again in a few minutes',
     internal: 'Something went wrong on the server',
@@ -86,6 +88,20 @@ export const en = {
     validity_range: 'Enter 7 to 365 days',
     services_needed: 'Choose at least one service',
     client_needed: 'Choose a client or add a new one',
+    merge_self: 'Choose another record',
+    last_day_past: 'Choose today or a later day',
+    last_day_booked:
+      'A visit on this membership is booked after that day. Move or cancel it first',
+    correction_needed: 'Change the visits left or the last day',
+    table_large:
+      'A table can have at most 5 MB and 20,000 rows. Import it in parts',
+    table_workbook:
+      'This is a workbook file. Open it, copy its cells and paste them here',
+    table_encoding:
+      'Some letters in this text are unreadable. Paste the cells, or save the file as CSV UTF-8',
+    table_empty: 'This table has no rows',
+    table_columns:
+      'No column is known to hold the client’s name. Call it Name, or choose the columns',
     clock_format: 'Enter a time, like 09:00',
     close_before_open: 'Closing must come after opening',
     hours_overlap: 'These hours overlap others on the same day',

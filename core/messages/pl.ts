@@ -43,6 +43,8 @@ export const pl: typeof en = {
       'Ten serwer przyjmuje nowe salony tylko po uzgodnieniu. Poproś administratora o dopisanie Twojego adresu do OWNERS',
     client_blocked:
       'Salon nie przyjmuje rezerwacji ani zakupów od tego klienta',
+    both_have_accounts:
+      'Obie osoby mają konto, więc ich kart nie można połączyć',
     limit_reached: 'Salon osiągnął limit takich pozycji',
     rate_limited: 'Zbyt wiele prób. Spróbuj ponownie za kilka minut',
     internal: 'Wystąpił błąd serwera',
@@ -85,6 +87,20 @@ export const pl: typeof en = {
     validity_range: 'Wpisz od 7 do 365 dni',
     services_needed: 'Wybierz co najmniej jedną usługę',
     client_needed: 'Wybierz klienta lub dodaj nowego',
+    merge_self: 'Wybierz inną kartę',
+    last_day_past: 'Wybierz dzisiejszy lub późniejszy dzień',
+    last_day_booked:
+      'Na ten karnet umówiono wizytę po tym dniu. Najpierw ją przenieś lub odwołaj',
+    correction_needed: 'Zmień liczbę wizyt lub ostatni dzień',
+    table_large:
+      'Tabela może mieć najwyżej 5 MB i 20 000 wierszy. Zaimportuj ją w częściach',
+    table_workbook:
+      'To plik skoroszytu. Otwórz go, skopiuj komórki i wklej je tutaj',
+    table_encoding:
+      'Części liter nie da się odczytać. Wklej komórki albo zapisz plik jako CSV UTF-8',
+    table_empty: 'Ta tabela nie ma wierszy',
+    table_columns:
+      'Nie wiadomo, która kolumna to imię i nazwisko. Nazwij ją Klient albo wybierz kolumny',
     clock_format: 'Wpisz godzinę, np. 09:00',
     close_before_open: 'Zamknięcie musi być po otwarciu',
     hours_overlap: 'Te godziny nakładają się na inne w tym samym dniu',

@@ -1,9 +1,11 @@
-import { field } from '@barbershop/core';
+import { TABLE_BYTES, field } from '@barbershop/core';
 import express, { type Request, type Response } from 'express';
 import type { z } from 'zod';
-import { Refusal, invalidField } from '../errors';
+import { Refusal, invalidField, tableTooLarge } from '../errors';
 
 const MAX_BODY = '256kb';
+/** JSON spells a tab, a quote or a line end with two characters. */
+const MAX_TABLE_BODY = 2 * TABLE_BYTES;
 const MAX_DEPTH = 8;
 
 /** Input that failed its schema. The error handler words the issues. */
@@ -23,7 +25,10 @@ export function validate<Schema extends z.ZodType>(
 }
 
 // Whatever its type says: a body that was ignored would count as `{}`.
-const parseJson = express.json({ limit: MAX_BODY, type: () => true });
+const jsonUpTo = (limit: number | string) =>
+  express.json({ limit, type: () => true });
+const parseJson = jsonUpTo(MAX_BODY);
+const parseTableJson = jsonUpTo(MAX_TABLE_BODY);
 
 const isDeeperThan = (value: unknown, depth: number): boolean =>
   typeof value === 'object' &&
@@ -35,11 +40,13 @@ export async function readBody<Schema extends z.ZodType>(
   schema: Schema,
   request: Request,
   response: Response,
+  carriesTable = false,
 ): Promise<z.output<Schema>> {
   const failure = await new Promise<{ status?: number } | undefined>((done) =>
-    parseJson(request, response, done),
+    (carriesTable ? parseTableJson : parseJson)(request, response, done),
   );
-  if (failure?.status === 413) throw new Refusal('too_large');
+  if (failure?.status === 413)
+    throw carriesTable ? tableTooLarge() : new Refusal('too_large');
   if (failure || isDeeperThan(request.body, MAX_DEPTH))
     throw invalidField('body', 'invalid');
   return validate(schema, request.body ?? {});

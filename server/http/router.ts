@@ -65,7 +65,8 @@ export function createRouter(
     const actor = actorFor(endpoint, caller, params.salonId);
     const query = endpoint.query && validate(endpoint.query, request.query);
     const body =
-      endpoint.body && (await readBody(endpoint.body, request, response));
+      endpoint.body &&
+      (await readBody(endpoint.body, request, response, endpoint.carriesTable));
     const conditions =
       caller &&
       endpoint.method !== 'GET' &&

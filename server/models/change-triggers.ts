@@ -9,6 +9,7 @@ const UNSEEN = [
   'blocked_mailboxes',
   'request_keys',
   'flag_checks',
+  'import_progress',
 ];
 
 const SALON_SETTING = sql.raw(`'barbershop.salon'`);
@@ -35,6 +36,10 @@ const NOT_ON_A_BOOKING = sql.raw(`'{notes,phone,search_text,version}'::text[]`);
 const ENTRIES = new Map([
   ['appointments', IN_A_COLUMN],
   ['blocks', IN_A_COLUMN],
+  [
+    'possible_duplicates',
+    log(`'client_profiles', coalesce(old.joined_id, new.joined_id), null`),
+  ],
   [
     'client_profiles',
     sql`${log('tg_table_name, coalesce(old.id, new.id), null')}

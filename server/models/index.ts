@@ -7,3 +7,4 @@ export * from './processor';
 export * from './request-keys';
 export * from './salon-changes';
 export * from './salons';
+export * from './moving-in';

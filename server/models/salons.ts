@@ -117,6 +117,8 @@ export const clientProfiles = pgTable(
     name: text().notNull(),
     /** The name, folded, for searching and sorting. */
     searchName: text().notNull(),
+    /** The same for all who have this name, in any word order. */
+    nameKey: text().notNull(),
     phone: text(),
     email: text(),
     /** Without the mail domain, or a search for "mai" would find all of gmail.com. */
@@ -138,6 +140,7 @@ export const clientProfiles = pgTable(
     index().on(table.salonId, table.searchName, table.id),
     trigramIndex('client_profiles_search', table.searchText.op('gin_trgm_ops')),
     index().on(table.salonId, table.phone),
+    index().on(table.salonId, table.nameKey),
     trigramIndex('client_profiles_email', table.email.op('gin_trgm_ops')),
     mentionsIndex('client_profiles_mentions', 'notes'),
   ],

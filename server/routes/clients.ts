@@ -4,6 +4,11 @@ import {
   getClientCard,
   listClientAppointments,
 } from '../services/clients/client-card';
+import {
+  dismissDuplicate,
+  listDuplicates,
+} from '../services/clients/duplicates';
+import { mergeClients } from '../services/clients/merge';
 import { createClient } from '../services/clients/save-client';
 import { searchClients } from '../services/clients/search-clients';
 import { eraseClient } from '../services/privacy/erase-client';
@@ -25,6 +30,15 @@ export const clientRoutes: Route[] = [
   ),
   route(endpoints.updateClient, ({ context, actor, params, body }) =>
     updateClient(context, actor, params.itemId, body),
+  ),
+  route(endpoints.mergeClients, ({ context, params, body, locale }) =>
+    mergeClients(context, params, body, locale),
+  ),
+  route(endpoints.listDuplicates, ({ context, actor, query }) =>
+    listDuplicates(context.db, actor.salonId, query),
+  ),
+  route(endpoints.dismissDuplicate, ({ context, params }) =>
+    dismissDuplicate(context, params),
   ),
   route(endpoints.eraseClient, ({ context, actor, params }) =>
     eraseClient(context, actor, params.itemId),

@@ -6,6 +6,7 @@ import { membershipRoutes } from './memberships';
 import { notificationRoutes } from './notifications';
 import { planningRoutes } from './planning';
 import { salonRoutes } from './salons';
+import { tableRoutes } from './tables';
 
 /** Express tries them in this order, so the busiest come first. */
 export const routes = [
@@ -13,6 +14,7 @@ export const routes = [
   ...appointmentRoutes,
   ...planningRoutes,
   ...clientRoutes,
+  ...tableRoutes,
   ...accountRoutes,
   ...salonRoutes,
   ...membershipRoutes,

@@ -2,6 +2,7 @@ import { endpoints } from '@barbershop/core';
 import { route, type Route } from '../http/route';
 import { actorIn } from '../services/access';
 import { buyMembership } from '../services/memberships/card-purchase';
+import { correctMembership } from '../services/memberships/correct';
 import { sellAtDesk } from '../services/memberships/desk-sale';
 import {
   getMembership,
@@ -49,6 +50,9 @@ export const membershipRoutes: Route[] = [
   ),
   route(endpoints.getMembership, ({ context, caller, params }) =>
     getMembership(context, caller, params.membershipId),
+  ),
+  route(endpoints.correctMembership, ({ context, caller, params, body }) =>
+    correctMembership(context, caller, params.membershipId, body),
   ),
   route(endpoints.refundMembership, ({ context, caller, params, body }) =>
     refundMembership(context, caller, params.membershipId, body),

@@ -11,7 +11,7 @@ import {
   listOwnSalons,
   searchSalons,
 } from '../services/salons/find-salons';
-import { joinSalon } from '../services/salons/join';
+import { getInvite, joinSalon } from '../services/salons/join';
 import { createSalon, updateSalon } from '../services/salons/set-up';
 import { createStaff, listStaff, updateStaff } from '../services/team/staff';
 
@@ -23,6 +23,9 @@ export const salonRoutes: Route[] = [
   ),
   route(endpoints.createSalon, ({ context, caller, body }) =>
     createSalon(context, caller, body),
+  ),
+  route(endpoints.getInvite, ({ context, query }) =>
+    getInvite(context.db, query.code),
   ),
   route(endpoints.joinSalon, ({ context, caller, body }) =>
     joinSalon(context, caller, body),

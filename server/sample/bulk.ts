@@ -14,7 +14,7 @@ import { appointments, memberships } from '../models';
 import { asIso } from '../models/queries/json-rows';
 import { CANCEL_REASONS } from './content';
 import { bookedAt, drawOutcome, paysFor, type Entry } from './diary';
-import { insertMany } from './insert-many';
+import { insertMany } from '../models/queries/insert-many';
 import type { Random } from './random';
 import type { SampleSalon } from './set-up-salon';
 

@@ -19,7 +19,7 @@ import {
 import { blocks } from '../models';
 import type { MembershipRow } from '../models/queries/memberships';
 import { MENU } from './content';
-import { insertMany } from './insert-many';
+import { insertMany } from '../models/queries/insert-many';
 import { cycle, type Random } from './random';
 import type { SampleClient, SampleSalon } from './set-up-salon';
 

@@ -16,7 +16,7 @@ import type { SalonChange } from '../services/salon-change';
 import { newInviteCode } from '../services/salons/invite-code';
 import { searchTextOf } from '../services/salons/salon-record';
 import { DISTINCT_NAMES, MENU, NOTES, clientName } from './content';
-import { insertMany } from './insert-many';
+import { insertMany } from '../models/queries/insert-many';
 import { cycle } from './random';
 
 export interface Blueprint {

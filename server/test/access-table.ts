@@ -120,6 +120,9 @@ export const ACCESS = {
 
   listSalons: [allow(USERS), allow(USERS, () => ({ query: { q: 'sharp' } }))],
   createSalon: allow(OWNERS, () => ({ body: salon })),
+  getInvite: allow(ANYONE, (_, { inviteCode }) => ({
+    query: { code: inviteCode },
+  })),
   joinSalon: allow(CLIENTS, (_, { ids }) => ({ body: { salonId: ids.salon } })),
   getSalon: allow(MEMBERS),
   updateSalon: allow(OWNER, () => ({ body: salon })),
@@ -144,6 +147,17 @@ export const ACCESS = {
   })),
   eraseClient: allow(OWNER, card),
   exportClient: allow(OWNER, card),
+  mergeClients: allow(OWNER, (id) => ({
+    ...card(id),
+    body: { fromId: id.namesake },
+  })),
+  listDuplicates: allow(OWNER),
+  dismissDuplicate: allow(OWNER, (id) => ({ itemId: id.duplicate })),
+  importTable: allow(OWNER, () => ({
+    body: { kind: 'clients', text: 'Name\nNew' },
+  })),
+  getImportProgress: allow(OWNER),
+  exportTable: allow(OWNER, () => ({ query: { kind: 'bookings' } })),
 
   getCalendar: allow(STAFF, () => ({
     query: { from: '2027-02-01', to: '2027-02-14' },
@@ -323,6 +337,10 @@ export const ACCESS = {
   })),
   getMembership: allow([...STAFF, 'client'], (id) => ({
     itemId: id.membership,
+  })),
+  correctMembership: allow(OWNER, (id) => ({
+    itemId: id.membership,
+    body: { visitsLeft: 2, reason: 'Miscounted' },
   })),
   refundMembership: allow(OWNER, (id) => ({ itemId: id.membership, body: {} })),
   listMyMemberships: [

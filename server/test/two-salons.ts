@@ -2,6 +2,7 @@
 import { beforeEach } from 'vitest';
 import { connectPayouts } from './commerce';
 import {
+  addClient,
   addPlan,
   book,
   grantMembership,
@@ -20,7 +21,9 @@ async function busySalon(api) {
   const shop = await openSalon(api);
   const { salon, owner, a } = shop;
   const path = `/salons/${salon.id}`;
+  const namesake = await addClient(shop, { name: 'Celina Client' });
   const client = await joinAsClient(api, salon);
+  const duplicates = await succeeds(owner.api.get(`${path}/duplicates`));
   const clientProfileId = client.clientProfile.id;
   await connectPayouts(shop);
   await succeeds(
@@ -55,6 +58,8 @@ async function busySalon(api) {
     barber: a.id,
     service: shop.cut.id,
     client: clientProfileId,
+    namesake: namesake.id,
+    duplicate: duplicates.items[0].id,
     plan: (await addPlan(shop)).id,
     membership: membership.id,
     request: request.id,
@@ -79,6 +84,7 @@ async function twoSalons(api) {
   const newcomer = 'newcomer@example.com';
   return {
     ids: home.ids,
+    inviteCode: home.salon.inviteCode,
     otherIds: other.ids,
     staffEmails: [
       home.owner.email,

@@ -3,9 +3,11 @@ import { appointmentEndpoints } from './appointments';
 import { calendarEndpoints } from './calendar';
 import { clientEndpoints } from './clients';
 import { membershipEndpoints } from './memberships';
+import { mergingEndpoints } from './merging';
 import { notificationEndpoints } from './notifications';
 import { planningEndpoints } from './planning';
 import { salonEndpoints } from './salons';
+import { tableEndpoints } from './tables';
 import { searchEndpoints } from './search';
 
 export * from './accounts';
@@ -14,13 +16,17 @@ export * from './booking-inputs';
 export * from './calendar';
 export * from './clients';
 export * from './memberships';
+export * from './merging';
 export * from './planning';
 export * from './salons';
+export * from './tables';
 
 export const endpoints = {
   ...accountEndpoints,
   ...salonEndpoints,
   ...clientEndpoints,
+  ...mergingEndpoints,
+  ...tableEndpoints,
   ...calendarEndpoints,
   ...searchEndpoints,
   ...appointmentEndpoints,

@@ -5,23 +5,43 @@ import { listOf, type Endpoints } from '../endpoint';
 import * as field from '../fields';
 import { membership, plan } from '../records';
 import { planTerms, refundTerms } from '../terms';
-import { paidMembership } from '../views';
+import { membershipDetail, paidMembership } from '../views';
+
+const MOST_VISITS = 50;
 
 export const planInput = z.object({
   name: field.name,
   serviceIds: field
     .ids(LIMITS.servicesPerSalon)
     .min(1, problem('services_needed')),
-  visits: field.wholeNumber(1, 50, 'visits_range'),
+  visits: field.wholeNumber(1, MOST_VISITS, 'visits_range'),
   validityDays: field.wholeNumber(7, 365, 'validity_range'),
   priceMinor: field.priceMinor,
   active: z.boolean().optional(),
 });
 
-export const refundInput = z.object({
-  amountMinor: z.int().min(0).max(LIMITS.priceMinor).optional(),
-  terms: refundTerms,
+const amountMinor = z.int().min(0).max(LIMITS.priceMinor).optional();
+
+export const refundInput = z.object({ amountMinor, terms: refundTerms });
+
+/** The last three are the owner's, for a membership that is already running. */
+export const deskSaleInput = z.object({
+  planId: field.id,
+  terms: planTerms,
+  visitsLeft: planInput.shape.visits.optional(),
+  lastDay: field.date.optional(),
+  amountMinor,
 });
+
+export const correctionInput = z.object({
+  /** Reserved visits come on top. */
+  visitsLeft: z.int().min(0).max(MOST_VISITS).optional(),
+  lastDay: field.date.optional(),
+  reason: field.reason,
+});
+
+/** What a refund would propose. */
+const unusedMinor = z.int();
 
 export const membershipEndpoints = {
   listPlans: {
@@ -74,9 +94,9 @@ export const membershipEndpoints = {
   sellAtDesk: {
     method: 'POST',
     path: '/salons/:salonId/clients/:itemId/memberships',
-    summary: 'Records a plan as paid at the desk',
+    summary: 'Records a plan as paid at the desk, or as already running',
     access: 'sellAtDesk',
-    body: z.object({ planId: field.id, terms: planTerms }),
+    body: deskSaleInput,
     response: paidMembership,
     creates: true,
   },
@@ -97,10 +117,19 @@ export const membershipEndpoints = {
     path: '/memberships/:membershipId',
     summary: 'Reads a membership and its payment',
     access: 'user',
-    response: paidMembership.extend({
-      /** What a refund would propose. */
-      unusedMinor: z.int(),
-    }),
+    response: membershipDetail
+      .partial({ corrections: true })
+      .extend({ unusedMinor }),
+    clientResponse: paidMembership.extend({ unusedMinor }),
+  },
+  correctMembership: {
+    method: 'PATCH',
+    path: '/memberships/:membershipId',
+    summary: "Corrects a membership's visits left or last day; owner only",
+    access: 'user',
+    body: correctionInput,
+    response: membershipDetail,
+    edits: 'membership',
   },
   refundMembership: {
     method: 'POST',

@@ -74,6 +74,14 @@ export const salonEndpoints = {
     response: joinedSalon,
     creates: true,
   },
+  getInvite: {
+    method: 'GET',
+    path: '/invites',
+    summary: 'Tells which salon an invite code leads to',
+    access: 'public',
+    query: z.object({ code: field.inviteCode }),
+    response: publicSalon,
+  },
   joinSalon: {
     method: 'POST',
     path: '/salons/join',

@@ -1,4 +1,5 @@
 import type { ClientProfile } from '@barbershop/core';
+import { nameKey } from '@barbershop/core/name-key';
 import { toE164 } from '@barbershop/core/phone';
 import { foldForSearch } from '@barbershop/core/search';
 import { and, eq, isNull, sql } from 'drizzle-orm';
@@ -24,6 +25,7 @@ export function toClientProfile(row: ClientRow): ClientProfile {
 export const nameColumns = (name: string) => ({
   name,
   searchName: foldForSearch(name),
+  nameKey: nameKey(name),
 });
 
 /** In E.164. A phone that is cleared or left out stays so. */

@@ -18,3 +18,6 @@ const salonQuery = prepared((db) =>
 
 export const readSalon = async (db: Db, salonId: string) =>
   found(await salonQuery(db).execute({ salonId }));
+
+export const findSalon = async (db: Db, salonId: string) =>
+  found(await db.select().from(salons).where(eq(id, salonId)));

@@ -15,7 +15,12 @@ import {
 } from '../../models/queries/appointments';
 import { attendanceOf } from '../../models/queries/attendance';
 import { findClient, toClientProfile } from '../../models/queries/clients';
-import { membershipsOf, toMembership } from '../../models/queries/memberships';
+import { correctionsOf } from '../../models/queries/corrections';
+import {
+  membershipsOf,
+  ownedBy,
+  toMembership,
+} from '../../models/queries/memberships';
 import type { StaffActor } from '../access';
 import { pageOf, pastTime } from '../paging';
 
@@ -39,6 +44,7 @@ export async function getClientCard(
     ...record,
     usualServiceId,
     memberships: owned.map((row) => toMembership(row, clock.now())),
+    corrections: await correctionsOf(db, ownedBy(itemId)),
     appointments: history.items,
     appointmentsNext: history.next,
   };

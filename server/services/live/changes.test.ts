@@ -217,8 +217,8 @@ describe('the answer says to load again', () => {
   test('after a very large change', async () => {
     const changes = await changesBy(() =>
       changeSalon(standIn.context, desk.salon.id, ({ tx, salon }) =>
-        tx.execute(sql`insert into client_profiles (salon_id, name, search_name, created_at)
-          select ${salon.id}, n, n, now() from generate_series(1, 300) n`),
+        tx.execute(sql`insert into client_profiles (salon_id, name, search_name, name_key, created_at)
+          select ${salon.id}, n, n, n, now() from generate_series(1, 300) n`),
       ),
     );
     expect(changes).toMatchObject(LOAD_AGAIN);

@@ -11,6 +11,7 @@ import { z } from 'zod';
 import type { Context, Db } from '../../context';
 import { found, Refusal } from '../../errors';
 import { appointments, clientProfiles, memberships } from '../../models';
+import { correctionsOf } from '../../models/queries/corrections';
 import { IS_OPEN } from '../../models/queries/appointments';
 import {
   isRunning,
@@ -21,7 +22,7 @@ import {
 } from '../../models/queries/memberships';
 import { actorIn, isClient, ownProfileIds, type Caller } from '../access';
 import { decodeCursor, pageOf } from '../paging';
-import { selectSales } from './sale';
+import { selectSales, type RecordedSale } from './sale';
 
 const POSITION = z.tuple([z.int()]);
 const EXPIRY_AND_ID = z.tuple([z.iso.datetime().regex(/^2/), field.id]);
@@ -58,6 +59,15 @@ export async function proposedRefund(
   return unusedShare(membership, started);
 }
 
+export const withCorrections = async (
+  db: Db,
+  sale: RecordedSale,
+  now: number,
+) => ({
+  ...toPaidMembership(sale, now),
+  corrections: await correctionsOf(db, eq(memberships.id, sale.membership.id)),
+});
+
 export async function getMembership(
   context: Context,
   caller: Caller,
@@ -66,7 +76,7 @@ export async function getMembership(
   const { sale } = await findVisibleSale(context, caller, membershipId);
   const now = context.clock.now();
   const unusedMinor = await proposedRefund(context.db, sale.membership, now);
-  return { ...toPaidMembership(sale, now), unusedMinor };
+  return { ...(await withCorrections(context.db, sale, now)), unusedMinor };
 }
 
 export async function listMyMemberships(

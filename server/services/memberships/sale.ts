@@ -36,16 +36,21 @@ export const selectSales = (db: Db) =>
     .from(memberships)
     .innerJoin(payments, eq(payments.id, memberships.paymentId));
 
-/** Gives the plan, once the salon, the client and the plan all allow a sale. */
-export async function planOnSale(change: SalonChange, request: SaleRequest) {
+/** Gives the plan, once the salon and the client allow a sale. */
+export async function planFor(change: SalonChange, request: SaleRequest) {
   const plan = await findPlan(change.tx, change.salon.id, request.planId);
   const client = found(
     await unerasedClient(change.tx, change.salon.id, request.clientProfileId),
   );
   if (client.blocked) throw new Refusal('client_blocked');
   if (change.salon.closedAt) throw new Refusal('salon_closed');
-  if (!plan.active) throw new Refusal('plan_unavailable');
   requireTerms(request.terms, termsOfPlan(plan, change.salon.currency));
+  return plan;
+}
+
+export async function planOnSale(change: SalonChange, request: SaleRequest) {
+  const plan = await planFor(change, request);
+  if (!plan.active) throw new Refusal('plan_unavailable');
   return plan;
 }
 
@@ -97,6 +102,7 @@ export async function openSale(
 export async function activateSale(
   { tx, salon, now }: SalonChange,
   sale: RecordedSale,
+  balance: Partial<MembershipRow> = {},
 ): Promise<RecordedSale> {
   const { id, planId, planSnapshot } = sale.membership;
   const expiry = membershipExpiry(
@@ -107,7 +113,12 @@ export async function activateSale(
   const membership = found(
     await tx
       .update(memberships)
-      .set({ status: 'active', startsAt: toIso(now), expiresAt: toIso(expiry) })
+      .set({
+        status: 'active',
+        startsAt: toIso(now),
+        expiresAt: toIso(expiry),
+        ...balance,
+      })
       .where(eq(memberships.id, id))
       .returning(),
   );

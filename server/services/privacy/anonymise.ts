@@ -11,6 +11,8 @@ import {
   appointments,
   blocks,
   clientProfiles,
+  membershipCorrections,
+  memberships,
   staffMembers,
 } from '../../models';
 import { NOT_ERASED, nameColumns } from '../../models/queries/clients';
@@ -39,6 +41,16 @@ export async function anonymiseClients(
       and(
         inArray(appointments.clientProfileId, ids),
         isNotNull(appointments.cancelReason),
+      ),
+    );
+  await tx
+    .update(membershipCorrections)
+    .set({ reason: null })
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.id, membershipCorrections.membershipId),
+        inArray(memberships.clientProfileId, ids),
       ),
     );
   await tx

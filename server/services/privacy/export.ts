@@ -20,6 +20,7 @@ import {
   toClientProfile,
   type ClientRef,
 } from '../../models/queries/clients';
+import { correctionsOf } from '../../models/queries/corrections';
 import {
   ownedBy,
   toMembership,
@@ -94,6 +95,7 @@ async function clientRecords({ db, clock }: Context, profileIds: string[]) {
   return {
     memberships: held.map((row) => toMembership(row, clock.now())),
     mail: await guestMailTo(db, profileIds),
+    membershipCorrections: await correctionsOf(db, ownedBy(...profileIds)),
     payments: paid.map(toPayment),
     appointments: await namedAppointments(db)
       .where(inArray(appointments.clientProfileId, profileIds))

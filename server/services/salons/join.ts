@@ -1,17 +1,13 @@
-import { LIMITS, toIso, type JoinInput } from '@barbershop/core';
+import { LIMITS, type JoinInput } from '@barbershop/core';
 import { eq } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
-import { Refusal, found } from '../../errors';
-import { clientProfiles, salons } from '../../models';
-import {
-  nameColumns,
-  profilesOfUser,
-  toClientProfile,
-} from '../../models/queries/clients';
+import { Refusal } from '../../errors';
+import { salons } from '../../models';
+import { profilesOfUser, toClientProfile } from '../../models/queries/clients';
 import type { UserRow } from '../../models/queries/users';
 import { requireRole, type Caller } from '../access';
 import { inOneTransaction, lockUser } from '../account/transaction';
-import { isMailboxBlocked } from '../clients/blocked-mailboxes';
+import { enrol } from '../clients/enrol';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { toJoinedSalon } from './salon-record';
 
@@ -21,7 +17,8 @@ export async function joinSalon(
   input: JoinInput,
 ) {
   requireRole(caller, 'client');
-  const salonId = input.salonId ?? (await salonWithCode(outer.db, input));
+  const salonId =
+    input.salonId ?? (await salonWithCode(outer.db, input.inviteCode)).id;
   return inOneTransaction(outer, async (context) => {
     const user = await lockUser(context.db, caller.id);
     return changeSalon(context, salonId, async (change) => {
@@ -37,20 +34,25 @@ export async function joinSalon(
   });
 }
 
-async function salonWithCode(db: Db, { inviteCode = '' }: JoinInput) {
+async function salonWithCode(db: Db, inviteCode = '') {
   const [salon] = await db
-    .select({ id: salons.id })
+    .select()
     .from(salons)
     .where(eq(salons.inviteCode, inviteCode));
-  if (salon) return salon.id;
+  if (salon) return salon;
   throw new Refusal('not_found', {
     fields: { inviteCode: 'invite_code_unknown' },
   });
 }
 
-/** Never adopts an offline record with the same details: relatives share them. */
+export async function getInvite(db: Db, inviteCode: string) {
+  const salon = await salonWithCode(db, inviteCode);
+  if (salon.closedAt) throw new Refusal('salon_closed');
+  return salon;
+}
+
 async function profileOf(change: SalonChange, user: UserRow) {
-  const { tx, salon, now } = change;
+  const { tx, salon } = change;
   const profiles = await profilesOfUser(tx, user.id);
   const existing = profiles.find(({ salonId }) => salonId === salon.id);
   if (existing) return existing;
@@ -58,18 +60,5 @@ async function profileOf(change: SalonChange, user: UserRow) {
   if (profiles.length >= LIMITS.salonsPerUser) {
     throw new Refusal('limit_reached');
   }
-  return found(
-    await tx
-      .insert(clientProfiles)
-      .values({
-        ...nameColumns(user.displayName),
-        salonId: salon.id,
-        userId: user.id,
-        phone: user.phone,
-        email: user.email,
-        blocked: await isMailboxBlocked(change, user.email),
-        createdAt: toIso(now),
-      })
-      .returning(),
-  );
+  return enrol(change, user);
 }

@@ -2,7 +2,7 @@ import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { chunk } from 'es-toolkit/array';
-import type { Db } from '../context';
+import type { Db } from '../../context';
 
 const ROWS_PER_STATEMENT = 5000;
 
