@@ -1,6 +1,6 @@
 /** Remakes the pictures in the docs from the sample salon. */
 import { DESK, PHONE } from './support/browser';
-import { hold } from './support/calendar';
+import { hold, showView } from './support/calendar';
 import { button, sheet } from './support/locators';
 import { withSampleCalendar } from './support/sample';
 
@@ -23,7 +23,7 @@ await withSampleCalendar('small', async (open) => {
   await save(desk, 'desk', 'Book again');
 
   const phone = await open(PHONE);
-  await save(phone, 'day', /booked/);
+  await save(phone, 'day', /^free /);
 
   const { x, y } = await afternoon(phone, 'Confirmed').boundingBox();
   const home = { x: x + 20, y: y + 10 };
@@ -47,11 +47,11 @@ await withSampleCalendar('small', async (open) => {
   await save(phone, 'requests', /Confirm all/);
   await button(sheet(phone), 'Close').click();
 
-  await phone.getByRole('tab', { name: 'Week' }).click();
+  await showView(phone, 'Week');
   await save(phone, 'week', /% full/);
 
   await button(phone, 'New booking').click();
-  await phone.getByRole('tab', { name: 'Block time' }).click();
+  await button(phone, 'Block time').click();
   await sheet(phone).getByRole('radio', { name: 'Day off' }).click();
   await button(phone, 'Block this time').click();
   await save(phone, 'away', /^Apply/);

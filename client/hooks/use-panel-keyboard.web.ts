@@ -12,9 +12,10 @@ export function usePanelKeyboard(docked: boolean, onDismiss: () => void) {
       const isUnderModal = document.querySelector('[aria-modal]') !== null;
       if (key === 'Escape' && !isUnderModal) dismiss();
     };
-    document.addEventListener('keydown', onKeyDown);
+    // On its way down, since a text field keeps its keys from bubbling.
+    document.addEventListener('keydown', onKeyDown, true);
     return () => {
-      document.removeEventListener('keydown', onKeyDown);
+      document.removeEventListener('keydown', onKeyDown, true);
       if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
     };
   }, [docked]);

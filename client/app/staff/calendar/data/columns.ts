@@ -104,6 +104,9 @@ export function columnsOn(
 export const offeredIn = ({ working, blocks }: Column) =>
   subtractRanges(working, blocks);
 
+export const requestsIn = ({ bookings }: Column) =>
+  bookings.filter(({ record }) => record.status === 'pending');
+
 /** A barber who has left keeps a column in the weeks that hold their bookings. */
 export function barbersIn({ staff, appointments }: Calendar): StaffMember[] {
   const booked = new Set(
@@ -118,11 +121,11 @@ export function barbersIn({ staff, appointments }: Calendar): StaffMember[] {
 
 const USUAL_DAY = { start: 9 * 60, end: 18 * 60 };
 
-/** The same on every day of the week, so that changing the day keeps the scroll position. */
+/** The salon's usual hours, which keep days alike, widened for whatever lies outside them. */
 export function hoursShown(salon: Salon, columns: Column[]): Range {
   const ranges = [
     ...WEEKDAYS.flatMap((weekday) => minutesOn(salon.openingHours, weekday)),
-    ...columns.flatMap((column) => column.bookings),
+    ...columns.flatMap(({ working, bookings }) => [...working, ...bookings]),
   ];
   if (ranges.length === 0) ranges.push(USUAL_DAY);
   return {

@@ -43,7 +43,7 @@ const MOUSE_TRAVEL = 4;
 export function DragLayer(props: DragLayerProps) {
   const { columns, geometry, viewport, openers, onDraggingChange } = props;
   const { drag, touchDown, start, move, release } = useDrag(props);
-  const check = useDropCheck(drag?.grip, columns, props.calendar);
+  const { check, checkOf } = useDropCheck(drag?.grip, columns, props.calendar);
   const dragging = drag !== null;
   useEffect(() => onDraggingChange(dragging), [dragging, onDraggingChange]);
 
@@ -54,9 +54,8 @@ export function DragLayer(props: DragLayerProps) {
     if (grip.kind === 'block') return openers.onOpenBlock(grip.block);
     const booking = grip.booking.record;
     // Put back where it was, it was a slow tap.
-    if (!check || isSameTarget(target, grip.home))
-      return openers.onOpenBooking(booking);
-    const verdict = check.verdictAt(column, target);
+    if (isSameTarget(target, grip.home)) return openers.onOpenBooking(booking);
+    const verdict = checkOf(grip).verdictAt(column, target);
     props.onDrop({ booking, by: grip.kind, column, minutes: target, verdict });
   }
 
