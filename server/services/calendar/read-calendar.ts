@@ -1,6 +1,14 @@
-import { ownColumn, records, views } from '@barbershop/core';
+import {
+  DAY,
+  LIMITS,
+  MINUTE,
+  ownColumn,
+  records,
+  toIso,
+  views,
+} from '@barbershop/core';
 import { eq, sql } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context, Db } from '../../context';
 import { found } from '../../errors';
 import { RawJson } from '../../http/route';
 import {
@@ -16,12 +24,12 @@ import { ITS_CLIENT, calendarColumns } from '../../models/queries/appointments';
 import { BLOCKS_IN_RANGE } from '../../models/queries/blocks';
 import { asBytes, jsonList, jsonRecord } from '../../models/queries/json-rows';
 import {
-  BOOKED_IN_RANGE,
   HOURS_IN_RANGE,
   TEAM,
   valuesOf,
 } from '../../models/queries/load-schedule';
 import { prepared } from '../../models/queries/prepared';
+import { IN_VIEW } from '../../models/queries/queues';
 import { readSalon } from '../../models/queries/read-salon';
 import type { StaffActor } from '../access';
 
@@ -38,7 +46,9 @@ const booked = jsonList(
   }),
   sql`${appointments}
     left join ${clientProfiles} on ${ITS_CLIENT}
-    where ${BOOKED_IN_RANGE}
+    where ${IN_VIEW} and ${appointments.endAt} > ${sql.placeholder('start')}
+      and ${appointments.startAt} >= ${sql.placeholder('startsFrom')}
+      and ${appointments.startAt} < ${sql.placeholder('startsBefore')}
     order by ${appointments.startAt}, ${appointments.id}`,
 );
 
@@ -56,6 +66,7 @@ const dated = jsonList(
 const calendarQuery = prepared((db) =>
   db
     .select({
+      revision: salons.revision,
       json: asBytes(
         sql`'{"revision":' || ${salons.revision} || ',"staff":' || ${team}
           || ',"datedHours":' || ${dated}
@@ -67,16 +78,63 @@ const calendarQuery = prepared((db) =>
     .prepare('calendar'),
 );
 
+const laterQuery = prepared((db) =>
+  db
+    .select({ revision: salons.revision, json: asBytes(booked) })
+    .from(salons)
+    .where(eq(salons.id, sql.placeholder('salonId')))
+    .prepare('calendar_later'),
+);
+
+/** Other salons' requests get their turn between two parts. A week is one, also with a clock change. */
+const PART = 7.5 * DAY;
+const LONGEST_BOOKING = LIMITS.longestBookingMin * MINUTE;
+
+/** Undefined if the salon changed between two parts. */
+async function readInParts(
+  db: Db,
+  values: ReturnType<typeof valuesOf>,
+  part: number,
+) {
+  const [start, end] = [Date.parse(values.start), Date.parse(values.end)];
+  const partFrom = (from: number) => ({
+    ...values,
+    startsFrom: toIso(from === start ? from - LONGEST_BOOKING : from),
+    startsBefore: toIso(Math.min(from + part, end)),
+  });
+  const first = found(await calendarQuery(db).execute(partFrom(start)));
+  const later: Buffer[] = [];
+  for (let from = start + part; from < end; from += part) {
+    const { revision, json } = found(
+      await laterQuery(db).execute(partFrom(from)),
+    );
+    if (revision !== first.revision) return undefined;
+    later.push(json);
+  }
+  return later.length > 0 ? extendLastList(first.json, later) : first.json;
+}
+
+/** `object` is JSON whose last value is a list. */
+function extendLastList(object: Buffer, lists: Buffer[]): Buffer {
+  const pieces = [object.subarray(0, -2)];
+  let isEmpty = object.subarray(-3).toString() === '[]}';
+  for (const list of lists.filter(({ length }) => length > 2)) {
+    pieces.push(Buffer.from(isEmpty ? '' : ','), list.subarray(1, -1));
+    isEmpty = false;
+  }
+  return Buffer.concat([...pieces, Buffer.from(']}')]);
+}
+
 export async function readCalendar(
   { db }: Context,
   actor: StaffActor,
   dates: { from: string; to: string },
 ): Promise<RawJson> {
   const salon = await readSalon(db, actor.salonId);
-  const { json } = found(
-    await calendarQuery(db).execute(
-      valuesOf(salon, { ...dates, staffId: ownColumn(actor) }),
-    ),
-  );
-  return new RawJson(json);
+  const values = valuesOf(salon, { ...dates, staffId: ownColumn(actor) });
+  // In a salon that keeps changing, the parts grow until there is only one.
+  for (let part = PART; ; part *= 1.5) {
+    const json = await readInParts(db, values, part);
+    if (json) return new RawJson(json);
+  }
 }
