@@ -117,7 +117,7 @@ async function readInParts(
 /** `object` is JSON whose last value is a list. */
 function extendLastList(object: Buffer, lists: Buffer[]): Buffer {
   const pieces = [object.subarray(0, -2)];
-  let isEmpty = object.subarray(-3).toString() === '[]}';
+  let isEmpty = object.at(-3) === '['.charCodeAt(0);
   for (const list of lists.filter(({ length }) => length > 2)) {
     pieces.push(Buffer.from(isEmpty ? '' : ','), list.subarray(1, -1));
     isEmpty = false;
