@@ -21,6 +21,7 @@ export * from './api/terms';
 export { APPOINTMENT_ACTIONS } from './api/views';
 export type * from './api/views';
 export * as views from './api/views';
+export * from './input/address';
 export * from './input/money';
 export * from './messages';
 export * from './rules/appointment';

@@ -9,6 +9,7 @@ it('stays on loopback and trusts nobody unless told otherwise', () => {
   expect(read({ PORT: '', TRUST_PROXY: ' ' })).toEqual({
     SMTP_URL: 'smtp://localhost',
     HOST: '127.0.0.1',
+    OWNERS: [],
     PORT: 3000,
     DATA_DIR: resolve('data'),
     CORS_ORIGINS: [],
@@ -23,7 +24,6 @@ it.each([
   ['TRUST_PROXY', 'true'],
   ['DATA_DIR', 'node_modules/barbershop-booking/data'],
   ['LOG_LEVEL', 'loud'],
-  ['MAIL_FROM', 'nobody'],
   ['CORS_ORIGINS', '*'],
   ['SENTRY_DSN', 'key'],
 ])('names %s when it is %s, and does not show it', (name, value) => {
@@ -42,4 +42,25 @@ it("keeps trial mode's data apart from live mode's", () => {
   const settings = read({ DATABASE_URL: 'postgres://localhost/salon' });
   expect(locationOf('live', settings)).toBe(settings.DATABASE_URL);
   expect(locationOf('trial', settings)).toBe(resolve('data/trial'));
+});
+
+it.each([
+  ['OWNERS', '', []],
+  ['OWNERS', 'Anyone', 'anyone'],
+  [
+    'OWNERS',
+    'Ola@example.com; jan@example.com,',
+    ['ola@example.com', 'jan@example.com'],
+  ],
+  ['PUBLIC_URL', 'https://Book.example.com/', 'https://book.example.com'],
+])('reads %s=%s', (name, typed, value) => {
+  expect(read({ [name]: typed })[name]).toEqual(value);
+});
+
+it.each([
+  ['OWNERS', 'everyone'],
+  ['PUBLIC_URL', 'book.example.com'],
+  ['PUBLIC_URL', 'https://example.com/book'],
+])('refuses %s=%s by name', (name, typed) => {
+  expect(() => read({ [name]: typed })).toThrow(`${name} must be`);
 });

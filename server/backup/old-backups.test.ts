@@ -33,4 +33,15 @@ it('opens a backup made by version 0.1.0', async () => {
   expect(await list('/me/appointments')).toMatchObject([
     { startAt: '2027-02-09T09:00:00.000Z', status: 'pending' },
   ]);
+  const owner = await succeeds(
+    api.post('/auth/login', {
+      email: 'owner-37fe1289@example.com',
+      password: PASSWORD,
+    }),
+  );
+  expect(
+    await succeeds(api.as(owner.token).get('/me/notifications')),
+  ).toMatchObject({
+    items: [{ body: 'Celina Client: Cut with A, Tue 9 Feb, 10:00.' }],
+  });
 });

@@ -21,12 +21,13 @@ function urlOf({ address, family, port }: AddressInfo) {
 export async function listen(
   { host, port }: Address,
   createListener: (stopping: AbortSignal) => RequestListener,
+  requestTimeout = 30_000,
 ) {
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
   const server = createServer(
     {
-      requestTimeout: 30_000,
+      requestTimeout,
       // Node looks for overdue requests only this often, by default every 30 s.
       connectionsCheckingInterval: 500,
       // Keep-alive outlasts the usual 60 s of a proxy, which then closes first.

@@ -35,6 +35,7 @@ export const clients = {
     book: 'Book',
     noVisits: 'No visits yet',
     hasApp: 'Uses the app',
+    byMail: 'No account; gets messages by e-mail',
     noApp: 'No account, so no reminders',
     noNotes: 'Add how they like their cut.',
     history: 'Appointments',

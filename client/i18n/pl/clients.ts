@@ -38,6 +38,7 @@ export const clients: Polish<typeof english> = {
     book: 'Umów wizytę',
     noVisits: 'Jeszcze bez wizyt',
     hasApp: 'Korzysta z aplikacji',
+    byMail: 'Bez konta; dostaje wiadomości e-mailem',
     noApp: 'Bez konta, więc bez przypomnień',
     noNotes: 'Zapisz, jakie cięcie lubi.',
     history: 'Wizyty',

@@ -4,6 +4,7 @@ export { booking } from './booking';
 export { calendar } from './calendar';
 export { clients } from './clients';
 export { common } from './common';
+export { contact } from './contact';
 export { crash } from './crash';
 export { customer } from './customer';
 export { glance } from './glance';

@@ -94,7 +94,7 @@ async function staffMailParcel(
   const ids = letters.map(({ id }) => id);
   if (!digestId) await bindAsDigest(context, ids);
   const rows = letters.map((letter) => letter.notification);
-  const mail =
+  const compose = () =>
     rows.length > 1
       ? digestMail(context, reader, rows)
       : noticeMail(context, reader, salon, notification);
@@ -102,7 +102,7 @@ async function staffMailParcel(
     ids,
     startsBurst: true,
     send: (signal) =>
-      context.mail.send({ ...mail, id: digestId ?? first.id }, signal),
+      context.mail.send({ ...compose(), id: digestId ?? first.id }, signal),
     finish: (outcome) => settle(context, ids, outcome),
   };
 }

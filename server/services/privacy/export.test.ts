@@ -31,6 +31,7 @@ beforeEach(async () => {
     salons: [{ name: 'Sharp Corner' }],
     clientProfiles: [{ id: clientProfileId, notes: 'Often late' }],
     memberships: [{ id: membership.id }],
+    mail: [],
     payments: [{ amountMinor: 25000, method: 'desk' }],
     appointments: [{ id: booking.id, serviceName: 'Cut', staffName: 'A' }],
   };

@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
-import { notifications } from '../../models';
+import { deliveries, notifications } from '../../models';
 import { book, joinAsClient, openSalon, succeeds } from '../../test/fixtures';
 import { describeWithPostgres } from '../../test/processes';
 import { useStandIn } from '../../test/stand-in';
-import { settle } from '../notifications/outbox';
+import { settle } from '../../jobs/outbox/deliveries';
 import { changeSalon } from '../salon-change';
 
 describeWithPostgres('an account that is being deleted', () => {
@@ -40,15 +40,24 @@ describeWithPostgres('an account that is being deleted', () => {
       });
     }
     await api.runJobs();
-    const sent = (await context.db.select().from(notifications)).map(
-      ({ id }) => id,
-    );
+    const rows = await context.db.select().from(notifications);
+    const sent = rows.map(({ id }) => id);
+    await context.db
+      .insert(deliveries)
+      .values(
+        sent.map((id) => ({
+          id,
+          notificationId: id,
+          channel: 'push',
+          recipientId: client.user.id,
+          retryAt: '2027-02-02T00:00:00Z',
+        })),
+      );
 
     const racing = await changeSalon(context, last.salon.id, async () => {
       const deleting = client.api.delete('/me');
       await untilWaiting(1);
-      const outcome = { claimed: sent, sent, failed: [], stale: [] };
-      const marking = settle(context, 'push', outcome);
+      const marking = settle(context, sent, { wasSent: true });
       await untilWaiting(2);
       return [deleting, marking];
     });

@@ -8,9 +8,11 @@ import { Notice } from '@/components/notice';
 import { NoData } from '@/components/query-state';
 import { Sheet } from '@/components/sheet';
 import { useNow } from '@/hooks/use-now';
+import { useMySalons } from '@/hooks/use-salon-of';
 import { useWrite } from '@/hooks/use-write';
 import { itemsOf } from '@/store/api/base';
 import { customerApi } from '@/store/api/customer';
+import { SalonContact } from '../salon-contact';
 import { useMyAppointments, useMyMemberships } from '../use-my-records';
 import { AppointmentCard } from './appointment-card';
 import { Bill } from './bill';
@@ -19,6 +21,7 @@ import { CancelButtons, CancelConsequence } from './cancellation';
 function Details({ appointment }: { appointment: OwnAppointment }) {
   const { t } = useTranslation('customer');
   const { salon, status, visitState, cancelledBy, cancelReason } = appointment;
+  const joined = useMySalons().find(({ id }) => id === appointment.salonId);
   const membership = itemsOf(useMyMemberships().currentData).find(
     ({ id }) => id === appointment.membershipId,
   );
@@ -44,6 +47,7 @@ function Details({ appointment }: { appointment: OwnAppointment }) {
       {status === 'pending' && (
         <IconLine icon="clock" text={t('appointments.waiting')} />
       )}
+      {joined && <SalonContact salon={joined} />}
     </>
   );
 }

@@ -20,6 +20,7 @@ import { BuyButton } from '../buy/buy-button';
 import { Processing, useIsProcessing } from '../buy/processing';
 import { MembershipSheet } from '../memberships/membership-sheet';
 import { useCustomerNavigation } from '../routes';
+import { SalonContact } from '../salon-contact';
 import { useMyAppointments, useMyMemberships } from '../use-my-records';
 
 function RunningMemberships({ onOpen }: { onOpen: (id: string) => void }) {
@@ -143,6 +144,7 @@ export function HomeScreen() {
           />
           <BuyButton />
         </Stack>
+        <SalonContact salon={salon} />
       </Stack>
       {sheet?.of === 'salons' && (
         <SalonsSheet

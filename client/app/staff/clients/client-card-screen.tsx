@@ -20,6 +20,7 @@ import { clientsApi } from '@/store/api/clients';
 import { colors } from '@/theme/tokens';
 import { ClientMemberships } from '../memberships/client-memberships';
 import { useOpenCalendar, type StaffRoutes } from '../routes';
+import { BlockClient } from './block-client';
 import { ClientDataSheet } from './client-data-sheet';
 import { ClientSheet } from './client-sheet';
 import { Contacts, Notes } from './client-summary';
@@ -68,6 +69,7 @@ export function ClientCardScreen({
     <Button
       label={t('card.book')}
       icon="calendar"
+      disabled={client.blocked}
       needsConnection
       onPress={() => openCalendar({ bookFor: client.id })}
     />
@@ -86,6 +88,7 @@ export function ClientCardScreen({
         <>
           <Contacts client={client} />
           <Notes notes={client.notes} onEdit={() => setSheet('edit')} />
+          <BlockClient client={client} />
         </>
       )}
       <ClientMemberships client={client} />

@@ -8,10 +8,19 @@ import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { shownPhone } from '@/i18n/shown-phone';
 import { colors } from '@/theme/tokens';
+import { MailSwitch } from './mail-switch';
+
+const REACH_ICONS = {
+  hasApp: 'smartphone',
+  byMail: 'bell',
+  noApp: 'bell-off',
+} as const;
 
 export function Contacts({ client }: { client: ClientCard }) {
   const { t } = useTranslation(['clients', 'common']);
   const { visits, noShows } = client;
+  const withoutApp = client.email && client.mail ? 'byMail' : 'noApp';
+  const reach = client.userId ? 'hasApp' : withoutApp;
   const record = [
     visits > 0 ? t('common:visits', { count: visits }) : t('card.noVisits'),
     ...(noShows > 0 ? [t('common:noShows', { count: noShows })] : []),
@@ -27,10 +36,8 @@ export function Contacts({ client }: { client: ClientCard }) {
       </Row>
       <IconLine icon="phone" text={shownPhone(client.phone)} />
       <IconLine icon="mail" text={client.email ?? undefined} />
-      <IconLine
-        icon={client.userId ? 'smartphone' : 'bell-off'}
-        text={t(client.userId ? 'card.hasApp' : 'card.noApp')}
-      />
+      <IconLine icon={REACH_ICONS[reach]} text={t(`card.${reach}`)} />
+      <MailSwitch client={client} />
     </Card>
   );
 }

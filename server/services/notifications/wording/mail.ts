@@ -1,4 +1,4 @@
-import type { Locale, Salon } from '@barbershop/core';
+import { fullAddress, type Locale, type Salon } from '@barbershop/core';
 import { formatPhone } from '@barbershop/core/phone';
 import { compact, uniq } from 'es-toolkit/array';
 import { paragraphs, type Mail } from '../../../adapters/mail';
@@ -18,12 +18,6 @@ type Letterhead = Pick<
   Salon,
   'id' | 'name' | 'city' | 'address' | 'phone' | 'inviteCode' | 'closedAt'
 >;
-
-function locationOf({ address, city }: Letterhead) {
-  if (!address) return city;
-  const hasCity = address.toLowerCase().endsWith(city.toLowerCase());
-  return hasCity ? address : `${address}, ${city}`;
-}
 
 function footerForAccount({ publicUrl }: Context, { locale }: Reader) {
   const { openApp, stopInApp } = WORDS[locale];
@@ -50,7 +44,7 @@ export function noticeMail(
 ): Mail {
   const { email: to, locale } = reader;
   const { title, body } = toNotification(row, locale);
-  const location = locationOf(salon);
+  const location = fullAddress(salon);
   const phone =
     salon.phone && `${WORDS[locale].phone}: ${formatPhone(salon.phone)}`;
   const signature = compact([salon.name, location, phone]).join('\n');

@@ -12,7 +12,7 @@ export function DetailsFields({
 }: {
   form: ReturnType<typeof useDetailsForm>;
 }) {
-  const { t } = useTranslation('salon');
+  const { t } = useTranslation(['salon', 'contact']);
   return (
     <>
       <FormField
@@ -23,8 +23,20 @@ export function DetailsFields({
       />
       <FormField
         {...inputKinds.name}
-        {...form.field('city')}
+        {...form.field('city', 'address')}
         label={t('details.city')}
+      />
+      <FormField
+        {...inputKinds.name}
+        {...form.field('address', 'phone')}
+        label={t('contact:salon.address')}
+        autoComplete="street-address"
+      />
+      <FormField
+        {...inputKinds.phone}
+        {...form.field('phone')}
+        label={t('contact:salon.phone')}
+        hint={t('contact:salon.hint')}
       />
       <Controller
         control={form.control}

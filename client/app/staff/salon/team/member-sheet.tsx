@@ -58,7 +58,7 @@ interface Props {
 }
 
 export function MemberSheet({ member, services, onClose }: Props) {
-  const { t } = useTranslation(['salon', 'common']);
+  const { t } = useTranslation(['salon', 'common', 'contact']);
   const salonId = useSalon().id;
   const form = useMemberForm(member, services);
   const hasColumn = useWatch({ control: form.control, name: 'hasColumn' });
@@ -71,10 +71,14 @@ export function MemberSheet({ member, services, onClose }: Props) {
         ? edit(updateStaff, { salonId, itemId: member.id, body })
         : send(createStaff, { salonId, body }),
     {
-      done: ({ email, active }) =>
-        active && email && email !== member?.email
-          ? t('team.invited', { email })
-          : t('common:saved'),
+      done({ email, active, invitation }) {
+        const wasInvited = member?.active && email === member.email;
+        if (!active || !email || !invitation || hasAccount || wasInvited)
+          return t('common:saved');
+        if (invitation === 'sent') return t('team.invited', { email });
+        const text = t(`contact:invitation.${invitation}`, { email });
+        return { text, isError: invitation === 'refused' };
+      },
       onDone: onClose,
     },
   );

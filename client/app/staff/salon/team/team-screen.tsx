@@ -18,10 +18,26 @@ import { useStrandedNotice } from '../use-stranded-notice';
 import { MemberSheet } from './member-sheet';
 
 function useStatusTag(member: StaffMember) {
-  const { t } = useTranslation('salon');
+  const { t } = useTranslation(['salon', 'contact']);
   if (!member.active) return <Tag tone="neutral" label={t('team.inactive')} />;
   if (member.role === 'owner') return <Tag label={t('team.owner')} />;
   if (member.userId || !member.email) return null;
+  if (member.invitation === 'refused')
+    return (
+      <Tag
+        tone="danger"
+        icon="alert-circle"
+        label={t('contact:invitation.refusedTag')}
+      />
+    );
+  if (member.invitation === 'queued')
+    return (
+      <Tag
+        tone="warning"
+        icon="clock"
+        label={t('contact:invitation.queuedTag')}
+      />
+    );
   return <Tag tone="warning" icon="mail" label={t('team.waiting')} />;
 }
 
