@@ -75,7 +75,11 @@ export const en = {
     consent_needed: 'Please agree before you continue',
     invite_code_format: 'An invite code has 6 letters and digits',
     time_zone_unknown: 'Choose a time zone, like Europe/Warsaw',
-    currency_format: 'Enter a 3-letter currency code, like PLN',
+    currency_format: 'No currency has this code. Enter its 3 letters, like PLN',
+    currency_prices_high: 'Some prices are too high for this currency',
+    time_zone_overlap:
+      'In that zone two open bookings would overlap. Close the earlier days first',
+    text_length: `Use at most ${LIMITS.reasonLength} characters`,
     country_format: 'Enter a 2-letter country code, like PL',
     price_format: 'Enter a price, like 90 or 90.50',
     price_positive: 'The price must be greater than 0',

@@ -75,7 +75,11 @@ export const pl: typeof en = {
     consent_needed: 'Aby kontynuować, wyraź zgodę',
     invite_code_format: 'Kod zaproszenia ma 6 liter i cyfr',
     time_zone_unknown: 'Wybierz strefę czasową, np. Europe/Warsaw',
-    currency_format: 'Wpisz 3-literowy kod waluty, np. PLN',
+    currency_format: 'Nie ma takiej waluty. Wpisz jej 3-literowy kod, np. PLN',
+    currency_prices_high: 'Niektóre ceny są za wysokie dla tej waluty',
+    time_zone_overlap:
+      'W tej strefie dwie otwarte wizyty by się nałożyły. Najpierw zamknij wcześniejsze dni',
+    text_length: `Użyj najwyżej ${LIMITS.reasonLength} znaków`,
     country_format: 'Wpisz 2-literowy kod kraju, np. PL',
     price_format: 'Wpisz cenę, np. 90 lub 90,50',
     price_positive: 'Cena musi być większa od 0',

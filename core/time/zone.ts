@@ -120,3 +120,10 @@ export const rangeOfDates = (
 /** The same wall time, `days` calendar days later. */
 export const shiftWallDays = (instant: number, days: number, zone: string) =>
   instantOfWall(wallOf(instant, zone) + days * DAY, zone);
+
+/** The instant at which the clock of `zone` reads what that of `oldZone` does at `instant`. */
+export const sameWallTimeIn = (
+  zone: string,
+  instant: number,
+  oldZone: string,
+) => instantOfWall(wallOf(instant, oldZone), zone);

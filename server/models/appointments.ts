@@ -90,6 +90,7 @@ export const appointments = pgTable(
       .on(table.membershipId)
       .where(sql`membership_id is not null`),
     mentionsIndex('appointments_mentions', 'cancel_reason'),
+    mentionsIndex('appointments_note_mentions', 'note'),
     check('ends_after_start', sql`end_at > start_at`),
   ],
 );

@@ -32,21 +32,14 @@ export const recordVersion = () => integer().notNull().default(1);
 export const insertionOrder = () =>
   bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity();
 
-/** What people put between the words of a name or the digits of a phone. */
-export const SEPARATORS = ' ().-';
-
-/** Free text without separators, and with A to Z in lower case whatever the locale. */
-export const squeezed = (column: string) =>
-  sql.raw(`translate(lower(${column} collate "C"), '${SEPARATORS}', '')`);
-
 /** With `fastupdate`, every search would also read the rows added since the last vacuum. */
 export const trigramIndex = (
   name: string,
   text: Partial<ExtraConfigColumn> | SQL,
 ) => index(name).using('gin', text).with({ fastupdate: false });
 
-/** Lets an erasure find a person in free text without reading all of it. */
+/** Lets an erasure find a person in free text without reading all of it. A migration defines the function. */
 export const mentionsIndex = (name: string, column: string) =>
-  trigramIndex(name, sql`(${squeezed(column)}) gin_trgm_ops`).where(
+  trigramIndex(name, sql.raw(`plain_letters(${column}) gin_trgm_ops`)).where(
     sql.raw(`${column} is not null`),
   );

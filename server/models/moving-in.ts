@@ -6,7 +6,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { insertionOrder, instant, primaryId } from './columns';
+import { insertionOrder, instant, mentionsIndex, primaryId } from './columns';
 import { memberships } from './memberships';
 import { clientProfiles, salonId, staffMembers } from './salons';
 
@@ -52,7 +52,10 @@ export const membershipCorrections = pgTable(
     position: insertionOrder(),
     at: instant().notNull(),
   },
-  (table) => [index().on(table.membershipId)],
+  (table) => [
+    index().on(table.membershipId),
+    mentionsIndex('corrections_mentions', 'reason'),
+  ],
 );
 
 /** Stored, since the request that asks for it may reach another process. */

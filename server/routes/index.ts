@@ -3,6 +3,7 @@ import { appointmentRoutes } from './appointments';
 import { calendarRoutes } from './calendar';
 import { clientRoutes } from './clients';
 import { membershipRoutes } from './memberships';
+import { mentionRoutes } from './mentions';
 import { notificationRoutes } from './notifications';
 import { planningRoutes } from './planning';
 import { salonRoutes } from './salons';
@@ -19,4 +20,5 @@ export const routes = [
   ...salonRoutes,
   ...membershipRoutes,
   ...notificationRoutes,
+  ...mentionRoutes,
 ];

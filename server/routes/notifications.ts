@@ -5,10 +5,14 @@ import {
   waitForPushes,
 } from '../services/notifications/inbox';
 import { registerPushToken } from '../services/notifications/push-tokens';
+import { markRead } from '../services/notifications/unread';
 
 export const notificationRoutes: Route[] = [
   route(endpoints.listNotifications, ({ context, caller, query }) =>
     listNotifications(context, caller.id, query.cursor),
+  ),
+  route(endpoints.markNotificationsRead, ({ context, caller, body }) =>
+    markRead(context.db, caller.id, body.newestId),
   ),
   route(endpoints.waitForPushes, ({ context, caller, query, signal }) =>
     waitForPushes(context, caller, query, signal),

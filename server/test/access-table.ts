@@ -4,6 +4,7 @@
  * path, beside `salonId`.
  */
 import { PASSWORD, everyDay } from './fixtures';
+import { STAFF_NOTE } from './two-salons';
 
 const OWNER = ['owner'];
 const DESK = [...OWNER, 'frontDesk'];
@@ -39,6 +40,7 @@ const allow = (callers, request = () => ({}), options: Options = {}) => ({
   ...options,
 });
 
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const FREE_TIME = '2027-02-11T10:00:00Z';
 const hours = everyDay();
 const salon = {
@@ -107,7 +109,7 @@ export const ACCESS = {
   }),
   signOut: allow(USERS),
   endSession: allow(ANYONE, () => ({
-    body: { sessionId: crypto.randomUUID() },
+    body: { sessionId: UNKNOWN_ID },
   })),
   getMe: allow(USERS),
   updateMe: allow(USERS, () => ({ body: { displayName: 'Renamed' } })),
@@ -146,6 +148,12 @@ export const ACCESS = {
     body: { notes: 'Fade' },
   })),
   eraseClient: allow(OWNER, card),
+  listMentions: allow(OWNER),
+  rewordMention: allow(OWNER, (id) => ({
+    itemId: id.mention,
+    body: { seenText: STAFF_NOTE, text: 'Reworded' },
+  })),
+  dismissMention: allow(OWNER, (id) => ({ itemId: id.mention })),
   exportClient: allow(OWNER, card),
   mergeClients: allow(OWNER, (id) => ({
     ...card(id),
@@ -349,6 +357,9 @@ export const ACCESS = {
   ],
 
   listNotifications: allow(USERS),
+  markNotificationsRead: allow(USERS, () => ({
+    body: { newestId: UNKNOWN_ID },
+  })),
   waitForPushes: allow(USERS),
   registerPushToken: allow(USERS, () => ({ body: { token: 'device' } })),
 };

@@ -1,7 +1,14 @@
 /** Spreads one person over a salon's records, for tests that then look for what is left. */
 import { expect } from 'vitest';
 import { act, connectPayouts, pay } from './commerce';
-import { addClient, addPlan, book, mailedCode, succeeds } from './fixtures';
+import {
+  addClient,
+  addPlan,
+  book,
+  grantMembership,
+  mailedCode,
+  succeeds,
+} from './fixtures';
 import { findEverywhere, readTables } from './tables';
 
 export const PERSON = {
@@ -41,7 +48,15 @@ export async function mentionElsewhere(shop) {
   const relative = await addClient(shop, { notes: MENTION });
   const booking = await book(shop.owner, shop, '2027-02-20T10:00:00Z', {
     clientProfileId: relative.id,
+    note: MENTION,
   });
+  const membership = await grantMembership(shop, relative.id);
+  await succeeds(
+    shop.owner.api.patch(`/memberships/${membership.id}`, {
+      visitsLeft: 0,
+      reason: MENTION,
+    }),
+  );
   await cancel(shop.owner, booking, MENTION);
   const day = {
     startAt: '2027-02-21T00:00:00Z',
@@ -55,6 +70,17 @@ export async function mentionElsewhere(shop) {
     }),
   );
   return relative;
+}
+
+/** Edits the person out of every text on the owner's list. Gives the kinds of those texts. */
+export async function rewordMentions({ owner, salon }) {
+  const path = `/salons/${salon.id}/mentions`;
+  const { items } = await succeeds(owner.api.get(path));
+  for (const { id, text: seenText } of items)
+    await succeeds(
+      owner.api.post(`${path}/${id}/reword`, { seenText, text: 'Keep this' }),
+    );
+  return items.map(({ kind }) => kind);
 }
 
 export async function unpaidPurchase(shop, client) {

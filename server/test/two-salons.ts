@@ -53,6 +53,11 @@ async function busySalon(api) {
       note: STAFF_NOTE,
     }),
   );
+  const erased = await succeeds(
+    owner.api.post(`${path}/clients`, { name: 'May Read' }),
+  );
+  await succeeds(owner.api.delete(`${path}/clients/${erased.id}`));
+  const mentions = await succeeds(owner.api.get(`${path}/mentions`));
   const ids = {
     salon: salon.id,
     barber: a.id,
@@ -66,6 +71,7 @@ async function busySalon(api) {
     ended: ended.id,
     stranded: stranded.id,
     block: block.id,
+    mention: mentions.items[0].id,
   };
   return { ...shop, client, ids };
 }

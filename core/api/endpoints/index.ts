@@ -4,6 +4,7 @@ import { calendarEndpoints } from './calendar';
 import { clientEndpoints } from './clients';
 import { membershipEndpoints } from './memberships';
 import { mergingEndpoints } from './merging';
+import { mentionEndpoints } from './mentions';
 import { notificationEndpoints } from './notifications';
 import { planningEndpoints } from './planning';
 import { salonEndpoints } from './salons';
@@ -16,6 +17,7 @@ export * from './booking-inputs';
 export * from './calendar';
 export * from './clients';
 export * from './memberships';
+export * from './mentions';
 export * from './merging';
 export * from './planning';
 export * from './salons';
@@ -32,6 +34,7 @@ export const endpoints = {
   ...appointmentEndpoints,
   ...planningEndpoints,
   ...membershipEndpoints,
+  ...mentionEndpoints,
   ...notificationEndpoints,
 };
 

@@ -10,7 +10,15 @@ export const notificationEndpoints = {
     summary: "Lists the caller's notifications, newest first",
     access: 'user',
     query: field.paging,
-    response: listOf(notification),
+    response: listOf(notification.extend({ unread: z.boolean() })),
+  },
+  markNotificationsRead: {
+    method: 'POST',
+    path: '/me/notifications/read',
+    summary: 'Marks a notification and all before it as read',
+    access: 'user',
+    body: z.object({ newestId: field.id }),
+    repeatable: true,
   },
   waitForPushes: {
     method: 'GET',

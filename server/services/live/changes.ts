@@ -27,6 +27,7 @@ const REFETCHED_AFTER = new Map<string, readonly Refetched[]>([
   ['client_profiles', ['clients']],
   ['erasures', ['notifications']],
   ['memberships', ['memberships']],
+  ['mentions', ['clients']],
   ['payments', ['memberships']],
   ['plans', ['plans']],
   ['dated_hours', ['calendar', 'salon']],

@@ -72,6 +72,9 @@ export const forgetStaffInMessages = (
     ),
   );
 
+export const forgetReasonInMessages = (tx: Db, appointmentId: string) =>
+  removeFacts(tx, ['reason'], eq(notifications.refId, appointmentId));
+
 export const deleteMessagesTo = (tx: Db, clientId: string) =>
   deleteNotifications(
     tx,

@@ -24,6 +24,7 @@ import { salonTopic } from '../salon-change';
 import { waitFor } from '../wait-for';
 import { stampOfOwnRecords } from './own-records';
 import { isAbout } from './subjects';
+import { readPosition } from './unread';
 import { toNotification } from './wording';
 
 export const pushTopic = (userId: string) => `push:${userId}`;
@@ -74,7 +75,12 @@ export async function listNotifications(
   const page = pageOf(rows, LIMITS.pageSize, ({ notification }) => [
     notification.position,
   ]);
-  return { ...page, items: page.items.map(toEntry) };
+  const read = await readPosition(db, userId);
+  const items = page.items.map((row) => ({
+    ...toEntry(row),
+    unread: row.notification.position > read,
+  }));
+  return { ...page, items };
 }
 
 /** All of them, oldest first, for a data export. */

@@ -45,3 +45,23 @@ it("wakes a client's app for each change to their records, with updates off, and
     expect((await waiting).stamp).not.toBe(stamp);
   }
 });
+
+it('marks messages read as far as the one that was seen, and never back', async () => {
+  const client = await joinAsClient(standIn.api, shop.salon);
+  const booking = await book(client, shop, '2027-02-09T10:00:00Z');
+  await act(shop.owner, booking, 'confirm');
+  await act(shop.owner, booking, 'cancel', { reason: 'Ill' });
+  const inbox = async () =>
+    (await succeeds(client.api.get('/me/notifications'))).items;
+  async function unreadAfter(account, { id }) {
+    await succeeds(
+      account.api.post('/me/notifications/read', { newestId: id }),
+    );
+    return (await inbox()).map(({ unread }) => unread);
+  }
+  const [newer, older] = await inbox();
+  expect(await unreadAfter(shop.owner, newer)).toEqual([true, true]);
+  expect(await unreadAfter(client, older)).toEqual([true, false]);
+  expect(await unreadAfter(client, newer)).toEqual([false, false]);
+  expect(await unreadAfter(client, older)).toEqual([false, false]);
+});

@@ -4,9 +4,11 @@ import {
   eq,
   inArray,
   isNotNull,
+  or,
   type Column,
   type SQL,
 } from 'drizzle-orm';
+import type { Db } from '../../context';
 import {
   appointments,
   blocks,
@@ -23,6 +25,17 @@ import {
 import type { SalonChange } from '../salon-change';
 import { forgetSalonResults } from '../writes/forget';
 
+/** Also takes them off the list of people to call. */
+function clearBookingTexts(tx: Db, where: SQL) {
+  const { cancelReason, note, previousStartAt } = appointments;
+  return tx
+    .update(appointments)
+    .set({ cancelReason: null, note: null, previousStartAt: null })
+    .where(
+      and(where, or(...[cancelReason, note, previousStartAt].map(isNotNull))),
+    );
+}
+
 /** Anonymises the salon's clients that match, or all of them. Their payments stay. */
 export async function anonymiseClients(
   { tx, salon, now }: SalonChange,
@@ -34,15 +47,7 @@ export async function anonymiseClients(
     .from(clientProfiles)
     .where(isChosen);
   await forgetClientsInMessages(tx, ids);
-  await tx
-    .update(appointments)
-    .set({ cancelReason: null })
-    .where(
-      and(
-        inArray(appointments.clientProfileId, ids),
-        isNotNull(appointments.cancelReason),
-      ),
-    );
+  await clearBookingTexts(tx, inArray(appointments.clientProfileId, ids));
   await tx
     .update(membershipCorrections)
     .set({ reason: null })
@@ -66,7 +71,7 @@ export async function anonymiseClients(
     .where(isChosen);
 }
 
-/** Anonymises one staff member, or the whole team, and the free text in their columns. */
+/** Anonymises one staff member, or the whole team, and the notes on their blocks. */
 export async function anonymiseStaff(
   { tx, salon }: SalonChange,
   staffId?: string,
@@ -95,13 +100,6 @@ export async function anonymiseStaff(
     .where(
       and(isChosen(blocks.salonId, blocks.staffId), isNotNull(blocks.note)),
     );
-  await tx
-    .update(appointments)
-    .set({ cancelReason: null })
-    .where(
-      and(
-        isChosen(appointments.salonId, appointments.staffId),
-        isNotNull(appointments.cancelReason),
-      ),
-    );
+  // With the whole team goes the salon, and so do the texts on bookings that have no client.
+  if (!staffId) await clearBookingTexts(tx, eq(appointments.salonId, salon.id));
 }

@@ -14,6 +14,7 @@ import {
   exerciseAccount,
   expectUnpayable,
   mentionElsewhere,
+  rewordMentions,
   traces,
   unpaidPurchase,
 } from '../../test/person';
@@ -36,7 +37,11 @@ describe('a barber who deletes their account', () => {
     const bookAt = (startAt) =>
       book(client, shop, startAt, { staffId: barber.id });
     const kept = await bookAt('2027-02-09T10:00:00Z');
-    await cancel(account, await bookAt('2027-02-10T10:00:00Z'), 'Zizi is ill');
+    await cancel(
+      account,
+      await bookAt('2027-02-10T10:00:00Z'),
+      `${PERSON.displayName} is ill`,
+    );
     const day = {
       startAt: '2027-02-10T00:00:00Z',
       endAt: '2027-02-11T00:00:00Z',
@@ -51,6 +56,7 @@ describe('a barber who deletes their account', () => {
 
     await succeeds(account.api.delete('/me'));
 
+    expect(await rewordMentions(shop)).toHaveLength(6);
     expect(await traces(standIn)).toEqual([]);
     expect((await asOwner(path('staff'))).items.at(-1)).toMatchObject({
       name: 'Former barber',

@@ -2,7 +2,13 @@ import { toIso } from '@barbershop/core';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { Refusal } from '../../errors';
-import { mailedCodes, memberships, notifications, users } from '../../models';
+import {
+  inboxMarks,
+  mailedCodes,
+  memberships,
+  notifications,
+  users,
+} from '../../models';
 import { profilesOfUser } from '../../models/queries/clients';
 import { isRunning, ownedBy } from '../../models/queries/memberships';
 import { staffRecordsOfUser, type StaffRow } from '../../models/queries/staff';
@@ -21,7 +27,7 @@ import { changeSalon, type SalonChange } from '../salon-change';
 import { forgetUserResults } from '../writes/forget';
 import { anonymiseClients, anonymiseStaff } from './anonymise';
 import { isAhead, leaveAsClient } from './erase-client';
-import { removeMentions } from './mentions';
+import { findMentions } from './find-mentions';
 
 /** All or nothing, however many salons the account belongs to. */
 export async function deleteAccount(
@@ -61,7 +67,7 @@ async function leaveAsBarber(
   user: UserRow,
 ) {
   await anonymiseStaff(change, member.id);
-  await removeMentions(change, {
+  await findMentions(change, {
     names: [member.name, user.displayName],
     phones: [user.phone],
     emails: [user.email],
@@ -92,6 +98,7 @@ async function forgetUser(context: Context, { id, email }: UserRow) {
   const { db, clock } = context;
   await deleteNotifications(db, eq(notifications.userId, id));
   await db.delete(mailedCodes).where(eq(mailedCodes.email, email));
+  await db.delete(inboxMarks).where(eq(inboxMarks.userId, id));
   await endSessions(db, id);
   await forgetUserResults(db, id);
   await db

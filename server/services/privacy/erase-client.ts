@@ -12,7 +12,7 @@ import { deleteMessagesTo } from '../notifications/forget';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 import { forgetClientResults } from '../writes/forget';
 import { anonymiseClients } from './anonymise';
-import { removeMentions } from './mentions';
+import { findMentions } from './find-mentions';
 
 export const isAhead = (now: number) => gt(appointments.startAt, toIso(now));
 
@@ -60,7 +60,7 @@ async function forgetClient(
   const { id, salonId } = client;
   await anonymiseClients(change, eq(clientProfiles.id, id));
   await forgetClientResults(change.tx, salonId, id);
-  await removeMentions(change, {
+  await findMentions(change, {
     names: [client.name, account?.displayName],
     phones: [client.phone, account?.phone],
     emails: [client.email, account?.email],

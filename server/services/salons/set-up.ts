@@ -8,16 +8,18 @@ import {
   type SalonInput,
 } from '@barbershop/core';
 import { isCountry } from '@barbershop/core/phone';
-import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit/predicate';
 import type { Context, Db } from '../../context';
 import { Refusal, found, invalidField } from '../../errors';
-import { DEFAULT_COUNTRY, payments, salons, staffMembers } from '../../models';
+import { DEFAULT_COUNTRY, salons, staffMembers } from '../../models';
 import { storedPhone } from '../../models/queries/clients';
 import { requireRole, type Caller, type StaffActor } from '../access';
 import { lockUser } from '../account/transaction';
 import { changeSalon, type SalonChange, type SalonRow } from '../salon-change';
 import { transactOnce } from '../writes/keys';
+import { changeCurrency } from './change-currency';
+import { changeZone } from './change-zone';
 import { newInviteCode } from './invite-code';
 import { searchTextOf, toJoinedSalon } from './salon-record';
 
@@ -89,7 +91,10 @@ export function updateSalon(
   return changeSalon(context, owner.salonId, async (change) => {
     const { tx, salon: before } = change;
     if (input.currency && input.currency !== before.currency) {
-      await requireNoSales(change);
+      await changeCurrency(change, input.currency);
+    }
+    if (input.timeZone && input.timeZone !== before.timeZone) {
+      await changeZone(change, input.timeZone);
     }
     const salon = found(
       await tx
@@ -107,18 +112,6 @@ export function updateSalon(
     }
     return toJoinedSalon(salon, owner);
   });
-}
-
-/** An unpaid purchase counts for as long as it can still be paid. */
-async function requireNoSales({ tx, salon }: SalonChange) {
-  const sales = await tx.$count(
-    payments,
-    and(
-      eq(payments.salonId, salon.id),
-      or(ne(payments.status, 'failed'), isNotNull(payments.membershipId)),
-    ),
-  );
-  if (sales > 0) throw new Refusal('currency_locked');
 }
 
 const minutesByDay = (hours: HoursRange[]) =>
