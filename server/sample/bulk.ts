@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   DAY,
   STATUS_AFTER,
+  composeBooking,
   moveVisit,
   toIso,
   visitStateAfter,
@@ -52,6 +53,11 @@ function rowOf(
     : null;
   if (isCovered)
     sold.set(client.id, moveVisit(membership, null, visitState, now));
+  const { durationMin, ...contents } = composeBooking(
+    service,
+    entry.extras,
+    Boolean(isCovered),
+  );
 
   return {
     id: randomUUID(),
@@ -61,8 +67,8 @@ function rowOf(
     serviceId: service.id,
     startAt: toIso(start),
     endAt: toIso(end),
-    priceMinor: service.priceMinor,
-    toPayMinor: isCovered ? 0 : service.priceMinor,
+    ...contents,
+    note: entry.note ?? null,
     status: isRequest ? 'pending' : STATUS_AFTER[outcome ?? 'confirm'],
     membershipId: isCovered ? membership.id : null,
     visitState,

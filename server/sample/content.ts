@@ -35,6 +35,12 @@ export const NOTES = [
   'Cowlick at the crown, do not cut it short.',
 ];
 
+export const BOOKING_NOTES = [
+  'Wedding on Sunday: not too short.',
+  'Bringing a photo of the cut.',
+  'Has a train to catch straight after.',
+];
+
 export const CANCEL_REASONS = [
   'The client called to cancel',
   'The client is ill',

@@ -16,9 +16,10 @@ import {
   type Membership,
   type Range,
 } from '@barbershop/core';
+import { found } from '../errors';
 import { blocks } from '../models';
 import type { MembershipRow } from '../models/queries/memberships';
-import { MENU } from './content';
+import { BOOKING_NOTES, MENU } from './content';
 import { insertMany } from '../models/queries/insert-many';
 import { cycle, type Random } from './random';
 import type { SampleClient, SampleSalon } from './set-up-salon';
@@ -26,7 +27,9 @@ import type { SampleClient, SampleSalon } from './set-up-salon';
 export interface Entry extends Range {
   staffId: string;
   service: SampleSalon['menu'][number];
+  extras: SampleSalon['menu'];
   client: SampleClient;
+  note?: string;
 }
 
 /** Each service as often as its share. */
@@ -98,11 +101,31 @@ export function diaryOf(shop: SampleSalon, schedule: Schedule, random: Random) {
     return packed
       .slice(0, keep(packed.length))
       .sort((a, b) => a.start - b.start)
-      .map(({ turn, ...entry }) => ({
-        ...entry,
-        service: turn.service,
-        client: cycle(turn.regulars, turn.next++),
-      }));
+      .map(({ turn, ...entry }, index) =>
+        withDeskDetails(shop, index, {
+          ...entry,
+          service: turn.service,
+          extras: [],
+          client: cycle(turn.regulars, turn.next++),
+        }),
+      );
+  };
+}
+
+/** Staff book the clients with no account, and only they can add a note or an extra. */
+function withDeskDetails(
+  { menu }: SampleSalon,
+  index: number,
+  entry: Entry,
+): Entry {
+  if (entry.client.userId) return entry;
+  if (index % 10 === 3) return { ...entry, note: cycle(BOOKING_NOTES, index) };
+  if (entry.service.name !== 'Cut and beard' || index % 3 === 0) return entry;
+  const named = (wanted: string) => menu.filter(({ name }) => name === wanted);
+  return {
+    ...entry,
+    service: found(named('Haircut')),
+    extras: named('Beard trim'),
   };
 }
 

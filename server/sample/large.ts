@@ -7,6 +7,7 @@ import {
   shiftDate,
 } from '@barbershop/core';
 import type { Db } from '../context';
+import { bendDiary } from './bends';
 import { bookInBulk } from './bulk';
 import { hours } from './content';
 import { blockLunches, diaryOf } from './diary';
@@ -67,4 +68,5 @@ export async function loadLargeSample(tx: Db, now: number, size = LARGE) {
   const fill = diaryOf(shop, await blockLunches(shop, dates), random);
   const entries = dates.flatMap((date) => fill(date, () => perDay));
   await bookInBulk(shop, entries.slice(-size.appointments), sold, random);
+  if (branch === undefined) await bendDiary(shop);
 }

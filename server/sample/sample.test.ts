@@ -1,9 +1,8 @@
 import {
   ANY_TIME,
-  Schedule,
   checkSlot,
   dateAt,
-  busyTimeOf,
+  scheduleOf,
   rangeOf,
   shiftDate,
   toIso,
@@ -33,27 +32,29 @@ async function signIn(role) {
 async function readLawfulMonth({ salon, read }) {
   const now = standIn.context.clock.now();
   const today = dateAt(now, salon.timeZone);
-  const { staff, appointments, blocks } = await read(
+  const calendar = await read(
     `/calendar?from=${shiftDate(today, -14)}&to=${shiftDate(today, 16)}`,
   );
-  const schedule = new Schedule({
-    salon,
-    staff,
-    busyTimes: [
-      ...blocks.map((block) => busyTimeOf(block, 'block')),
-      ...appointments.map((booking) => busyTimeOf(booking, 'appointment')),
-    ],
-  });
+  const { staff, appointments, datedHours } = calendar;
+  const schedule = scheduleOf(salon, calendar);
   const unlawful = appointments.filter((booking) => {
     const start = Date.parse(booking.startAt);
     const day = schedule.barberDayAt(booking.staffId, start);
+    const need = {
+      ...needOfBooking(booking, { ...ANY_TIME, flushStarts: true }),
+      overtime: booking.overtime,
+    };
     return (
-      checkSlot(day, needOfBooking(booking, ANY_TIME), start) ||
+      (booking.status !== 'cancelled' && checkSlot(day, need, start)) ||
       booking.updatedAt > toIso(now)
     );
   });
   expect(unlawful).toEqual([]);
   expect(new Set(appointments.map(({ status }) => status)).size).toBe(5);
+  expect(appointments.some(({ extras }) => extras.length > 0)).toBe(true);
+  expect(appointments.some(({ note }) => note)).toBe(true);
+  expect(datedHours).toHaveLength(2);
+  expect((await read('/workload')).toCall).toBeGreaterThan(0);
   expect(await brokenInvariants(standIn.context.db)).toEqual([]);
   const todays = appointments.filter(
     ({ startAt }) => dateAt(Date.parse(startAt), salon.timeZone) === today,
@@ -74,7 +75,7 @@ async function readRegulars() {
       select count(*) as bookings,
         count(distinct (start_at at time zone 'Europe/Warsaw')::date) as days,
         count(*) filter (where status = 'completed') as visits
-      from appointments group by client_profile_id) clients`);
+      from appointments where client_profile_id is not null group by client_profile_id) clients`);
   return rows[0];
 }
 
@@ -97,6 +98,7 @@ test.each([
   expect(fullness).toBeGreaterThan(0.5);
   expect(fullness).toBeLessThan(0.8);
   expect(todays.some(({ status }) => status === 'pending')).toBe(true);
+  expect(todays.filter(({ overtime }) => overtime)).toHaveLength(2);
 
   const { requests, unsettled, stranded } = await owner.read('/workload');
   expect([5, 6, 7, 8]).toContain(requests);

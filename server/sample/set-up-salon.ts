@@ -25,7 +25,12 @@ export interface Blueprint {
   branch?: number;
   openingHours: HoursRange[];
   /** The first is the owner. */
-  team: { name: string; workingHours: HoursRange[]; skips?: string[] }[];
+  team: {
+    name: string;
+    workingHours: HoursRange[];
+    skips?: string[];
+    frontDesk?: boolean;
+  }[];
   clients: number;
   /** One client in this many has an account, the first among them. */
   accountEvery: number;
@@ -103,7 +108,7 @@ async function addTeam(
   return change.tx
     .insert(staffMembers)
     .values(
-      team.map(({ name, workingHours, skips, account }) => ({
+      team.map(({ name, workingHours, skips, frontDesk, account }) => ({
         salonId: change.salon.id,
         userId: account.id,
         role: account.role === 'owner' ? account.role : ('barber' as const),
@@ -113,6 +118,7 @@ async function addTeam(
           .filter((service) => !skips?.includes(service.name))
           .map(({ id }) => id),
         workingHours,
+        frontDesk,
       })),
     )
     .returning();

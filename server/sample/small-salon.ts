@@ -33,6 +33,7 @@ export const SMALL_SALON: Blueprint = {
         ...hours([6], '09:00', '14:00'),
       ],
       skips: ['Hot towel shave'],
+      frontDesk: true,
     },
     {
       name: 'Darek',

@@ -19,6 +19,7 @@ import { act } from '../services/appointments/act';
 import { book } from '../services/appointments/create';
 import { findMembership } from '../services/appointments/look-ups';
 import type { SalonChange } from '../services/salon-change';
+import { bendDiary, squeezeInAtClosing } from './bends';
 import { bookInBulk } from './bulk';
 import { CANCEL_REASONS } from './content';
 import {
@@ -78,6 +79,8 @@ export async function loadSmallSample(tx: Db, now: number): Promise<void> {
   for (const { at, play } of moments.sort((a, b) => a.at - b.at)) {
     await play({ tx, salon: shop.salon, now: at });
   }
+  await bendDiary(shop);
+  await squeezeInAtClosing(shop);
   await markDelivered(shop);
 }
 
@@ -166,6 +169,10 @@ function momentsOf(
         serviceId: service.id,
         startAt: toIso(start),
         clientProfileId: client.id,
+        ...(booker === barber && {
+          extraServiceIds: entry.extras.map(({ id }) => id),
+          note: entry.note,
+        }),
         membershipId: isCovered ? membership.id : null,
       }));
     },
