@@ -1,6 +1,8 @@
 export const notifications = {
   title: 'Notifications',
   view: 'View',
+  titleWithUnread: 'Notifications, some unread',
+  new: 'New',
   empty: 'No notifications yet',
   emptyHint: 'Booking updates and reminders will be listed here.',
   denied: {

@@ -9,6 +9,7 @@ export { crash } from './crash';
 export { customer } from './customer';
 export { glance } from './glance';
 export { memberships } from './memberships';
+export { mentions } from './mentions';
 export { notifications } from './notifications';
 export { salon } from './salon';
 export { writes } from './writes';

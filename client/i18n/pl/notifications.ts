@@ -4,6 +4,8 @@ import type { Polish } from '../translation';
 export const notifications: Polish<typeof english> = {
   title: 'Powiadomienia',
   view: 'Zobacz',
+  titleWithUnread: 'Powiadomienia, są nieprzeczytane',
+  new: 'Nowe',
   empty: 'Nie masz jeszcze powiadomień',
   emptyHint: 'Tu pojawią się zmiany w wizytach i przypomnienia.',
   denied: {

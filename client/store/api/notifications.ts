@@ -6,6 +6,9 @@ export const notificationsApi = api.injectEndpoints({
     listNotifications: from(build, endpoints.listNotifications).pages(
       'Notifications',
     ),
+    markNotificationsRead: from(build, endpoints.markNotificationsRead).write(
+      'Notifications',
+    ),
     registerPushToken: from(build, endpoints.registerPushToken).write(),
   }),
 });

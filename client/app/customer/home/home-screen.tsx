@@ -14,6 +14,7 @@ import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useNow } from '@/hooks/use-now';
 import { itemsOf } from '@/store/api/base';
+import { Bell } from '../../notifications/bell';
 import { AppointmentCard } from '../appointments/appointment-card';
 import { AppointmentSheet } from '../appointments/appointment-sheet';
 import { BuyButton } from '../buy/buy-button';
@@ -84,12 +85,7 @@ type OpenSheet =
   { of: 'salons' } | { of: 'appointment' | 'membership'; id: string };
 
 export function HomeScreen() {
-  const { t } = useTranslation([
-    'customer',
-    'memberships',
-    'notifications',
-    'common',
-  ]);
+  const { t } = useTranslation(['customer', 'memberships', 'common']);
   const navigation = useCustomerNavigation();
   const salon = useSalon();
   const [sheet, setSheet] = useState<OpenSheet>();
@@ -110,11 +106,7 @@ export function HomeScreen() {
             label={t('common:salons.switch')}
             onPress={() => setSheet({ of: 'salons' })}
           />
-          <RoundButton
-            icon="bell"
-            label={t('notifications:title')}
-            onPress={() => navigation.navigate('Notifications')}
-          />
+          <Bell onPress={() => navigation.navigate('Notifications')} />
         </>
       }
     >

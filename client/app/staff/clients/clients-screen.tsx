@@ -16,6 +16,7 @@ import { useClientHint } from '@/hooks/use-client-hint';
 import { useDebounced } from '@/hooks/use-debounced';
 import { shownName } from '@/i18n/shown-name';
 import { clientsApi } from '@/store/api/clients';
+import { Mentions } from '../mentions/mentions';
 import { useStaffNavigation } from '../routes';
 import { ClientSheet } from './client-sheet';
 
@@ -112,6 +113,7 @@ export function ClientsScreen() {
           ) : null
         }
       />
+      <Mentions paused={onOtherTab} />
       <PagedList
         // Each search starts at its top.
         key={q}
