@@ -173,6 +173,7 @@ export const booking = {
     overBlock: '{{count}} min into {{block}}',
     block: 'blocked time',
     onlyThis: 'It opens no time to clients.',
+    keep: 'Keep it as overtime',
     decline: 'Go back',
     accept: 'Accept overtime',
   },

@@ -181,6 +181,7 @@ export const booking: Polish<typeof english> = {
     overBlock: '{{count}} min nachodzi na: {{block}}',
     block: 'zablokowany czas',
     onlyThis: 'Klienci nie zobaczą przez to nowych terminów.',
+    keep: 'Zostaw jako nadgodziny',
     decline: 'Wróć',
     accept: 'Tak, nadgodziny',
   },

@@ -6,6 +6,7 @@ import {
 } from '@barbershop/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
 import { Stack } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { NoData, type QueryLike } from '@/components/query-state';
@@ -90,7 +91,17 @@ export function DetailPage({
           icon="alert-triangle"
           message={t('calendar:needsAttention')}
           detail={t('detail.stranded')}
-        />
+        >
+          {edits.keepAsOvertime && (
+            <Button
+              compact
+              needsConnection
+              kind="outlined"
+              label={t('overtime.keep')}
+              onPress={edits.keepAsOvertime}
+            />
+          )}
+        </Notice>
       )}
       {isOverdue(booking, now) && (
         <Notice tone="warning" icon="clock" message={t('detail.overdue')} />

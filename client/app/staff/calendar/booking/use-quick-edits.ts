@@ -33,7 +33,7 @@ interface Outlets {
   onNoRoom: (delay: Delay) => void;
 }
 
-/** The edits that one tap saves: a step of length, and one more service. */
+/** The edits that one tap saves: a step of length, one more service, and overtime. */
 export function useQuickEdits(
   booking: CalendarAppointment,
   { busy, save, onNoRoom }: Outlets,
@@ -82,6 +82,9 @@ export function useQuickEdits(
 
   return {
     question: room.question,
+    keepAsOvertime: room.canStay
+      ? () => room.askToStay(() => save({ action: 'edit', overtime: true }))
+      : undefined,
     durationMin,
     lengthen: (minutes: number) => setDuration(durationMin + minutes),
     addable:

@@ -26,6 +26,16 @@ export function useRoom(booking: CalendarAppointment) {
   return {
     question,
 
+    /** Whether a yes to overtime is all that a flagged booking lacks. */
+    canStay:
+      overtimeNeeded(
+        day,
+        { ...needInPlace(booking, booking.durationMin), keptUntil: start },
+        start,
+      ) !== null,
+    askToStay: (onAccept: () => void) =>
+      ask({ staffId: booking.staffId, range: { start, end }, onAccept }),
+
     /** The minutes of running late that this length takes, if it runs into the next booking. */
     delayFor(durationMin: number) {
       const need = { ...needInPlace(booking, durationMin), overtime: true };

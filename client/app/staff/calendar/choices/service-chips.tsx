@@ -21,7 +21,7 @@ interface Props {
   isCovered: (serviceId: string) => boolean;
 }
 
-/** One service or several. A long price list is cut short, but never the chosen or covered ones. */
+/** One service or several. A long price list is cut short, but never the chosen ones. */
 export function ServiceChips({
   services,
   chosenIds,
@@ -34,10 +34,7 @@ export function ServiceChips({
   const isCut = !showsAll && services.length > SERVICES_SHOWN;
   const shown = services.filter(
     ({ id }, index) =>
-      !isCut ||
-      index < SERVICES_SHOWN - 1 ||
-      chosenIds.includes(id) ||
-      isCovered(id),
+      !isCut || index < SERVICES_SHOWN - 1 || chosenIds.includes(id),
   );
   return (
     <ChipGroup hideLabel label={t('services.label')}>

@@ -24,7 +24,7 @@ export const styles = StyleSheet.create({
   filterOpen: { borderColor: tones.staff.strong },
   shrink: { flexShrink: 1 },
   // The room of a full list, so that the chips above stay under the finger as it fills.
-  results: { minHeight: (ROWS_SHOWN + 2) * ROW_HEIGHT + space.xs },
+  results: { minHeight: (ROWS_SHOWN + 2) * ROW_HEIGHT + space.xl + space.xs },
   prompt: {
     flex: 1,
     alignItems: 'center',
@@ -33,6 +33,11 @@ export const styles = StyleSheet.create({
   },
   list: { ...frame, overflow: 'hidden' },
   divided: { borderTopWidth: 1, borderColor: colors.well },
+  day: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    backgroundColor: colors.well,
+  },
   chosen: { backgroundColor: tones.staff.tint },
   row: {
     flexDirection: 'row',

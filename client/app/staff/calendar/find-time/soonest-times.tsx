@@ -23,7 +23,7 @@ export interface PlaceChoice {
   onPick: (place: Place) => void;
 }
 
-const holds = ({ staffId, starts }: FreeStretch, place: Place | undefined) =>
+const offers = ({ staffId, starts }: FreeStretch, place: Place | undefined) =>
   place?.staffId === staffId && starts.includes(place.start);
 
 function StretchRow({
@@ -37,7 +37,7 @@ function StretchRow({
   const [showsAll, setShowsAll] = useState(false);
   const { staffId, starts } = stretch;
   const barber = useTeam().nameOf(staffId);
-  const isChosen = holds(stretch, place);
+  const isChosen = offers(stretch, place);
   const first =
     starts.length > STARTS_SHOWN ? starts.slice(0, STARTS_SHOWN - 1) : starts;
   const shown =
@@ -99,10 +99,13 @@ interface Props extends PlaceChoice {
 /** One row for each gap. The chosen one offers its later starts. */
 export function SoonestTimes({ stretches, children, ...choice }: Props) {
   const { t } = useTranslation(['booking', 'common']);
+  const format = useFormat(useSalon());
+  const dateOf = (stretch?: FreeStretch) =>
+    stretch && format.dateOf(stretch.start);
   const [wanted, setWanted] = useState(ROWS_SHOWN);
   const count = Math.max(
     wanted,
-    stretches.findIndex((stretch) => holds(stretch, choice.place)) + 1,
+    stretches.findIndex((stretch) => offers(stretch, choice.place)) + 1,
   );
   return (
     <View>
@@ -112,6 +115,11 @@ export function SoonestTimes({ stretches, children, ...choice }: Props) {
             key={`${stretch.staffId} ${stretch.freeUntil}`}
             style={index > 0 && styles.divided}
           >
+            {index > 0 && dateOf(stretch) !== dateOf(stretches[index - 1]) && (
+              <Text variant="tag" style={styles.day}>
+                {format.day(format.dateOf(stretch.start))}
+              </Text>
+            )}
             <StretchRow stretch={stretch} {...choice} />
           </View>
         ))}

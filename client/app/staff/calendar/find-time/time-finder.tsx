@@ -12,7 +12,7 @@ import { useFormat } from '@/hooks/use-format';
 import { colors } from '@/theme/tokens';
 import { useTeam } from '../data/use-team';
 import { EveryTime } from './every-time';
-import { styles } from './find-time-styles';
+import { ROWS_SHOWN, styles } from './find-time-styles';
 import { SearchFilters } from './search-filters';
 import { SoonestTimes, type PlaceChoice } from './soonest-times';
 import { useFreeTimes, type Search } from './use-free-times';
@@ -46,28 +46,31 @@ function Results({
 }: ResultsProps) {
   const { t } = useTranslation(['booking', 'common']);
   const format = useFormat(useSalon());
-  const { days, date, stretches, query } = useFreeTimes(need, search);
-  const nextDay =
-    date === search.date
-      ? undefined
-      : t('find.nextDay', { day: format.day(date) });
+  const { days, stretches, nextDate, missing } = useFreeTimes(
+    need,
+    search,
+    listsEvery ? 1 : ROWS_SHOWN,
+  );
+  const nextDay = nextDate
+    ? t('find.nextDay', { day: format.day(nextDate) })
+    : '';
 
   if (listsEvery && days?.[0]) {
     return (
       <>
         <EveryTime date={search.date} day={days[0]} need={need} {...choice} />
-        {nextDay && (
+        {nextDate && (
           <Button
             compact
             kind="tinted"
             label={nextDay}
-            onPress={() => onGoTo(date)}
+            onPress={() => onGoTo(nextDate)}
           />
         )}
       </>
     );
   }
-  if (!stretches) return <NoData query={query} />;
+  if (missing) return <NoData query={missing} />;
   const everyTime = (
     <Button
       compact

@@ -1,5 +1,6 @@
 import {
   freeStretches,
+  shiftDate,
   staffWindow,
   type FreeStretch,
   type SlotNeed,
@@ -17,45 +18,52 @@ export interface Search {
 }
 
 /**
- * The gaps of the first day with room. The calendar at hand answers for the day
- * that is asked for, so only a full day costs a request.
+ * A day's gaps, worked out from the calendar at hand. Only when there are fewer
+ * than `wanted` is the server asked for the next day with room.
  */
-export function useFreeTimes(need: SlotNeed, { date, staffId }: Search) {
+export function useFreeTimes(
+  need: SlotNeed,
+  { date, staffId }: Search,
+  wanted: number,
+) {
   const salonId = useSalon().id;
   const window = staffWindow(useNow());
   const week = useCalendarWeek(date);
   const days = useSchedule(week.currentData)
     ?.on(date)
     .filter(({ barber }) => staffId === null || barber.id === staffId);
-  const thatDay = days && freeStretches(days, { ...need, window });
-  const isFull = thatDay?.length === 0;
+  const thatDay = days ? freeStretches(days, { ...need, window }) : [];
+  const isFull = thatDay.length === 0;
 
   const { serviceId, extraServiceIds = [], durationMin, appointmentId } = need;
   const query = {
     serviceIds: [serviceId, ...extraServiceIds].join(','),
-    from: date,
+    from: shiftDate(date, 1),
     staffId: staffId ?? undefined,
     durationMin,
     appointmentId,
   };
   const later = staffBookingApi.useFindTimeQuery(
-    isFull ? { salonId, query } : skipToken,
+    days && thatDay.length < wanted ? { salonId, query } : skipToken,
     {
       refetchOnMountOrArgChange: true,
     },
   );
-  if (!isFull) return { days, date, stretches: thatDay, query: week };
-
-  const stretches = later.currentData?.items.map((item): FreeStretch => ({
+  const nextDay = (later.currentData?.items ?? []).map((item): FreeStretch => ({
     staffId: item.staffId,
     start: Date.parse(item.startAt),
     freeUntil: Date.parse(item.freeUntil),
     starts: item.starts.map((start) => Date.parse(start)),
   }));
+
   return {
     days,
-    date: later.currentData?.date ?? date,
-    stretches,
-    query: later,
+    stretches: [...thatDay, ...nextDay],
+    /** Set when the day itself has no room. */
+    nextDate: isFull ? later.currentData?.date : undefined,
+    /** The query that must answer before there is anything to list. */
+    missing: isFull
+      ? [week, later].find(({ currentData }) => !currentData)
+      : undefined,
   };
 }

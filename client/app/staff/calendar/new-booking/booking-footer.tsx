@@ -65,10 +65,12 @@ export function BookingFooter({ draft }: { draft: BookingDraft }) {
   function label() {
     if (!need) return t('services.choose');
     if (!place) return t('find.choose');
-    const when = format.span({
+    const span = format.span({
       startAt: toIso(place.start),
       endAt: toIso(place.start + need.durationMin * MINUTE),
     });
+    const date = format.dateOf(place.start);
+    const when = date === format.today ? span : `${format.day(date)} ${span}`;
     return t('new.book', { when, barber: nameOf(place.staffId) });
   }
 
