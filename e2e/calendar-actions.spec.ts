@@ -121,7 +121,8 @@ test('a slip of the thumb on No-show or Completed costs no visit', async ({
   await button(page, 'Mark completed').click();
   await expect(card(page, 'Celina Client')).toHaveAccessibleName(/Completed/);
   await openBooking(page);
-  await button(sheet(page), 'Undo').click();
+  // The sheet's own comes before the toast's.
+  await button(sheet(page), 'Undo').first().click();
   await expect(card(page, 'Celina Client')).toHaveAccessibleName(/Confirmed/);
   expect(await member.visits()).toEqual({ used: 0, reserved: 1 });
 });

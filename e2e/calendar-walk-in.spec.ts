@@ -67,7 +67,7 @@ test('a search puts names that start with it first, and says when more match', a
   await longPress(page, 'A', '11:00');
   await search(page).fill('kow');
   await expect(sheet(page)).toContainText('More clients match');
-  await expect(button(page, /kowski|Kowalski/).first()).toHaveText(
+  await expect(button(page, /kowski|Kowalski/).first()).toHaveAccessibleName(
     'Z Kowalski',
   );
 });
