@@ -10,6 +10,7 @@ import { resumeSession } from '@/store/session-actions';
 import { useAppFonts } from '@/theme/use-app-fonts';
 import { AuthNavigator } from './auth/auth-navigator';
 import { CrashBoundary } from './crash-boundary';
+import { OpenedInviteProvider } from './invite/opened-invite';
 import { SignedIn } from './signed-in';
 
 void SplashScreen.preventAutoHideAsync();
@@ -43,7 +44,9 @@ export function App() {
       <SafeAreaProvider>
         <StatusBar style="dark" />
         <ToastProvider>
-          <Root />
+          <OpenedInviteProvider>
+            <Root />
+          </OpenedInviteProvider>
         </ToastProvider>
       </SafeAreaProvider>
     </Provider>

@@ -9,6 +9,7 @@ import { salonsApi } from '@/store/api/salons';
 import { preferencesChanged } from '@/store/preferences';
 import { AccentContext } from '@/theme/accent';
 import { tones } from '@/theme/tokens';
+import { InviteIsNotForStaff } from './invite/not-for-staff';
 import {
   CustomerNavigator,
   SetupNavigator,
@@ -56,6 +57,7 @@ export function SignedIn() {
       <SalonContext value={salon}>
         <AccentContext value={isClient ? tones.client : tones.staff}>
           {isClient ? <CustomerNavigator /> : <StaffApp />}
+          {!isClient && <InviteIsNotForStaff />}
           <TrialMark />
         </AccentContext>
       </SalonContext>

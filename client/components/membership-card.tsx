@@ -72,11 +72,10 @@ export function MembershipCard({
   const status = membershipStatusAt(membership, useNow());
   const isActive = status === 'active';
   const { visitsLeft, visitsUsed, visitsTotal: total, expiresAt } = membership;
-  const date = format.shortDate(
-    isActive || status === 'expired'
-      ? (expiresAt ?? membership.createdAt)
-      : membership.createdAt,
-  );
+  const date =
+    expiresAt && (isActive || status === 'expired')
+      ? format.lastDay(expiresAt)
+      : format.shortDate(membership.createdAt);
 
   return (
     <Card tone={isActive ? 'accent' : undefined} onPress={onPress}>

@@ -8,7 +8,12 @@ import { useFormat } from './use-format';
 export function useClientHint() {
   const { t } = useTranslation();
   const format = useFormat(useSalon());
-  return ({ phone, email, latestBookingAt, createdAt }: ListedClient) =>
+  return ({
+    phone,
+    email,
+    latestBookingAt,
+    createdAt,
+  }: Pick<ListedClient, 'phone' | 'email' | 'latestBookingAt' | 'createdAt'>) =>
     shownPhone(phone) ??
     email ??
     (latestBookingAt

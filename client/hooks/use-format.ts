@@ -4,6 +4,7 @@ import {
   daysBetween,
   formatDate,
   formatPrice,
+  lastDayOf,
   type Salon,
 } from '@barbershop/core';
 import { useMemo } from 'react';
@@ -52,6 +53,9 @@ export function useFormat({
       /** "4 Mar". */
       shortDate: (instant: string | number) =>
         withYear(dateOf(instant), 'd MMM'),
+      /** The last day of a membership, like `shortDate`. */
+      lastDay: (expiresAt: string) =>
+        withYear(lastDayOf(expiresAt, timeZone), 'd MMM'),
       /** "Today 14:00". */
       moment: (instant: string | number) =>
         `${day(dateOf(instant))} ${time(instant)}`,

@@ -13,6 +13,12 @@ import type { Position } from '@/store/live/position';
 import { serverAddress } from './server-address';
 
 const TIMEOUT_MS = 8000;
+const TABLE_TIMEOUT_MS = 180_000;
+
+function timeoutOf({ longPoll, carriesTable }: Endpoint) {
+  if (carriesTable) return TABLE_TIMEOUT_MS;
+  return TIMEOUT_MS + (longPoll ? LONG_POLL_SECONDS * 1000 : 0);
+}
 
 export const http = create({ baseURL: serverAddress, timeout: TIMEOUT_MS });
 
@@ -80,7 +86,7 @@ export async function send(
         `${followedTo.salonId}:${followedTo.revision}:${followedTo.mark}`,
       'Idempotency-Key': request.idempotencyKey as string | undefined,
     },
-    timeout: TIMEOUT_MS + (endpoint.longPoll ? LONG_POLL_SECONDS * 1000 : 0),
+    timeout: timeoutOf(endpoint),
     signal,
   });
   const serverTime: unknown = response.headers[SERVER_TIME_HEADER];

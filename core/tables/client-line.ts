@@ -30,7 +30,9 @@ const ROUNDED = /^\d([.,]\d+)?e\+?\d+$/i;
 /** Shorter ones are more likely a national number with a slip in it. */
 const WITH_COUNTRY_CODE = /^[1-9](\D*\d){10,}$/;
 const LONGEST_PHONE = 40;
-const TOTAL = /^((grand |sub)?total|sum|suma|razem|łącznie)[\s:\d]*$/i;
+/** A total or a ruled line under a list. */
+const NO_CLIENT =
+  /^(((grand |sub)?total|sum|suma|razem|łącznie)[\s:\d]*|[-–—_=*`~. ]+)$/i;
 
 function phoneIn(cell: string, country: string) {
   if (cell.length > LONGEST_PHONE || ROUNDED.test(cell)) return null;
@@ -117,8 +119,8 @@ export function readClientLine(
   const line: Line = { row, losses: [] };
   const person = table.damageOf(row) ?? readPerson(table, line, country);
   if ('code' in person) return person;
-  if (TOTAL.test(person.name) && !person.phone && !person.email)
-    return { code: 'row_total', value: person.name };
+  if (NO_CLIENT.test(person.name))
+    return { code: 'no_client', value: person.name };
   return {
     ...line,
     ...person,

@@ -6,7 +6,7 @@ const en = {
   row_long: 'This line is too long to be read',
   row_wide:
     '“{value}” has no column. A cell may hold the separator: put it in quotes',
-  row_total: '“{value}” looks like a total, not a client',
+  no_client: '“{value}” does not look like a client',
   name_missing: 'The name is missing',
   name_unread: `A name has at most ${LIMITS.nameLength} characters and no control characters`,
   phone_unread: '“{value}” is not a phone number, so it is left out',
@@ -52,7 +52,7 @@ const pl: typeof en = {
   row_long: 'Ten wiersz jest za długi, aby go odczytać',
   row_wide:
     '„{value}” nie ma kolumny. Komórka może zawierać separator: ujmij ją w cudzysłów',
-  row_total: '„{value}” wygląda na podsumowanie, a nie na klienta',
+  no_client: '„{value}” nie wygląda na klienta',
   name_missing: 'Brakuje imienia i nazwiska',
   name_unread: `Imię i nazwisko ma najwyżej ${LIMITS.nameLength} znaków, bez znaków sterujących`,
   phone_unread: '„{value}” to nie numer telefonu, więc go pomijamy',

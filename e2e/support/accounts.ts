@@ -17,14 +17,17 @@ export async function requestCode(page, api, email) {
   return (await api.mail(email)).at(-1).text.match(/\b\d{6}\b/)[0];
 }
 
-export async function signUpInApp(
-  page,
-  api,
-  role,
-  { email = newEmail(role), name = 'Nina Nowak' } = {},
-) {
+export async function signUpInApp(page, api, role, person = {}) {
   await page.goto('/');
   await button(page, WAYS_IN[role]).click();
+  return createAccountInApp(page, api, person);
+}
+
+export async function createAccountInApp(
+  page,
+  api,
+  { email = newEmail(), name = 'Nina Nowak' },
+) {
   const code = await requestCode(page, api, email);
   await input(page, '6-digit code').fill(code);
   await input(page, 'Your name').fill(name);
@@ -46,8 +49,8 @@ export async function chooseTimeZone(page, city) {
   await button(page, new RegExp(`/${city}`, 'i')).click();
 }
 
-/** From the first step of set-up to the calendar: a Warsaw salon with a 30-minute Cut, and no payouts. */
-export async function setUpSalon(page, name = 'Sharp Corner') {
+/** From the first step of set-up to the last: a Warsaw salon with no payouts. */
+export async function createSalonInApp(page, name = 'Sharp Corner') {
   await input(page, 'Salon name').fill(name);
   await input(page, 'City').fill('Warszawa');
   await chooseTimeZone(page, 'Warsaw');
@@ -58,6 +61,11 @@ export async function setUpSalon(page, name = 'Sharp Corner') {
   await button(page, 'Continue').click();
   await button(page, 'Create salon').click();
   await button(page, 'Skip for now').click();
+}
+
+/** On to the calendar, with a 30-minute Cut. */
+export async function setUpSalon(page, name?) {
+  await createSalonInApp(page, name);
   await input(page, 'Service name').fill('Cut');
   await input(page, 'Price').fill('60');
   await button(page, 'Add and open calendar').click();

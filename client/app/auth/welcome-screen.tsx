@@ -13,13 +13,16 @@ import { Text } from '@/components/text';
 import { useLocale } from '@/i18n';
 import { LANGUAGE_NAMES } from '@/i18n/language-names';
 import { colors, gradients, tones } from '@/theme/tokens';
+import { useOpenedInvite } from '../invite/opened-invite';
+import { WelcomeInvite } from '../invite/welcome-invite';
 import type { AuthScreenProps } from './routes';
 import { SampleSalon } from './sample-salon';
 import { GlassButton, RoleCard } from './welcome-parts';
 import { styles } from './welcome-styles';
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
-  const { t, i18n } = useTranslation(['auth', 'common']);
+  const { t, i18n } = useTranslation(['auth', 'common', 'invite']);
+  const invite = useOpenedInvite();
   const current = useLocale();
   return (
     <LinearGradient colors={gradients.welcome} style={styles.fill}>
@@ -55,32 +58,53 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
             </Text>
           </Stack>
           <OfflineNotice />
-          <RoleCard
-            title={t('welcome.owner')}
-            description={t('welcome.ownerHint')}
-            icon="scissors"
-            tone={tones.staff}
-            onPress={() => navigation.navigate('SignUp', { role: 'owner' })}
-          />
-          <RoleCard
-            title={t('welcome.client')}
-            description={t('welcome.clientHint')}
-            icon="user"
-            tone={tones.client}
-            onPress={() => navigation.navigate('SignUp', { role: 'client' })}
-          />
+          {invite.code ? (
+            <WelcomeInvite
+              code={invite.code}
+              onSignUp={() => navigation.navigate('SignUp', { role: 'client' })}
+            />
+          ) : (
+            <>
+              <RoleCard
+                title={t('welcome.owner')}
+                description={t('welcome.ownerHint')}
+                icon="scissors"
+                tone={tones.staff}
+                onPress={() => navigation.navigate('SignUp', { role: 'owner' })}
+              />
+              <RoleCard
+                title={t('welcome.client')}
+                description={t('welcome.clientHint')}
+                icon="user"
+                tone={tones.client}
+                onPress={() =>
+                  navigation.navigate('SignUp', { role: 'client' })
+                }
+              />
+            </>
+          )}
           <GlassButton
             label={t('signIn.title')}
             icon="log-in"
             onPress={() => navigation.navigate('SignIn')}
             style={[styles.framed, styles.main]}
           />
-          <GlassButton
-            label={t('welcome.staff')}
-            icon="mail"
-            onPress={() => navigation.navigate('SignUp', { role: 'staff' })}
-          />
-          <SampleSalon />
+          {invite.code ? (
+            <GlassButton
+              label={t('invite:notNow')}
+              icon="x"
+              onPress={invite.forget}
+            />
+          ) : (
+            <>
+              <GlassButton
+                label={t('welcome.staff')}
+                icon="mail"
+                onPress={() => navigation.navigate('SignUp', { role: 'staff' })}
+              />
+              <SampleSalon />
+            </>
+          )}
         </ScrollView>
       </SafeAreaView>
     </LinearGradient>

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use } from 'react';
 import { SalonContext } from '@/hooks/use-account';
+import { JoinFromLink } from '../invite/join-from-link';
 import { Navigation, stackOptions, type Paths } from '../navigation';
 import { NotificationsScreen } from '../notifications/notifications-screen';
 import { BookScreen } from './book/book-screen';
@@ -50,6 +51,7 @@ export function CustomerNavigator() {
           </>
         )}
       </Stack.Navigator>
+      <JoinFromLink />
     </Navigation>
   );
 }

@@ -9,14 +9,16 @@ import {
   ServiceFields,
   useServiceForm,
 } from '../staff/salon/services/service-form';
+import { ImportSheet } from '../staff/tables/import-sheet';
 import { SetupStep, useSteps } from './setup-step';
 
 /** The steps that follow creating the salon. Both can be left for later. */
 export function FinishingSteps({ onDone }: { onDone: () => void }) {
-  const { t } = useTranslation('salon');
+  const { t } = useTranslation(['salon', 'tables']);
   const salon = useSalon();
   const hasPayouts = useSteps().includes('payouts');
   const [pastPayouts, setPastPayouts] = useState(false);
+  const [importing, setImporting] = useState(false);
   const form = useServiceForm();
   const onSubmit = form.submit(
     (body, { send }) =>
@@ -55,6 +57,13 @@ export function FinishingSteps({ onDone }: { onDone: () => void }) {
       }
     >
       <ServiceFields form={form} onSubmit={onSubmit} />
+      <Button
+        label={t('tables:offer')}
+        icon="upload"
+        kind="outlined"
+        onPress={() => setImporting(true)}
+      />
+      {importing && <ImportSheet onClose={() => setImporting(false)} />}
       <Button label={t('setup.later')} kind="plain" compact onPress={onDone} />
     </SetupStep>
   );

@@ -1,5 +1,6 @@
 export { account } from './account';
 export { auth } from './auth';
+export { balances } from './balances';
 export { booking } from './booking';
 export { calendar } from './calendar';
 export { clients } from './clients';
@@ -8,8 +9,11 @@ export { contact } from './contact';
 export { crash } from './crash';
 export { customer } from './customer';
 export { glance } from './glance';
+export { invite } from './invite';
 export { memberships } from './memberships';
 export { mentions } from './mentions';
+export { merging } from './merging';
 export { notifications } from './notifications';
 export { salon } from './salon';
+export { tables } from './tables';
 export { writes } from './writes';

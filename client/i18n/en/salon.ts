@@ -14,12 +14,11 @@ export const salon = {
   },
   invite: {
     title: 'Invite code',
-    hint: 'Clients enter it in the app to join your salon.',
+    hint: 'Clients join with your link or QR code, or by entering this in the app.',
     share: 'Share',
     copy: 'Copy invitation',
     copied: 'Invitation copied',
-    message:
-      'Book your next visit at {{name}}. Open {{address}} and enter the invite code {{code}}',
+    message: 'Book your next visit at {{name}}. Join here: {{link}}',
   },
   closed: {
     title: 'This salon is closed',

@@ -17,12 +17,11 @@ export const salon: Polish<typeof english> = {
   },
   invite: {
     title: 'Kod zaproszenia',
-    hint: 'Klienci wpisują go w aplikacji, aby dołączyć do salonu.',
+    hint: 'Klienci dołączają przez link, kod QR albo wpisując ten kod w aplikacji.',
     share: 'Udostępnij',
     copy: 'Kopiuj',
     copied: 'Skopiowano zaproszenie',
-    message:
-      '{{name}} zaprasza na wizytę. Otwórz {{address}} i wpisz kod zaproszenia {{code}}',
+    message: '{{name}} zaprasza na wizytę. Dołącz tutaj: {{link}}',
   },
   closed: {
     title: 'Ten salon został zamknięty',

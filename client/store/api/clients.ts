@@ -21,6 +21,13 @@ export const clientsApi = api.injectEndpoints({
       'Clients',
       'Bookings',
     ),
+    mergeClients: from(build, endpoints.mergeClients).write(
+      'Clients',
+      'Bookings',
+      'Memberships',
+    ),
+    listDuplicates: from(build, endpoints.listDuplicates).pages('Clients'),
+    dismissDuplicate: from(build, endpoints.dismissDuplicate).write('Clients'),
     exportClient: from(build, endpoints.exportClient).write(),
   }),
 });

@@ -24,6 +24,9 @@ export const membershipsApi = api.injectEndpoints({
       'Plans',
     ),
     sellAtDesk: from(build, endpoints.sellAtDesk).write('Memberships', 'Plans'),
+    correctMembership: from(build, endpoints.correctMembership).write(
+      'Memberships',
+    ),
     refundMembership: from(build, endpoints.refundMembership).write(
       'Memberships',
       'Bookings',

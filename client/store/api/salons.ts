@@ -9,6 +9,7 @@ export const salonsApi = api.injectEndpoints({
     createSalon: from(build, endpoints.createSalon).write('Salon'),
     updateSalon: from(build, endpoints.updateSalon).write('Salon', 'Bookings'),
     closeSalon: from(build, endpoints.closeSalon).write('Salon'),
+    getInvite: from(build, endpoints.getInvite).read(),
     listServices: from(build, endpoints.listServices).read('Salon'),
     createService: from(build, endpoints.createService).write(
       'Salon',

@@ -17,7 +17,7 @@ function PaymentChoice({ offer, booking }: StepProps) {
   const format = useFormat(useSalon());
   const { options, payment, hasLostCover, choose } = booking;
   const endOf = ({ expiresAt }: Membership) =>
-    expiresAt ? format.shortDate(expiresAt) : '';
+    expiresAt ? format.lastDay(expiresAt) : '';
   const wording = (membership: Membership | null) =>
     membership
       ? {

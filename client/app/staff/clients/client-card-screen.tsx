@@ -25,11 +25,14 @@ import { ClientDataSheet } from './client-data-sheet';
 import { ClientSheet } from './client-sheet';
 import { Contacts, Notes } from './client-summary';
 import { styles } from './clients-styles';
+import { DuplicatesOf } from './duplicates';
+import { FindDuplicateSheet } from './find-duplicate-sheet';
 
 export function ClientCardScreen({
   route,
+  navigation,
 }: NativeStackScreenProps<StaffRoutes, 'ClientCard'>) {
-  const { t } = useTranslation('clients');
+  const { t } = useTranslation(['clients', 'merging']);
   const salon = useSalon();
   const format = useFormat(salon);
   const openCalendar = useOpenCalendar();
@@ -37,6 +40,7 @@ export function ClientCardScreen({
   const card = clientsApi.useGetClientQuery(record);
   const history = clientsApi.useListClientAppointmentsInfiniteQuery(record);
   const [sheet, setSheet] = useState<'edit' | 'data'>();
+  const [merging, setMerging] = useState<{ otherId?: string }>();
   const client = card.currentData;
   const seesEveryColumn = useCan('workEveryColumn');
   const managesData = useCan('manageClientData');
@@ -86,8 +90,23 @@ export function ClientCardScreen({
         />
       ) : (
         <>
+          {managesData && (
+            <DuplicatesOf
+              clientId={client.id}
+              onReview={(otherId) => setMerging({ otherId })}
+            />
+          )}
           <Contacts client={client} />
           <Notes notes={client.notes} onEdit={() => setSheet('edit')} />
+          {managesData && (
+            <Button
+              label={t('merging:find')}
+              icon="git-merge"
+              kind="plain"
+              compact
+              onPress={() => setMerging({})}
+            />
+          )}
           <BlockClient client={client} />
         </>
       )}
@@ -132,6 +151,17 @@ export function ClientCardScreen({
       )}
       {sheet === 'data' && (
         <ClientDataSheet client={client} onClose={() => setSheet(undefined)} />
+      )}
+      {merging && (
+        <FindDuplicateSheet
+          client={client}
+          otherId={merging.otherId}
+          onMerged={(clientId) => {
+            setMerging(undefined);
+            navigation.setParams({ clientId });
+          }}
+          onClose={() => setMerging(undefined)}
+        />
       )}
     </Screen>
   );

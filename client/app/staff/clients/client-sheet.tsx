@@ -1,6 +1,7 @@
-import { clientInput, type ClientProfile } from '@barbershop/core';
+import { clientInput, field, type ClientProfile } from '@barbershop/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { FormSheet } from '@/components/form-sheet';
 import { inputKinds } from '@/components/input-kinds';
 import { FormField } from '@/components/text-field';
@@ -10,6 +11,10 @@ import { shownPhone } from '@/i18n/shown-phone';
 import { clientsApi } from '@/store/api/clients';
 import { useStaffNavigation } from '../routes';
 import { DuplicateHint } from './duplicate-hint';
+
+/** A merge can leave more notes than may be typed, which must not stop other edits. */
+const clientForm = (storedNotes = '') =>
+  clientInput.extend({ notes: field.notes.or(z.literal(storedNotes)) });
 
 interface Props {
   /** Without an id, it is what is known so far of a new client. */
@@ -22,7 +27,7 @@ export function ClientSheet({ client, onClose }: Props) {
   const navigation = useStaffNavigation();
   const salonId = useSalon().id;
   const form = useApiForm(
-    clientInput,
+    clientForm(client.notes),
     {
       name: client.name ?? '',
       phone: shownPhone(client.phone) ?? '',

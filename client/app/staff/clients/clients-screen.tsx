@@ -1,38 +1,24 @@
-import { field, type ClientProfile, type ListedClient } from '@barbershop/core';
+import { field, type ClientProfile } from '@barbershop/core';
 import { useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { inputKinds } from '@/components/input-kinds';
-import { ListRow } from '@/components/list-row';
 import { PagedList } from '@/components/paged-list';
 import { RoundButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
 import { TextField } from '@/components/text-field';
 import { useSalon } from '@/hooks/use-account';
-import { useClientHint } from '@/hooks/use-client-hint';
+import { useCan } from '@/hooks/use-can';
 import { useDebounced } from '@/hooks/use-debounced';
-import { shownName } from '@/i18n/shown-name';
 import { clientsApi } from '@/store/api/clients';
 import { Mentions } from '../mentions/mentions';
 import { useStaffNavigation } from '../routes';
+import { ImportSheet } from '../tables/import-sheet';
+import { ClientRow } from './client-row';
 import { ClientSheet } from './client-sheet';
-
-function ClientRow({ client }: { client: ListedClient }) {
-  const navigation = useStaffNavigation();
-  const hintOf = useClientHint();
-  const name = shownName(client.name);
-  return (
-    <ListRow
-      leading={<Avatar name={name} />}
-      title={name}
-      subtitle={hintOf(client)}
-      onPress={() => navigation.navigate('ClientCard', { clientId: client.id })}
-    />
-  );
-}
+import { AllDuplicates } from './duplicates';
 
 /** What was searched for and not found starts the new client's form. */
 function detailsIn(search: string) {
@@ -41,8 +27,11 @@ function detailsIn(search: string) {
 }
 
 export function ClientsScreen() {
-  const { t } = useTranslation(['clients', 'common']);
+  const { t } = useTranslation(['clients', 'common', 'tables']);
   const salonId = useSalon().id;
+  const navigation = useStaffNavigation();
+  const managesData = useCan('manageClientData');
+  const [importing, setImporting] = useState(false);
   const [typed, setTyped] = useState('');
   const [adding, setAdding] = useState<Partial<ClientProfile>>();
   const q = useDebounced(typed.trim());
@@ -76,6 +65,14 @@ export function ClientsScreen() {
       message={t('list.emptyHint')}
     >
       <Button label={t('list.addFirst')} onPress={() => setAdding({})} />
+      {managesData && (
+        <Button
+          label={t('tables:offer')}
+          icon="upload"
+          kind="outlined"
+          onPress={() => setImporting(true)}
+        />
+      )}
     </EmptyState>
   );
 
@@ -118,9 +115,18 @@ export function ClientsScreen() {
         // Each search starts at its top.
         key={q}
         query={{ ...query, currentData }}
-        renderItem={(client) => <ClientRow client={client} />}
+        renderItem={(client) => (
+          <ClientRow
+            client={client}
+            onPress={() =>
+              navigation.navigate('ClientCard', { clientId: client.id })
+            }
+          />
+        )}
+        header={managesData && !q ? <AllDuplicates /> : undefined}
         empty={empty}
       />
+      {importing && <ImportSheet onClose={() => setImporting(false)} />}
       {adding && (
         <ClientSheet client={adding} onClose={() => setAdding(undefined)} />
       )}

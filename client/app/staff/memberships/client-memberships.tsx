@@ -5,15 +5,19 @@ import { Button } from '@/components/button';
 import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
+import { useCan } from '@/hooks/use-can';
 import { colors } from '@/theme/tokens';
 import { DeskSaleSheet } from './desk-sale-sheet';
 import { styles } from './memberships-styles';
 import { RefundableCard } from './refundable-card';
+import { RunningMembershipSheet } from './running-membership-sheet';
 
 export function ClientMemberships({ client }: { client: ClientCard }) {
-  const { t } = useTranslation('memberships');
+  const { t } = useTranslation(['memberships', 'balances']);
   const salon = useSalon();
   const [selling, setSelling] = useState(false);
+  const [entering, setEntering] = useState(false);
+  const canEnter = useCan('manageMemberships');
   const [showsPast, setShowsPast] = useState(false);
   const active = client.memberships.filter(({ status }) => status === 'active');
   const past = client.memberships.filter(
@@ -23,7 +27,13 @@ export function ClientMemberships({ client }: { client: ClientCard }) {
     can(salon.myRole, 'sellAtDesk') && !salon.closedAt && !client.erasedAt;
 
   const card = (membership: Membership) => (
-    <RefundableCard key={membership.id} membership={membership} />
+    <RefundableCard
+      key={membership.id}
+      membership={membership}
+      corrections={client.corrections.filter(
+        ({ membershipId }) => membershipId === membership.id,
+      )}
+    />
   );
 
   return (
@@ -58,6 +68,22 @@ export function ClientMemberships({ client }: { client: ClientCard }) {
         />
       )}
       {showsPast && past.map(card)}
+      {canSell && canEnter && (
+        <Button
+          label={t('balances:enter.title')}
+          icon="edit-3"
+          kind="plain"
+          compact
+          needsConnection
+          onPress={() => setEntering(true)}
+        />
+      )}
+      {entering && (
+        <RunningMembershipSheet
+          client={client}
+          onClose={() => setEntering(false)}
+        />
+      )}
       {selling && (
         <DeskSaleSheet client={client} onClose={() => setSelling(false)} />
       )}

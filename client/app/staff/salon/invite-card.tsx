@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -8,21 +9,25 @@ import { useSalon } from '@/hooks/use-account';
 import { useWrite } from '@/hooks/use-write';
 import { serverAddress } from '@/services/server-address';
 import { sharing } from '@/services/sharing';
+import { accountsApi } from '@/store/api/accounts';
 import { useTone } from '@/theme/accent';
+import { joinLink } from '../../invite/opened-invite';
+import { QrSheet } from './qr-sheet';
 import { styles } from './salon-styles';
 
 export function InviteCard() {
-  const { t } = useTranslation('salon');
+  const { t } = useTranslation(['salon', 'invite']);
   const { name, inviteCode } = useSalon();
   const { strong } = useTone();
   const toast = useToast();
+  const [showsQr, setShowsQr] = useState(false);
+  const publicUrl = accountsApi.useGetFeaturesQuery().data?.publicUrl;
+  const link = joinLink(publicUrl ?? serverAddress, inviteCode);
   const copies = sharing.textAction === 'copy';
   const { run } = useWrite();
   const send = () =>
     run(async () => {
-      await sharing.sendText(
-        t('invite.message', { name, code: inviteCode, address: serverAddress }),
-      );
+      await sharing.sendText(t('invite.message', { name, link }));
       if (copies) toast({ text: t('invite.copied') });
     });
   return (
@@ -37,14 +42,24 @@ export function InviteCard() {
         >
           {inviteCode}
         </Text>
-        <Button
-          label={t(`invite.${sharing.textAction}`)}
-          icon={copies ? 'copy' : 'share-2'}
-          compact
-          onPress={send}
-        />
+        <Row wrap style={styles.shrinks}>
+          <Button
+            label={t('invite:qr.title')}
+            icon="grid"
+            kind="outlined"
+            compact
+            onPress={() => setShowsQr(true)}
+          />
+          <Button
+            label={t(`invite.${sharing.textAction}`)}
+            icon={copies ? 'copy' : 'share-2'}
+            compact
+            onPress={send}
+          />
+        </Row>
       </Row>
       <Text>{t('invite.hint')}</Text>
+      {showsQr && <QrSheet link={link} onClose={() => setShowsQr(false)} />}
     </Card>
   );
 }

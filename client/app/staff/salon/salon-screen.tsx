@@ -12,6 +12,8 @@ import { useCan } from '@/hooks/use-can';
 import { useMySalons } from '@/hooks/use-salon-of';
 import { useLocale } from '@/i18n';
 import { useStaffNavigation } from '../routes';
+import { ExportSheet } from '../tables/export-sheet';
+import { ImportSheet } from '../tables/import-sheet';
 import {
   DetailsSheet,
   OpeningHoursSheet,
@@ -34,11 +36,13 @@ const SHEETS = {
   hours: OpeningHoursSheet,
   rules: RulesSheet,
   salons: SalonsSheet,
+  import: ImportSheet,
+  export: ExportSheet,
 };
 type SheetName = keyof typeof SHEETS;
 
 export function SalonScreen() {
-  const { t } = useTranslation(['salon', 'memberships', 'common']);
+  const { t } = useTranslation(['salon', 'memberships', 'tables', 'common']);
   const salon = useSalon();
   const hasOtherSalons = useMySalons().length > 1;
   const locale = useLocale();
@@ -48,6 +52,7 @@ export function SalonScreen() {
   const canEdit = useCan('manageSalon');
   const edit = (name: SheetName) =>
     canEdit ? () => setSheet(name) : undefined;
+  const managesData = useCan('manageClientData');
   const OpenSheet = sheet && SHEETS[sheet];
 
   return (
@@ -123,6 +128,27 @@ export function SalonScreen() {
         />
       </Stack>
       {!canEdit && <Text variant="caption">{t('readOnly')}</Text>}
+      {managesData && (
+        <>
+          <Text variant="section" style={styles.heading}>
+            {t('tables:section')}
+          </Text>
+          <Stack gap="sm">
+            <ListRow
+              icon="upload"
+              title={t('tables:source.title')}
+              subtitle={t('tables:source.hint')}
+              onPress={() => setSheet('import')}
+            />
+            <ListRow
+              icon="download"
+              title={t('tables:export.title')}
+              subtitle={t('tables:export.hint')}
+              onPress={() => setSheet('export')}
+            />
+          </Stack>
+        </>
+      )}
       {OpenSheet && <OpenSheet onClose={() => setSheet(undefined)} />}
     </Screen>
   );

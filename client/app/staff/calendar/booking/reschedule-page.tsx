@@ -81,7 +81,7 @@ export function ReschedulePage({
               tone="warning"
               icon="award"
               message={t('reschedule.pastExpiry', {
-                date: format.shortDate(membershipExpiresAt),
+                date: format.lastDay(membershipExpiresAt),
               })}
             />
           )}

@@ -29,7 +29,7 @@ export function PaymentChoice({
     if (payment.isOtherService) return t('payment.lost.service', { name });
     if (status === 'refunded') return t('payment.lost.refunded', { name });
     return visitsLeft > 0 && expiresAt
-      ? t('payment.lost.ends', { name, date: format.shortDate(expiresAt) })
+      ? t('payment.lost.ends', { name, date: format.lastDay(expiresAt) })
       : t('payment.lost.spent', { name });
   }
 
