@@ -24,6 +24,7 @@ const SERVICE_ORDER = [
   'stranded',
   'blocks',
   'memberships',
+  'conversions',
   'salons',
   'catalog',
   'plans',

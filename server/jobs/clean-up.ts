@@ -1,8 +1,8 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { DAY, HOUR, LIMITS, toIso } from '@barbershop/core';
-import { and, eq, inArray, lt, lte } from 'drizzle-orm';
+import { and, eq, inArray, lt, lte, ne } from 'drizzle-orm';
 import type { Context } from '../context';
-import { flagChecks, memberships, notifications } from '../models';
+import { flagChecks, memberships, notifications, salons } from '../models';
 import { discardUnpaid } from '../services/memberships/unpaid';
 import { deleteNotifications } from '../services/notifications/forget';
 import { changeSalon } from '../services/salon-change';
@@ -31,12 +31,20 @@ export async function expireMemberships(context: Context) {
   }
 }
 
-/** Any change to a salon finishes the flagging that a crash cut short. */
-export async function resumeFlagging(context: Context) {
-  const salons = await context.db
-    .selectDistinct({ id: flagChecks.salonId })
-    .from(flagChecks);
-  for (const { id } of salons) await changeSalon(context, id, async () => {});
+/** Any change to a salon finishes the flagging and the conversions that a crash cut short. */
+export async function resumeSteps(context: Context) {
+  const { db } = context;
+  const unfinished = await db
+    .select({ id: flagChecks.salonId })
+    .from(flagChecks)
+    .union(
+      db
+        .select({ id: salons.id })
+        .from(salons)
+        .where(ne(salons.conversions, [])),
+    );
+  for (const { id } of unfinished)
+    await changeSalon(context, id, async () => {});
 }
 
 export function removeUnpaidMemberships(context: Context) {

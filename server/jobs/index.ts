@@ -12,7 +12,7 @@ import {
   expireMemberships,
   pruneNotifications,
   removeUnpaidMemberships,
-  resumeFlagging,
+  resumeSteps,
 } from './clean-up';
 import { Courier } from './outbox/courier';
 import { queueAppointmentReminders, queueExpiryReminders } from './reminders';
@@ -35,7 +35,7 @@ const LANES: Job[][] = [
   ],
   [
     expireMemberships,
-    resumeFlagging,
+    resumeSteps,
     cancelOverdueRequests,
     queueAppointmentReminders,
     queueExpiryReminders,

@@ -27,6 +27,7 @@ import {
   trigramIndex,
   recordVersion,
 } from './columns';
+import type { Conversion } from './conversions';
 
 export const DEFAULT_COUNTRY = 'PL';
 
@@ -51,6 +52,8 @@ export const salons = pgTable(
     payoutStatus: text({ enum: PAYOUT_STATUSES }).notNull().default('none'),
     /** Rises with every change; open calendars wait on it. */
     revision: bigint({ mode: 'number' }).notNull().default(0),
+    /** Every other change in the salon waits until these are done. */
+    conversions: jsonb().$type<Conversion[]>().notNull().default([]),
     isSample: boolean().notNull().default(false),
     closedAt: instant(),
     createdAt: instant().notNull(),

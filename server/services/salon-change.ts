@@ -6,6 +6,7 @@ import { salons } from '../models';
 import { startLogging } from '../models/change-triggers';
 import { pruneChanges } from '../models/queries/change-log';
 import { prepared } from '../models/queries/prepared';
+import { convertSome } from './conversions/convert-some';
 import { flagStranded } from './stranded/flag-stranded';
 import { transactOnce } from './writes/keys';
 import { atSeenVersion } from './writes/versions';
@@ -34,6 +35,8 @@ export class NoChange<Result> {
   constructor(readonly result: Result) {}
 }
 
+class StillConverting extends Error {}
+
 const lockSalon = prepared((db) =>
   db
     .update(salons)
@@ -56,34 +59,41 @@ export async function changeSalon<Result>(
   salonId: string,
   work: (change: SalonChange) => Promise<Result | NoChange<Result>>,
 ): Promise<Result> {
-  let hasFlagsLeft = false;
+  let hasStepsLeft = false;
   try {
     const result = await transactOnce(context, salonId, async (tx, seen) => {
       const salon = found(await lockSalon(tx).execute({ salonId }));
+      if (salon.conversions.length > 0) throw new StillConverting();
       const change = { tx, salon, now: context.clock.now() };
       const outcome = await atSeenVersion(tx, seen, () => work(change));
       if (outcome instanceof NoChange) throw outcome;
-      hasFlagsLeft = await flagStranded(change);
+      hasStepsLeft = await takeStep(change);
       await pruneChanges(tx, salon);
       return outcome;
     });
-    if (hasFlagsLeft) await finishFlagging(context, salonId);
+    if (hasStepsLeft) await finishSteps(context, salonId);
     context.signals.publish(salonTopic(salonId));
     context.signals.publish(OUTBOX_TOPIC);
     return result;
   } catch (thrown) {
     if (thrown instanceof NoChange) return thrown.result;
-    throw thrown;
+    if (!(thrown instanceof StillConverting)) throw thrown;
+    await finishSteps(context, salonId);
+    return changeSalon(context, salonId, work);
   }
 }
 
+/** Some of the work that a change leads to. Flags wait for the times that they judge. */
+const takeStep = async (change: SalonChange) =>
+  (await convertSome(change)) || flagStranded(change);
+
 /** Each step commits by itself. What a crash leaves undone stays queued. */
-async function finishFlagging(context: Context, salonId: string) {
+async function finishSteps(context: Context, salonId: string) {
   for (let hasMore = true; hasMore;) {
     await yieldToRequests();
     hasMore = await context.db.transaction(async (tx) => {
       const salon = found(await lockSalon(tx).execute({ salonId }));
-      return flagStranded({ tx, salon, now: context.clock.now() });
+      return takeStep({ tx, salon, now: context.clock.now() });
     });
   }
 }

@@ -16,10 +16,10 @@ import { DEFAULT_COUNTRY, salons, staffMembers } from '../../models';
 import { storedPhone } from '../../models/queries/clients';
 import { requireRole, type Caller, type StaffActor } from '../access';
 import { lockUser } from '../account/transaction';
+import { changeCurrency } from '../conversions/change-currency';
+import { changeZone } from '../conversions/change-zone';
 import { changeSalon, type SalonChange, type SalonRow } from '../salon-change';
 import { transactOnce } from '../writes/keys';
-import { changeCurrency } from './change-currency';
-import { changeZone } from './change-zone';
 import { newInviteCode } from './invite-code';
 import { searchTextOf, toJoinedSalon } from './salon-record';
 
@@ -90,23 +90,24 @@ export function updateSalon(
   checkCountry(input);
   return changeSalon(context, owner.salonId, async (change) => {
     const { tx, salon: before } = change;
-    if (input.currency && input.currency !== before.currency) {
-      await changeCurrency(change, input.currency);
-    }
-    if (input.timeZone && input.timeZone !== before.timeZone) {
-      await changeZone(change, input.timeZone);
-    }
+    const conversions = [
+      ...(await changeZone(change, input.timeZone ?? before.timeZone)),
+      ...(await changeCurrency(change, input.currency ?? before.currency)),
+    ];
     const salon = found(
       await tx
         .update(salons)
         .set({
           ...input,
           phone: storedPhone(input.phone, input.country ?? before.country),
+          conversions,
           searchText: searchTextOf({ ...before, ...input }),
         })
         .where(eq(salons.id, before.id))
         .returning(),
     );
+    // So that this transaction takes the first step, which is all that a small salon needs.
+    change.salon = salon;
     if (input.openingHours) {
       await carryOwnerHours(change, owner.staffId, input.openingHours);
     }

@@ -1,5 +1,6 @@
-import { clockAt, dateAt } from '@barbershop/core';
-import { describe, expect, it } from 'vitest';
+import { MINUTE, clockAt, dateAt, toIso } from '@barbershop/core';
+import { describe, expect, it, vi } from 'vitest';
+import { Refusal } from '../../errors';
 import { salons } from '../../models';
 import { act } from '../../test/commerce';
 import {
@@ -63,6 +64,59 @@ describe('a new time zone', () => {
     expect(before).toHaveLength(7);
     await succeeds(edit({ timeZone }));
     expect(await wallTimes(timeZone)).toEqual(before);
+  });
+
+  /** More than one step's worth, back to back, on each side of the clock changes. */
+  async function fillDiary() {
+    for (const opening of ['2027-03-02T08:00:00Z', '2027-03-30T07:00:00Z']) {
+      for (let index = 0; index < 28; index++) {
+        const start = Date.parse(opening) + (index % 14) * 30 * MINUTE;
+        await walkIn(toIso(start), {
+          staffId: (index < 14 ? shop.a : shop.b).id,
+        });
+      }
+    }
+    return wallTimes('Europe/Warsaw');
+  }
+
+  it('moves a full diary later, earlier, and both ways at once', async () => {
+    const before = await fillDiary();
+    // Newfoundland is behind Argentina in winter, and ahead of it in summer.
+    for (const timeZone of [
+      'America/St_Johns',
+      'America/Argentina/Buenos_Aires',
+      'America/Noronha',
+    ]) {
+      const { version } = await succeeds(edit({ timeZone }));
+      expect(await wallTimes(timeZone)).toEqual(before);
+      expect((await asOwner(`/salons/${shop.salon.id}`)).version).toBe(version);
+    }
+  });
+
+  it('finishes after a crash, by itself or before the next booking', async () => {
+    const before = await fillDiary();
+    async function crashAfterFirstStep(timeZone) {
+      const { db } = standIn.context;
+      const transact = db.transaction.bind(db);
+      const crash = vi
+        .spyOn(db, 'transaction')
+        .mockImplementation(async (work) => {
+          const [{ conversions }] = await db.select().from(salons);
+          if (conversions.length > 0) throw new Refusal('unavailable');
+          return transact(work);
+        });
+      expect((await edit({ timeZone })).status).toBe(503);
+      crash.mockRestore();
+      expect(await wallTimes(timeZone)).not.toEqual(before);
+    }
+
+    await crashAfterFirstStep('Europe/Kyiv');
+    await standIn.api.runJobs();
+    expect(await wallTimes('Europe/Kyiv')).toEqual(before);
+
+    await crashAfterFirstStep('Europe/London');
+    await expect(walkIn('2027-03-02T09:00:00Z')).rejects.toThrow('slot_taken');
+    expect(await wallTimes('Europe/London')).toEqual(before);
   });
 
   it("leaves earlier days alone, and keeps a move's history true", async () => {
