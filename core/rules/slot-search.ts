@@ -50,13 +50,16 @@ export function freeSlots(
   return [...slots.values()].sort((a, b) => a.start - b.start);
 }
 
+export const hasFreeSlot = (days: readonly BarberDay[], need: SlotNeed) =>
+  days.some((day) => freeStarts(day, need).length > 0);
+
 export const datesInWindow = (window: BookingWindow, zone: string) =>
   datesBetween(dateAt(window.earliest, zone), dateAt(window.latest, zone));
 
 /** The dates of the need's window that have a free slot. */
 export function openDates(schedule: Schedule, need: SlotNeed): string[] {
   return datesInWindow(need.window, schedule.timeZone).filter((date) =>
-    schedule.on(date).some((day) => freeStarts(day, need).length > 0),
+    hasFreeSlot(schedule.on(date), need),
   );
 }
 

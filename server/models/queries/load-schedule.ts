@@ -9,14 +9,13 @@ import {
   type HoursOfDate,
   type Salon,
 } from '@barbershop/core';
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { appointments, blocks, datedHours, salons, staffMembers } from '..';
 import type { Db } from '../../context';
 import { found } from '../../errors';
 import { IS_OPEN, overlapping } from './appointments';
 import { BLOCKS_IN_RANGE } from './blocks';
 import { inColumn, jsonList, jsonObject, millisOf } from './json-rows';
-import { packedBookings, unpackBookings } from './packed-bookings';
 import { prepared } from './prepared';
 
 type SalonHours = Pick<Salon, 'id' | 'timeZone' | 'openingHours'>;
@@ -48,14 +47,27 @@ export const HOURS_IN_RANGE = sql`${datedHours}
     and ${datedHours.date} between ${sql.placeholder('from')} and ${sql.placeholder('to')}
     and (${datedHours.staffId} is null or ${inColumn(datedHours.staffId)})`;
 
+const busyFields = (
+  table: typeof appointments | typeof blocks,
+  kind: BusyTime['kind'],
+) => ({
+  id: table.id,
+  staffId: table.staffId,
+  start: millisOf(table.startAt),
+  end: millisOf(table.endAt),
+  kind: sql.raw(`'"${kind}"'`),
+});
+
 const BLOCKED = jsonObject({
-  id: blocks.id,
-  staffId: blocks.staffId,
-  start: millisOf(blocks.startAt),
-  end: millisOf(blocks.endAt),
-  kind: sql`'"block"'`,
+  ...busyFields(blocks, 'block'),
   revision: blocks.salonRevision,
 });
+
+const bookedWhere = (condition: SQL) =>
+  jsonList(
+    jsonObject(busyFields(appointments, 'appointment')),
+    sql`${appointments} where ${BOOKED_IN_RANGE} and ${condition}`,
+  );
 
 const scheduleQuery = prepared((db) => {
   const { id, active, serviceIds, workingHours } = staffMembers;
@@ -66,10 +78,9 @@ const scheduleQuery = prepared((db) => {
         jsonObject({ id, active, serviceIds, workingHours }),
         TEAM,
       ),
-      booked: packedBookings(sql`${BOOKED_IN_RANGE} and ${IS_OPEN}`),
-      finished: packedBookings(
-        sql`${BOOKED_IN_RANGE}
-          and ${appointments.startAt} <= ${sql.placeholder('finishedBy')}
+      booked: bookedWhere(IS_OPEN),
+      finished: bookedWhere(
+        sql`${appointments.startAt} <= ${sql.placeholder('finishedBy')}
           and ${appointments.status} in ('completed', 'no_show')`,
       ),
       dated: jsonList(jsonObject({ staffId, date, ranges }), HOURS_IN_RANGE),
@@ -103,9 +114,9 @@ export async function loadSchedule(db: Db, salon: SalonHours, scope: Scope) {
   // A barber who is not on this team belongs to another salon, or to none.
   if (scope.staffId) found(staff);
   const blocked: BusyTime[] = JSON.parse(lists.blocked);
-  const busyTimes = blocked.concat(unpackBookings(lists.booked));
+  const busyTimes = blocked.concat(JSON.parse(lists.booked));
   const dated: HoursOfDate[] = JSON.parse(lists.dated);
-  const finished = unpackBookings(lists.finished);
+  const finished: BusyTime[] = JSON.parse(lists.finished);
   return new Schedule({ salon, staff, busyTimes, datedHours: dated, finished });
 }
 

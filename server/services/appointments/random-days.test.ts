@@ -1,4 +1,9 @@
-import { clockOfMinute } from '@barbershop/core';
+import {
+  clockOfMinute,
+  freeStretches,
+  scheduleOf,
+  staffWindow,
+} from '@barbershop/core';
 import { expect, test } from 'vitest';
 import { Random } from '../../sample/random';
 import { TODAY, at, openDesk } from '../../test/bookings';
@@ -202,10 +207,22 @@ const WEIGHTS = {
   edit: 2,
 };
 
+/** The server keeps days between searches, and must notice every change to them. */
+async function expectSameGaps({ read, salon, cut }, calendar, { now }) {
+  const window = staffWindow(Date.parse(iso(now)));
+  const need = { serviceId: cut.id, durationMin: cut.durationMin, window };
+  const gaps = freeStretches(scheduleOf(salon, calendar).on(TODAY), need);
+  const { date, items } = await read('/find-time', { serviceIds: cut.id });
+  expect(
+    (date === TODAY ? items : []).map(({ starts }) => starts.map(Date.parse)),
+  ).toEqual(gaps.map(({ starts }) => starts));
+}
+
 async function expectSameState(desk, model) {
   const byId = (records, view) =>
     Object.fromEntries(records.map((one) => [one.id, view(one)]));
-  const { appointments } = await desk.calendar(TODAY);
+  const calendar = await desk.calendar(TODAY);
+  const { appointments } = calendar;
   expect(
     byId(appointments, (one) => [
       ...[one.staffId, one.startAt, one.endAt, one.status],
@@ -219,6 +236,7 @@ async function expectSameState(desk, model) {
       ...[one.accepted.length > 0, one.extra > 0],
     ]),
   );
+  await expectSameGaps(desk, calendar, model);
   // With the bookings equal, this makes the memberships' counts the model's too.
   expect(await brokenInvariants(standIn.context.db)).toEqual([]);
 }

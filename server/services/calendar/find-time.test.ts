@@ -87,6 +87,27 @@ test('it finds the one gap that bookings, blocks and dated hours leave, or says 
   ]);
 });
 
+test('a booking or a block that moves to another day frees the one and takes the other', async () => {
+  const next = '2027-02-10';
+  const firstStarts = () =>
+    Promise.all(
+      [D, next].map(
+        async (from) =>
+          (await find({ from, staffId: desk.a.id })).items[0].startAt,
+      ),
+    );
+  const booking = await desk.book(at('09:00'));
+  const block = await desk.block(at('09:30'), at('10:00'));
+  expect(await firstStarts()).toEqual([at('10:00'), at('09:00', next)]);
+  await desk.change(`/blocks/${block.id}`, {
+    startAt: at('09:30', next),
+    endAt: at('10:00', next),
+  });
+  expect(await firstStarts()).toEqual([at('09:30'), at('09:00', next)]);
+  await desk.act(booking, 'reschedule', { startAt: at('09:00', next) });
+  expect(await firstStarts()).toEqual([at('09:00'), at('10:00', next)]);
+});
+
 test.each([
   ['serviceIds.0', { serviceIds: '' }],
   ['from', { from: 'tomorrow' }],

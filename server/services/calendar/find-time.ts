@@ -14,14 +14,11 @@ import type { Context } from '../../context';
 import { Refusal, found, invalidField } from '../../errors';
 import { salons, services } from '../../models';
 import { anyOf } from '../../models/queries/appointments';
-import { loadSchedule } from '../../models/queries/load-schedule';
 import { prepared } from '../../models/queries/prepared';
 import { SALON_HOURS } from '../../models/queries/read-salon';
 import type { StaffActor } from '../access';
 import { columnFor, findBooking } from '../appointments/access';
-
-/** Days that each read takes in. Most searches end with the first. */
-const READS = [1, 8, 16, LIMITS.bookingWindowDays];
+import { keptDays } from './kept-days';
 
 export async function findTime(
   context: Context,
@@ -30,25 +27,16 @@ export async function findTime(
 ): Promise<FoundTimes> {
   const staffId = columnFor(actor, query.staffId);
   const { salon, need } = await findNeed(context, actor, query);
-  const { from: earliest = '' } = query;
-  const left = datesInWindow(need.window, salon.timeZone).filter(
-    (date) => date >= earliest,
-  );
-  for (const days of READS) {
-    const dates = left.splice(0, days);
-    const [from, to] = [dates.at(0), dates.at(-1)];
-    if (!from || !to) break;
-    const scope = { from, to, staffId, finishedBy: context.clock.now() };
-    const schedule = await loadSchedule(context.db, salon, scope);
-    for (const date of dates) {
-      const items = freeStretches(schedule.on(date), need).map((gap) => ({
-        staffId: gap.staffId,
-        startAt: toIso(gap.start),
-        freeUntil: toIso(gap.freeUntil),
-        starts: gap.starts.map(toIso),
-      }));
-      if (items.length > 0) return { date, items };
-    }
+  const daysOn = await keptDays(context, salon, staffId);
+  for (const date of datesInWindow(need.window, salon.timeZone)) {
+    if (query.from && date < query.from) continue;
+    const items = freeStretches(await daysOn(date), need).map((gap) => ({
+      staffId: gap.staffId,
+      startAt: toIso(gap.start),
+      freeUntil: toIso(gap.freeUntil),
+      starts: gap.starts.map(toIso),
+    }));
+    if (items.length > 0) return { date, items };
   }
   return { date: null, items: [] };
 }

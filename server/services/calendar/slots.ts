@@ -1,8 +1,9 @@
 import {
   clientWindow,
   coveringMemberships,
+  datesInWindow,
   freeSlots,
-  openDates,
+  hasFreeSlot,
   staffWindow,
   toIso,
   needOfBooking,
@@ -14,13 +15,14 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found } from '../../errors';
 import { salons, services } from '../../models';
-import { datesOf, loadSchedule } from '../../models/queries/load-schedule';
+import { loadSchedule } from '../../models/queries/load-schedule';
 import { membershipsOf } from '../../models/queries/memberships';
 import { ofSalon } from '../../models/queries/of-salon';
 import { prepared } from '../../models/queries/prepared';
 import { SALON_HOURS } from '../../models/queries/read-salon';
 import { isClient, permitted, type Actor } from '../access';
 import { columnFor, findBooking } from '../appointments/access';
+import { keptDays } from './kept-days';
 
 export async function listSlots(
   context: Context,
@@ -45,8 +47,11 @@ export async function listOpenDays(
 ) {
   const { salon, staffId, need } = await findNeed(context, actor, query);
   if (!need) return [];
-  const scope = { ...datesOf(need.window, salon), staffId };
-  return openDates(await loadSchedule(context.db, salon, scope), need);
+  const daysOn = await keptDays(context, salon, staffId);
+  const open: string[] = [];
+  for (const date of datesInWindow(need.window, salon.timeZone))
+    if (hasFreeSlot(await daysOn(date), need)) open.push(date);
+  return open;
 }
 
 const offerQuery = prepared((db) =>
