@@ -1,12 +1,11 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { HOUR, LIMITS, toIso } from '@barbershop/core';
 import { and, lte } from 'drizzle-orm';
-import { chunk, groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array';
 import type { Context } from '../../context';
 import { appointments } from '../../models';
 import { anyOf, hasStatus } from '../../models/queries/appointments';
-import { changeSalon } from '../salon-change';
-import { cancelBookings } from './cancel-bookings';
+import { changeInSteps } from '../change-in-steps';
+import { CANCELLED_PER_STEP, cancelBookings } from './cancel-bookings';
 
 /** A request that nobody answered must not keep its visit reserved for ever. */
 export async function cancelOverdueRequests(context: Context): Promise<void> {
@@ -20,17 +19,16 @@ export async function cancelOverdueRequests(context: Context): Promise<void> {
     .from(appointments)
     .where(hasLapsed);
   const bySalon = groupBy(lapsed, ({ salonId }) => salonId);
-  for (const [salonId, requests] of Object.entries(bySalon)) {
-    const ids = requests.map(({ id }) => id);
-    for (const some of chunk(ids, LIMITS.pageSize)) {
-      await changeSalon(context, salonId, (change) =>
-        cancelBookings(change, and(hasLapsed, anyOf(appointments.id, some)), {
+  for (const [salonId, records] of Object.entries(bySalon)) {
+    await changeInSteps(
+      context,
+      { salonId, records, perStep: CANCELLED_PER_STEP },
+      (change, ids) =>
+        cancelBookings(change, and(hasLapsed, anyOf(appointments.id, ids)), {
           cancelledBy: 'salon',
           actorStaffId: null,
           notify: false,
         }),
-      );
-      await yieldToRequests();
-    }
+    );
   }
 }

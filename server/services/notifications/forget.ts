@@ -20,7 +20,6 @@ import {
 } from '../../models';
 import { ownerLocale } from '../../models/queries/owner-locale';
 import { TAKES_MAIL } from '../../models/client-reach';
-import type { SalonChange } from '../salon-change';
 import { ITS_SUBJECT, isAbout } from './subjects';
 
 /**
@@ -84,18 +83,15 @@ export const deleteMessagesTo = (tx: Db, clientId: string) =>
     ),
   );
 
+export const forgetEveryoneIn = (tx: Db, where: SQL) =>
+  removeFacts(tx, ['barber', 'client', 'reason'], where);
+
 /** All that a salon being wound up has sent or queued, but the cancellations and refunds still to go. */
-export function isPastUse({ tx, salon }: SalonChange) {
-  const { id, topic, salonId } = notifications;
-  const isQueued = exists(
-    tx.select().from(deliveries).where(eq(deliveries.notificationId, id)),
-  );
-  const isFarewell = inArray(topic, ['cancelled', 'membership_refunded']);
-  return and(eq(salonId, salon.id), not(sql`(${isFarewell} and ${isQueued})`));
-}
+export const IS_PAST_USE = sql`not (${inArray(notifications.topic, ['cancelled', 'membership_refunded'])}
+  and exists (select from ${deliveries} where ${eq(deliveries.notificationId, notifications.id)}))`;
 
 /** Call it before a salon's clients are erased, so that their queued mail still finds them. */
-export async function addressFarewells({ tx, salon }: SalonChange) {
+export async function addressFarewells(tx: Db, where: SQL) {
   await shareOutbox(tx);
   await tx
     .update(deliveries)
@@ -107,7 +103,7 @@ export async function addressFarewells({ tx, salon }: SalonChange) {
     .where(
       and(
         eq(notifications.id, deliveries.notificationId),
-        eq(notifications.salonId, salon.id),
+        where,
         isNull(notifications.userId),
         isNull(deliveries.farewell),
         TAKES_MAIL,

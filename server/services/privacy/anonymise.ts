@@ -4,6 +4,7 @@ import {
   eq,
   inArray,
   isNotNull,
+  isNull,
   or,
   type Column,
   type SQL,
@@ -26,7 +27,7 @@ import type { SalonChange } from '../salon-change';
 import { forgetSalonResults } from '../writes/forget';
 
 /** Also takes them off the list of people to call. */
-function clearBookingTexts(tx: Db, where: SQL) {
+function clearBookingTexts(tx: Db, where: SQL | undefined) {
   const { cancelReason, note, previousStartAt } = appointments;
   return tx
     .update(appointments)
@@ -101,5 +102,12 @@ export async function anonymiseStaff(
       and(isChosen(blocks.salonId, blocks.staffId), isNotNull(blocks.note)),
     );
   // With the whole team goes the salon, and so do the texts on bookings that have no client.
-  if (!staffId) await clearBookingTexts(tx, eq(appointments.salonId, salon.id));
+  if (!staffId)
+    await clearBookingTexts(
+      tx,
+      and(
+        eq(appointments.salonId, salon.id),
+        isNull(appointments.clientProfileId),
+      ),
+    );
 }

@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { describe, expect, it, vi } from 'vitest';
 import {
   addClient,
   book,
@@ -147,5 +148,30 @@ describe('an owner who deletes their account', () => {
     for (const { api } of [client, shop.a.account]) {
       expect((await api.get('/salons')).body.items).toEqual([]);
     }
+  });
+
+  it('is finished by the jobs when it breaks off part of the way', async () => {
+    const { db } = standIn.context;
+    const client = await joinAsClient(standIn.api, shop.salon);
+    const booking = await book(client, shop, '2027-02-09T10:00:00Z');
+    await addClient(shop);
+    await close();
+    vi.spyOn(standIn.context.log, 'error').mockReturnValue();
+    await db.execute(
+      sql`alter table client_profiles add constraint breaks check (erased_at is null)`,
+    );
+    const { status } = await shop.owner.api.delete('/me');
+    await db.execute(sql`alter table client_profiles drop constraint breaks`);
+    expect(status).toBe(500);
+    expect((await shop.owner.api.get('/me')).status).toBe(401);
+    expect(await traces(standIn, ['Walter'])).not.toEqual([]);
+
+    await standIn.api.runJobs();
+    expect(await traces(standIn, ['Olga', 'Walter'])).toEqual([]);
+    expect(
+      (await succeeds(client.api.get('/me/notifications'))).items,
+    ).toMatchObject([
+      { refId: booking.id, title: expect.stringMatching(/cancelled/i) },
+    ]);
   });
 });

@@ -15,21 +15,17 @@ import { staffRecordsOfUser, type StaffRow } from '../../models/queries/staff';
 import type { UserRow } from '../../models/queries/users';
 import type { Caller } from '../access';
 import { inOneTransaction, lockUser } from '../account/transaction';
-import { cancelBookings } from '../appointments/cancel-bookings';
 import { endSessions } from '../auth/sessions';
 import { discardUnpaid } from '../memberships/unpaid';
-import {
-  addressFarewells,
-  deleteNotifications,
-  isPastUse,
-} from '../notifications/forget';
+import { deleteNotifications } from '../notifications/forget';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { forgetUserResults } from '../writes/forget';
-import { anonymiseClients, anonymiseStaff } from './anonymise';
-import { isAhead, leaveAsClient } from './erase-client';
+import { anonymiseStaff } from './anonymise';
+import { leaveAsClient } from './erase-client';
 import { findMentions } from './find-mentions';
+import { windUpSalons } from './wind-up';
 
-/** All or nothing, however many salons the account belongs to. */
+/** All or nothing, however many salons the account belongs to. An owner's salons follow in steps. */
 export async function deleteAccount(
   context: Context,
   caller: Caller,
@@ -38,6 +34,7 @@ export async function deleteAccount(
     leaveEverything(inner, caller.id),
   );
   await discardUnpaid(context, ownedBy(...profileIds));
+  await windUpSalons(context, caller.id);
 }
 
 /** Gives the ids of the client profiles that the account had. */
@@ -52,7 +49,7 @@ async function leaveEverything(context: Context, userId: string) {
   for (const member of await staffRecordsOfUser(context.db, userId)) {
     await changeSalon(context, member.salonId, (change) =>
       member.role === 'owner'
-        ? windUpSalon(change, member)
+        ? requireFinished(change)
         : leaveAsBarber(change, member, user),
     );
   }
@@ -74,24 +71,13 @@ async function leaveAsBarber(
   });
 }
 
-async function windUpSalon(change: SalonChange, owner: StaffRow) {
-  const { tx, salon, now } = change;
+async function requireFinished({ tx, salon, now }: SalonChange) {
   if (!salon.closedAt) throw new Refusal('salon_still_open');
   const running = await tx.$count(
     memberships,
     and(eq(memberships.salonId, salon.id), isRunning(now)),
   );
   if (running > 0) throw new Refusal('memberships_running');
-  await deleteNotifications(tx, isPastUse(change));
-  // While the clients are still linked, so that they hear of it.
-  await cancelBookings(change, isAhead(now), {
-    cancelledBy: 'salon',
-    actorStaffId: owner.id,
-    notify: true,
-  });
-  await addressFarewells(change);
-  await anonymiseClients(change);
-  await anonymiseStaff(change);
 }
 
 async function forgetUser(context: Context, { id, email }: UserRow) {
