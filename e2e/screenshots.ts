@@ -1,7 +1,8 @@
 /** Remakes the pictures in the docs from the sample salon. */
+import { pickSoonest } from './support/booking';
 import { DESK, PHONE } from './support/browser';
 import { hold, showView } from './support/calendar';
-import { button, sheet } from './support/locators';
+import { button, radio, sheet } from './support/locators';
 import { withSampleCalendar } from './support/sample';
 
 async function save(page, name, shows) {
@@ -39,8 +40,20 @@ await withSampleCalendar('small', async (open) => {
   await held.release();
   await button(sheet(phone), 'Close').click();
 
-  await afternoon(phone, 'Pending').click();
-  await save(phone, 'booking', 'Book again');
+  await phone
+    .getByRole('button', { name: / \+ .*Confirmed, Arrived/ })
+    .first()
+    .click();
+  await save(phone, 'booking', 'History');
+  await button(phone, 'Running late').click();
+  await radio(phone, '+30').click();
+  await save(phone, 'running-late', /is running late/);
+  await button(sheet(phone, /running late/), 'Close').click();
+  await button(sheet(phone), 'Close').click();
+
+  await button(phone, 'New booking').click();
+  await pickSoonest(phone);
+  await save(phone, 'find-time', /^Book \d/);
   await button(sheet(phone), 'Close').click();
 
   await phone.getByRole('button', { name: /waiting/ }).click();

@@ -26,6 +26,7 @@ export const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
+  headerEnd: { flexDirection: 'row-reverse' },
   title: { flex: 1 },
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: {

@@ -113,14 +113,17 @@ export function Sheet({
         <Text variant="sheetTitle" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
-        {accessory}
-        <RoundButton
-          icon="x"
-          kind="plain"
-          tone="neutral"
-          label={t('actions.close')}
-          onPress={requestClose}
-        />
+        {/* Close comes first, so that a control beside it never takes the opening focus. */}
+        <Row gap="xs" style={styles.headerEnd}>
+          <RoundButton
+            icon="x"
+            kind="plain"
+            tone="neutral"
+            label={t('actions.close')}
+            onPress={requestClose}
+          />
+          {accessory}
+        </Row>
       </Row>
       <ScrollArea
         style={styles.scroll}

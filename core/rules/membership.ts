@@ -2,13 +2,14 @@ import type { Membership, MembershipStatus, VisitState } from '../api/records';
 import { shiftWallDays } from '../time/zone';
 
 type Counts = Pick<Membership, 'visitsTotal' | 'visitsUsed' | 'visitsReserved'>;
-type Balance = Counts & Pick<Membership, 'status' | 'expiresAt'>;
+type Validity = Pick<Membership, 'status' | 'expiresAt'>;
+type Balance = Counts & Validity;
 type Coverage = Balance & Pick<Membership, 'id' | 'planSnapshot'>;
 
 export const visitsLeft = (membership: Counts) =>
   membership.visitsTotal - membership.visitsUsed - membership.visitsReserved;
 
-const expiryOf = ({ expiresAt }: Balance) =>
+const expiryOf = ({ expiresAt }: Validity) =>
   expiresAt === null ? Infinity : Date.parse(expiresAt);
 
 /** The status by the counts and the clock, whether or not a job has stored it. */
@@ -22,11 +23,11 @@ export function membershipStatusAt(
   return now >= expiryOf(membership) ? 'expired' : 'active';
 }
 
-const outlasts = (membership: Balance, start: number) =>
+const outlasts = (membership: Validity, start: number) =>
   expiryOf(membership) > start;
 
 /** A refund leaves past bookings open, and moving one ahead would revive its visit. */
-export const coversMoveTo = (membership: Balance, start: number) =>
+export const coversMoveTo = (membership: Validity, start: number) =>
   membership.status !== 'refunded' && outlasts(membership, start);
 
 interface Payable {

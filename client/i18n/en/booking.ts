@@ -67,6 +67,8 @@ export const booking = {
   },
   reschedule: {
     moveTo: 'Move to {{when}} with {{barber}}',
+    refunded:
+      'The membership was refunded. After this move the client pays in the salon.',
     pastExpiry:
       'The membership ends {{date}}. This move releases its visit, and the client pays in the salon.',
   },

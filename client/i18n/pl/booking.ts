@@ -71,6 +71,8 @@ export const booking: Polish<typeof english> = {
   },
   reschedule: {
     moveTo: 'Przenieś na: {{when}}, {{barber}}',
+    refunded:
+      'Karnet został zwrócony. Po przełożeniu klient zapłaci w salonie.',
     pastExpiry:
       'Karnet jest ważny do {{date}}. Wizyta wróci na karnet, a klient zapłaci w salonie.',
   },
@@ -162,8 +164,8 @@ export const booking: Polish<typeof english> = {
   },
   client: {
     label: 'Klient',
-    search: 'Nazwisko lub telefon',
-    noName: 'Bez nazwiska',
+    search: 'Imię lub telefon',
+    noName: 'Bez imienia',
     moreMatches:
       'Pasuje więcej klientów. Wpisz dalszą część nazwiska lub numeru.',
     add: 'Dodaj',
@@ -173,7 +175,7 @@ export const booking: Polish<typeof english> = {
     phone: 'Telefon (opcjonalnie)',
     mayExist: 'Może już być na liście:',
     searchInstead: 'Wróć do szukania',
-    missing: 'Wybierz klienta, dodaj nowego albo dotknij „Bez nazwiska”',
+    missing: 'Wybierz klienta, dodaj nowego albo dotknij „Bez imienia”',
   },
   overtime: {
     title: '{{barber}}: nadgodziny?',
@@ -203,7 +205,7 @@ export const booking: Polish<typeof english> = {
     hasArrived: 'Jest na miejscu',
     told: 'Dostanie wiadomość',
     toCall: 'Trafi na listę telefonów',
-    untold: 'Bez nazwiska, więc bez wiadomości',
+    untold: 'Bez imienia, więc bez wiadomości',
     handOver: 'Niech przejmie {{barber}} o {{time}}',
     goesTo: 'Przejmuje {{barber}}',
     backOnTime: 'Bez opóźnienia od {{time}}.',

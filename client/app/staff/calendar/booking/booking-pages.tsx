@@ -127,6 +127,7 @@ export function BookingPages({
         <ReschedulePage
           {...action}
           membershipExpiresAt={detail?.membership?.expiresAt ?? null}
+          membershipStatus={detail?.membership?.status}
         />
       )}
       {page?.name === 'cancel' && (

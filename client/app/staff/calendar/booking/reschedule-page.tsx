@@ -1,8 +1,10 @@
 import {
+  coversMoveTo,
   needOfBooking,
   staffWindow,
   toIso,
   type ChangeOf,
+  type MembershipStatus,
   type Place,
 } from '@barbershop/core';
 import { useState } from 'react';
@@ -24,6 +26,7 @@ interface Props extends PageProps<
   ChangeOf<'reschedule'> & { staffId: string }
 > {
   membershipExpiresAt: string | null;
+  membershipStatus?: MembershipStatus;
 }
 
 const differenceOf = (
@@ -37,6 +40,7 @@ const differenceOf = (
 export function ReschedulePage({
   booking,
   membershipExpiresAt,
+  membershipStatus = 'active',
   notices,
   onSubmit,
   ...page
@@ -52,10 +56,16 @@ export function ReschedulePage({
   const place = move && { ...current, ...move };
   const fit = useFit(place);
   const problem = page.busy ? undefined : fit.problemOf(need);
+  const membership = {
+    status: membershipStatus,
+    expiresAt: membershipExpiresAt,
+  };
   const payInSalon =
     place !== undefined &&
     membershipExpiresAt !== null &&
-    place.start >= Date.parse(membershipExpiresAt);
+    !coversMoveTo(membership, place.start);
+
+  const lapse = membershipStatus === 'refunded' ? 'refunded' : 'pastExpiry';
 
   const submit = ({ start, staffId }: Place) =>
     fit.proceed(need, (overtime) =>
@@ -80,7 +90,7 @@ export function ReschedulePage({
             <Notice
               tone="warning"
               icon="award"
-              message={t('reschedule.pastExpiry', {
+              message={t(`reschedule.${lapse}`, {
                 date: format.lastDay(membershipExpiresAt),
               })}
             />

@@ -1,12 +1,13 @@
 import { LIMITS, type ListedClient } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/chip';
 import { FieldError } from '@/components/field-frame';
 import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { useClientHint } from '@/hooks/use-client-hint';
+import { size } from '@/theme/tokens';
 import { ChosenRow } from './chosen-row';
 import { useMatches } from './use-matches';
 
@@ -79,9 +80,11 @@ function ClientSearch({ choice, offersNoName, onChange }: Props) {
     <Stack gap="xs">
       {hasMore && <Text variant="caption">{t('client.moreMatches')}</Text>}
       {matches.length > 0 && (
-        <Row wrap gap="none" style={styles.matches}>
-          <MatchChips matches={matches} onChange={onChange} />
-        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.found}>
+          <Row wrap gap="none" style={styles.matches}>
+            <MatchChips matches={matches} onChange={onChange} />
+          </Row>
+        </ScrollView>
       )}
       <Row>
         <Stack grow>
@@ -186,6 +189,8 @@ export function ClientPicker(props: Props) {
 }
 
 const styles = StyleSheet.create({
+  // More would push the field under a small phone's keyboard.
+  found: { maxHeight: 3.5 * size.touch },
   matches: { columnGap: 6 },
   fields: { alignItems: 'flex-start' },
 });

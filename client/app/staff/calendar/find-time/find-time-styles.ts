@@ -28,7 +28,6 @@ export const styles = StyleSheet.create({
   prompt: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     padding: space.xl,
   },
   list: { ...frame, overflow: 'hidden' },
