@@ -2,7 +2,6 @@ import type { Attendance } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
-import { shownName } from '@/i18n/shown-name';
 import { Text } from './text';
 
 export function LastAttended({
@@ -18,7 +17,7 @@ export function LastAttended({
       {t('lastVisit', {
         date: format.shortDate(booking.startAt),
         service: booking.serviceName,
-        barber: shownName(booking.staffName),
+        barber: booking.staffName,
       })}
     </Text>
   );

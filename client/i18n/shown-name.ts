@@ -10,8 +10,6 @@ const STAND_INS = new Map<unknown, 'deletedClient' | 'formerBarber' | 'noName'>(
   ],
 );
 
-export const shownName = (name: string) => name;
-
 const NAME_FIELDS = ['clientName', 'staffName', 'actorName'];
 
 /** Translates them throughout an answer that has just arrived, in place. */

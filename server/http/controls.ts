@@ -25,9 +25,16 @@ interface Controlled {
   mails: Mail[];
   pushes: Push[];
   runJobs(): Promise<void>;
+  wakeCalendars(): Promise<void>;
 }
 
-export function createControls({ clock, mails, pushes, runJobs }: Controlled) {
+export function createControls({
+  clock,
+  mails,
+  pushes,
+  runJobs,
+  wakeCalendars,
+}: Controlled) {
   let fault: Fault = 'off';
   const underWay = new Set<Response>();
 
@@ -42,6 +49,7 @@ export function createControls({ clock, mails, pushes, runJobs }: Controlled) {
       control(async (request, response) => {
         const { now } = await readBody(clockInput, request, response);
         clock.stopAt(now === null ? null : Date.parse(now));
+        await wakeCalendars();
         return { now };
       }),
     )

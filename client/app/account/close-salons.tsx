@@ -8,7 +8,6 @@ import { NoData } from '@/components/query-state';
 import { Text } from '@/components/text';
 import { SalonContext } from '@/hooks/use-account';
 import { useWrite } from '@/hooks/use-write';
-import { shownName } from '@/i18n/shown-name';
 import { itemsOf } from '@/store/api/base';
 import { membershipsApi } from '@/store/api/memberships';
 import { salonsApi } from '@/store/api/salons';
@@ -62,7 +61,7 @@ function SettleMemberships({
         <RefundableCard
           key={membership.id}
           membership={membership}
-          clientName={shownName(membership.clientName)}
+          clientName={membership.clientName}
         />
       ))}
       <MoreButton query={query} />

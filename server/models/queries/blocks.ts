@@ -2,13 +2,6 @@ import { sql } from 'drizzle-orm';
 import { blocks } from '..';
 import { inColumn } from './json-rows';
 
-export function publicBlockFields<
-  Row extends Record<keyof typeof blocks.$inferSelect, unknown>,
->(row: Row) {
-  const { salonRevision, ...rest } = row;
-  return rest;
-}
-
 /** For `jsonList`: the blocks that one column, or all, meets in a stretch of time. */
 export const BLOCKS_IN_RANGE = sql`${blocks}
   where ${blocks.salonId} = ${sql.placeholder('salonId')}

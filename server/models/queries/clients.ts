@@ -1,4 +1,3 @@
-import type { ClientProfile } from '@barbershop/core';
 import { nameKey } from '@barbershop/core/name-key';
 import { toE164 } from '@barbershop/core/phone';
 import { foldForSearch } from '@barbershop/core/search';
@@ -15,11 +14,6 @@ export type ClientRow = typeof clientProfiles.$inferSelect;
 export interface ClientRef {
   salonId: string;
   itemId: string;
-}
-
-export function toClientProfile(row: ClientRow): ClientProfile {
-  const { searchName, searchText, ...profile } = row;
-  return profile;
 }
 
 export const nameColumns = (name: string) => ({

@@ -4,7 +4,6 @@ import {
   visitsLeft,
   type Membership,
   type PaidMembership,
-  type Payment,
 } from '@barbershop/core';
 import { and, desc, gt, inArray, lt, ne } from 'drizzle-orm';
 import { memberships, type payments } from '..';
@@ -14,17 +13,11 @@ export type MembershipRow = typeof memberships.$inferSelect;
 export type PaymentRow = typeof payments.$inferSelect;
 
 export function toMembership(row: MembershipRow, now: number): Membership {
-  const { position, ...record } = row;
   return {
-    ...record,
+    ...row,
     status: membershipStatusAt(row, now),
     visitsLeft: visitsLeft(row),
   };
-}
-
-export function toPayment(row: PaymentRow): Payment {
-  const { refundOwed, ...record } = row;
-  return record;
 }
 
 interface Sale {
@@ -37,7 +30,7 @@ export const toPaidMembership = (
   now: number,
 ): PaidMembership => ({
   ...toMembership(membership, now),
-  payment: payment && toPayment(payment),
+  payment,
 });
 
 /** The memberships that `membershipStatusAt` calls active, as a condition. */

@@ -26,7 +26,6 @@ import {
   namedColumns,
 } from '../../models/queries/appointments';
 import { attendanceOf } from '../../models/queries/attendance';
-import { toClientProfile } from '../../models/queries/clients';
 import { toMembership } from '../../models/queries/memberships';
 import { isClient, type Actor, type Caller, type StaffActor } from '../access';
 import { checkReach, inOwnColumn, refuseIf } from './access';
@@ -102,7 +101,7 @@ async function readDetail(
   return {
     ...booking,
     client: client && {
-      ...toClientProfile(client),
+      ...client,
       ...(await attendanceOf(db, client.id)),
       nextBooking: await nextBooking(db, actor, client.id, later),
     },

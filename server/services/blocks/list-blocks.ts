@@ -2,7 +2,6 @@ import { LIMITS, ownColumn, type Block, type Page } from '@barbershop/core';
 import { and, desc, eq, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { blocks } from '../../models';
-import { publicBlockFields } from '../../models/queries/blocks';
 import type { StaffActor } from '../access';
 import { pageOf, pastTime } from '../paging';
 
@@ -26,8 +25,5 @@ export async function listBlocks(
     )
     .orderBy(desc(blocks.endAt), desc(blocks.id))
     .limit(LIMITS.pageSize + 1);
-  return pageOf(rows.map(publicBlockFields), LIMITS.pageSize, (block) => [
-    block.endAt,
-    block.id,
-  ]);
+  return pageOf(rows, LIMITS.pageSize, (block) => [block.endAt, block.id]);
 }

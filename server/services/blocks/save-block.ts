@@ -7,7 +7,6 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { Refusal, found, invalidField } from '../../errors';
 import { blocks, staffMembers } from '../../models';
-import { publicBlockFields } from '../../models/queries/blocks';
 import { ofSalon } from '../../models/queries/of-salon';
 import { requireColumn, type StaffActor } from '../access';
 import { changeSalon, type SalonChange } from '../salon-change';
@@ -30,7 +29,7 @@ export function createBlock(
         })
         .returning(),
     );
-    return publicBlockFields(block);
+    return block;
   });
 }
 
@@ -55,7 +54,7 @@ export function updateBlock(
       .set({ ...input, salonRevision })
       .where(eq(blocks.id, id))
       .returning();
-    return publicBlockFields(found(saved));
+    return found(saved);
   });
 }
 

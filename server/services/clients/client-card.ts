@@ -14,7 +14,7 @@ import {
   startKeyOf,
 } from '../../models/queries/appointments';
 import { attendanceOf } from '../../models/queries/attendance';
-import { findClient, toClientProfile } from '../../models/queries/clients';
+import { findClient } from '../../models/queries/clients';
 import { correctionsOf } from '../../models/queries/corrections';
 import {
   membershipsOf,
@@ -40,7 +40,7 @@ export async function getClientCard(
     appointmentsOf(db, actor, itemId),
   ]);
   return {
-    ...toClientProfile(client),
+    ...client,
     ...record,
     usualServiceId,
     memberships: owned.map((row) => toMembership(row, clock.now())),

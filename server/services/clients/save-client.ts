@@ -7,7 +7,6 @@ import {
   findClient,
   nameColumns,
   storedPhone,
-  toClientProfile,
   type ClientRef,
   type ClientRow,
 } from '../../models/queries/clients';
@@ -65,5 +64,5 @@ async function withHints(db: Db, client: ClientRow): Promise<SavedClient> {
         .orderBy(clientProfiles.createdAt)
         .limit(MOST_HINTS)
     : [];
-  return { ...toClientProfile(client), mayAlreadyExist };
+  return { ...client, mayAlreadyExist };
 }

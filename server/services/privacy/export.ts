@@ -17,19 +17,11 @@ import {
 import {
   findClient,
   profilesOfUser,
-  toClientProfile,
   type ClientRef,
 } from '../../models/queries/clients';
 import { correctionsOf } from '../../models/queries/corrections';
-import {
-  ownedBy,
-  toMembership,
-  toPayment,
-} from '../../models/queries/memberships';
-import {
-  staffRecordsOfUser,
-  toStaffMemberForOwner,
-} from '../../models/queries/staff';
+import { ownedBy, toMembership } from '../../models/queries/memberships';
+import { staffRecordsOfUser } from '../../models/queries/staff';
 import type { Caller } from '../access';
 import { getProfile } from '../account/profile';
 import { guestMailTo, notificationsOf } from '../notifications/inbox';
@@ -50,11 +42,11 @@ export async function exportAccount(context: Context, caller: Caller) {
     salons: await salonsOf(db, [...profiles, ...staff]),
     ...(caller.role === 'client'
       ? {
-          clientProfiles: profiles.map(toClientProfile),
+          clientProfiles: profiles,
           ...(await clientRecords(context, idsOf(profiles))),
         }
       : {
-          staffMembers: staff.map(toStaffMemberForOwner),
+          staffMembers: staff,
           ...(await workRecords(db, idsOf(staff))),
         }),
     notifications: await notificationsOf(context, caller.id),
@@ -67,7 +59,7 @@ export async function exportClient(context: Context, ref: ClientRef) {
   return {
     exportedAt: toIso(context.clock.now()),
     salons: await salonsOf(context.db, [client]),
-    clientProfiles: [toClientProfile(client)],
+    clientProfiles: [client],
     ...(await clientRecords(context, [client.id])),
   };
 }
@@ -96,7 +88,7 @@ async function clientRecords({ db, clock }: Context, profileIds: string[]) {
     memberships: held.map((row) => toMembership(row, clock.now())),
     mail: await guestMailTo(db, profileIds),
     membershipCorrections: await correctionsOf(db, ownedBy(...profileIds)),
-    payments: paid.map(toPayment),
+    payments: paid,
     appointments: await namedAppointments(db)
       .where(inArray(appointments.clientProfileId, profileIds))
       .orderBy(appointments.startAt),

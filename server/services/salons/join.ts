@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { Refusal } from '../../errors';
 import { salons } from '../../models';
-import { profilesOfUser, toClientProfile } from '../../models/queries/clients';
+import { profilesOfUser } from '../../models/queries/clients';
 import type { UserRow } from '../../models/queries/users';
 import { requireRole, type Caller } from '../access';
 import { inOneTransaction, lockUser } from '../account/transaction';
@@ -23,13 +23,12 @@ export async function joinSalon(
     const user = await lockUser(context.db, caller.id);
     return changeSalon(context, salonId, async (change) => {
       const profile = await profileOf(change, user);
-      const { notes, ...clientProfile } = toClientProfile(profile);
       const salon = toJoinedSalon(change.salon, {
         salonId,
         role: 'client',
         clientProfileId: profile.id,
       });
-      return { salon, clientProfile };
+      return { salon, clientProfile: profile };
     });
   });
 }

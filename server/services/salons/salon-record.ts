@@ -7,9 +7,8 @@ export const searchTextOf = ({ name, city }: Pick<SalonRow, 'name' | 'city'>) =>
   foldForSearch(`${name} ${city}`);
 
 export function toJoinedSalon(row: SalonRow, actor: Actor): JoinedSalon {
-  const { searchText, revision, isSample, ...salon } = row;
   return {
-    ...salon,
+    ...row,
     payoutAccountId: can(actor.role, 'manageSalon')
       ? row.payoutAccountId
       : null,

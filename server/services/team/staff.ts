@@ -1,6 +1,7 @@
 import {
   LIMITS,
   can,
+  views,
   type Page,
   type StaffInput,
   type StaffMember,
@@ -10,11 +11,7 @@ import type { Context, Db } from '../../context';
 import { Refusal, found, invalidField } from '../../errors';
 import { services, staffMembers } from '../../models';
 import { ofSalon } from '../../models/queries/of-salon';
-import {
-  toStaffMember,
-  toStaffMemberForOwner,
-  type StaffRow,
-} from '../../models/queries/staff';
+import { type StaffRow } from '../../models/queries/staff';
 import { isClient, type Actor, type Caller } from '../access';
 import { invitationOutcome, inviteIfNeeded } from '../auth/invitation-mail';
 import { changeSalon, type SalonChange } from '../salon-change';
@@ -34,10 +31,8 @@ export async function listStaff(
       ),
     )
     .orderBy(staffMembers.position);
-  const toRecord = can(actor.role, 'manageTeam')
-    ? toStaffMemberForOwner
-    : toStaffMember;
-  return { items: rows.map(toRecord) };
+  if (can(actor.role, 'manageTeam')) return { items: rows };
+  return { items: rows.map((row) => views.publicStaffMember.parse(row)) };
 }
 
 export async function createStaff(
@@ -112,5 +107,5 @@ async function afterSaving(context: Context, member: StaffRow) {
     member.active && member.email && !member.userId
       ? await invitationOutcome(context, member)
       : undefined;
-  return toStaffMemberForOwner(mailed ?? member);
+  return mailed ?? member;
 }

@@ -8,7 +8,6 @@ import { StatusTag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { serviceNamesOf } from '@/hooks/use-bill-wording';
 import { useFormat } from '@/hooks/use-format';
-import { shownName } from '@/i18n/shown-name';
 import { useTone } from '@/theme/accent';
 import { useSalonCaption } from '../use-salon-caption';
 import { styles } from './appointment-styles';
@@ -49,7 +48,7 @@ export function AppointmentCard({ appointment, onPress }: Props) {
           <IconLine
             icon="user"
             text={t('appointments.with', {
-              name: shownName(appointment.staffName),
+              name: appointment.staffName,
             })}
           />
           <IconLine icon="map-pin" text={salonName} />

@@ -15,7 +15,6 @@ import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useCan } from '@/hooks/use-can';
 import { useFormat } from '@/hooks/use-format';
-import { shownName } from '@/i18n/shown-name';
 import { clientsApi } from '@/store/api/clients';
 import { colors } from '@/theme/tokens';
 import { ClientMemberships } from '../memberships/client-memberships';
@@ -125,7 +124,7 @@ export function ClientCardScreen({
   }: NamedAppointment) => (
     <ListRow
       title={format.moment(startAt)}
-      subtitle={`${serviceName} · ${shownName(staffName)}`}
+      subtitle={`${serviceName} · ${staffName}`}
       trailing={<StatusTag status={status} />}
       onPress={() =>
         openCalendar({ date: format.dateOf(startAt), booking: id })
@@ -135,7 +134,7 @@ export function ClientCardScreen({
 
   return (
     <Screen
-      title={shownName(client.name)}
+      title={client.name}
       pushed
       scrolls={false}
       {...(!client.erasedAt && { actions, footer: bookButton })}

@@ -10,7 +10,6 @@ import {
   type Steps,
   type Write,
 } from '@/hooks/use-write';
-import { shownName } from '@/i18n/shown-name';
 import { shownPhone } from '@/i18n/shown-phone';
 import { calendarApi } from '@/store/api/calendar';
 
@@ -54,7 +53,7 @@ export function useBookingAction({ inline = false } = {}) {
   ): ToastMessage {
     const phone = detail.client?.phone;
     const text = t(`toasts.${action}`, {
-      name: shownName(detail.clientName),
+      name: detail.clientName,
       when: format.moment(detail.startAt),
       barber: detail.staffName,
     });

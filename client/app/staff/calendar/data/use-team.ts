@@ -1,7 +1,6 @@
 import type { Service, StaffMember } from '@barbershop/core';
 import { useSalon } from '@/hooks/use-account';
 import { useCanWorkColumn } from '@/hooks/use-can';
-import { shownName } from '@/i18n/shown-name';
 import { salonsApi } from '@/store/api/salons';
 
 const NONE: never[] = [];
@@ -30,6 +29,6 @@ export function useTeam() {
       (member) => takesBookings(member) && canWorkColumn(member.id),
     ),
     nameOf: (staffId: string) =>
-      shownName(team.find(({ id }) => id === staffId)?.name ?? ''),
+      team.find(({ id }) => id === staffId)?.name ?? '',
   };
 }

@@ -12,7 +12,6 @@ import { ToggleField } from '@/components/toggle-field';
 import { useSalon } from '@/hooks/use-account';
 import { useApiForm } from '@/hooks/use-api-form';
 import { currentLocale } from '@/i18n';
-import { shownName } from '@/i18n/shown-name';
 import { salonsApi } from '@/store/api/salons';
 import { DatedHoursList } from '../hours/dated-hours-list';
 import { HoursField } from '../hours/hours-field';
@@ -85,7 +84,7 @@ export function MemberSheet({ member, services, onClose }: Props) {
 
   return (
     <FormSheet
-      title={member ? shownName(member.name) : t('team.new')}
+      title={member ? member.name : t('team.new')}
       {...{ form, onSubmit, onClose }}
     >
       <FormField

@@ -11,7 +11,6 @@ import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useCan } from '@/hooks/use-can';
 import { useLocale } from '@/i18n';
-import { shownName } from '@/i18n/shown-name';
 import { describeWeek } from '../hours/week';
 import { takesClients, useCatalogue } from '../use-catalogue';
 import { useStrandedNotice } from '../use-stranded-notice';
@@ -60,8 +59,8 @@ function MemberRow({ member, services, onPress }: RowProps) {
     : t('team.noColumn');
   return (
     <ListRow
-      leading={<Avatar name={shownName(member.name)} />}
-      title={shownName(member.name)}
+      leading={<Avatar name={member.name} />}
+      title={member.name}
       subtitle={member.active ? desk + work : undefined}
       tag={tag}
       onPress={onPress}
