@@ -4,7 +4,6 @@ export const LIMITS = {
   /** Lengths and delays go in steps of this. */
   lengthStepMin: 5,
   shortestBookingMin: 15,
-  /** Range queries look back this far for a booking that is still running. */
   longestBookingMin: 480,
   longestDelayMin: 120,
   extraServices: 4,

@@ -1,7 +1,7 @@
 /** New places for bookings that a block, new hours or a leaver has stranded. */
-import { HOUR, MINUTE, daysBetween } from '../time/dates';
+import { HOUR, MINUTE, dateOfDayNumber } from '../time/dates';
 import { overlaps, rangeOf } from '../time/ranges';
-import { dateAt } from '../time/zone';
+import { dateAt, dayNumberAt } from '../time/zone';
 import { LIMITS } from './limits';
 import type { Schedule } from './schedule';
 import {
@@ -12,12 +12,7 @@ import {
   type ExistingBooking,
   type SlotNeed,
 } from './slot-check';
-import {
-  datesInWindow,
-  leastBusy,
-  nearestPlaces,
-  type Place,
-} from './slot-search';
+import { leastBusy, nearestPlaces, type Place } from './slot-search';
 
 interface ClientBooking {
   id: string;
@@ -56,20 +51,21 @@ const nearestFreeTime: Search = (
   // A client needs notice of a new time, above all of an earlier one.
   const earliest = window.earliest + LIMITS.clientLeadHours * HOUR;
   const need = { ...rest, window: { ...window, earliest } };
-  const wantedDate = dateAt(wanted.start, schedule.timeZone);
-  const daysAway = (date: string) => Math.abs(daysBetween(wantedDate, date));
-  const dates = datesInWindow(need.window, schedule.timeZone);
-  const nearestOpen = dates
-    .sort((a, b) => daysAway(a) - daysAway(b))
-    .find((date) =>
-      nearestPlaces(schedule, need, wanted, [date]).some(isClientFree),
-    );
-  if (!nearestOpen) return undefined;
-  // The morning of a date further off can be nearer than this date's evening.
-  const rivals = dates.filter(
-    (date) => Math.abs(daysAway(date) - daysAway(nearestOpen)) <= 1,
-  );
-  return nearestPlaces(schedule, need, wanted, rivals).find(isClientFree);
+  const dayOf = (instant: number) => dayNumberAt(instant, schedule.timeZone);
+  const [first, last] = [dayOf(earliest), dayOf(window.latest)];
+  const wantedDay = dayOf(wanted.start);
+  const nearestOn = (...distances: number[]) => {
+    const days = distances.flatMap((by) => [wantedDay - by, wantedDay + by]);
+    const dates = [...new Set(days)]
+      .filter((day) => first <= day && day <= last)
+      .map(dateOfDayNumber);
+    return nearestPlaces(schedule, need, wanted, dates).find(isClientFree);
+  };
+  for (let by = 0; wantedDay - by >= first || wantedDay + by <= last; by++) {
+    // The morning of a date further off can be nearer than this date's evening.
+    if (nearestOn(by)) return nearestOn(by, by + 1);
+  }
+  return undefined;
 };
 
 /**

@@ -13,6 +13,9 @@ import { isOpen } from './appointment';
 import { workingMinutesOn, type HoursOfDate } from './hours';
 import { LIMITS } from './limits';
 
+/** How far to look back for a booking that is still running. */
+export const LONGEST_BOOKING = LIMITS.longestBookingMin * MINUTE;
+
 export type Barber = Pick<
   StaffMember,
   'id' | 'active' | 'serviceIds' | 'workingHours'
@@ -35,8 +38,8 @@ export interface BarberDay {
   whole: Range;
   working: Range[];
   busyTimes: BusyTime[];
-  /** The ends of completed and no-show bookings, at which staff can start too. */
-  finishedAt: number[];
+  /** Completed and no-show bookings. They take no time, but staff can start as one ends. */
+  finished: BusyTime[];
 }
 
 export interface ScheduleSource {
@@ -45,8 +48,7 @@ export interface ScheduleSource {
   staff: readonly Barber[];
   busyTimes: readonly BusyTime[];
   datedHours?: readonly HoursOfDate[];
-  /** Completed and no-show bookings. */
-  finished?: readonly Pick<BusyTime, 'staffId' | 'end'>[];
+  finished?: readonly BusyTime[];
 }
 
 interface TimedRecord {
@@ -125,16 +127,16 @@ export class Schedule {
       whole,
       working: (shifts[index] ?? []).map(onDay),
       busyTimes: [],
-      finishedAt: [],
+      finished: [],
     }));
     const columns = new Map(days.map((day) => [day.barber.id, day]));
-    for (const { staffId, end } of this.source.finished ?? []) {
-      if (staffId && whole.start < end && end < whole.end)
-        columns.get(staffId)?.finishedAt.push(end);
+    for (const booking of this.source.finished ?? []) {
+      if (booking.staffId && overlaps(booking, whole))
+        columns.get(booking.staffId)?.finished.push(booking);
     }
     const lists = [this.blocks];
     // Older data can hold a booking across midnight.
-    const earliest = whole.start - LIMITS.longestBookingMin * MINUTE;
+    const earliest = whole.start - LONGEST_BOOKING;
     const first = Math.floor(earliest / DAY);
     for (let utcDay = first; utcDay * DAY < whole.end; utcDay++)
       lists.push(this.appointmentsByUtcDay.get(utcDay) ?? []);

@@ -119,10 +119,9 @@ const isOnStep = (day: BarberDay, need: SlotNeed, start: number) =>
 /** The minutes at which the barber's other bookings and blocks end. */
 export function flushTimes(day: BarberDay, need: SlotNeed): number[] {
   if (!need.window.flushStarts) return [];
-  return day.busyTimes
+  return [...day.busyTimes, ...day.finished]
     .filter(({ id }) => id !== need.appointmentId)
     .map(({ end }) => end)
-    .concat(day.finishedAt)
     .filter((end) => end % MINUTE === 0);
 }
 

@@ -5,7 +5,13 @@ import { datesBetween, toIso } from '../time/dates';
 import { clockAt } from '../time/zone';
 import { Schedule } from './schedule';
 import { ANY_TIME, checkSlot } from './slot-check';
-import { freeSlots, leastBusy, nearestPlaces, openDates } from './slot-search';
+import {
+  datesInWindow,
+  freeSlots,
+  hasFreeSlot,
+  leastBusy,
+  nearestPlaces,
+} from './slot-search';
 
 describe('against a minute-by-minute check, across zones and clock changes', () => {
   const cases = fc
@@ -52,9 +58,10 @@ describe('against a minute-by-minute check, across zones and clock changes', () 
 
   it('lists just the dates that have a free start', () => {
     for (const { schedule, need, free } of cases) {
-      expect(openDates(schedule, need)).toEqual(
-        [...new Set(free.map(({ date }) => date))].sort(),
+      const open = datesInWindow(need.window, schedule.timeZone).filter(
+        (date) => hasFreeSlot(schedule.on(date), need),
       );
+      expect(open).toEqual([...new Set(free.map(({ date }) => date))].sort());
     }
   });
 

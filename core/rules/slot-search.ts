@@ -56,13 +56,6 @@ export const hasFreeSlot = (days: readonly BarberDay[], need: SlotNeed) =>
 export const datesInWindow = (window: BookingWindow, zone: string) =>
   datesBetween(dateAt(window.earliest, zone), dateAt(window.latest, zone));
 
-/** The dates of the need's window that have a free slot. */
-export function openDates(schedule: Schedule, need: SlotNeed): string[] {
-  return datesInWindow(need.window, schedule.timeZone).filter((date) =>
-    hasFreeSlot(schedule.on(date), need),
-  );
-}
-
 /**
  * The free places on `dates`, nearest to `wanted` first. At the same distance
  * the wanted barber wins, and then the later time, which a client who was

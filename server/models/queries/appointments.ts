@@ -32,12 +32,10 @@ export const anyOf = (column: Column, ids: readonly string[] | Placeholder) =>
 export type Instant = string | Placeholder;
 
 /** No booking is longer, which lets an index on the start find what ends after a time. */
-const LONGEST_BOOKING = sql.raw(
-  `interval '${LIMITS.longestBookingMin} minutes'`,
-);
+const LOOK_BACK = sql.raw(`interval '${LIMITS.longestBookingMin} minutes'`);
 
 export const endsAfter = (instant: Instant) =>
-  sql`${appointments.endAt} > ${instant} and ${appointments.startAt} > ${instant}::timestamptz - ${LONGEST_BOOKING}`;
+  sql`${appointments.endAt} > ${instant} and ${appointments.startAt} > ${instant}::timestamptz - ${LOOK_BACK}`;
 
 export const overlapping = (start: Instant, end: Instant) =>
   sql`${endsAfter(start)} and ${appointments.startAt} < ${end}`;

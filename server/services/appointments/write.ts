@@ -62,7 +62,8 @@ export async function updateBookings(
       ...patch,
       version: sql`${appointments.version} + 1`,
       updatedAt: now,
-      announcedAt: ANNOUNCING.includes(deed.action) ? now : undefined,
+      announcedAt:
+        !deed.silent && ANNOUNCING.includes(deed.action) ? now : undefined,
     })
     .where(anyOf(appointments.id, [...before.keys()]))
     .returning();

@@ -60,7 +60,7 @@ export function updateBlock(
 
 export function deleteBlock(context: Context, actor: StaffActor, id: string) {
   return changeSalon(context, actor.salonId, async (change) => {
-    const block = await findOwnBlock(change, actor, id);
+    await findOwnBlock(change, actor, id);
     await change.tx.delete(blocks).where(eq(blocks.id, id));
   });
 }

@@ -72,9 +72,9 @@ async function unchangedDays(db: Db, salon: Salon): Promise<Days> {
   const newTimes = changes
     .flatMap(({ booking, block }) => booking ?? block ?? [])
     .map(rangeOf);
-  const isChanged = ({ whole, busyTimes }: BarberDay) =>
+  const isChanged = ({ whole, busyTimes, finished }: BarberDay) =>
     newTimes.some((time) => overlaps(time, whole)) ||
-    busyTimes.some(({ id }) => ids.has(id));
+    [busyTimes, finished].some((list) => list.some(({ id }) => ids.has(id)));
   return new Map([...days].filter(([, team]) => !team.some(isChanged)));
 }
 

@@ -1,7 +1,6 @@
 import {
   DAY,
-  LIMITS,
-  MINUTE,
+  LONGEST_BOOKING,
   ownColumn,
   records,
   toIso,
@@ -88,7 +87,6 @@ const laterQuery = prepared((db) =>
 
 /** Other salons' requests get their turn between two parts. A week is one, also with a clock change. */
 const PART = 7.5 * DAY;
-const LONGEST_BOOKING = LIMITS.longestBookingMin * MINUTE;
 
 /** Undefined if the salon changed between two parts. */
 async function readInParts(

@@ -1,6 +1,6 @@
 import {
   LIMITS,
-  MINUTE,
+  LONGEST_BOOKING,
   dateAt,
   isStranded,
   overlaps,
@@ -96,7 +96,7 @@ async function nextBookings(
   const ahead = { start: await earliestConcern(change), end: Infinity };
   const ranges = checks.map((check) => {
     const { start, end } = timeOf(check, zone) ?? ahead;
-    const earliest = start - LIMITS.longestBookingMin * MINUTE;
+    const earliest = start - LONGEST_BOOKING;
     return {
       from: check.resumeAt ? Date.parse(check.resumeAt) : earliest,
       end,
