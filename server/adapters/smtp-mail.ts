@@ -9,6 +9,8 @@ import { MailRefused, type MailTransport } from './mail';
 const CONNECTION_TIMEOUT_MS = 30_000;
 /** As RFC 5321 asks. A server that is slow to acknowledge has the mail, and a retry would repeat it. */
 const REPLY_TIMEOUT_MS = 600_000;
+/** Short, since a check under way keeps the process from ending. */
+const CHECK_TIMEOUT_MS = 10_000;
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -47,13 +49,16 @@ export function smtpMail(url: string, log: Logger, sender?: string) {
   const server = new URL(url);
   const from = senderOf(server, log, sender);
   const domain = domainToASCII(from.address.replace(/.*@/, ''));
-  const transport = createTransport({
-    url,
-    // A password never crosses the network in the clear.
-    requireTLS: !!server.password && !LOOPBACK_HOSTS.includes(server.hostname),
-    connectionTimeout: CONNECTION_TIMEOUT_MS,
-    socketTimeout: REPLY_TIMEOUT_MS,
-  });
+  const connect = (socketTimeout: number) =>
+    createTransport({
+      url,
+      // A password never crosses the network in the clear.
+      requireTLS:
+        !!server.password && !LOOPBACK_HOSTS.includes(server.hostname),
+      connectionTimeout: CONNECTION_TIMEOUT_MS,
+      socketTimeout,
+    });
+  const transport = connect(REPLY_TIMEOUT_MS);
 
   function explain(error: unknown) {
     const failure = smtpFailure.parse(error);
@@ -91,6 +96,6 @@ export function smtpMail(url: string, log: Logger, sender?: string) {
     sender: from.address,
     send,
     /** Connects and signs in, and logs which setting is at fault if it cannot. */
-    check: () => transport.verify().catch(explain),
+    check: () => connect(CHECK_TIMEOUT_MS).verify().catch(explain),
   };
 }

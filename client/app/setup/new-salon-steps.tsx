@@ -82,12 +82,23 @@ export function NewSalonSteps() {
       </SetupStep>
     );
   }
-  const onSubmit = rules.submit(async (values, { send }) => {
-    const body = { ...draft, ...values };
-    const salon = await send(salonsApi.endpoints.createSalon, { body });
-    // At once, so that a slow reload leaves no time to create it twice.
-    dispatch(addToMySalons(salon));
-  });
+  const onSubmit = rules.submit(
+    async (values, { send }) => {
+      const body = { ...draft, ...values };
+      const salon = await send(salonsApi.endpoints.createSalon, { body });
+      // At once, so that a slow reload leaves no time to create it twice.
+      dispatch(addToMySalons(salon));
+    },
+    {
+      // A phone can be judged only with the country, which this step asks for.
+      onRefused({ fields }) {
+        if (!fields?.phone) return;
+        rules.write.reset();
+        setStep('details');
+        details.setError('phone', { message: fields.phone });
+      },
+    },
+  );
   return (
     <SetupStep
       step={step}

@@ -14,7 +14,6 @@ import { useTextMessage } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
 import { shownPhone } from '@/i18n/shown-phone';
 import { colors, tones } from '@/theme/tokens';
-import { BlockClient } from '../../clients/block-client';
 import { useTrackRecord } from '../use-track-record';
 import { styles } from './booking-styles';
 import type { PageName } from './page-props';
@@ -118,9 +117,6 @@ export function ClientFacts({
       </Touchable>
       {client && (
         <Attendance client={client} onOpenCard={() => onOpenCard(client.id)} />
-      )}
-      {client && booking.status === 'pending' && !client.erasedAt && (
-        <BlockClient client={client} />
       )}
       {booking.clientProfileId === null && (
         <Touchable

@@ -14,6 +14,7 @@ import { Sheet } from '@/components/sheet';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { useWide } from '@/hooks/use-wide';
+import { BlockClient } from '../../clients/block-client';
 import { useStaffNavigation } from '../../routes';
 import { BookingActions, StatusOrArrival } from './booking-actions';
 import { BookingFacts } from './booking-facts';
@@ -129,6 +130,9 @@ export function DetailPage({
           <History history={detail.history} />
         ) : (
           online && <NoData query={query} />
+        )}
+        {booking.status === 'pending' && detail?.client?.erasedAt === null && (
+          <BlockClient client={detail.client} />
         )}
       </Stack>
     </Sheet>
