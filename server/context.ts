@@ -43,4 +43,6 @@ export interface Context {
   log: Logger;
   /** Those of the write being served, until its first transaction commits. */
   conditions?: Conditions;
+  /** Where `db` is a transaction, this collects the work that must wait for its commit. */
+  afterCommit?: ((context: Context) => Promise<void>)[];
 }

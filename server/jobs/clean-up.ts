@@ -1,4 +1,3 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { DAY, HOUR, LIMITS, toIso } from '@barbershop/core';
 import { and, eq, inArray, lt, lte, ne } from 'drizzle-orm';
 import type { Context } from '../context';
@@ -27,7 +26,6 @@ export async function expireMemberships(context: Context) {
         .set({ status: 'expired' })
         .where(and(eq(memberships.salonId, id), hasLapsed)),
     );
-    await yieldToRequests();
   }
 }
 

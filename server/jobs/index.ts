@@ -1,4 +1,3 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { MINUTE } from '@barbershop/core';
 import type { Context } from '../context';
 import { CHANNELS } from '../models';
@@ -6,6 +5,7 @@ import { cancelOverdueRequests } from '../services/appointments/overdue';
 import { deleteExpiredCredentials } from '../services/auth/expired-credentials';
 import { URGENT_MAIL_TOPIC } from '../services/auth/invitation-mail';
 import { settleOwedRefunds } from '../services/payments/refunds';
+import { windUpSalons } from '../services/privacy/wind-up';
 import { OUTBOX_TOPIC } from '../services/salon-change';
 import { pruneRequestKeys } from '../services/writes/forget';
 import {
@@ -43,6 +43,7 @@ const LANES: Job[][] = [
     pruneRequestKeys,
     deleteExpiredCredentials,
   ],
+  [windUpSalons],
 ];
 
 /** One job's failure does not keep the rest from running. */
@@ -51,7 +52,6 @@ async function runLane(context: Context, jobs: Job[], stopping: AbortSignal) {
   for (const job of jobs) {
     if (stopping.aborted) break;
     await job(context).catch((error) => failures.push(error));
-    await yieldToRequests();
   }
   if (failures.length > 0) throw failures[0];
 }

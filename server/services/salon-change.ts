@@ -1,4 +1,3 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context, Db } from '../context';
 import { found } from '../errors';
@@ -71,7 +70,11 @@ export async function changeSalon<Result>(
       await pruneChanges(tx, salon);
       return outcome;
     });
-    if (hasStepsLeft) await finishSteps(context, salonId);
+    if (hasStepsLeft) {
+      if (context.afterCommit)
+        context.afterCommit.push((outer) => finishSteps(outer, salonId));
+      else await finishSteps(context, salonId);
+    }
     context.signals.publish(salonTopic(salonId));
     context.signals.publish(OUTBOX_TOPIC);
     return result;
@@ -90,7 +93,6 @@ const takeStep = async (change: SalonChange) =>
 /** Each step commits by itself. What a crash leaves undone stays queued. */
 async function finishSteps(context: Context, salonId: string) {
   for (let hasMore = true; hasMore;) {
-    await yieldToRequests();
     hasMore = await context.db.transaction(async (tx) => {
       const salon = found(await lockSalon(tx).execute({ salonId }));
       return takeStep({ tx, salon, now: context.clock.now() });

@@ -15,15 +15,17 @@ export async function inOneTransaction<Result>(
   work: (context: Context) => Promise<Result>,
 ): Promise<Result> {
   const topics = new Set<string>();
+  const afterCommit: Context['afterCommit'] = [];
   const signals: Context['signals'] = {
     publish: (topic) => topics.add(topic),
     subscribe: (topic, listener) => context.signals.subscribe(topic, listener),
   };
   const result = await transactOnce(context, null, (db, seen) =>
     atSeenVersion(db, seen, () =>
-      work({ ...context, db, signals, conditions: undefined }),
+      work({ ...context, db, signals, afterCommit, conditions: undefined }),
     ),
   );
+  for (const task of afterCommit) await task(context);
   for (const topic of topics) context.signals.publish(topic);
   return result;
 }
