@@ -53,6 +53,8 @@ export async function setUpSampleSalon(
       .values({
         name,
         city,
+        address: 'ul. Przykładowa 1',
+        phone: '+48500000000',
         searchText: searchTextOf({ name, city }),
         timeZone: 'Europe/Warsaw',
         inviteCode: newInviteCode(),

@@ -23,6 +23,7 @@ export class Courier {
   /** What is queued past this waits for the next wake, so that a rush of bookings is not chased. */
   private upTo: number | null = null;
   private hasNews = false;
+  private servedCount = 0;
 
   constructor(
     private readonly context: Context,
@@ -40,11 +41,13 @@ export class Courier {
   /** Sends all that is due, bursts included, and waits until it has gone. */
   async run(): Promise<void> {
     this.hasNews = true;
+    let servedBefore;
     do {
       await Promise.all(this.serving.values());
+      servedBefore = this.servedCount;
       this.bursts.clear();
       await this.worker.run();
-    } while (this.serving.size + this.bursts.size > 0);
+    } while (this.serving.size > 0 || this.servedCount > servedBefore);
   }
 
   async stop(): Promise<void> {
@@ -79,6 +82,7 @@ export class Courier {
     );
     if (served?.startsBurst) this.bursts.set(id, this.context.clock.now());
     this.serving.delete(id);
+    this.servedCount++;
     this.worker.wake(0);
   }
 }

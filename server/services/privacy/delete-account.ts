@@ -9,12 +9,14 @@ import {
   notifications,
   users,
 } from '../../models';
+import { mailboxOf } from '../../models/mailbox';
 import { profilesOfUser } from '../../models/queries/clients';
 import { isRunning, ownedBy } from '../../models/queries/memberships';
 import { staffRecordsOfUser, type StaffRow } from '../../models/queries/staff';
 import type { UserRow } from '../../models/queries/users';
 import type { Caller } from '../access';
 import { inOneTransaction, lockUser } from '../account/transaction';
+import { forgetAttempts } from '../auth/rate-limits';
 import { endSessions } from '../auth/sessions';
 import { discardUnpaid } from '../memberships/unpaid';
 import { deleteNotifications } from '../notifications/forget';
@@ -86,6 +88,13 @@ async function forgetUser(context: Context, { id, email }: UserRow) {
   await db.delete(mailedCodes).where(eq(mailedCodes.email, email));
   await db.delete(inboxMarks).where(eq(inboxMarks.userId, id));
   await endSessions(db, id);
+  // Only the counts that guard this mailbox. Those that guard others from it stay.
+  const asker = mailboxOf(email);
+  await forgetAttempts(context, {
+    wrongPasswordsByAsker: asker,
+    codesByAsker: asker,
+    dailyCodesByAsker: asker,
+  });
   await forgetUserResults(db, id);
   await db
     .update(users)

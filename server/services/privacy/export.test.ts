@@ -32,6 +32,7 @@ beforeEach(async () => {
     clientProfiles: [{ id: clientProfileId, notes: 'Often late' }],
     memberships: [{ id: membership.id }],
     mail: [],
+    membershipCorrections: [],
     payments: [{ amountMinor: 25000, method: 'desk' }],
     appointments: [{ id: booking.id, serviceName: 'Cut', staffName: 'A' }],
   };
