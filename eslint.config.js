@@ -98,6 +98,19 @@ export default defineConfig(
     ignores: ['**/*.{test,web}.{ts,tsx}', '**/test/**'],
     rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
+  {
+    files: ['client/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Identifier[name=/^use.*Mutation$/]',
+          message:
+            'Write through useWrite, which handles keys and lost answers.',
+        },
+      ],
+    },
+  },
   forbidImports(
     ['core/**'],
     ['node:*', 'react*', '**/server/**', '**/client/**'],

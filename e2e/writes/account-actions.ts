@@ -1,14 +1,77 @@
-import { joinAsClient, succeeds } from '../../server/test/fixtures';
+import {
+  joinAsClient,
+  succeeds,
+  PASSWORD,
+  newEmail,
+  signUp,
+} from '../../server/test/fixtures';
+import { requestCode } from '../support/accounts';
 import { agree, button, input } from '../support/locators';
 import { expect } from '../support/test';
-import { anEdit, doneFirst, ownerOf, toasted } from './steps';
+import { anEdit, doneFirst, ownerOf, toasted, fillIn, seen } from './steps';
 
 const accountOf = ({ api }) => ({
   read: () => succeeds(api.get('/me')),
   change: (body) => succeeds(api.patch('/me', body)),
 });
 
+const signsIn = (api, email, password) => () =>
+  succeeds(api.post('/auth/login', { email, password }));
+
 export const ACCOUNT_ACTIONS = {
+  async 'sign up'({ page, api }) {
+    const email = newEmail();
+    await page.goto('/');
+    await button(page, /I'm a client/).click();
+    const code = await requestCode(page, api, email);
+    await fillIn(page, {
+      '6-digit code': code,
+      'Your name': 'Mine',
+      Password: PASSWORD,
+    });
+    await page.getByRole('checkbox', { name: /I agree/ }).click();
+    return {
+      control: button(page, 'Create account'),
+      told: seen(page, 'Join your salon'),
+      stored: signsIn(api, email, PASSWORD),
+      async elsewhere(tap) {
+        const password = 'another password';
+        await succeeds(
+          api.post('/auth/signup', {
+            email,
+            code,
+            password,
+            displayName: 'Theirs',
+            role: 'client',
+            consent: true,
+          }),
+        );
+        await tap('That code is wrong or has expired');
+        await signsIn(api, email, password)();
+      },
+    };
+  },
+
+  async 'reset a password'({ page, api }) {
+    const { email } = await signUp(api, 'client');
+    await page.goto('/');
+    await button(page, 'Sign in').click();
+    await button(page, /^Forgot/).click();
+    const code = await requestCode(page, api, email);
+    await fillIn(page, { '6-digit code': code, 'New password': 'my password' });
+    return {
+      control: button(page.getByRole('form'), /sign in$/i),
+      told: seen(page, 'Join your salon'),
+      stored: signsIn(api, email, 'my password'),
+      async elsewhere(tap) {
+        const password = 'another password';
+        await succeeds(api.post('/auth/reset', { email, code, password }));
+        await tap('That code is wrong or has expired');
+        await signsIn(api, email, password)();
+      },
+    };
+  },
+
   async 'edit the profile'({ page, shop, openAs }) {
     await openAs(shop.owner, '/settings');
     await button(page, /^Olga Owner/).click();

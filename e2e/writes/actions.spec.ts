@@ -20,6 +20,7 @@ import { BLOCK_ACTIONS } from './block-actions';
 import { BOOKING_ACTIONS } from './booking-actions';
 import { CLIENT_CARD_ACTIONS } from './client-card-actions';
 import { CUSTOMER_ACTIONS } from './customer-actions';
+import { MOVING_IN_ACTIONS } from './moving-in-actions';
 import { QUEUE_ACTIONS } from './queue-actions';
 import { SALON_ACTIONS } from './salon-actions';
 import { seen } from './steps';
@@ -30,6 +31,7 @@ const ACTIONS = {
   ...BOOKING_ACTIONS,
   ...CLIENT_CARD_ACTIONS,
   ...CUSTOMER_ACTIONS,
+  ...MOVING_IN_ACTIONS,
   ...QUEUE_ACTIONS,
   ...SALON_ACTIONS,
 };

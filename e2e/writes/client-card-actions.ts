@@ -4,6 +4,8 @@ import {
   book,
   grantMembership,
   succeeds,
+  joinAsClient,
+  newEmail,
 } from '../../server/test/fixtures';
 import { at } from '../support/calendar';
 import { act } from '../support/customer';
@@ -17,7 +19,18 @@ import {
   listed,
   ownerOf,
   toasted,
+  seen,
 } from './steps';
+
+async function openMention({ page, shop, openAs }) {
+  const son = await addClient(shop, { name: 'Kuba', notes: 'Son of Marek' });
+  await ownerOf(shop).remove(
+    `/clients/${(await addClient(shop, { name: 'Marek' })).id}`,
+  );
+  await openAs(shop.owner, '/clients');
+  await button(page, /^Notes to check/).click();
+  return listed(shop, '/clients', son);
+}
 
 export const CLIENT_CARD_ACTIONS = {
   async 'add a client'({ page, shop, openAs }) {
@@ -53,6 +66,67 @@ export const CLIENT_CARD_ACTIONS = {
         async () =>
           expect((await ownerOf(shop).get(path)).erasedAt).not.toBeNull(),
       ),
+    };
+  },
+
+  async 'reword a mention'(scene) {
+    const { page } = scene;
+    const { read, change } = await openMention(scene);
+    await button(page, 'Edit').click();
+    await input(page, 'Client notes').fill('Mine');
+    return {
+      control: button(page, 'Save'),
+      told: seen(page, 'Nothing left to check'),
+      stored: async () => expect((await read()).notes).toBe('Mine'),
+      async elsewhere(tap) {
+        const { notes } = await change({ notes: 'Son of Marek. Allergic' });
+        await tap(notes);
+        expect(await read()).toMatchObject({ notes });
+      },
+    };
+  },
+
+  async 'dismiss a mention'(scene) {
+    const { change } = await openMention(scene);
+    return {
+      control: button(scene.page, 'Dismiss'),
+      told: seen(scene.page, 'Nothing left to check'),
+      ...doneFirst(
+        () => change({ name: 'Jakub' }),
+        async () =>
+          expect(await ownerOf(scene.shop).list('/mentions')).toEqual([]),
+      ),
+    };
+  },
+
+  async 'block a client'({ page, api, shop, openAs }) {
+    const { clientProfile } = await joinAsClient(api, shop.salon);
+    await openAs(shop.owner, `/clients/${clientProfile.id}`);
+    await button(page, 'Block client').click();
+    return {
+      ...anEdit(page, {
+        ...listed(shop, '/clients', clientProfile),
+        mine: { blocked: true },
+        theirs: { notes: 'Theirs' },
+      }),
+      control: button(page, 'Block'),
+      told: toasted(page, 'Blocked: Celina Client'),
+    };
+  },
+
+  async "stop a client's e-mails"({ page, shop, openAs }) {
+    const client = await addClient(shop, { email: newEmail() });
+    await openAs(shop.owner, `/clients/${client.id}`);
+    const toggle = (checked?) =>
+      page.getByRole('switch', { name: 'Send e-mails', checked });
+    return {
+      ...anEdit(page, {
+        ...listed(shop, '/clients', client),
+        mine: { mail: false },
+        theirs: { notes: 'Theirs' },
+      }),
+      control: toggle(),
+      told: toggle(false),
     };
   },
 

@@ -2,9 +2,8 @@ import { joinAsClient } from '../../server/test/fixtures';
 import { at, request, stored, walkIn } from '../support/calendar';
 import { act } from '../support/customer';
 import { button, input } from '../support/locators';
-import { callInSick } from '../support/queues';
 import { expect } from '../support/test';
-import { doneFirst, seen, toasted } from './steps';
+import { doneFirst, seen, toasted, ownerOf } from './steps';
 
 /** Two bookings in a queue, which is then opened from the calendar's bar. */
 async function openQueue({ page, shop, openAs }, bar, bookings) {
@@ -55,7 +54,11 @@ const openUnsettled = async (scene) =>
 
 async function openStranded(scene) {
   const bookings = await walkIns(scene.shop, ['12:00', '13:00']);
-  await callInSick(scene.shop, scene.shop.a);
+  await ownerOf(scene.shop).post('/blocks', {
+    staffId: scene.shop.a.id,
+    startAt: at('09:00'),
+    endAt: at('18:00'),
+  });
   return openQueue(scene, /to move/, bookings);
 }
 

@@ -72,7 +72,7 @@ export function anAddition(page, shop, path, other) {
   };
 }
 
-/** For an action that another device takes first, which leaves the same result. */
+/** For an action whose result is the same after what another device did first. */
 export const doneFirst = (takeAction, stored) => ({
   stored,
   async elsewhere(tap) {

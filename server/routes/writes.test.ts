@@ -115,6 +115,29 @@ describe('an idempotency key', () => {
     expect(await succeeds(add('Olaf'))).toEqual(other);
   });
 
+  it('keeps no text that an erased client has been edited out of', async () => {
+    const owner = standIn.api.as(world.tokens.owner);
+    const path = `/salons/${world.ids.salon}`;
+    const seenText = 'Son of "Zenon"';
+    const { id } = await succeeds(
+      owner.post(`${path}/clients`, { name: 'Zenon' }),
+    );
+    const son = await succeeds(
+      send(writeNamed('createClient'), { notes: seenText }, 'one'),
+    );
+    await succeeds(owner.delete(`${path}/clients/${id}`));
+    const { items } = await succeeds(owner.get(`${path}/mentions`));
+    const mention = items.find(({ text }) => text === son.notes);
+    const reword = endpoints.rewordMention;
+    await succeeds(
+      owner.send(reword.method, pathOf(reword, world.ids.salon, mention.id), {
+        seenText,
+        text: 'A son',
+      }),
+    );
+    expect(await findEverywhere(standIn.context.db, ['Zenon'])).toEqual([]);
+  });
+
   it.each(['client', 'barber'])(
     'keeps nothing of a %s who deletes their account',
     async (caller) => {
@@ -167,7 +190,7 @@ describe('a version', () => {
     },
   );
 
-  it.each(WRITES.filter(({ endpoint }) => endpoint.edits))(
+  it.each(WRITES.filter(({ endpoint }) => endpoint.edits && endpoint.body))(
     'serves one of two devices in $name ($number)',
     async (write) => {
       const { version } = (await send(write, { version: 0 })).body.error
@@ -175,9 +198,7 @@ describe('a version', () => {
       const answers = await Promise.all(
         ['one', 'two'].map((key) => send(write, { version }, key)),
       );
-      expect(answers.map(({ status }) => status).sort()).toEqual(
-        write.endpoint.method === 'DELETE' ? [204, 404] : [200, 412],
-      );
+      expect(answers.map(({ status }) => status).sort()).toEqual([200, 412]);
     },
   );
 

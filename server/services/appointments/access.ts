@@ -32,9 +32,6 @@ export function checkReach(
   return canWorkColumn(actor, booking.staffId) ? null : 'forbidden';
 }
 
-export const checkVersion = (booking: { version: number }, seen?: number) =>
-  seen === undefined || seen === booking.version ? null : 'stale';
-
 export function refuseIf(code: Refusal['code'] | null): void {
   if (code) throw new Refusal(code);
 }

@@ -18,6 +18,7 @@ import { readSalon } from '../../models/queries/read-salon';
 import type { StaffActor } from '../access';
 import { columnFor } from '../appointments/access';
 import { NoChange, changeSalon, type SalonChange } from '../salon-change';
+import { checkVersion } from '../writes/versions';
 
 export async function listDatedHours(
   { db, clock }: Context,
@@ -68,7 +69,7 @@ export function setDatedHours(
     const presentVersion = present?.version ?? UNSET;
     if (toOpen.length === 0 && isEqual(ranges, present?.ranges ?? null))
       return new NoChange({ ...hours, version: presentVersion });
-    if (version !== undefined && version !== presentVersion)
+    if (checkVersion({ version: presentVersion }, version))
       throw new Refusal('stale');
 
     if (staffId && toOpen.length > 0) {

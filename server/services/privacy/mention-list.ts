@@ -16,6 +16,7 @@ import { ofSalon } from '../../models/queries/of-salon';
 import { forgetReasonInMessages } from '../notifications/forget';
 import { decodeCursor, pageOf } from '../paging';
 import { changeSalon } from '../salon-change';
+import { forgetResultsQuoting } from '../writes/forget';
 import { FREE_TEXTS } from './free-texts';
 
 type MentionRef = ParamsOf<Api['dismissMention']>;
@@ -94,5 +95,6 @@ export const rewordMention = (
       throw new Refusal('stale', { current: { text: present } });
     if ([...text].length > maxLength) throw invalidField('text', 'text_length');
     await tx.update(table).set(reworded(text)).where(eq(table.id, recordId));
+    await forgetResultsQuoting(tx, ref.salonId, present);
     if (kind === 'cancel_reason') await forgetReasonInMessages(tx, recordId);
   });

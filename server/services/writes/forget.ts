@@ -6,9 +6,9 @@ import {
   inArray,
   isNotNull,
   isNull,
-  like,
   lt,
   or,
+  sql,
   type SQL,
 } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
@@ -18,7 +18,7 @@ const PRUNED_PER_RUN = 2000;
 
 const isOfAnAccount = isNull(requestKeys.salonId);
 const isOf = (salonId: string) => eq(requestKeys.salonId, salonId);
-const names = (id: string) => like(requestKeys.result, `%${id}%`);
+const holds = (text: string) => sql`strpos(${requestKeys.result}, ${text}) > 0`;
 
 const forget = (tx: Db, where: SQL | undefined) =>
   tx
@@ -27,16 +27,19 @@ const forget = (tx: Db, where: SQL | undefined) =>
     .where(and(where, isNotNull(requestKeys.result)));
 
 export const forgetUserResults = (tx: Db, userId: string) =>
-  forget(tx, and(isOfAnAccount, names(userId)));
+  forget(tx, and(isOfAnAccount, holds(userId)));
 
 export const forgetClientResults = (
   tx: Db,
   salonId: string,
   clientProfileId: string,
-) => forget(tx, and(or(isOf(salonId), isOfAnAccount), names(clientProfileId)));
+) => forget(tx, and(or(isOf(salonId), isOfAnAccount), holds(clientProfileId)));
 
 export const forgetSalonResults = (tx: Db, salonId: string) =>
-  forget(tx, or(isOf(salonId), and(isOfAnAccount, names(salonId))));
+  forget(tx, or(isOf(salonId), and(isOfAnAccount, holds(salonId))));
+
+export const forgetResultsQuoting = (tx: Db, salonId: string, text: string) =>
+  forget(tx, and(isOf(salonId), holds(JSON.stringify(text))));
 
 export async function pruneRequestKeys({ db, clock }: Context): Promise<void> {
   const limit = clock.now() - LIMITS.requestKeyHours * HOUR;

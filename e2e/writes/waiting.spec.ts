@@ -1,4 +1,5 @@
 import { addClient } from '../../server/test/fixtures';
+import { at, card, carry, stored, walkIn } from '../support/calendar';
 import {
   GOOD_CARD,
   membershipsOf,
@@ -142,4 +143,21 @@ test.describe('a card', () => {
     await expect(toasted(page, 'No payment has been confirmed')).toBeVisible();
     expect(writes).toEqual(['/api/memberships']);
   });
+});
+
+test('a dragged booking stays where it was dropped while its answer is lost', async ({
+  page,
+  shop,
+  openAs,
+}) => {
+  const booking = await walkIn(shop, 'Jan', at('11:00'));
+  await openAs(shop.owner);
+  await expect(card(page, 'Jan')).toBeVisible();
+  const { release } = await loseAnswer(page);
+  await (await carry(page, ['A', '11:00'], ['A', '13:00'])).release();
+  await expect(toasted(page, 'No answer yet')).toBeVisible();
+  await expect(card(page, 'Jan')).toHaveAccessibleName(/13:00–13:30/);
+  release();
+  await expect(toasted(page, 'Moved to')).toBeVisible();
+  expect((await stored(shop, booking)).version).toBe(2);
 });
