@@ -141,8 +141,8 @@ test("even a 15-minute card names its service, in the owner's label and colour",
   await expect(sheet(page)).toHaveCount(0);
   await page.goto('/calendar');
   await expect(card(page, 'Igor Baran')).toHaveText('Igor No. 2');
-  await expect(card(page, 'Igor Baran').getByTestId('stripe')).toHaveCSS(
-    'background-color',
+  await expect(card(page, 'Igor Baran')).toHaveCSS(
+    'border-left-color',
     'rgb(219, 39, 119)',
   );
 });

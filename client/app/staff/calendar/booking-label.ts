@@ -5,13 +5,19 @@ import {
   type Range,
 } from '@barbershop/core';
 import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translationMemory } from '@/i18n/remembered';
 import { offeredIn, type Column, type Timed } from './data/columns';
 
 export type CalendarT = TFunction<['calendar', 'common', 'glance']>;
 
-export const useCalendarT = (): CalendarT =>
-  useTranslation(['calendar', 'common', 'glance']).t;
+const remembering = translationMemory();
+
+export function useCalendarT(): CalendarT {
+  const { t } = useTranslation(['calendar', 'common', 'glance']);
+  return useMemo(() => remembering(t), [t]);
+}
 
 export const clocksOf = ({ start, end }: Range) =>
   `${clockOfMinute(start)}–${clockOfMinute(end)}`;

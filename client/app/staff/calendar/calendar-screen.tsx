@@ -1,5 +1,5 @@
 import { shiftDate } from '@barbershop/core';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { NoData } from '@/components/query-state';
@@ -64,8 +64,11 @@ export function CalendarScreen() {
       onSelect={(barber) => go({ barber })}
     />
   ) : null;
-  const corner = isTeam && !chosen && (
-    <BarberFilter barbers={team} shown={shown.barbers} />
+  const corner = useMemo(
+    () =>
+      isTeam &&
+      !chosen && <BarberFilter barbers={team} shown={shown.barbers} />,
+    [isTeam, chosen, team, shown.barbers],
   );
 
   const setsHours = useCan('manageSalon');
@@ -126,7 +129,7 @@ export function CalendarScreen() {
           reloadError={query.currentData && query.error}
           onToday={panels.showToday}
           onAdd={() => panels.setPanel({ kind: 'new', draft: { date } })}
-          onOpen={(kind) => panels.setPanel({ kind })}
+          onOpen={panels.open}
         />
         <View style={styles.fill} onLayout={measure}>
           {renderView()}

@@ -16,9 +16,15 @@ export interface PlainProps {
     fontSize?: number;
     color?: string;
     backgroundColor?: string;
+    borderLeftColor?: string;
   };
   testID?: string;
   children?: ReactNode;
+}
+
+export interface PlainTextProps extends PlainProps {
+  /** It was chosen to fit. A browser is spared clipping it, which is slow. */
+  fitted?: boolean;
 }
 
 export interface PlainButtonProps extends PlainProps {

@@ -6,6 +6,7 @@ import {
   MAX_TEXT_SCALE,
   type PlainButtonProps,
   type PlainProps,
+  type PlainTextProps,
 } from './plain-props';
 
 export function PlainView({ look, place, ...props }: PlainProps) {
@@ -13,7 +14,7 @@ export function PlainView({ look, place, ...props }: PlainProps) {
 }
 
 /** One line, cut at its end. */
-export function PlainText({ look, place, ...props }: PlainProps) {
+export function PlainText({ look, place, fitted, ...props }: PlainTextProps) {
   return (
     <Text
       {...props}

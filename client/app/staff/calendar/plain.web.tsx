@@ -3,7 +3,11 @@
  * was most of the time that a day took to draw. These do it once for each look.
  */
 import { StyleSheet } from 'react-native';
-import type { PlainButtonProps, PlainProps } from './plain-props';
+import type {
+  PlainButtonProps,
+  PlainProps,
+  PlainTextProps,
+} from './plain-props';
 
 type Look = PlainProps['look'];
 
@@ -46,6 +50,7 @@ const textClasses = classesOver({
   whiteSpace: 'pre',
   textOverflow: 'ellipsis',
 });
+const fittedClasses = classesOver({ whiteSpace: 'pre' });
 
 export function PlainView({ look, place, testID, children }: PlainProps) {
   return (
@@ -55,9 +60,10 @@ export function PlainView({ look, place, testID, children }: PlainProps) {
   );
 }
 
-export function PlainText({ look, place, children }: PlainProps) {
+export function PlainText({ look, place, fitted, children }: PlainTextProps) {
+  const classes = fitted ? fittedClasses : textClasses;
   return (
-    <div className={textClasses(look)} style={place}>
+    <div className={classes(look)} style={place}>
       {children}
     </div>
   );

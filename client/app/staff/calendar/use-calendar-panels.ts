@@ -1,4 +1,9 @@
-import { dateAt, instantAt, type CalendarAppointment } from '@barbershop/core';
+import {
+  dateAt,
+  instantAt,
+  type CalendarAppointment,
+  type Queue,
+} from '@barbershop/core';
 import {
   useCallback,
   useEffect,
@@ -62,6 +67,10 @@ export function useCalendarPanels(route: CalendarRoute) {
     setPanel,
     spotlight,
     openers,
+    open: useCallback(
+      (kind: Queue | 'month' | 'search') => setPanel({ kind }),
+      [],
+    ),
     selectedId: panel?.kind === 'booking' ? panel.id : foundId,
     onRunningLate: (seen: CalendarAppointment, lateBy: number) =>
       setPanel({ kind: 'booking', id: seen.id, seen, lateBy }),

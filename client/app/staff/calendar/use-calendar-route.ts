@@ -5,10 +5,11 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useSalon } from '@/hooks/use-account';
 import { useToday } from '@/hooks/use-now';
 import type { CalendarParams, StaffTabs } from '../routes';
+import { afterPaint } from './after-paint';
 
 export const VIEWS = ['day', 'week', 'list'] as const;
 export type CalendarView = (typeof VIEWS)[number];
@@ -16,7 +17,17 @@ export type CalendarView = (typeof VIEWS)[number];
 /** The day and view live in the route, so that a reload and the Back button keep them. */
 export function useCalendarRoute() {
   const navigation = useNavigation<NavigationProp<StaffTabs, 'Calendar'>>();
-  const params = useRoute<RouteProp<StaffTabs, 'Calendar'>>().params ?? {};
+  const route = useRoute<RouteProp<StaffTabs, 'Calendar'>>();
+  // A new route redraws every navigator, which can wait until the day is on the screen.
+  const [ahead, setAhead] = useState<CalendarParams>();
+  useEffect(() => {
+    if (!ahead) return;
+    return afterPaint(() => {
+      navigation.setParams(ahead);
+      setAhead((latest) => (latest === ahead ? undefined : latest));
+    });
+  }, [ahead, navigation]);
+  const params = { ...route.params, ...ahead };
   const today = useToday(useSalon().timeZone);
   return {
     today,
@@ -26,12 +37,13 @@ export function useCalendarRoute() {
     bookingId: params.booking,
     bookFor: params.bookFor,
     go: useCallback(
-      (change: CalendarParams) => {
-        navigation.setParams(
-          change.date === today ? { ...change, date: undefined } : change,
-        );
-      },
-      [navigation, today],
+      (change: CalendarParams) =>
+        setAhead((earlier) => ({
+          ...earlier,
+          ...change,
+          ...(change.date === today && { date: undefined }),
+        })),
+      [today],
     ),
   };
 }

@@ -8,39 +8,58 @@ const STRIPE = 4;
 /** What a card's stripe and padding take of its width. */
 export const CARD_EDGES = STRIPE + 3;
 
-const card = {
-  position: 'absolute',
-  overflow: 'hidden',
-  paddingLeft: CARD_EDGES - 1,
-  borderRadius: radius.sm - 1,
-} as const;
+const CORNER = radius.sm - 2;
+
+function stylesFor(status: keyof typeof cardLooks) {
+  const { fill, text: color } = cardLooks[status];
+  const card = {
+    position: 'absolute',
+    paddingLeft: 2,
+    borderLeftWidth: STRIPE,
+    borderRadius: CORNER,
+    backgroundColor: fill,
+  } as const;
+  const line = { color, lineHeight: LINE_HEIGHT, letterSpacing: -0.2 };
+  return StyleSheet.create({
+    card: { ...card, paddingTop: 2 },
+    lowCard: { ...card, justifyContent: 'center' },
+    name: {
+      ...line,
+      fontFamily: fonts.semibold,
+      textDecorationLine: status === 'no_show' ? 'line-through' : 'none',
+    },
+    detail: { ...line, fontFamily: fonts.regular },
+  });
+}
+
+// Made ahead for each status, since a day draws a hundred cards and inline styles are slow.
+export const statusStyles = {
+  pending: stylesFor('pending'),
+  confirmed: stylesFor('confirmed'),
+  arrived: stylesFor('arrived'),
+  completed: stylesFor('completed'),
+  no_show: stylesFor('no_show'),
+  cancelled: stylesFor('cancelled'),
+};
 
 const edge = {
   position: 'absolute',
   top: 0,
   right: 0,
   bottom: 0,
-  left: 0,
-  borderRadius: card.borderRadius,
+  left: -STRIPE,
+  borderWidth: 2,
+  borderRadius: CORNER,
 } as const;
 
-const name = { fontFamily: fonts.semibold } as const;
-const line = { fontFamily: fonts.regular, letterSpacing: -0.2 } as const;
-
 export const styles = StyleSheet.create({
-  card: { ...card, paddingTop: 2 },
-  lowCard: { ...card, justifyContent: 'center' },
-  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: STRIPE },
   pendingEdge: {
     ...edge,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: cardLooks.pending.text,
   },
-  strandedEdge: { ...edge, borderWidth: 2, borderColor: tones.danger.strong },
-  selectedEdge: { ...edge, borderWidth: 2, borderColor: colors.title },
-  line: { ...line, lineHeight: LINE_HEIGHT },
-  name,
-  struckName: { ...name, textDecorationLine: 'line-through' },
+  strandedEdge: { ...edge, borderColor: tones.danger.strong },
+  selectedEdge: { ...edge, borderColor: colors.title },
   marks: { fontFamily: Feather.getFontFamily(), letterSpacing: 1 },
 });

@@ -1,13 +1,18 @@
 import type { CalendarAppointment } from '@barbershop/core';
 import Feather from '@expo/vector-icons/Feather';
 import type { IconName } from '@/components/icon';
-import { cardLooks, statusLooks } from '@/theme/status-looks';
+import { statusLooks } from '@/theme/status-looks';
 import { clocksOf, hasArrived, servicesOf } from '../booking-label';
 import type { Timed } from '../data/columns';
 import type { LookOf } from '../data/use-service-looks';
 import { PlainButton, PlainSpan, PlainText, PlainView } from '../plain';
-import { CARD_EDGES, styles } from './booking-card-styles';
-import { LINE_HEIGHT, cardLines, type CardFacts } from './card-text';
+import { CARD_EDGES, statusStyles, styles } from './booking-card-styles';
+import {
+  LINE_HEIGHT,
+  cardLines,
+  type CardFacts,
+  type CardLine,
+} from './card-text';
 import type { Box } from './timeline-parts';
 
 interface Props {
@@ -47,6 +52,30 @@ function factsOf(timed: Props['booking'], label: string): CardFacts {
   };
 }
 
+function renderLine(
+  line: CardLine,
+  row: number,
+  looks: typeof statusStyles.pending,
+) {
+  const { name, detail, marks = [], fontSize } = line;
+  const glyphs = marks.map(glyphOf).join('');
+  return (
+    <PlainText
+      key={row}
+      look={name ? looks.name : looks.detail}
+      place={{ fontSize }}
+      fitted={!line.mayOverflow}
+    >
+      {name ?? detail}
+      {name && detail ? (
+        <PlainSpan look={looks.detail}>{` ${detail}`}</PlainSpan>
+      ) : null}
+      {glyphs && (name || detail) ? '\u2009' : null}
+      {glyphs ? <PlainSpan look={styles.marks}>{glyphs}</PlainSpan> : null}
+    </PlainText>
+  );
+}
+
 /** A booking's face: its status as the fill, its service as the stripe, and as many words as fit. */
 export function BookingCard(props: Props) {
   const { box, textScale, selected, button } = props;
@@ -54,7 +83,7 @@ export function BookingCard(props: Props) {
   const { status } = booking;
   const service = props.lookOf(booking.serviceId);
   const isInSalon = status === 'confirmed' && hasArrived(booking);
-  const { fill, text: color } = cardLooks[isInSalon ? 'arrived' : status];
+  const looks = statusStyles[isInSalon ? 'arrived' : status];
   const lines = cardLines(
     factsOf(props.booking, service.label),
     (box.width - CARD_EDGES) / textScale,
@@ -64,36 +93,14 @@ export function BookingCard(props: Props) {
     lines.length === 1 ||
     box.height < (lines.length * LINE_HEIGHT + 6) * textScale;
   const frame = {
-    look: isLow ? styles.lowCard : styles.card,
-    place: { ...box, backgroundColor: fill },
+    look: isLow ? looks.lowCard : looks.card,
+    place: { ...box, borderLeftColor: service.color },
   };
 
   const face = (
     <>
       {status === 'pending' && <PlainView look={styles.pendingEdge} />}
-      <PlainView
-        testID="stripe"
-        look={styles.stripe}
-        place={{ backgroundColor: service.color }}
-      />
-      {lines.map(({ name, detail, marks, fontSize }, row) => (
-        <PlainText key={row} look={styles.line} place={{ color, fontSize }}>
-          {name ? (
-            <PlainSpan
-              look={status === 'no_show' ? styles.struckName : styles.name}
-            >
-              {name}
-            </PlainSpan>
-          ) : null}
-          {(name && detail ? ` ${detail}` : (detail ?? '')) +
-            (marks?.length && (name || detail) ? '\u2009' : '')}
-          {marks?.length ? (
-            <PlainSpan look={styles.marks}>
-              {marks.map(glyphOf).join('')}
-            </PlainSpan>
-          ) : null}
-        </PlainText>
-      ))}
+      {lines.map((line, row) => renderLine(line, row, looks))}
       {booking.needsAttention && <PlainView look={styles.strandedEdge} />}
       {selected && <PlainView testID="selected" look={styles.selectedEdge} />}
     </>

@@ -19,7 +19,7 @@ interface Wording {
   marks?: IconName[];
 }
 
-export type CardLine = Wording & { fontSize: number };
+export type CardLine = Wording & { fontSize: number; mayOverflow?: true };
 
 export const LINE_HEIGHT = 13;
 const SMALLEST = 9;
@@ -113,7 +113,12 @@ function manyLines(facts: CardFacts, room: number, size: number, rows: number) {
     service,
     leftOver.length > 0 && { marks: leftOver, fontSize: size },
     isRoomy && firstFitting([{ detail: times }], room, size - 1),
-    isRoomy && note && { detail: note.replace(/\s+/g, ' '), fontSize: 11 },
+    isRoomy &&
+      note && {
+        detail: note.replace(/\s+/g, ' '),
+        fontSize: 11,
+        mayOverflow: true as const,
+      },
   ];
 }
 

@@ -1,9 +1,12 @@
 import {
   MINUTES_PER_DAY,
+  overlaps,
   subtractRanges,
+  type Range,
   type Service,
 } from '@barbershop/core';
 import { memo } from 'react';
+import { shallowEqual } from 'react-redux';
 import {
   blockLabel,
   blockNote,
@@ -24,10 +27,15 @@ import { startUnder } from './drag';
 import { bandOf, minuteAtY, type Geometry } from './geometry';
 import { styles } from './grid-column-styles';
 import { pack, shadeBoxes } from './timeline-parts';
+import { useSlots } from './use-slots';
 
 interface Props extends Openers {
   column: Column;
   index: number;
+  /** Leaves what is drawn as it is, for now. */
+  waits: boolean;
+  /** Leaves out the cards beyond these minutes, for now. */
+  only: Range | undefined;
   geometry: Geometry;
   /** The minutes of the column's date that are over. */
   passed: number;
@@ -44,10 +52,12 @@ const WHOLE_DAY = [{ start: 0, end: MINUTES_PER_DAY }];
 const SHORT_GAP_MIN = 90;
 const SMALL_TEXT = { largest: 11, smallest: 9 };
 
-export const GridColumn = memo(function GridColumn(props: Props) {
-  const { column, geometry, lookOf, textScale, t } = props;
+function ColumnContents(props: Props) {
+  const { column, only, geometry, lookOf, textScale, t } = props;
   const { columnWidth } = geometry;
   const barber = column.barber.name;
+  const [cardSlot, blockSlot, gapSlot] = [useSlots(), useSlots(), useSlots()];
+  if (props.waits) return null;
 
   function caption(wordings: string[], height: number, look: object) {
     const room = (columnWidth - 9) / textScale;
@@ -68,7 +78,7 @@ export const GridColumn = memo(function GridColumn(props: Props) {
       isShort ? 0 : startUnder(minuteAtY(band.top + y, geometry), column);
     return (
       <PlainButton
-        key={gap.end}
+        key={gapSlot(column.date, String(gap.end))}
         label={t('list.bookGap', { when: clocksOf(gap), barber })}
         look={isShort ? styles.gap : styles.longGap}
         place={band}
@@ -91,7 +101,7 @@ export const GridColumn = memo(function GridColumn(props: Props) {
     if (band.height <= 0) return null;
     return (
       <PlainButton
-        key={block.record.id}
+        key={blockSlot(column.date, block.record.id)}
         label={blockLabel(t, block, barber)}
         look={styles.block}
         place={{ top: band.top, height: band.height - 1 }}
@@ -103,27 +113,23 @@ export const GridColumn = memo(function GridColumn(props: Props) {
     );
   });
 
-  const gaps = gapsBetweenCards(column, props.passed, props.services).map(
-    (gap) => ({ start: gap.start, element: renderGap(gap) }),
-  );
-
-  const cards = pack(column.bookings, geometry).map(({ item, box }) => ({
-    start: item.start,
-    element: (
-      <BookingCard
-        key={item.record.id}
-        booking={item}
-        box={box}
-        lookOf={lookOf}
-        textScale={textScale}
-        selected={item.record.id === props.selectedId}
-        button={{
-          label: bookingLabel(t, item.record, clocksOf(item), barber),
-          onPress: () => props.onOpenBooking(item.record),
-        }}
-      />
-    ),
-  }));
+  const cards = pack(
+    column.bookings.filter((booking) => !only || overlaps(booking, only)),
+    geometry,
+  ).map(({ item, box }) => (
+    <BookingCard
+      key={cardSlot(column.date, item.record.id)}
+      booking={item}
+      box={box}
+      lookOf={lookOf}
+      textScale={textScale}
+      selected={item.record.id === props.selectedId}
+      button={{
+        label: bookingLabel(t, item.record, clocksOf(item), barber),
+        onPress: () => props.onOpenBooking(item.record),
+      }}
+    />
+  ));
 
   return (
     <PlainView
@@ -142,10 +148,13 @@ export const GridColumn = memo(function GridColumn(props: Props) {
         ),
       )}
       {blocks}
-      {/* In time order, which is how a screen reader and the Tab key go. */}
-      {[...gaps, ...cards]
-        .sort((a, b) => a.start - b.start)
-        .map(({ element }) => element)}
+      {cards}
+      {gapsBetweenCards(column, props.passed, props.services).map(renderGap)}
     </PlainView>
   );
-});
+}
+
+export const GridColumn = memo(
+  ColumnContents,
+  (before, after) => after.waits || shallowEqual(before, after),
+);

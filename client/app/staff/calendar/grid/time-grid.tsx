@@ -11,7 +11,7 @@ import { useServices } from '../data/use-team';
 import { useTextScale } from '../text-fit';
 import type { Openers, Spotlight } from '../view-props';
 import { DragLayer, type DragLayerProps } from './drag-layer';
-import { geometryOf, yOf, GUTTER, type Size } from './geometry';
+import { geometryOf, minuteAtY, yOf, GUTTER, type Size } from './geometry';
 import { GridColumn } from './grid-column';
 import { GridHeads, type Head } from './grid-heads';
 import { NowDots, NowLabel, NowLine } from './now-line';
@@ -80,20 +80,29 @@ export function TimeGrid(props: TimeGridProps) {
   const now = { minute, lefts, top: yOf(minute, geometry) };
   const showsNow =
     lefts.length > 0 && now.top >= 0 && now.top <= geometry.height;
-  useOpeningPlace({
+  const top = useOpeningPlace({
     ...frame,
     page,
     spotlight: props.spotlight,
     minuteNow: lefts.length > 0 ? minute : undefined,
   });
 
+  const inView = sideways.isPainted
+    ? undefined
+    : {
+        start: minuteAtY(top, geometry),
+        end: minuteAtY(top + viewport.height, geometry),
+      };
+
   // In a browser, the drag layer holds the scrolling back.
   const scrollEnabled = Platform.OS === 'web' || !(dragging || pinch.pinching);
 
   const renderColumn = (column: Column, index: number) =>
-    sideways.isDrawn(index) && (
+    sideways.isNear(index) && (
       <GridColumn
-        key={props.isWeek ? column.key : column.barber.id}
+        key={props.isWeek ? index : column.barber.id}
+        only={inView}
+        waits={sideways.canWait(index)}
         {...{ column, index, geometry, services, lookOf, textScale, t }}
         {...openers}
         passed={passedOn(column.date)}

@@ -1,13 +1,12 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import { Animated, Platform, type ScrollView } from 'react-native';
 import { useWide } from '@/hooks/use-wide';
+import { afterPaint } from '../after-paint';
 import { useTextScale } from '../text-fit';
 import { clamp, columnLayout } from './geometry';
 
 /** Five columns fit a phone of 360 points, and twelve a desk screen. */
 const NARROWEST_COLUMN = { phone: 58, wide: 84 };
-/** Long enough for the columns in view to be painted before their neighbours are drawn. */
-const SPARE_DELAY_MS = 120;
 
 interface Settings {
   count: number;
@@ -30,25 +29,24 @@ export function useColumnScroll({ count, room, fitsAll, page }: Settings) {
   const view = useRef<ScrollView>(null);
   const offset = useRef(0);
   const [scrollX] = useState(() => new Animated.Value(0));
-  const [scrolledPast, setScrolledPast] = useState(0);
-  const first = Math.min(scrolledPast, count - fitting);
+  const [halvesPast, setHalvesPast] = useState(0);
+  const first = Math.min(Math.ceil(halvesPast / 2), count - fitting);
+  const firstGlimpsed = Math.min(Math.floor(halvesPast / 2), first);
 
   useEffect(() => {
     const listener = scrollX.addListener(({ value }) => {
       offset.current = value;
-      setScrolledPast(Math.round(value / columnWidth));
+      setHalvesPast(Math.floor((2 * value) / columnWidth));
     });
     return () => scrollX.removeListener(listener);
   }, [scrollX, columnWidth]);
 
   const [paintedPage, setPaintedPage] = useState<string>();
-  const overflows = fitting < count;
-  useEffect(() => {
-    if (!overflows) return;
-    const timer = setTimeout(() => setPaintedPage(page), SPARE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [page, overflows]);
-  const spare = paintedPage === page ? fitting : 1;
+  useEffect(
+    () => afterPaint(() => startTransition(() => setPaintedPage(page))),
+    [page],
+  );
+  const isPainted = paintedPage === page;
 
   const onScroll = useMemo(
     () =>
@@ -71,9 +69,15 @@ export function useColumnScroll({ count, room, fitsAll, page }: Settings) {
       first,
       scrollX,
       scrollTo,
+      /** What is in view is on the screen, so the rest can be drawn. */
+      isPainted,
       offset: () => offset.current,
-      isDrawn: (index: number) =>
-        index >= first - spare && index < first + fitting + spare,
+      /** In view, or within a swipe of it. */
+      isNear: (index: number) =>
+        index >= first - fitting && index < first + 2 * fitting,
+      /** Out of view, while those in view have yet to be painted. */
+      canWait: (index: number) =>
+        !isPainted && (index < firstGlimpsed || index > first + fitting),
       turnPage: (direction: 1 | -1) =>
         scrollTo((first + direction * fitting) * columnWidth, true),
       reveal(index: number) {

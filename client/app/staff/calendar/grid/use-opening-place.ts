@@ -1,4 +1,4 @@
-import { useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { Column } from '../data/columns';
 import type { Spotlight } from '../view-props';
 import { yOf, type Geometry } from './geometry';
@@ -14,6 +14,14 @@ interface Settings {
   geometry: Geometry;
   sideways: Sideways;
   downwards: Downwards;
+}
+
+interface Opening {
+  page: string;
+  /** Of the last spotlight that was shown. */
+  metCount?: number;
+  top?: number;
+  index?: number;
 }
 
 /** How far below the top a time lands, which leaves the booking before it in view. */
@@ -36,25 +44,34 @@ const firstMinuteOf = (columns: Column[]) =>
     .flatMap((range) => (range ? [range.start] : []))
     .sort((a, b) => a - b)[0] ?? 0;
 
-/** Today opens at now, and another day at its start, unless the user has scrolled to compare days. */
-export function useOpeningPlace(settings: Settings) {
+/**
+ * Today opens at now, and another day at its start, unless the user has
+ * scrolled to compare days. Gives the top of the view for a day that is opening.
+ */
+export function useOpeningPlace(settings: Settings): number {
   const { columns, page, spotlight, minuteNow, geometry, downwards } = settings;
   const target = spotlightIn(columns, spotlight);
+  const [opening, setOpening] = useState<Opening>();
   // A booking that is not in the grid yet is shown when it arrives.
-  const request = target && spotlight.count;
-  const met = useRef<{ page?: string; request?: number }>({});
+  const asked = spotlight.count === opening?.metCount ? undefined : target;
 
-  const place = useEffectEvent(() => {
-    const asked = request === met.current.request ? undefined : target;
-    const isNewPage = page !== met.current.page;
-    met.current = { page, request: request ?? met.current.request };
-    if (!asked && !isNewPage) return;
-
-    if (asked?.index !== undefined) settings.sideways.reveal(asked.index);
+  function topOfView() {
     const minute = asked?.minute ?? minuteNow;
-    if (minute !== undefined) downwards.place(yOf(minute, geometry) - INSET);
-    else if (asked || !downwards.isMovedByUser())
-      downwards.place(yOf(firstMinuteOf(columns), geometry) - LABEL_ROOM);
+    if (minute !== undefined) return yOf(minute, geometry) - INSET;
+    if (!asked && downwards.isMovedByUser()) return undefined;
+    return yOf(firstMinuteOf(columns), geometry) - LABEL_ROOM;
+  }
+
+  if (asked || page !== opening?.page) {
+    const metCount = asked ? spotlight.count : opening?.metCount;
+    setOpening({ page, metCount, top: topOfView(), index: asked?.index });
+  }
+
+  const scroll = useEffectEvent(({ top, index }: Opening) => {
+    if (index !== undefined) settings.sideways.reveal(index);
+    if (top !== undefined) downwards.place(top);
   });
-  useLayoutEffect(() => place(), [page, request]);
+  useLayoutEffect(() => opening && scroll(opening), [opening]);
+
+  return downwards.within(opening?.top ?? downwards.offset());
 }

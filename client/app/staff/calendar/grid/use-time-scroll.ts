@@ -44,6 +44,7 @@ export function useTimeScroll(geometry: Geometry, viewportHeight: number) {
     downwards: {
       scrollY,
       scrollTo,
+      within,
       offset: () => offset.current,
       place(y: number) {
         placed.current = within(y);

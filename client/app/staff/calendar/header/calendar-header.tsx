@@ -1,5 +1,5 @@
 import { shiftDate, type Queue, type Workload } from '@barbershop/core';
-import type { ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Row, Stack } from '@/components/layout';
@@ -61,8 +61,13 @@ export function CalendarHeader(props: Props) {
   const step = (days: number) => () => go({ date: shiftDate(date, days) });
   const showView = (picked: CalendarView) => go({ view: picked });
   const search = () => onOpen('search');
-  const queues = (
-    <QueueBar workload={workload} fillsRow={!wide} onOpen={onOpen} />
+  const queues = useMemo(
+    () => <QueueBar workload={workload} fillsRow={!wide} onOpen={onOpen} />,
+    [workload, wide, onOpen],
+  );
+  const showDate = useCallback(
+    (picked: string) => go({ date: picked, ...(isWeek && { view: 'day' }) }),
+    [go, isWeek],
   );
 
   const page = isWeek ? 7 : 1;
@@ -146,9 +151,7 @@ export function CalendarHeader(props: Props) {
               dates={week}
               selected={isWeek ? undefined : date}
               requestsByDate={workload?.requestsByDate ?? {}}
-              onSelect={(picked) =>
-                go({ date: picked, ...(isWeek && { view: 'day' }) })
-              }
+              onSelect={showDate}
             />
           )}
           {weekArrow('next')}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row } from '@/components/layout';
@@ -15,66 +16,84 @@ interface Props {
   onSelect: (date: string) => void;
 }
 
+interface TileProps extends Pick<Props, 'onSelect'> {
+  date: string;
+  isSelected: boolean;
+  requests: number;
+}
+
+const DayTile = memo(function DayTile({
+  date,
+  isSelected,
+  requests,
+  onSelect,
+}: TileProps) {
+  const { t } = useTranslation(['calendar', 'common']);
+  const format = useFormat(useSalon());
+  const isToday = date === format.today;
+  const color = isSelected ? colors.onAccent : undefined;
+  const label = [
+    format.date(date, 'EEEE d MMMM'),
+    isToday && t('common:days.today'),
+    requests > 0 && t('queues.requests.short', { count: requests }),
+  ];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={() => onSelect(date)}
+      style={[
+        styles.tile,
+        isToday && styles.todayTile,
+        isSelected && styles.selectedTile,
+      ]}
+    >
+      <Text
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.weekday}
+      >
+        {format.date(date, 'EEE')}
+      </Text>
+      <Text
+        variant="name"
+        color={color}
+        maxFontSizeMultiplier={1.2}
+        style={styles.dayNumber}
+      >
+        {format.date(date, 'd')}
+      </Text>
+      {requests > 0 && (
+        <View style={styles.badge}>
+          <Text allowFontScaling={false} style={styles.badgeText}>
+            {requests}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+});
+
 export function WeekStrip({
   dates,
   selected,
   requestsByDate,
   onSelect,
 }: Props) {
-  const { t } = useTranslation(['calendar', 'common']);
-  const format = useFormat(useSalon());
+  const { t } = useTranslation('calendar');
   return (
     <Row role="radiogroup" aria-label={t('header.days')} gap="xs" grow>
-      {dates.map((date) => {
-        const isSelected = date === selected;
-        const isToday = date === format.today;
-        const requests = requestsByDate[date] ?? 0;
-        const color = isSelected ? colors.onAccent : undefined;
-        const label = [
-          format.date(date, 'EEEE d MMMM'),
-          isToday && t('common:days.today'),
-          requests > 0 && t('queues.requests.short', { count: requests }),
-        ];
-        return (
-          <Touchable
-            key={date}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={label.filter(Boolean).join(', ')}
-            onPress={() => onSelect(date)}
-            style={[
-              styles.tile,
-              isToday && styles.todayTile,
-              isSelected && styles.selectedTile,
-            ]}
-          >
-            <Text
-              variant="caption"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              style={styles.weekday}
-            >
-              {format.date(date, 'EEE')}
-            </Text>
-            <Text
-              variant="name"
-              color={color}
-              maxFontSizeMultiplier={1.2}
-              style={styles.dayNumber}
-            >
-              {format.date(date, 'd')}
-            </Text>
-            {requests > 0 && (
-              <View style={styles.badge}>
-                <Text allowFontScaling={false} style={styles.badgeText}>
-                  {requests}
-                </Text>
-              </View>
-            )}
-          </Touchable>
-        );
-      })}
+      {dates.map((date) => (
+        <DayTile
+          key={date}
+          {...{ date, onSelect }}
+          isSelected={date === selected}
+          requests={requestsByDate[date] ?? 0}
+        />
+      ))}
     </Row>
   );
 }

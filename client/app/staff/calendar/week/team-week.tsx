@@ -99,7 +99,8 @@ export function TeamWeek(props: Props) {
                   .filter((column) => column.date === date)
                   .map(
                     (column, index) =>
-                      sideways.isDrawn(index) && (
+                      sideways.isNear(index) &&
+                      !sideways.canWait(index) && (
                         <LoadCell
                           key={column.key}
                           {...{
