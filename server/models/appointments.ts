@@ -116,10 +116,14 @@ export const RESTORED_FIELDS = [
   'previousStartAt',
 ] as const;
 
-type Snapshot = Pick<
+type Restored = Pick<
   typeof appointments.$inferSelect,
   (typeof RESTORED_FIELDS)[number]
 >;
+
+/** The first release's events have only the required fields. */
+type Snapshot = Partial<Restored> &
+  Pick<Restored, Exclude<(typeof SHOWN_IN_HISTORY)[number], 'endAt'>>;
 
 /** Holds ids and never people's names, so that erasing a person leaves nothing here. */
 export const appointmentEvents = pgTable(

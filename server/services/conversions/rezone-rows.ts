@@ -44,11 +44,14 @@ async function rezoneHistory(tx: Db, ids: string[], rezone: Rezone) {
     .select({ id: appointmentId, version, before })
     .from(appointmentEvents)
     .where(sql`${appointmentId} = any(${sql.param(ids)}::uuid[])`);
-  const rows = events.flatMap(({ before, ...event }) =>
-    before
-      ? { ...event, before: { ...before, ...keepingLength(before, rezone) } }
-      : [],
-  );
+  const rows = events.flatMap(({ before, ...event }) => {
+    if (!before) return [];
+    const { startAt, endAt } = before;
+    const times = endAt
+      ? keepingLength({ startAt, endAt }, rezone)
+      : { startAt: rezone(startAt) };
+    return { ...event, before: { ...before, ...times } };
+  });
   await tx
     .update(appointmentEvents)
     .set({ before: sql`moved.before` })

@@ -56,17 +56,17 @@ describe('a booking stays, flagged', () => {
       { workingHours: everyDay('10:00') },
       { workingHours: everyDay() },
     ],
-    [
-      'a time zone',
-      () => '',
-      { timeZone: 'Europe/London' },
-      { timeZone: 'Europe/Warsaw' },
-    ],
   ])('while %s leave it out', async (_cause, pathOf, change, back) => {
     await desk.change(pathOf(), change);
     expect(await flags()).toEqual([true, false]);
     await desk.change(pathOf(), back);
     expect(await flags()).toEqual([false, false]);
+  });
+
+  test('by no change of time zone, which keeps its wall time', async () => {
+    await desk.book(at('17:45'), { overtime: true });
+    await desk.change('', { timeZone: 'Europe/London' });
+    expect(await flags()).toEqual([false, false, false]);
   });
 
   test('when its barber is deactivated, until it is moved, cancelled or settled', async () => {
