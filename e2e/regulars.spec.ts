@@ -33,7 +33,7 @@ test('the owner enters a running membership, and corrects it with a reason', asy
   await input(page, 'Amount paid').fill('0');
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await expect(shown(page, '2 of 5 left')).toBeVisible();
+  await expect(shown(page, '2/5 visits left')).toBeVisible();
   await expect(shown(page, /10 Mar/)).toBeVisible();
 
   await button(page, 'Correct Five visits').click();
@@ -42,7 +42,7 @@ test('the owner enters a running membership, and corrects it with a reason', asy
   await expect(sheet(page)).toContainText('Give a reason');
   await input(page, 'Reason').fill('Miscounted the stamps');
   await button(page, 'Save').click();
-  await expect(shown(page, '3 of 5 left')).toBeVisible();
+  await expect(shown(page, '3/5 visits left')).toBeVisible();
   await expect(shown(page, /from 2 to 3\sMiscounted the stamps/)).toBeVisible();
 });
 
@@ -65,7 +65,7 @@ test('the owner merges a possible duplicate after a preview', async ({
   await button(page, /^Possible duplicates/).click();
   await button(page, 'Review merge').click();
   const preview = sheet(page, 'Merge two records');
-  await expect(preview).toContainText('Five visits · 5 of 5 left');
+  await expect(preview).toContainText('Five visits · 5/5 visits left');
   await expect(preview).toContainText(/No\. 2\sAlso: Cela/);
   await expectAccessible(page);
   await expect(button(page, 'Merge')).toBeDisabled();
@@ -114,7 +114,7 @@ test('a join link leads a regular through sign-up to their booking and membershi
   await page.reload();
   await createAccountInApp(page, api, person);
   await expect(salonHome(page)).toBeVisible();
-  await expect(shown(page, '5 of 5 left')).toBeVisible();
+  await expect(shown(page, '5/5 visits left')).toBeVisible();
   await expect(shown(page, /9 Feb/)).toBeVisible();
 });
 

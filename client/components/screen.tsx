@@ -71,7 +71,7 @@ export function Screen({
                 onPress={goBack}
               />
             )}
-            <Text variant="title" numberOfLines={2} style={styles.fill}>
+            <Text variant="title" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             {actions}
@@ -101,6 +101,8 @@ export function Screen({
 const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
+  // In a browser, one long word would otherwise push the buttons off the screen.
+  title: { flex: 1, minWidth: 0 },
   column: {
     width: '100%',
     maxWidth: size.content,

@@ -27,7 +27,7 @@ export const styles = StyleSheet.create({
     paddingRight: space.sm,
   },
   headerEnd: { flexDirection: 'row-reverse' },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: {
     gap: space.md,

@@ -22,7 +22,7 @@ const tidy = (cell: string) =>
   withoutInvisible(cell)
     .trim()
     .replace(/^="(.*)"$/, '$1')
-    .replace(/^'(?='*[=+\-@])/, '');
+    .replace(/^'(?='*[=+\-@\t\r])/, '');
 
 function firstRow(text: string, delimiter: string, quoteChar = '"') {
   const { data, errors, meta } = Papa.parse<string[]>(text, {
@@ -46,11 +46,12 @@ function rowAt(text: string, separator: string) {
 }
 
 /**
- * Reads one row at a time, so that the caller can pause. Blank rows are
+ * Reads one row at a time, so that the caller can pause. Empty lines are
  * skipped. The text's line ends must be `\n`.
  */
 export function* rowsOf(text: string, separator: string): Generator<Row> {
-  const content = new RegExp(`[^\\s"${separator}]`, 'g');
+  // Anything but white space, separators and empty quotes.
+  const content = new RegExp(`[^\\s"${separator}]|(?<!")"(?!")|"""`, 'g');
   let line = 1;
   let offset = 0;
   const passTo = (end: number) => {
@@ -63,8 +64,7 @@ export function* rowsOf(text: string, separator: string): Generator<Row> {
       text.slice(offset, offset + LONGEST_ROW),
       separator,
     );
-    const row = { line, cells: cells.map(tidy), source };
-    if (row.cells.some(Boolean)) yield row;
+    yield { line, cells: cells.map(tidy), source };
     const end = text.indexOf('\n', offset + source.length);
     if (end < 0) return;
     passTo(end + 1);

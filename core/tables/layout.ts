@@ -48,7 +48,7 @@ function headersIn(
     const meanings = meaningsOfHeader(header.cells, kind);
     const isFirst = rows
       .slice(0, index)
-      .every(({ cells }) => countOf(cells) === 1);
+      .every(({ cells }) => countOf(cells) <= 1);
     return !holdsValue(header) && countOf(meanings) > (isFirst ? 0 : 1)
       ? { separator, header, meanings, isGuess: false }
       : [];

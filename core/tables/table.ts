@@ -78,6 +78,7 @@ export async function readTable(
   const rows: Row[] = [];
   for (const row of rowsOf(text, layout.separator)) {
     await pause();
+    if (!row.cells.some(Boolean)) continue;
     // Lists that were pasted one after another repeat their header.
     if (header && (row.line < header.line || row.source === header.source))
       continue;

@@ -2,12 +2,13 @@ import {
   clockOfMinute,
   freeStretches,
   scheduleOf,
+  shiftDate,
   staffWindow,
 } from '@barbershop/core';
 import { expect, test } from 'vitest';
 import { Random } from '../../sample/random';
 import { TODAY, at, openDesk } from '../../test/bookings';
-import { succeeds } from '../../test/fixtures';
+import { addClient, grantMembership, succeeds } from '../../test/fixtures';
 import { brokenInvariants } from '../../test/invariants';
 import { SalonModel, endOf } from '../../test/salon-model';
 import { useStandIn } from '../../test/stand-in';
@@ -15,6 +16,7 @@ import { useStandIn } from '../../test/stand-in';
 const standIn = useStandIn();
 
 const STEPS = 600;
+const STEPS_PER_MERGE = 40;
 const iso = (minute) =>
   new Date(Date.parse(at('00:00', TODAY)) + minute * 60_000).toISOString();
 
@@ -195,6 +197,26 @@ function stepsOf(desk, beard, model, random, seen) {
   };
 }
 
+/** A second record, with a booking on another day, is merged in. Nothing of the day may change. */
+async function mergeTwin(desk, round) {
+  const twin = await addClient(desk);
+  const { id: membershipId } = await grantMembership(desk, twin.id);
+  await desk.book(at('10:00', shiftDate(TODAY, round)), {
+    clientProfileId: twin.id,
+    membershipId,
+  });
+  const own = desk.client.clientProfile;
+  const [kept, fromId] = round % 2 ? [twin.id, own.id] : [own.id, twin.id];
+  await succeeds(
+    desk.owner.api.post(`${desk.path}/clients/${kept}/merge`, { fromId }),
+  );
+  own.id = kept;
+  const { appointments } = await desk.calendar(TODAY);
+  expect(appointments.filter((one) => one.clientProfileId !== kept)).toEqual(
+    [],
+  );
+}
+
 const WEIGHTS = {
   walkIn: 6,
   request: 3,
@@ -255,6 +277,8 @@ test.each([11, 2027, 90210])(
       const name = model.bookings.length > 0 ? random.pick(names) : 'walkIn';
       const [answer, expected] = (await steps[name]()) ?? [];
       expect(answer?.body.error?.code, `step ${index}: ${name}`).toBe(expected);
+      if (index > 0 && index % STEPS_PER_MERGE === 0)
+        await mergeTwin(desk, index / STEPS_PER_MERGE);
       await expectSameState(desk, model);
       seen.add(name + (expected ? ` ${expected}` : ''));
       for (const { start, extra, accepted } of model.bookings) {

@@ -15,6 +15,7 @@ import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
 import { useCan } from '@/hooks/use-can';
 import { useFormat } from '@/hooks/use-format';
+import { asApiError } from '@/services/http';
 import { clientsApi } from '@/store/api/clients';
 import { colors } from '@/theme/tokens';
 import { ClientMemberships } from '../memberships/client-memberships';
@@ -40,7 +41,10 @@ export function ClientCardScreen({
   const history = clientsApi.useListClientAppointmentsInfiniteQuery(record);
   const [sheet, setSheet] = useState<'edit' | 'data'>();
   const [merging, setMerging] = useState<{ otherId?: string }>();
-  const client = card.currentData;
+  // A record that was merged away on another device must not stay on screen.
+  const isGone =
+    !merging && card.isError && asApiError(card.error).code === 'not_found';
+  const client = isGone ? undefined : card.currentData;
   const seesEveryColumn = useCan('workEveryColumn');
   const managesData = useCan('manageClientData');
 
@@ -97,19 +101,23 @@ export function ClientCardScreen({
           )}
           <Contacts client={client} />
           <Notes notes={client.notes} onEdit={() => setSheet('edit')} />
-          {managesData && (
-            <Button
-              label={t('merging:find')}
-              icon="git-merge"
-              kind="plain"
-              compact
-              onPress={() => setMerging({})}
-            />
-          )}
-          <BlockClient client={client} />
+          {client.blocked && <BlockClient client={client} />}
         </>
       )}
       <ClientMemberships client={client} />
+      {managesData && !client.erasedAt && (
+        <Stack gap="none">
+          {' '}
+          <Button
+            label={t('merging:find')}
+            icon="git-merge"
+            kind="plain"
+            compact
+            onPress={() => setMerging({})}
+          />
+          {!client.blocked && <BlockClient client={client} />}
+        </Stack>
+      )}
       <Text variant="section" style={styles.heading}>
         {t(seesEveryColumn ? 'card.history' : 'card.ownHistory')}
       </Text>
