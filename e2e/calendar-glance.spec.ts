@@ -15,7 +15,6 @@ import {
   gridScroller,
   pinch,
   request,
-  showView,
   slotPoint,
   timeLine,
   title,

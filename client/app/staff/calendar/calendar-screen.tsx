@@ -1,10 +1,10 @@
 import { shiftDate } from '@barbershop/core';
-import { useMemo, useState } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { NoData } from '@/components/query-state';
 import { useCan } from '@/hooks/use-can';
 import { useWide } from '@/hooks/use-wide';
+import { useAppSelector } from '@/store';
 import { styles } from './calendar-screen-styles';
 import { useCalendarWeek, useWorkload } from './data/use-calendar';
 import { EmptyCalendar } from './empty-calendar';
@@ -19,6 +19,7 @@ import { DayList } from './list/day-list';
 import { OpenPanel } from './panels';
 import { useCalendarPanels } from './use-calendar-panels';
 import { useCalendarRoute } from './use-calendar-route';
+import { useMeasuredSize } from './use-measured-size';
 import { useShownColumns } from './use-shown-columns';
 import { TeamWeek } from './week/team-week';
 
@@ -45,10 +46,7 @@ export function CalendarScreen() {
   const isTeam = team.length > 1;
   const isTeamWeek = view === 'week' && isTeam && !chosen;
 
-  const [body, setBody] = useState({ width: 0, height: 0 });
-  // A hidden tab measures as nothing on the web; keeping the last size keeps the grid mounted.
-  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    layout.width > 0 && setBody(layout);
+  const [body, measured] = useMeasuredSize();
   const viewport = {
     width: body.width - GUTTER,
     height: body.height - HEADS_HEIGHT,
@@ -64,11 +62,8 @@ export function CalendarScreen() {
       onSelect={(barber) => go({ barber })}
     />
   ) : null;
-  const corner = useMemo(
-    () =>
-      isTeam &&
-      !chosen && <BarberFilter barbers={team} shown={shown.barbers} />,
-    [isTeam, chosen, team, shown.barbers],
+  const corner = isTeam && !chosen && (
+    <BarberFilter barbers={team} shown={shown.barbers} />
   );
 
   const setsHours = useCan('manageSalon');
@@ -119,6 +114,8 @@ export function CalendarScreen() {
     );
   }
 
+  // At start-up, the week on screen has the connection to itself.
+  const hasStarted = useAppSelector((state) => state.position !== null);
   const reach = shown.dates.length;
   return (
     <View style={styles.screen}>
@@ -131,7 +128,7 @@ export function CalendarScreen() {
           onAdd={() => panels.setPanel({ kind: 'new', draft: { date } })}
           onOpen={panels.open}
         />
-        <View style={styles.fill} onLayout={measure}>
+        <View style={styles.fill} {...measured}>
           {renderView()}
           {!query.currentData && (
             <View style={styles.cover}>
@@ -147,8 +144,10 @@ export function CalendarScreen() {
           onShow={panels.showBooking}
         />
       )}
-      <FetchAhead date={shiftDate(date, -reach)} />
-      <FetchAhead date={shiftDate(date, reach)} />
+      {hasStarted &&
+        [-reach, reach].map((days, side) => (
+          <FetchAhead key={side} date={shiftDate(date, days)} />
+        ))}
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import type { CalendarAppointment } from '@barbershop/core';
 import Feather from '@expo/vector-icons/Feather';
+import { memo } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { IconName } from '@/components/icon';
 import { statusLooks } from '@/theme/status-looks';
 import { clocksOf, hasArrived, servicesOf } from '../booking-label';
@@ -21,8 +23,9 @@ interface Props {
   lookOf: LookOf;
   textScale: number;
   selected?: boolean;
-  /** Left out for the copy that a drag carries. */
-  button?: { label: string; onPress: () => void };
+  /** Both are left out for the copy that a drag carries. */
+  label?: string;
+  onOpen?: (booking: CalendarAppointment) => void;
 }
 
 const marks = (...names: (IconName | false)[]) =>
@@ -77,8 +80,8 @@ function renderLine(
 }
 
 /** A booking's face: its status as the fill, its service as the stripe, and as many words as fit. */
-export function BookingCard(props: Props) {
-  const { box, textScale, selected, button } = props;
+function CardFace(props: Props) {
+  const { box, textScale, selected, label, onOpen } = props;
   const booking = props.booking.record;
   const { status } = booking;
   const service = props.lookOf(booking.serviceId);
@@ -106,11 +109,21 @@ export function BookingCard(props: Props) {
     </>
   );
 
-  return button ? (
-    <PlainButton {...frame} {...button}>
+  return label && onOpen ? (
+    <PlainButton {...frame} label={label} onPress={() => onOpen(booking)}>
       {face}
     </PlainButton>
   ) : (
     <PlainView {...frame}>{face}</PlainView>
   );
 }
+
+const flattened = ({ booking, box, ...others }: Props) => ({
+  ...booking,
+  ...box,
+  ...others,
+});
+
+export const BookingCard = memo(CardFace, (before, after) =>
+  shallowEqual(flattened(before), flattened(after)),
+);

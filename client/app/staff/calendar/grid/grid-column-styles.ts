@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, fonts, radius } from '@/theme/tokens';
+import { colors, fonts } from '@/theme/tokens';
 
 const band = { position: 'absolute', left: 0, right: 0 } as const;
 const caption = { fontFamily: fonts.medium, lineHeight: 12 } as const;
@@ -16,10 +16,9 @@ export const styles = StyleSheet.create({
   block: {
     ...band,
     right: 1,
-    overflow: 'hidden',
     alignItems: 'flex-start',
     padding: 1,
-    borderRadius: radius.sm - 1,
+    borderRadius: 2,
     backgroundColor: colors.well,
   },
   blockNote: {

@@ -34,7 +34,7 @@ interface Props extends Openers {
   index: number;
   /** Leaves what is drawn as it is, for now. */
   waits: boolean;
-  /** Leaves out the cards beyond these minutes, for now. */
+  /** Leaves out what lies beyond these minutes, for now. */
   only: Range | undefined;
   geometry: Geometry;
   /** The minutes of the column's date that are over. */
@@ -58,13 +58,18 @@ function ColumnContents(props: Props) {
   const barber = column.barber.name;
   const [cardSlot, blockSlot, gapSlot] = [useSlots(), useSlots(), useSlots()];
   if (props.waits) return null;
+  const isDue = (range: Range) => !only || overlaps(range, only);
 
   function caption(wordings: string[], height: number, look: object) {
     const room = (columnWidth - 9) / textScale;
     const { text, fontSize } = fitText(wordings, room, SMALL_TEXT);
     return (
       height >= fontSize * textScale && (
-        <PlainText look={look} place={{ fontSize }}>
+        <PlainText
+          look={look}
+          place={{ fontSize }}
+          fitted={fontSize > SMALL_TEXT.smallest}
+        >
           {text}
         </PlainText>
       )
@@ -95,7 +100,7 @@ function ColumnContents(props: Props) {
     );
   }
 
-  const blocks = column.blocks.map((block) => {
+  const blocks = column.blocks.filter(isDue).map((block) => {
     const band = bandOf(block, geometry);
     const note = blockNote(t, block.record);
     if (band.height <= 0) return null;
@@ -113,23 +118,20 @@ function ColumnContents(props: Props) {
     );
   });
 
-  const cards = pack(
-    column.bookings.filter((booking) => !only || overlaps(booking, only)),
-    geometry,
-  ).map(({ item, box }) => (
-    <BookingCard
-      key={cardSlot(column.date, item.record.id)}
-      booking={item}
-      box={box}
-      lookOf={lookOf}
-      textScale={textScale}
-      selected={item.record.id === props.selectedId}
-      button={{
-        label: bookingLabel(t, item.record, clocksOf(item), barber),
-        onPress: () => props.onOpenBooking(item.record),
-      }}
-    />
-  ));
+  const cards = pack(column.bookings.filter(isDue), geometry).map(
+    ({ item, box }) => (
+      <BookingCard
+        key={cardSlot(column.date, item.record.id)}
+        booking={item}
+        box={box}
+        lookOf={lookOf}
+        textScale={textScale}
+        selected={item.record.id === props.selectedId}
+        label={bookingLabel(t, item.record, clocksOf(item), barber)}
+        onOpen={props.onOpenBooking}
+      />
+    ),
+  );
 
   return (
     <PlainView
@@ -149,7 +151,9 @@ function ColumnContents(props: Props) {
       )}
       {blocks}
       {cards}
-      {gapsBetweenCards(column, props.passed, props.services).map(renderGap)}
+      {gapsBetweenCards(column, props.passed, props.services)
+        .filter(isDue)
+        .map(renderGap)}
     </PlainView>
   );
 }

@@ -12,7 +12,7 @@ import {
 } from 'react-native-calendars/src/timeline/Packer';
 import TimelineHours from 'react-native-calendars/src/timeline/TimelineHours';
 import { colors, type } from '@/theme/tokens';
-import { GUTTER, yOf, type Geometry } from './geometry';
+import { GUTTER, bandOf, yOf, type Geometry } from './geometry';
 
 export interface Box {
   top: number;
@@ -33,8 +33,21 @@ const clearance = (size: number) => (size < 16 ? 1 : 2);
 /** Places ranges of minutes in a column; those that overlap sit side by side. */
 export function pack<Item extends Range>(
   items: Item[],
-  { columnWidth, topHour, hourHeight }: Geometry,
+  geometry: Geometry,
 ): { item: Item; box: Box }[] {
+  const { columnWidth, topHour, hourHeight } = geometry;
+  const boxOf = (top: number, left: number, width: number, height: number) => ({
+    top,
+    left,
+    width: width - 1,
+    height: height - clearance(height),
+  });
+  // The packer parses three dates for each item, and most columns have no overlap to resolve.
+  if (items.every(({ start }, index) => start >= (items[index - 1]?.end ?? 0)))
+    return items.map((item) => {
+      const { top, height } = bandOf(item, geometry);
+      return { item, box: boxOf(top, 0, columnWidth - 1, height) };
+    });
   const events = items.map(({ start, end }) => ({
     title: '',
     start: packerTime(start),
@@ -48,13 +61,7 @@ export function pack<Item extends Range>(
     overlapEventsSpacing: 0,
   }).flatMap(({ index, top, left, width, height }) => {
     const item = items[index];
-    const box = {
-      top,
-      left,
-      width: width - 1,
-      height: height - clearance(height),
-    };
-    return item ? [{ item, box }] : [];
+    return item ? [{ item, box: boxOf(top, left, width, height) }] : [];
   });
 }
 

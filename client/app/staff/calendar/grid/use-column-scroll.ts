@@ -29,14 +29,13 @@ export function useColumnScroll({ count, room, fitsAll, page }: Settings) {
   const view = useRef<ScrollView>(null);
   const offset = useRef(0);
   const [scrollX] = useState(() => new Animated.Value(0));
-  const [halvesPast, setHalvesPast] = useState(0);
-  const first = Math.min(Math.ceil(halvesPast / 2), count - fitting);
-  const firstGlimpsed = Math.min(Math.floor(halvesPast / 2), first);
+  const [scrolledPast, setScrolledPast] = useState(0);
+  const first = Math.min(scrolledPast, count - fitting);
 
   useEffect(() => {
     const listener = scrollX.addListener(({ value }) => {
       offset.current = value;
-      setHalvesPast(Math.floor((2 * value) / columnWidth));
+      setScrolledPast(Math.round(value / columnWidth));
     });
     return () => scrollX.removeListener(listener);
   }, [scrollX, columnWidth]);
@@ -55,6 +54,8 @@ export function useColumnScroll({ count, room, fitsAll, page }: Settings) {
       }),
     [scrollX],
   );
+
+  const isInView = (index: number) => index >= first && index < first + fitting;
 
   function scrollTo(wanted: number, animated = false) {
     const x = clamp(wanted, 0, count * columnWidth - room);
@@ -76,12 +77,11 @@ export function useColumnScroll({ count, room, fitsAll, page }: Settings) {
       isNear: (index: number) =>
         index >= first - fitting && index < first + 2 * fitting,
       /** Out of view, while those in view have yet to be painted. */
-      canWait: (index: number) =>
-        !isPainted && (index < firstGlimpsed || index > first + fitting),
+      canWait: (index: number) => !isPainted && !isInView(index),
       turnPage: (direction: 1 | -1) =>
         scrollTo((first + direction * fitting) * columnWidth, true),
       reveal(index: number) {
-        if (index < first || index >= first + fitting)
+        if (!isInView(index))
           scrollTo((index - Math.floor(fitting / 2)) * columnWidth);
       },
     },

@@ -1,9 +1,14 @@
-import { useLayoutEffect, useRef, useState } from 'react';
-import { Animated } from 'react-native';
+import { useLayoutEffect, useState } from 'react';
+import { Animated, Platform, type ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, type Geometry } from './geometry';
 import type { Downwards } from './use-time-scroll';
 import type { Zoom } from './use-zoom';
+
+/** Lets a browser stretch the picture without painting it again. */
+const OWN_LAYER = Platform.select({
+  web: { willChange: 'transform' } as ViewStyle,
+});
 
 /** A pinch stretches the picture that is there, and the grid is drawn at the new scale when it ends. */
 export function usePinch(
@@ -12,7 +17,10 @@ export function usePinch(
   viewportHeight: number,
   downwards: Downwards,
 ) {
-  const [pinching, setPinching] = useState(false);
+  /** Between the fingers, in the viewport, while two are down. */
+  const [between, setBetween] = useState<number>();
+  const pinching = between !== undefined;
+  const pivot = between ?? viewportHeight / 2;
   const [{ scaleY, translateY, style }] = useState(() => {
     const [scaleY, translateY] = [new Animated.Value(1), new Animated.Value(0)];
     return {
@@ -21,8 +29,6 @@ export function usePinch(
       style: { transform: [{ translateY }, { scaleY }] },
     };
   });
-  /** Between the fingers, in the viewport. */
-  const pivot = useRef(viewportHeight / 2);
   const heightAt = (scale: number) =>
     clamp(hourHeight * scale, zoom.lowest, zoom.highest);
 
@@ -36,7 +42,7 @@ export function usePinch(
     const factor = heightAt(scale) / hourHeight;
     const offset = downwards.offset();
     const nextOffset = clamp(
-      (offset + pivot.current) * factor - pivot.current,
+      (offset + pivot) * factor - pivot,
       0,
       height * factor - viewportHeight,
     );
@@ -47,26 +53,24 @@ export function usePinch(
 
   function notePivot({ allTouches }: { allTouches: { y: number }[] }) {
     const [one, other] = allTouches;
-    if (!one || !other) return;
-    pivot.current = (one.y + other.y) / 2;
-    setPinching(true);
+    if (one && other) setBetween((one.y + other.y) / 2);
   }
 
   function settle({ scale }: { scale: number }) {
     if (heightAt(scale) === hourHeight) return;
-    downwards.pivotAt(pivot.current);
+    downwards.pivotAt(pivot);
     zoom.zoomTo(heightAt(scale));
   }
 
   return {
     pinching,
-    style,
+    style: [style, pinching && OWN_LAYER],
     gesture: Gesture.Pinch()
       .withTestId('grid pinch')
       .runOnJS(true)
       .onTouchesDown(notePivot)
       .onUpdate(stretch)
       .onEnd(settle)
-      .onFinalize(() => setPinching(false)),
+      .onFinalize(() => setBetween(undefined)),
   };
 }

@@ -1,5 +1,5 @@
 import type { StaffMember } from '@barbershop/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Chip, ChipGroup } from '@/components/chip';
@@ -14,7 +14,10 @@ interface Props {
 }
 
 /** Lets an owner choose the columns. The choice is kept on this device. */
-export function BarberFilter({ barbers, shown }: Props) {
+export const BarberFilter = memo(function BarberFilter({
+  barbers,
+  shown,
+}: Props) {
   const { t } = useTranslation(['calendar', 'common']);
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
@@ -74,4 +77,4 @@ export function BarberFilter({ barbers, shown }: Props) {
       )}
     </>
   );
-}
+});

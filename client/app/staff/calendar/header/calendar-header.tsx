@@ -1,16 +1,14 @@
 import { shiftDate, type Queue, type Workload } from '@barbershop/core';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/icon';
 import { Row, Stack } from '@/components/layout';
 import { OfflineNotice } from '@/components/offline-notice';
 import { RoundButton } from '@/components/round-button';
-import { Touchable } from '@/components/touchable';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat, type Format } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
+import { useSteadyCallback } from '@/hooks/use-steady-callback';
 import { asApiError } from '@/services/http';
-import { tones } from '@/theme/tokens';
 import { useCalendarT } from '../booking-label';
 import type { Zoom } from '../grid/use-zoom';
 import type { CalendarRoute, CalendarView } from '../use-calendar-route';
@@ -21,7 +19,7 @@ import { QueueBar } from './queue-bar';
 import { Shortcuts } from './shortcuts';
 import { StaleNotice } from './stale-notice';
 import { ViewMenu, ViewTabs } from './view-menu';
-import { WeekStrip } from './week-strip';
+import { WeekArrow, WeekStrip } from './week-strip';
 import { ZoomButtons } from './zoom-buttons';
 
 interface Props {
@@ -41,6 +39,8 @@ interface Props {
   onOpen: (panel: Queue | 'month' | 'search') => void;
 }
 
+const SteadyButton = memo(RoundButton);
+
 function weekTitle(week: string[], format: Format): string {
   const [first = '', last = ''] = [week[0], week.at(-1)];
   const sameMonth = first.slice(0, 7) === last.slice(0, 7);
@@ -48,7 +48,7 @@ function weekTitle(week: string[], format: Format): string {
 }
 
 export function CalendarHeader(props: Props) {
-  const { week, wide, workload, reloadError, zoom, onToday, onOpen } = props;
+  const { week, wide, workload, reloadError, zoom, onOpen } = props;
   const t = useCalendarT();
   const format = useFormat(useSalon());
   const online = useOnline();
@@ -58,16 +58,22 @@ export function CalendarHeader(props: Props) {
   const isWeek = view === 'week';
   const showsToday = isWeek ? week.includes(today) : date === today;
   const title = isWeek ? weekTitle(week, format) : format.date(date);
-  const step = (days: number) => () => go({ date: shiftDate(date, days) });
-  const showView = (picked: CalendarView) => go({ view: picked });
-  const search = () => onOpen('search');
+  const shift = useSteadyCallback((days: number) =>
+    go({ date: shiftDate(date, days) }),
+  );
+  const step = (days: number) => () => shift(days);
+  const showView = useSteadyCallback((picked: CalendarView) =>
+    go({ view: picked }),
+  );
+  const search = useSteadyCallback(() => onOpen('search'));
+  const onAdd = useSteadyCallback(props.onAdd);
+  const onToday = useSteadyCallback(props.onToday);
   const queues = useMemo(
     () => <QueueBar workload={workload} fillsRow={!wide} onOpen={onOpen} />,
     [workload, wide, onOpen],
   );
-  const showDate = useCallback(
-    (picked: string) => go({ date: picked, ...(isWeek && { view: 'day' }) }),
-    [go, isWeek],
+  const showDate = useSteadyCallback((picked: string) =>
+    go({ date: picked, ...(isWeek && { view: 'day' }) }),
   );
 
   const page = isWeek ? 7 : 1;
@@ -77,28 +83,13 @@ export function CalendarHeader(props: Props) {
       ['previous', 'arrowleft', '←', step(-page)],
       ['next', 'arrowright', '→', step(page)],
       ['search', '/', '/', search],
-      ['add', 'n', 'N', online ? props.onAdd : undefined],
+      ['add', 'n', 'N', online ? onAdd : undefined],
       ['zoomIn', '+', '+', zoom?.zoomIn],
       ['zoomOut', '-', '−', zoom?.zoomOut],
     ] as const
   ).map(([name, key, cap, onPress]) => {
     return { key, cap, onPress, label: t(`glance:keys.${name}`) };
   });
-
-  const weekArrow = (direction: 'previous' | 'next') => (
-    <Touchable
-      repeatable
-      aria-label={t(`header.${direction}Week`)}
-      onPress={step(direction === 'next' ? 7 : -7)}
-      style={styles.arrow}
-    >
-      <Icon
-        name={direction === 'next' ? 'chevron-right' : 'chevron-left'}
-        size={20}
-        color={tones.staff.strong}
-      />
-    </Touchable>
-  );
 
   return (
     <Stack gap="sm" style={styles.header}>
@@ -130,22 +121,22 @@ export function CalendarHeader(props: Props) {
         ) : (
           <ViewMenu view={view} zoom={zoom} onChange={showView} />
         )}
-        <RoundButton
+        <SteadyButton
           icon="search"
           label={t('glance:search.title')}
           onPress={search}
         />
-        <RoundButton
+        <SteadyButton
           icon="plus"
           kind="filled"
           label={t('new.title')}
           disabled={!online}
-          onPress={props.onAdd}
+          onPress={onAdd}
         />
       </Row>
       <Row wrap={wide} style={wide && styles.wideRow}>
         <Row gap="none" style={wide ? styles.wideStrip : styles.spacer}>
-          {weekArrow('previous')}
+          <WeekArrow direction="previous" onStep={shift} />
           {(isWeek && props.barberSwitch) || (
             <WeekStrip
               dates={week}
@@ -154,7 +145,7 @@ export function CalendarHeader(props: Props) {
               onSelect={showDate}
             />
           )}
-          {weekArrow('next')}
+          <WeekArrow direction="next" onStep={shift} />
         </Row>
         {wide && queues}
       </Row>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { Touchable, type TouchableProps } from '@/components/touchable';
@@ -12,7 +12,12 @@ interface Props extends Pick<TouchableProps, 'onPress' | 'aria-label'> {
 }
 
 /** A button with a word, as high as the round ones beside it. */
-export function HeaderPill({ label, tone, children, ...props }: Props) {
+export const HeaderPill = memo(function HeaderPill({
+  label,
+  tone,
+  children,
+  ...props
+}: Props) {
   const { strong, tint, edge } = useTone(tone);
   return (
     <Touchable {...props} style={styles.pillArea}>
@@ -26,4 +31,4 @@ export function HeaderPill({ label, tone, children, ...props }: Props) {
       </View>
     </Touchable>
   );
-}
+});

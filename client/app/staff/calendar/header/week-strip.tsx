@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
-import { colors } from '@/theme/tokens';
+import { colors, tones } from '@/theme/tokens';
 import { styles } from './calendar-header-styles';
 
 interface Props {
@@ -97,3 +98,30 @@ export function WeekStrip({
     </Row>
   );
 }
+
+interface ArrowProps {
+  direction: 'previous' | 'next';
+  onStep: (days: number) => void;
+}
+
+export const WeekArrow = memo(function WeekArrow({
+  direction,
+  onStep,
+}: ArrowProps) {
+  const { t } = useTranslation('calendar');
+  const isNext = direction === 'next';
+  return (
+    <Touchable
+      repeatable
+      aria-label={t(`header.${direction}Week`)}
+      onPress={() => onStep(isNext ? 7 : -7)}
+      style={styles.arrow}
+    >
+      <Icon
+        name={isNext ? 'chevron-right' : 'chevron-left'}
+        size={20}
+        color={tones.staff.strong}
+      />
+    </Touchable>
+  );
+});
