@@ -41,7 +41,7 @@ export const card = (page, clientName) =>
     .getByRole('button', { name: new RegExp(`^${clientName},`) });
 export const toast = (page) => page.getByRole('status');
 export const gridScroller = (page) =>
-  page.getByRole('region', { name: 'Time grid' });
+  page.getByRole('region', { name: /^(Time grid|Siatka godzin)/ });
 
 export const column = (page, barber, date = TODAY) =>
   page.getByTestId(`column ${date} ${barber}`);

@@ -32,7 +32,7 @@ interface Props {
 function Times({ booking, edits }: Props) {
   const { t } = useTranslation(['booking', 'common']);
   const format = useFormat(useSalon());
-  const online = useOnline();
+  const canStep = useOnline() && edits.canStep;
   const barber = useTeam().nameOf(booking.staffId);
   const count = LIMITS.lengthStepMin;
   const { durationMin } = edits;
@@ -54,7 +54,7 @@ function Times({ booking, edits }: Props) {
             repeatable
             icon="minus"
             label={t('detail.shorter', { count })}
-            disabled={!online || durationMin <= LIMITS.shortestBookingMin}
+            disabled={!canStep || durationMin <= LIMITS.shortestBookingMin}
             onPress={() => edits.lengthen(-count)}
           />
         )}
@@ -66,7 +66,7 @@ function Times({ booking, edits }: Props) {
             repeatable
             icon="plus"
             label={t('detail.longer', { count })}
-            disabled={!online || durationMin >= LIMITS.longestBookingMin}
+            disabled={!canStep || durationMin >= LIMITS.longestBookingMin}
             onPress={() => edits.lengthen(count)}
           />
         )}

@@ -73,21 +73,24 @@ export function BookingPages({
   }
 
   /** A change that shows in the open detail needs no toast. */
-  const send = (change: AppointmentChange, leave?: () => void) =>
-    void write.act(
-      { id: booking.id, version: page?.version ?? booking.version },
-      change,
-      {
-        ...(leave !== finish && { done: undefined }),
-        onDone(changed) {
-          noteOwnChange(changed);
-          leave?.();
-        },
-        onRefused({ code }) {
-          if (code === 'stale') setPage((open) => open && { name: open.name });
-        },
+  async function send(
+    change: AppointmentChange,
+    leave?: () => void,
+    version = page?.version ?? booking.version,
+  ) {
+    let saved: CalendarAppointment | undefined;
+    await write.act({ id: booking.id, version }, change, {
+      ...(leave !== finish && { done: (changed) => void (saved = changed) }),
+      onDone(changed) {
+        noteOwnChange(changed);
+        leave?.();
       },
-    );
+      onRefused({ code }) {
+        if (code === 'stale') setPage((open) => open && { name: open.name });
+      },
+    });
+    return saved;
+  }
 
   const notices = (
     <>
@@ -119,7 +122,7 @@ export function BookingPages({
           {...{ booking, query, busy, onBack, onClose }}
           notices={!page && notices}
           onAct={action.onSubmit}
-          onEdit={send}
+          onEdit={(change, version) => send(change, undefined, version)}
           onOpenPage={turnTo}
         />
       )}

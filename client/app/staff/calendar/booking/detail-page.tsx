@@ -20,7 +20,7 @@ import { BookingActions, StatusOrArrival } from './booking-actions';
 import { BookingFacts } from './booking-facts';
 import { ClientFacts } from './client-facts';
 import { History } from './history';
-import type { PageName } from './page-props';
+import type { PageName, SaveInPlace } from './page-props';
 import type { Delay } from './use-delay';
 import { useQuickEdits } from './use-quick-edits';
 
@@ -31,8 +31,7 @@ interface Props {
   busy: boolean;
   /** An action that ends the work on this booking. */
   onAct: (change: AppointmentChange) => void;
-  /** A change after which the detail stays open. */
-  onEdit: (change: AppointmentChange) => void;
+  onEdit: SaveInPlace;
   onOpenPage: (page: PageName, delay?: Delay) => void;
   onBack: (() => void) | undefined;
   onClose: () => void;

@@ -13,3 +13,9 @@ export interface PageProps<Change extends AppointmentChange> {
   onSubmit: (change: Change) => void;
   onClose: () => void;
 }
+
+/** Saves a change after which the detail stays open. Gives the booking, unless it was refused. */
+export type SaveInPlace = (
+  change: AppointmentChange,
+  version?: number,
+) => Promise<CalendarAppointment | undefined>;

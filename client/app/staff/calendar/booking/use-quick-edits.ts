@@ -4,11 +4,12 @@ import {
   type ChangeOf,
   type Service,
 } from '@barbershop/core';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useSalon } from '@/hooks/use-account';
 import { listTermsOf } from '../choices/booking-terms';
 import { servicesWithIds } from '../choices/service-chips';
 import { useServices, useTeam } from '../data/use-team';
+import type { SaveInPlace } from './page-props';
 import type { Delay } from './use-delay';
 import { useRoom } from './use-room';
 
@@ -29,7 +30,7 @@ export function useServicesFor({
 
 interface Outlets {
   busy: boolean;
-  save: (change: ChangeOf<'edit'>) => void;
+  save: SaveInPlace;
   onNoRoom: (delay: Delay) => void;
 }
 
@@ -41,44 +42,42 @@ export function useQuickEdits(
   const { currency } = useSalon();
   const room = useRoom(booking);
   const { ownIds, services } = useServicesFor(booking);
-  // Steps that are tapped while one is being saved follow it as one change.
-  const [length, setLength] = useState<{ wanted: number; sent?: number }>();
-  const durationMin = length?.wanted ?? booking.durationMin;
+  // Twice, because the steps being saved must see the taps that come after them.
+  const wanted = useRef(0);
+  const [steppedMin, setSteppedMin] = useState<number>();
+  const durationMin = steppedMin ?? booking.durationMin;
 
   function grow(
+    from: CalendarAppointment,
     toMin: number,
     change: Omit<ChangeOf<'edit'>, 'action'>,
-    added?: Service,
+    addedName?: string,
   ) {
-    const minutes = room.delayFor(toMin);
+    const minutes = room.delayFor(toMin, from.durationMin);
     const { extraServiceIds, terms } = change;
     if (minutes)
-      return onNoRoom({
+      return void onNoRoom({
         minutes,
         extras: { extraServiceIds, terms },
-        addedName: added?.name,
+        addedName,
       });
-    room.proceed(toMin, (overtime) =>
-      save({ action: 'edit', ...change, overtime }),
+    return room.proceed(toMin, (overtime) =>
+      save({ action: 'edit', ...change, overtime }, from.version),
     );
   }
 
-  function setDuration(wanted: number) {
-    setLength({ wanted, sent: busy ? length?.sent : wanted });
-    if (!busy) grow(wanted, { durationMin: wanted });
+  /** Steps that are tapped while one is being saved follow it as one change. */
+  async function lengthen(minutes: number) {
+    wanted.current = durationMin + minutes;
+    setSteppedMin(wanted.current);
+    if (steppedMin !== undefined) return;
+    let saved: CalendarAppointment | undefined = booking;
+    while (saved && saved.durationMin !== wanted.current)
+      saved = await grow(saved, wanted.current, {
+        durationMin: wanted.current,
+      });
+    setSteppedMin(undefined);
   }
-
-  const catchUp = useEffectEvent(() => {
-    if (!length) return;
-    const wasSaved =
-      (length.sent ?? booking.durationMin) === booking.durationMin;
-    if (wasSaved && length.wanted !== booking.durationMin)
-      setDuration(length.wanted);
-    else setLength(undefined);
-  });
-  useEffect(() => {
-    if (!busy) catchUp();
-  }, [busy, length]);
 
   return {
     question: room.question,
@@ -86,13 +85,15 @@ export function useQuickEdits(
       ? () => room.askToStay(() => save({ action: 'edit', overtime: true }))
       : undefined,
     durationMin,
-    lengthen: (minutes: number) => setDuration(durationMin + minutes),
+    canStep: !busy || steppedMin !== undefined,
+    lengthen,
     addable:
       ownIds.length > LIMITS.extraServices
         ? []
         : services.filter(({ id }) => !ownIds.includes(id)),
     add: (service: Service) =>
       grow(
+        booking,
         booking.durationMin + service.durationMin,
         {
           extraServiceIds: [...booking.extraServiceIds, service.id],
@@ -101,7 +102,7 @@ export function useQuickEdits(
             currency,
           },
         },
-        service,
+        service.name,
       ),
   };
 }

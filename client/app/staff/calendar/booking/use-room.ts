@@ -37,15 +37,15 @@ export function useRoom(booking: CalendarAppointment) {
       ask({ staffId: booking.staffId, range: { start, end }, onAccept }),
 
     /** The minutes of running late that this length takes, if it runs into the next booking. */
-    delayFor(durationMin: number) {
+    delayFor(durationMin: number, fromMin = booking.durationMin) {
       const need = { ...needInPlace(booking, durationMin), overtime: true };
       return checkSlot(day, need, start) === 'slot_taken'
-        ? Math.min(durationMin - booking.durationMin, LIMITS.longestDelayMin)
+        ? Math.min(durationMin - fromMin, LIMITS.longestDelayMin)
         : undefined;
     },
 
     /** Calls `send` at once or, where this length takes overtime, after a yes. */
-    proceed(durationMin: number, send: (overtime?: true) => void) {
+    proceed<Sent>(durationMin: number, send: (overtime?: true) => Sent) {
       if (!overtimeNeeded(day, needInPlace(booking, durationMin), start))
         return send();
       if (endsInOvertime) return send(true);

@@ -37,6 +37,8 @@ function StretchRow({
   const [showsAll, setShowsAll] = useState(false);
   const { staffId, starts } = stretch;
   const barber = useTeam().nameOf(staffId);
+  const isNow = stretch.start <= now;
+  const until = t('find.freeUntil', { time: format.time(stretch.freeUntil) });
   const isChosen = offers(stretch, place);
   const first =
     starts.length > STARTS_SHOWN ? starts.slice(0, STARTS_SHOWN - 1) : starts;
@@ -47,16 +49,16 @@ function StretchRow({
     <View style={isChosen && styles.chosen}>
       <Touchable
         role="radio"
+        aria-label={`${isNow ? t('find.now') : format.moment(stretch.start)} ${barber} · ${until}`}
         aria-checked={isChosen}
         onPress={() => onPick({ staffId, start: stretch.start })}
         style={styles.row}
       >
         <Text variant="name" style={styles.time}>
-          {stretch.start <= now ? t('find.now') : format.time(stretch.start)}
+          {isNow ? t('find.now') : format.time(stretch.start)}
         </Text>
         <Text color={colors.secondary} style={styles.who}>
-          <Text variant="label">{barber}</Text> ·{' '}
-          {t('find.freeUntil', { time: format.time(stretch.freeUntil) })}
+          <Text variant="label">{barber}</Text> · {until}
         </Text>
         {isChosen && <Icon name="check-circle" color={tones.staff.strong} />}
       </Touchable>
