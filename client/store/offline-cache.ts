@@ -99,6 +99,8 @@ export async function restoreCache(
       dispatch(lastUpdateRestored(row.updatedAt));
       serverClock.sync(Date.now() + row.clockSkew);
     } else {
+      // The store would otherwise walk weeks of bookings to freeze each one.
+      Object.freeze(row.data);
       queries[key.slice(prefix.length)] = row;
       written.set(key, row.data);
     }

@@ -1,8 +1,10 @@
 import { QUEUES, endpoints, shiftDate, type Queue } from '@barbershop/core';
+import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { useSalon } from '@/hooks/use-account';
 import { useLongPoll } from '@/hooks/use-long-poll';
 import { useToday } from '@/hooks/use-now';
+import { useOnline } from '@/hooks/use-online';
 import { useAppSelector, type RootState } from '@/store';
 import { nextPoll, pollAnswered } from '@/store/live/position';
 import { useCalendarWeek } from './use-calendar';
@@ -37,8 +39,11 @@ export function LiveSalon() {
     },
   );
 
-  // What is read before following begins has to be read again.
-  if (!isFollowing) return null;
+  // What is read before following begins has to be read again. Offline, the kept copies must be held on to.
+  const online = useOnline();
+  const [keeps, setKeeps] = useState(false);
+  if (!keeps && (isFollowing || !online)) setKeeps(true);
+  if (!keeps) return null;
   return (
     <>
       <KeptWeek date={today} />
