@@ -16,23 +16,7 @@ export function widthOf(text: string): number {
   return width;
 }
 
-export interface FontSizes {
-  largest: number;
-  smallest: number;
-}
-
-/** The first wording that fits at the largest size. The last one shrinks instead. */
-export function fitText(wordings: string[], room: number, sizes: FontSizes) {
-  const text =
-    wordings.find((wording) => widthOf(wording) * sizes.largest <= room) ??
-    wordings.at(-1) ??
-    '';
-  const fitting = Math.floor(room / widthOf(text));
-  return {
-    text,
-    fontSize: Math.max(sizes.smallest, Math.min(sizes.largest, fitting)),
-  };
-}
+export const SMALLEST_FONT = 9;
 
 /** "Marek Wójcik", "Marek W." and "Marek". */
 export function formsOfName(name: string): [string, string, string] {

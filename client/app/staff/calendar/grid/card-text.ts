@@ -1,6 +1,6 @@
 /** What a booking's card says at its size: the client first, then the service, the marks, the time and the note. */
 import type { IconName } from '@/components/icon';
-import { formsOfName, widthOf } from '../text-fit';
+import { SMALLEST_FONT, formsOfName, widthOf } from '../text-fit';
 
 export interface CardFacts {
   name: string;
@@ -22,7 +22,6 @@ interface Wording {
 export type CardLine = Wording & { fontSize: number; mayOverflow?: true };
 
 export const LINE_HEIGHT = 13;
-const SMALLEST = 9;
 /** From this width a card has room for more than a first name and a label. */
 const ROOMY = 76;
 
@@ -78,7 +77,8 @@ function oneLine(facts: CardFacts, room: number, size: number) {
     { marks: statusMarks },
   ];
   return (
-    firstFitting(whole, room, size) ?? firstFitting(tight, room, size, SMALLEST)
+    firstFitting(whole, room, size) ??
+    firstFitting(tight, room, size, SMALLEST_FONT)
   );
 }
 
@@ -87,7 +87,7 @@ function manyLines(facts: CardFacts, room: number, size: number, rows: number) {
   const isRoomy = room >= ROOMY;
   const fit = (whole: Wording[], tight: Wording[]) =>
     (isRoomy ? firstFitting(whole, room, size) : undefined) ??
-    firstFitting(tight, room, size, SMALLEST);
+    firstFitting(tight, room, size, SMALLEST_FONT);
   const asNames = (names: string[]) => names.map((name) => ({ name }));
   const name = fit(
     asNames(formsOfName(facts.name)),
@@ -127,7 +127,7 @@ export function cardLines(
   room: number,
   height: number,
 ): CardLine[] {
-  if (height < SMALLEST) return [];
+  if (height < SMALLEST_FONT) return [];
   const rows = Math.max(1, Math.floor((height - 1) / LINE_HEIGHT));
   const size = Math.min(room >= ROOMY ? 12 : 11, Math.round(height - 0.5));
   const lines =

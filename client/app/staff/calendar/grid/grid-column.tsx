@@ -19,8 +19,9 @@ import type { Column } from '../data/columns';
 import { gapsBetweenCards, type Gap } from '../data/gaps';
 import type { LookOf } from '../data/use-service-looks';
 import { Hatch } from '../hatch';
-import { PlainButton, PlainText, PlainView } from '../plain';
-import { fitText, formsOfNote } from '../text-fit';
+import { FittedText } from '../fitted-text';
+import { PlainButton, PlainView } from '../plain';
+import { formsOfNote } from '../text-fit';
 import type { Openers } from '../view-props';
 import { BookingCard } from './booking-card';
 import { startUnder } from './drag';
@@ -50,7 +51,6 @@ interface Props extends Openers {
 const WHOLE_DAY = [{ start: 0, end: MINUTES_PER_DAY }];
 /** A tap books a gap up to this long from its start, which keeps the day packed. */
 const SHORT_GAP_MIN = 90;
-const SMALL_TEXT = { largest: 11, smallest: 9 };
 
 function ColumnContents(props: Props) {
   const { column, only, geometry, lookOf, textScale, t } = props;
@@ -60,21 +60,13 @@ function ColumnContents(props: Props) {
   if (props.waits) return null;
   const isDue = (range: Range) => !only || overlaps(range, only);
 
-  function caption(wordings: string[], height: number, look: object) {
-    const room = (columnWidth - 9) / textScale;
-    const { text, fontSize } = fitText(wordings, room, SMALL_TEXT);
-    return (
-      height >= fontSize * textScale && (
-        <PlainText
-          look={look}
-          place={{ fontSize }}
-          fitted={fontSize > SMALL_TEXT.smallest}
-        >
-          {text}
-        </PlainText>
-      )
+  const caption = (wordings: string[], height: number, look: object) =>
+    height >= 10 * textScale && (
+      <FittedText
+        {...{ wordings, look }}
+        room={(columnWidth - 9) / textScale}
+      />
     );
-  }
 
   function renderGap(gap: Gap) {
     const band = bandOf(gap, geometry);

@@ -4,8 +4,9 @@ import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { colors, tones } from '@/theme/tokens';
 import { useCalendarT } from '../booking-label';
+import { FittedText } from '../fitted-text';
 import { PlainButton, PlainText, PlainView } from '../plain';
-import { fitText, useTextScale } from '../text-fit';
+import { useTextScale } from '../text-fit';
 import { styles } from './grid-heads-styles';
 import type { Sideways } from './use-column-scroll';
 
@@ -21,23 +22,23 @@ export interface Head {
 
 function HeadCell(props: { head: Head; width: number; room: number }) {
   const { head, width, room } = props;
-  const title = fitText(head.titles, room, { largest: 13, smallest: 9 });
-  const subtitle = fitText(head.subtitles, room, { largest: 11, smallest: 9 });
   const frame = {
     look: head.highlighted ? styles.highlightedHead : styles.head,
     place: { width },
   };
   const words = (
     <>
-      <PlainText look={styles.title} place={{ fontSize: title.fontSize }}>
-        {title.text}
-      </PlainText>
-      <PlainText
+      <FittedText
+        wordings={head.titles}
+        room={room}
+        look={styles.title}
+        fontSize={13}
+      />
+      <FittedText
+        wordings={head.subtitles}
+        room={room}
         look={head.isFreeNow ? styles.freeNow : styles.subtitle}
-        place={{ fontSize: subtitle.fontSize }}
-      >
-        {subtitle.text}
-      </PlainText>
+      />
     </>
   );
   return head.button ? (

@@ -7,8 +7,9 @@ import { absenceLabel, lengthLabel, type CalendarT } from '../booking-label';
 import { offeredIn, requestsIn, type Column } from '../data/columns';
 import { gapsBetweenCards } from '../data/gaps';
 import { Hatch } from '../hatch';
+import { FittedText } from '../fitted-text';
 import { PlainButton, PlainText, PlainView } from '../plain';
-import { fitText, formsOfNote } from '../text-fit';
+import { formsOfNote } from '../text-fit';
 import { hourMarksOf, stretchesOf } from './day-load';
 import { CELL_EDGES, styles } from './team-week-styles';
 
@@ -56,18 +57,13 @@ export const LoadCell = memo(function LoadCell(props: Props) {
     />
   );
 
-  function line(wordings: string[], look: object, taken = 0) {
-    const { text, fontSize } = fitText(
-      wordings,
-      (room - taken) / props.textScale,
-      { largest: room > 90 ? 12 : 11, smallest: 9 },
-    );
-    return (
-      <PlainText look={look} place={{ fontSize }}>
-        {text}
-      </PlainText>
-    );
-  }
+  const line = (wordings: string[], look: object, taken = 0) => (
+    <FittedText
+      {...{ wordings, look }}
+      room={(room - taken) / props.textScale}
+      fontSize={room > 90 ? 12 : 11}
+    />
+  );
 
   const button = {
     label: [
@@ -120,6 +116,7 @@ export const LoadCell = memo(function LoadCell(props: Props) {
           (hour) => (
             <PlainText
               key={hour}
+              fitted
               look={styles.hourMark}
               place={{ left: xOf(hour * 60) }}
             >
