@@ -342,3 +342,19 @@ test('a booking that a new break has flagged can be kept as overtime', async ({
   await expect(sheet(page, 'Regular')).toContainText('with A · overtime');
   expect((await stored(shop, booking)).needsAttention).toBe(false);
 });
+
+test('a long name leaves Arrived and Close on the narrowest phone', async ({
+  page,
+  shop,
+  openAs,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const { id } = await walkIn(
+    shop,
+    'Grzegorz Brzęczyszczykiewicz',
+    at('10:00'),
+  );
+  await openAs(shop.owner, `/calendar?booking=${id}`);
+  await expect(checkbox(page, 'Arrived')).toBeInViewport({ ratio: 1 });
+  await expect(button(sheet(page), 'Close')).toBeInViewport({ ratio: 1 });
+});

@@ -34,10 +34,11 @@ export const billLinesOf = (booking: Billed): BillLine[] => [
 ];
 
 /** "Haircut + Beard trim". */
-export const serviceNamesOf = (booking: Billed) =>
-  billLinesOf(booking)
-    .map(({ name }) => name)
-    .join(' + ');
+export const serviceNamesOf = ({
+  serviceName,
+  extras,
+}: Pick<Billed, 'serviceName' | 'extras'>) =>
+  [serviceName, ...extras.map(({ name }) => name)].join(' + ');
 
 /** What is prepaid and what is to pay, in the same words for staff and for the client. */
 export function useBillWording(salon: Pick<Salon, 'timeZone' | 'currency'>) {

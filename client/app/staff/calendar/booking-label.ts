@@ -7,6 +7,7 @@ import {
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { serviceNamesOf } from '@/hooks/use-bill-wording';
 import { translationMemory } from '@/i18n/remembered';
 import { offeredIn, type Column, type Timed } from './data/columns';
 
@@ -38,9 +39,6 @@ export function lengthLabel(
 export const hasArrived = ({ status, arrivedAt }: CalendarAppointment) =>
   arrivedAt !== null && (status === 'confirmed' || status === 'pending');
 
-export const servicesOf = ({ serviceName, extras }: CalendarAppointment) =>
-  [serviceName, ...extras.map(({ name }) => name)].join(' + ');
-
 /** All that colour and icons say about a booking, for a screen reader. */
 export function bookingLabel(
   t: CalendarT,
@@ -50,7 +48,7 @@ export function bookingLabel(
 ): string {
   return [
     booking.clientName,
-    servicesOf(booking),
+    serviceNamesOf(booking),
     t('withBarber', { when: times, barber }),
     t(`common:status.${booking.status}`),
     hasArrived(booking) && t('glance:arrived'),

@@ -12,6 +12,7 @@ import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
+import { styles } from './booking-styles';
 import type { PageName } from './page-props';
 
 type OneTapAction =
@@ -152,7 +153,8 @@ export function BookingActions({
             <Button
               {...main}
               kind="outlined"
-              icon="user-x"
+              compact
+              style={styles.stretched}
               label={t('calendar:actions.noShow')}
               onPress={takes('no-show')}
             />

@@ -14,7 +14,8 @@ export const styles = StyleSheet.create({
   spread: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   divided: { borderTopWidth: 1, borderColor: colors.well },
   /** Words that push the controls beside them onto a line of their own before they get too narrow. */
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  stretched: { alignSelf: 'stretch' },
   fill: { flex: 1 },
   stripe: { width: 4, height: 22, borderRadius: radius.full },
   link: {

@@ -36,7 +36,9 @@ function Line({ name, caption, prefix, from, to }: LineProps) {
       style={[styles.line, styles.tall]}
     >
       <Stack gap="none" grow>
-        <Text variant="label">{name}</Text>
+        <Text variant="label" numberOfLines={2}>
+          {name}
+        </Text>
         <Text variant="caption">{caption}</Text>
       </Stack>
       {prefix && <Text>{prefix}</Text>}

@@ -3,8 +3,9 @@ import Feather from '@expo/vector-icons/Feather';
 import { memo } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { IconName } from '@/components/icon';
+import { serviceNamesOf } from '@/hooks/use-bill-wording';
 import { statusLooks } from '@/theme/status-looks';
-import { clocksOf, hasArrived, servicesOf } from '../booking-label';
+import { clocksOf, hasArrived } from '../booking-label';
 import type { Timed } from '../data/columns';
 import type { LookOf } from '../data/use-service-looks';
 import { PlainButton, PlainSpan, PlainText, PlainView } from '../plain';
@@ -40,7 +41,7 @@ function factsOf(timed: Props['booking'], label: string): CardFacts {
   const more = extras.length > 0 ? ` +${extras.length}` : '';
   return {
     name: booking.clientName,
-    services: [servicesOf(booking), serviceName + more, label + more],
+    services: [serviceNamesOf(booking), serviceName + more, label + more],
     statusMarks: marks(
       booking.needsAttention && 'alert-triangle',
       status !== 'confirmed' && statusLooks[status].icon,

@@ -6,9 +6,10 @@ import { IconLine } from '@/components/icon-line';
 import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
+import { serviceNamesOf } from '@/hooks/use-bill-wording';
 import { useFormat } from '@/hooks/use-format';
 import { shadow, space } from '@/theme/tokens';
-import { clocksOf, servicesOf, useCalendarT } from '../booking-label';
+import { clocksOf, useCalendarT } from '../booking-label';
 import { BookingTags } from '../booking-tags';
 import type { Timed } from '../data/columns';
 import { clamp, type Point, type Size } from './geometry';
@@ -63,7 +64,7 @@ export function HoverCard({ booking, barber, point, ...view }: Props) {
         icon="clock"
         text={t('withBarber', { when: clocksOf(booking), barber })}
       />
-      <IconLine icon="scissors" text={servicesOf(record)} />
+      <IconLine icon="scissors" text={serviceNamesOf(record)} />
       {record.membershipId && (
         <IconLine icon="award" text={t('onMembership')} />
       )}

@@ -7,13 +7,13 @@ import { Row, Stack } from '@/components/layout';
 import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { serviceNamesOf } from '@/hooks/use-bill-wording';
 import { statusLooks } from '@/theme/status-looks';
 import { radius, space } from '@/theme/tokens';
 import {
   bookingLabel,
   clocksOf,
   hasArrived,
-  servicesOf,
   useCalendarT,
 } from '../booking-label';
 import { BookingTags } from '../booking-tags';
@@ -69,7 +69,7 @@ export function BookingRow({ entry, action, ...props }: Props) {
         <Stack gap="none" grow>
           <Text variant="name">{booking.clientName}</Text>
           <Text>
-            {servicesOf(booking)}
+            {serviceNamesOf(booking)}
             {props.namesBarber && ` · ${barber}`}
           </Text>
           <IconLine icon="message-square" text={booking.note ?? undefined} />

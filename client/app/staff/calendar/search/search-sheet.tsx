@@ -11,12 +11,13 @@ import { StatusTag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
 import { useSalon } from '@/hooks/use-account';
+import { serviceNamesOf } from '@/hooks/use-bill-wording';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useFormat } from '@/hooks/use-format';
 import { shownPhone } from '@/i18n/shown-phone';
 import { searchApi } from '@/store/api/search';
 import { colors } from '@/theme/tokens';
-import { servicesOf, useCalendarT } from '../booking-label';
+import { useCalendarT } from '../booking-label';
 
 interface Props {
   onPick: (booking: ListedAppointment) => void;
@@ -50,7 +51,7 @@ function ClientBookings({
         <ListRow
           key={booking.id}
           title={format.moment(booking.startAt)}
-          subtitle={`${servicesOf(booking)} · ${booking.staffName}`}
+          subtitle={`${serviceNamesOf(booking)} · ${booking.staffName}`}
           trailing={
             booking.status === 'pending' && <StatusTag status="pending" />
           }
