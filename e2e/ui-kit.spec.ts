@@ -8,16 +8,8 @@ import {
   sheet,
   tapsCountAgain,
 } from './support/locators';
+import { spotOf, tapTwice } from './support/taps';
 import { expect, test } from './support/test';
-
-/** Gives a tap on the spot where `target` is now, whatever lies there later. */
-async function spotOf(page, target) {
-  await target.click({ trial: true });
-  const box = await target.boundingBox();
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  const hasTouch = await page.evaluate(() => navigator.maxTouchPoints > 0);
-  return () => (hasTouch ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
-}
 
 const isOnTop = (target) =>
   target.evaluate((element) => {
@@ -52,14 +44,7 @@ for (const [name, device] of Object.entries({ phone: PHONE, desk: DESK })) {
         page,
         device.isMobile ? confirms.last() : confirms.first(),
       );
-      // Holds the moment after the first tap open, however slow the machine is.
-      const browser = await page.context().newCDPSession(page);
-      await browser.send('Animation.setPlaybackRate', { playbackRate: 0 });
-      await tap();
-      await expect(confirms).toHaveCount(2);
-      await tap();
-      await browser.send('Animation.setPlaybackRate', { playbackRate: 1 });
-      await tapsCountAgain(page);
+      await tapTwice(page, tap, () => expect(confirms).toHaveCount(2));
       const { appointments } = await storedDay(shop, TOMORROW);
       expect(
         appointments.filter(({ status }) => status === 'pending'),
