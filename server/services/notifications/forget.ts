@@ -2,10 +2,8 @@
 import {
   and,
   eq,
-  exists,
   inArray,
   isNull,
-  not,
   notInArray,
   sql,
   type SQL,
