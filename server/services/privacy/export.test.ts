@@ -75,3 +75,14 @@ it('gives a barber their own work and nothing about clients, also once deactivat
     new RegExp(`Celina|${client.clientProfile.id}`),
   );
 });
+
+it("holds the staff's note on a booking", async () => {
+  const { api, clientProfile } = await joinAsClient(standIn.api, shop.salon);
+  await book(shop.owner, shop, '2027-02-15T10:00:00Z', {
+    clientProfileId: clientProfile.id,
+    note: 'Brings a photo',
+  });
+  expect((await succeeds(api.get('/me/export'))).appointments).toMatchObject([
+    { note: 'Brings a photo' },
+  ]);
+});

@@ -9,10 +9,12 @@ import {
   salons,
   services,
   sessions,
+  staffMembers,
 } from '../../models';
 import {
+  ITS_BARBER,
   ITS_SERVICE,
-  namedAppointments,
+  namedColumns,
 } from '../../models/queries/appointments';
 import {
   findClient,
@@ -89,7 +91,15 @@ async function clientRecords({ db, clock }: Context, profileIds: string[]) {
     mail: await guestMailTo(db, profileIds),
     membershipCorrections: await correctionsOf(db, ownedBy(...profileIds)),
     payments: paid,
-    appointments: await namedAppointments(db)
+    appointments: await db
+      .select({
+        ...namedColumns,
+        note: appointments.note,
+        arrivedAt: appointments.arrivedAt,
+      })
+      .from(appointments)
+      .innerJoin(services, ITS_SERVICE)
+      .innerJoin(staffMembers, ITS_BARBER)
       .where(inArray(appointments.clientProfileId, profileIds))
       .orderBy(appointments.startAt),
   };
