@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, QUEUES, endpoints, toIso } from '@barbershop/core';
 import { waitFor } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { http } from '@/services/http';
 import { NOW, addClient, api } from '@/test';
 import { TODAY, at, openDesk } from '@/test/bookings';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { barbersIn, columnsOn } from '@/app/staff/calendar/data/columns';
 import { api } from '@/test';
 import { D, at, openDesk } from '@/test/bookings';
