@@ -111,6 +111,9 @@ export const services = pgTable(
   (table) => [index().on(table.salonId, table.position)],
 );
 
+/** One value, or the planner may read a whole salon that has grown since it last looked. */
+export const NAME_IN_SALON = sql`(salon_id::text || name_key)`;
+
 export const clientProfiles = pgTable(
   'client_profiles',
   {
@@ -143,7 +146,7 @@ export const clientProfiles = pgTable(
     index().on(table.salonId, table.searchName, table.id),
     trigramIndex('client_profiles_search', table.searchText.op('gin_trgm_ops')),
     index().on(table.salonId, table.phone),
-    index().on(table.salonId, table.nameKey),
+    index('client_profiles_name').on(NAME_IN_SALON),
     trigramIndex('client_profiles_email', table.email.op('gin_trgm_ops')),
     mentionsIndex('client_profiles_mentions', 'notes'),
   ],

@@ -1,8 +1,8 @@
 import { nameKey } from '@barbershop/core/name-key';
 import { toE164 } from '@barbershop/core/phone';
 import { foldForSearch } from '@barbershop/core/search';
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { clientProfiles } from '..';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { NAME_IN_SALON, clientProfiles } from '..';
 import type { Db } from '../../context';
 import { found, invalidField } from '../../errors';
 import { ofSalon } from './of-salon';
@@ -50,6 +50,13 @@ export const profilesOfUser = (db: Db, userId: string) =>
     .from(clientProfiles)
     .where(eq(clientProfiles.userId, userId))
     .orderBy(clientProfiles.salonId);
+
+/** The salon's clients with one of these name keys, as a condition. */
+export const namedInSalon = (salonId: string, ...keys: string[]) =>
+  inArray(
+    NAME_IN_SALON,
+    keys.map((key) => salonId + key),
+  );
 
 export const NOT_ERASED = isNull(clientProfiles.erasedAt);
 

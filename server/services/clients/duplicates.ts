@@ -11,7 +11,11 @@ import { z } from 'zod';
 import type { Context, Db } from '../../context';
 import { found } from '../../errors';
 import { clientProfiles, possibleDuplicates } from '../../models';
-import { NOT_ERASED, type ClientRow } from '../../models/queries/clients';
+import {
+  NOT_ERASED,
+  namedInSalon,
+  type ClientRow,
+} from '../../models/queries/clients';
 import { ofSalon } from '../../models/queries/of-salon';
 import { decodeCursor, pageOf } from '../paging';
 import { changeSalon, type SalonChange } from '../salon-change';
@@ -28,7 +32,7 @@ const involving = (clientId: string) =>
 
 /** Pairs a record that a join has made with those that have no account and look like it. */
 export async function markDuplicates({ tx }: SalonChange, client: ClientRow) {
-  const { phone, email, nameKey, userId, createdAt } = clientProfiles;
+  const { phone, email, userId, createdAt } = clientProfiles;
   const sharesContact = sql`(${phone} = ${client.phone} or ${email} = ${client.email})`;
   const alike = await tx
     .select({ otherId: clientProfiles.id, salonId: clientProfiles.salonId })
@@ -36,7 +40,7 @@ export async function markDuplicates({ tx }: SalonChange, client: ClientRow) {
     .where(
       and(
         eq(clientProfiles.salonId, client.salonId),
-        or(sharesContact, eq(nameKey, client.nameKey)),
+        or(sharesContact, namedInSalon(client.salonId, client.nameKey)),
         isNull(userId),
         NOT_ERASED,
       ),

@@ -3,7 +3,11 @@ import { nameKey } from '@barbershop/core/name-key';
 import { and, eq, isNull } from 'drizzle-orm';
 import { found } from '../../errors';
 import { clientProfiles } from '../../models';
-import { nameColumns, type ClientRow } from '../../models/queries/clients';
+import {
+  nameColumns,
+  namedInSalon,
+  type ClientRow,
+} from '../../models/queries/clients';
 import type { UserRow } from '../../models/queries/users';
 import type { SalonChange } from '../salon-change';
 import { isMailboxBlocked } from './blocked-mailboxes';
@@ -25,8 +29,7 @@ export async function enrol(
     .from(clientProfiles)
     .where(
       and(
-        eq(clientProfiles.salonId, salon.id),
-        eq(clientProfiles.nameKey, nameKey(user.displayName)),
+        namedInSalon(salon.id, nameKey(user.displayName)),
         eq(clientProfiles.email, user.email),
         isNull(clientProfiles.userId),
       ),

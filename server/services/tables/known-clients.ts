@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '@barbershop/core';
 import type { ClientLine, Person } from '@barbershop/core/tables';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { clientProfiles } from '../../models';
-import { NOT_ERASED, nameColumns } from '../../models/queries/clients';
+import {
+  NOT_ERASED,
+  nameColumns,
+  namedInSalon,
+} from '../../models/queries/clients';
 import { insertMany } from '../../models/queries/insert-many';
 import { blockMailboxes } from '../clients/blocked-mailboxes';
 import type { SalonChange } from '../salon-change';
@@ -77,13 +81,7 @@ export class KnownClients {
     const rows = await db
       .select({ id, userId, name, nameKey, phone, email, notes, createdAt })
       .from(clientProfiles)
-      .where(
-        and(
-          eq(clientProfiles.salonId, salonId),
-          inArray(nameKey, names),
-          NOT_ERASED,
-        ),
-      )
+      .where(and(namedInSalon(salonId, ...names), NOT_ERASED))
       .orderBy(createdAt, id);
     for (const key of names) this.loadedNames.add(key);
     for (const row of rows) this.file(row);
