@@ -56,7 +56,7 @@ test.describe('at the front desk', () => {
     expect((await sheet(page, 'First').boundingBox()).x).toBeGreaterThan(900);
     await card(page, 'Second').click();
     await expect(sheet(page, 'Second')).toBeVisible();
-    await button(page, '3 barbers to the right').click();
+    await button(page, '4 barbers to the right').click();
     await expect(column(page, 'L')).toBeInViewport();
   });
 

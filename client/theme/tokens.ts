@@ -59,7 +59,7 @@ export const size = {
   /** The widest that a form or a list grows. */
   content: 640,
   panel: 368,
-  rail: 84,
+  rail: 94,
   /** From this width the tabs become a rail and the detail a side panel. */
   wide: 768,
 } as const;

@@ -22,7 +22,7 @@ test.each([
     'Strzyżenie brody': 'Broda',
     'Strzyżenie + broda': 'Włosy+B',
     'Strzyżenie dziecięce': 'Dzieci',
-    'Strzyżenie maszynką': 'Maszy.',
+    'Strzyżenie maszynką': 'Masz.',
     'Golenie brzytwą': 'Golenie',
     odsiwianie: 'Odsiw.',
   },

@@ -46,7 +46,10 @@ const initialOf = ([first = '']: string) => first.toUpperCase();
 function shortened(word: string): string {
   const letters = [initialOf(word), ...[...word].slice(1)];
   return letters.length > LONGEST_WORD
-    ? `${letters.slice(0, 5).join('')}.`
+    ? `${letters
+        .slice(0, 5)
+        .join('')
+        .replace(/[aeiouy]$/, '')}.`
     : letters.join('');
 }
 

@@ -33,14 +33,11 @@ export const calendar = {
     booked_other: '{{count}} booked',
     dayOff: 'Day off',
     closed: 'Closed',
-    earlierColumns: 'Show columns to the left',
-    laterColumns: 'Show columns to the right',
   },
   week: {
     full: '{{percent, number}}% full',
   },
   list: {
-    free: 'free for {{count}} min',
     bookGap: 'Free {{when}} with {{barber}}. Add a booking',
     nothing: 'No bookings',
   },
@@ -61,7 +58,6 @@ export const calendar = {
   },
   refusals: {
     taken: 'Taken',
-    blocked: 'Blocked time',
     offHours: 'Outside working hours',
     past: 'In the past',
     tooFar: 'Over 60 days ahead',

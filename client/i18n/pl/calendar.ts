@@ -38,14 +38,11 @@ export const calendar: Polish<typeof english> = {
     booked_other: '{{count}} wizyty',
     dayOff: 'Wolne',
     closed: 'Zamknięte',
-    earlierColumns: 'Pokaż kolumny po lewej',
-    laterColumns: 'Pokaż kolumny po prawej',
   },
   week: {
     full: '{{percent, number}}% zajęte',
   },
   list: {
-    free: 'wolne przez {{count}} min',
     bookGap: 'Wolne {{when}}, {{barber}}. Dodaj wizytę',
     nothing: 'Brak wizyt',
   },
@@ -65,7 +62,6 @@ export const calendar: Polish<typeof english> = {
   },
   refusals: {
     taken: 'Zajęte',
-    blocked: 'Czas zablokowany',
     offHours: 'Poza godzinami pracy',
     past: 'Termin minął',
     tooFar: 'Dalej niż za 60 dni',

@@ -50,7 +50,7 @@ const textClasses = classesOver({
   whiteSpace: 'pre',
   textOverflow: 'ellipsis',
 });
-const fittedClasses = classesOver({ whiteSpace: 'pre' });
+const fittedClasses = classesOver({ ...BOX, whiteSpace: 'pre' });
 
 export function PlainView({ look, place, testID, children }: PlainProps) {
   return (

@@ -44,22 +44,21 @@ export const statusStyles = {
 
 const edge = {
   position: 'absolute',
-  top: 0,
+  top: -0.5,
   right: 0,
-  bottom: 0,
+  bottom: -0.5,
   left: -STRIPE,
-  borderWidth: 2,
+  borderWidth: 1.5,
   borderRadius: CORNER,
 } as const;
 
 export const styles = StyleSheet.create({
   pendingEdge: {
     ...edge,
-    borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: cardLooks.pending.text,
   },
   strandedEdge: { ...edge, borderColor: tones.danger.strong },
-  selectedEdge: { ...edge, borderColor: colors.title },
+  selectedEdge: { ...edge, borderWidth: 2, borderColor: colors.title },
   marks: { fontFamily: Feather.getFontFamily(), letterSpacing: 1 },
 });

@@ -74,7 +74,7 @@ export const styles = StyleSheet.create({
   dayNumber: { fontFamily: fonts.bold, lineHeight: 20 },
   badge: {
     position: 'absolute',
-    top: -10,
+    top: -13,
     right: -6,
     minWidth: 20,
     paddingHorizontal: 3,

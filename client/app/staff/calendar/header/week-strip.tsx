@@ -54,7 +54,7 @@ const DayTile = memo(function DayTile({
         variant="caption"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1}
         style={styles.weekday}
       >
         {format.date(date, 'EEE')}

@@ -9,7 +9,7 @@ import { gapsBetweenCards } from '../data/gaps';
 import { Hatch } from '../hatch';
 import { FittedText } from '../fitted-text';
 import { PlainButton, PlainText, PlainView } from '../plain';
-import { formsOfNote } from '../text-fit';
+import { SMALLEST_FONT, formsOfNote, widthOf } from '../text-fit';
 import { hourMarksOf, stretchesOf } from './day-load';
 import { CELL_EDGES, styles } from './team-week-styles';
 
@@ -89,6 +89,8 @@ export const LoadCell = memo(function LoadCell(props: Props) {
       </PlainButton>
     );
 
+  const hasRoomFor = (text: string) =>
+    widthOf(text) * SMALLEST_FONT * props.textScale < room - 2;
   const noRoom = absence ?? (isOver ? ' ' : t('glance:head.full'));
   return (
     <PlainButton {...button} look={styles.cell}>
@@ -126,7 +128,7 @@ export const LoadCell = memo(function LoadCell(props: Props) {
         )}
       </PlainView>
       {freeText
-        ? line([freeText], styles.free)
+        ? line([hasRoomFor(freeText) ? freeText : freeLength], styles.free)
         : line(formsOfNote(noRoom), styles.noRoom)}
     </PlainButton>
   );
