@@ -110,7 +110,7 @@ export const BOOKING_ACTIONS = {
     const { takes } = await openWalkIn(scene, '11:00');
     return takes(
       checkbox(scene.page, 'Arrived'),
-      toasted(scene.page, 'Jan has arrived'),
+      checkbox(scene.page, 'Arrived', true),
       { arrivedAt: expect.any(String) },
     );
   },
