@@ -108,6 +108,11 @@ export default defineConfig(
           message:
             'Write through useWrite, which handles keys and lost answers.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
+          message: 'A phone cannot draw a string outside Text.',
+        },
       ],
     },
   },

@@ -13,6 +13,7 @@ import { Screen } from '@/components/screen';
 import { StatusTag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
+import { serviceNamesOf } from '@/hooks/use-bill-wording';
 import { useCan } from '@/hooks/use-can';
 import { useFormat } from '@/hooks/use-format';
 import { asApiError } from '@/services/http';
@@ -107,7 +108,6 @@ export function ClientCardScreen({
       <ClientMemberships client={client} />
       {managesData && !client.erasedAt && (
         <Stack gap="none">
-          {' '}
           <Button
             label={t('merging:find')}
             icon="git-merge"
@@ -123,19 +123,16 @@ export function ClientCardScreen({
       </Text>
     </Stack>
   );
-  const bookingRow = ({
-    id,
-    startAt,
-    serviceName,
-    staffName,
-    status,
-  }: NamedAppointment) => (
+  const bookingRow = (booking: NamedAppointment) => (
     <ListRow
-      title={format.moment(startAt)}
-      subtitle={`${serviceName} · ${staffName}`}
-      trailing={<StatusTag status={status} />}
+      title={format.moment(booking.startAt)}
+      subtitle={`${serviceNamesOf(booking)} · ${booking.staffName}`}
+      trailing={<StatusTag status={booking.status} />}
       onPress={() =>
-        openCalendar({ date: format.dateOf(startAt), booking: id })
+        openCalendar({
+          date: format.dateOf(booking.startAt),
+          booking: booking.id,
+        })
       }
     />
   );

@@ -1,4 +1,4 @@
-import { can, type ClientCard, type Membership } from '@barbershop/core';
+import { type ClientCard, type Membership } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
@@ -24,7 +24,10 @@ export function ClientMemberships({ client }: { client: ClientCard }) {
     ({ status }) => status !== 'active' && status !== 'pending_payment',
   );
   const canSell =
-    can(salon.myRole, 'sellAtDesk') && !salon.closedAt && !client.erasedAt;
+    useCan('sellAtDesk') &&
+    !salon.closedAt &&
+    !client.erasedAt &&
+    !client.blocked;
 
   const card = (membership: Membership) => (
     <RefundableCard

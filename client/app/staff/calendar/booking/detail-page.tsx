@@ -79,7 +79,9 @@ export function DetailPage({
             {...{ booking, busy, onAct, onOpenPage }}
             undoableUntil={detail?.undoableUntil}
             canBookAgain={
-              booking.clientProfileId !== null && !detail?.client?.erasedAt
+              booking.clientProfileId !== null &&
+              !detail?.client?.erasedAt &&
+              !detail?.client?.blocked
             }
           />
           {edits.question}
