@@ -9,6 +9,7 @@ import {
   stored,
   untilStored,
 } from '@/test';
+import { TODAY, at, openDesk } from '@/test/bookings';
 
 test('buys a membership, books on it, and shows both after a start with no connection', async () => {
   const shop = await openSalon(api);
@@ -42,4 +43,21 @@ test('buys a membership, books on it, and shows both after a start with no conne
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByText('4/5 visits left')).toBeOnTheScreen();
   expect(screen.getByText('Today, 12:00–12:30')).toBeOnTheScreen();
+});
+
+test('cancelling is free after the salon has moved a booking to inside the cutoff', async () => {
+  const desk = await openDesk(api);
+  const cover = await desk.cover();
+  const booking = await desk.book(at('12:00'), cover);
+  await desk.act(booking, 'reschedule', { startAt: at('15:00', TODAY) });
+  await renderApp({
+    account: desk.client,
+    path: `/appointments?open=${booking.id}`,
+  });
+
+  await press('Cancel appointment');
+  await screen.findByText('The visit goes back to your membership.');
+  await press('Yes, cancel');
+  await screen.findByText('Appointment cancelled');
+  expect((await desk.visits(cover)).visitsLeft).toBe(5);
 });

@@ -1,21 +1,17 @@
-import { HOUR, isPastCutoff, type OwnAppointment } from '@barbershop/core';
+import { HOUR, type OwnAppointment } from '@barbershop/core';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { IconLine } from '@/components/icon-line';
 import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { WriteNotice } from '@/components/write-notice';
+import { useCancellingUsesVisit } from '@/hooks/use-cancelling-uses-visit';
 import { useFormat } from '@/hooks/use-format';
-import { useNow } from '@/hooks/use-now';
 import type { Write } from '@/hooks/use-write';
 import { customerApi } from '@/store/api/customer';
 
 export const cutoffOf = (startAt: string, cutoffHours: number) =>
   Date.parse(startAt) - cutoffHours * HOUR;
-
-/** `useNow` rounds down, and a warning must never come too late. */
-export const useIsLate = (startAt: string, cutoffHours: number) =>
-  isPastCutoff(startAt, cutoffHours, useNow() + 1);
 
 interface Props {
   appointment: OwnAppointment;
@@ -24,8 +20,11 @@ interface Props {
 }
 
 /** The server's word counts, for the moments in which its clock or cutoff is ahead of the screen's. */
-function useLosesVisit({ startAt, salon }: OwnAppointment, { error }: Write) {
-  const isLate = useIsLate(startAt, salon.cancelCutoffHours);
+function useLosesVisit(appointment: OwnAppointment, { error }: Write) {
+  const isLate = useCancellingUsesVisit(
+    appointment,
+    appointment.salon.cancelCutoffHours,
+  );
   return error?.code === 'terms_changed'
     ? !error.current?.visitReturns
     : isLate;

@@ -7,8 +7,9 @@ import { Stack } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
+import { useCancellingUsesVisit } from '@/hooks/use-cancelling-uses-visit';
 import { useFormat } from '@/hooks/use-format';
-import { cutoffOf, useIsLate } from '../appointments/cancellation';
+import { cutoffOf } from '../appointments/cancellation';
 import type { StepProps } from './choice-steps';
 import { SameDayNotice } from './same-day-notice';
 
@@ -79,7 +80,10 @@ export function ReviewStep({
   const { t } = useTranslation('customer');
   const salon = useSalon();
   const format = useFormat(salon);
-  const isLate = useIsLate(startAt, salon.cancelCutoffHours);
+  const isLate = useCancellingUsesVisit(
+    { startAt, status: 'pending', freeCancellation: false },
+    salon.cancelCutoffHours,
+  );
   const { service } = props.offer;
   const { barber, payment } = props.booking;
   const endAt = toIso(Date.parse(startAt) + service.durationMin * MINUTE);

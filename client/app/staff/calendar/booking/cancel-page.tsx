@@ -1,11 +1,11 @@
-import { cancellationUsesVisit, isOpen, type ChangeOf } from '@barbershop/core';
+import { isOpen, type ChangeOf } from '@barbershop/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceCard } from '@/components/choice-card';
 import { Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
-import { useNow } from '@/hooks/use-now';
+import { useCancellingUsesVisit } from '@/hooks/use-cancelling-uses-visit';
 import { ActionPage } from './action-page';
 import { CancelReason, useCancelReason } from './cancel-reason';
 import type { PageProps } from './page-props';
@@ -27,12 +27,7 @@ export function CancelPage({
 }: Props) {
   const { t } = useTranslation('booking');
   const { cancelCutoffHours } = useSalon();
-  // `useNow` rounds down, and a warning must never come too late.
-  const isLate = cancellationUsesVisit(
-    booking,
-    cancelCutoffHours,
-    useNow() + 1,
-  );
+  const isLate = useCancellingUsesVisit(booking, cancelCutoffHours);
   const summary = useSummary(booking);
   const [party, setParty] = useState<Party | undefined>(
     onClientCancelled ? undefined : 'salon',
