@@ -5,7 +5,6 @@ export const calendar = {
     list: 'List',
   },
   barber: 'Barber',
-  service: 'Service',
   withBarber: '{{when}} with {{barber}}',
   onMembership: 'On a membership',
   needsAttention: 'Needs attention',
@@ -88,8 +87,10 @@ export const calendar = {
     notUndone: 'Not undone. {{reason}}',
   },
   untold: {
-    call: 'Not notified: no account. Call {{phone}}',
-    noPhone: 'Not notified: no account and no phone',
+    noAccount: 'no account',
+    updatesOff: 'updates switched off',
+    call: 'Not notified: {{why}}. Call {{phone}}',
+    noPhone: 'Not notified: {{why}} and no phone',
     callAction: 'Call',
   },
   new: {
@@ -117,7 +118,8 @@ export const calendar = {
     remove: 'Remove block',
     saved: 'Time blocked',
     removed: 'Block removed',
-    ownerOnly: 'This is for the whole salon, so only the owner can change it.',
+    ownerOnly:
+      'This is for the whole salon, so only the owner or the front desk can change it.',
   },
   queues: {
     undone: 'Undone: {{done, number}} of {{total, number}}',

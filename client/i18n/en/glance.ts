@@ -2,7 +2,6 @@
 export const glance = {
   arrived: 'Arrived',
   hasNote: 'Has a note',
-  toPay: 'To pay {{price}}',
   requests_one: '{{count}} request',
   requests_other: '{{count}} requests',
   length: { minutes: '{{minutes}} min', hours: '{{hours}} h' },

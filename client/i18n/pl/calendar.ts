@@ -8,7 +8,6 @@ export const calendar: Polish<typeof english> = {
     list: 'Lista',
   },
   barber: 'Barber',
-  service: 'Usługa',
   withBarber: '{{when}}, {{barber}}',
   onMembership: 'Z karnetu',
   needsAttention: 'Wymaga uwagi',
@@ -36,7 +35,7 @@ export const calendar: Polish<typeof english> = {
     booked_few: '{{count}} wizyty',
     booked_many: '{{count}} wizyt',
     booked_other: '{{count}} wizyty',
-    dayOff: 'Wolne',
+    dayOff: 'Nie pracuje',
     closed: 'Zamknięte',
   },
   week: {
@@ -92,8 +91,10 @@ export const calendar: Polish<typeof english> = {
     notUndone: 'Nie cofnięto. {{reason}}',
   },
   untold: {
-    call: 'Bez powiadomienia: brak konta. Zadzwoń: {{phone}}',
-    noPhone: 'Bez powiadomienia: brak konta i telefonu',
+    noAccount: 'brak konta',
+    updatesOff: 'klient je wyłączył',
+    call: 'Bez powiadomienia: {{why}}. Zadzwoń: {{phone}}',
+    noPhone: 'Bez powiadomienia: {{why}}, brak telefonu',
     callAction: 'Zadzwoń',
   },
   new: {
@@ -122,7 +123,7 @@ export const calendar: Polish<typeof english> = {
     saved: 'Zablokowano czas',
     removed: 'Usunięto blokadę',
     ownerOnly:
-      'To blokada całego salonu, więc zmienić ją może tylko właściciel.',
+      'To blokada całego salonu, więc zmienić ją może tylko właściciel lub recepcja.',
   },
   queues: {
     undone: 'Cofnięto: {{done, number}} z {{total, number}}',

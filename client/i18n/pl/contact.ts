@@ -10,7 +10,7 @@ export const contact: Polish<typeof english> = {
     action: 'Zablokuj klienta',
     question: '{{name}}: zablokować?',
     effects:
-      'Oczekujące prośby zostaną odwołane, a potwierdzone wizyty zostaną. Ta osoba nic tu nie zarezerwuje ani nie kupi, także z nowego konta na tej samej skrzynce.',
+      'Oczekujące prośby zostaną odwołane, a potwierdzone wizyty pozostaną. Ta osoba nic tu nie zarezerwuje ani nie kupi, także z nowego konta na tej samej skrzynce.',
     confirm: 'Zablokuj',
     keep: 'Nie blokuj',
     done: 'Zablokowano: {{name}}',

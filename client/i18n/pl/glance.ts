@@ -4,7 +4,6 @@ import type { Polish } from '../translation';
 export const glance: Polish<typeof english> = {
   arrived: 'Na miejscu',
   hasNote: 'Ma notatkę',
-  toPay: 'Do zapłaty {{price}}',
   requests_one: '{{count}} prośba',
   requests_few: '{{count}} prośby',
   requests_many: '{{count}} próśb',

@@ -125,7 +125,12 @@ export function CalendarScreen() {
           zoom={view === 'list' || isTeamWeek ? undefined : zoom}
           reloadError={query.currentData && query.error}
           onToday={panels.showToday}
-          onAdd={() => panels.setPanel({ kind: 'new', draft: { date } })}
+          onAdd={() =>
+            panels.setPanel({
+              kind: 'new',
+              draft: { date, staffId: chosen?.id },
+            })
+          }
           onOpen={panels.open}
         />
         <View style={styles.fill} {...measured}>

@@ -26,6 +26,8 @@ export interface Draft {
   date: string;
   /** Left out for the + button, which searches for a time. */
   place?: Place;
+  /** The one barber who is on screen. */
+  staffId?: string;
   clientId?: string;
 }
 

@@ -33,7 +33,7 @@ interface Props {
 }
 
 export function CancelReason({
-  reason: { form, text, common, submit },
+  reason: { form, text, common, isTyped, submit },
   hint,
 }: Props) {
   const { t } = useTranslation('booking');
@@ -45,6 +45,7 @@ export function CancelReason({
             key={reason}
             label={reason}
             selected={reason === text}
+            disabled={isTyped}
             onPress={() =>
               form.setValue('reason', reason, { shouldValidate: true })
             }

@@ -107,15 +107,22 @@ export const offeredIn = ({ working, blocks }: Column) =>
 export const requestsIn = ({ bookings }: Column) =>
   bookings.filter(({ record }) => record.status === 'pending');
 
-/** A barber who has left keeps a column in the weeks that hold their bookings. */
-export function barbersIn({ staff, appointments }: Calendar): StaffMember[] {
+/** Those with hours that week, if only for one date, and anyone who still has bookings in it. */
+export function barbersIn({
+  staff,
+  appointments,
+  datedHours,
+}: Calendar): StaffMember[] {
   const booked = new Set(
     appointments
       .filter(({ status }) => status !== 'cancelled')
       .map(({ staffId }) => staffId),
   );
+  const hasHours = ({ id, workingHours }: StaffMember) =>
+    workingHours.length > 0 || datedHours.some(({ staffId }) => staffId === id);
   return staff.filter(
-    (member) => takesBookings(member) || booked.has(member.id),
+    (member) =>
+      (takesBookings(member) && hasHours(member)) || booked.has(member.id),
   );
 }
 

@@ -64,9 +64,13 @@ export function useBookingAction({ inline = false } = {}) {
       detail.previousStartAt &&
       (action === 'reschedule' || action === 'cancel');
     if (!goesUntold) return { text, actions };
-    if (!phone) return { text: `${text}. ${t('untold.noPhone')}`, actions };
+    const why = t(
+      detail.client?.userId ? 'untold.updatesOff' : 'untold.noAccount',
+    );
+    if (!phone)
+      return { text: `${text}. ${t('untold.noPhone', { why })}`, actions };
     return {
-      text: `${text}. ${t('untold.call', { phone: shownPhone(phone) ?? phone })}`,
+      text: `${text}. ${t('untold.call', { why, phone: shownPhone(phone) ?? phone })}`,
       actions: [
         { label: t('untold.callAction'), onPress: () => call(phone) },
         ...actions,

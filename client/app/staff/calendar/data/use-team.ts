@@ -12,11 +12,9 @@ export function useServices(): Service[] {
   );
 }
 
-/** An owner who does not cut hair has no services or no hours, and so no column. */
+/** Someone who performs no service, such as a receptionist, cannot be booked. */
 export const takesBookings = (member: StaffMember) =>
-  member.active &&
-  member.serviceIds.length > 0 &&
-  member.workingHours.length > 0;
+  member.active && member.serviceIds.length > 0;
 
 export function useTeam() {
   const salon = useSalon();

@@ -6,8 +6,7 @@ import { IconLine } from '@/components/icon-line';
 import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useSalon } from '@/hooks/use-account';
-import { serviceNamesOf } from '@/hooks/use-bill-wording';
-import { useFormat } from '@/hooks/use-format';
+import { serviceNamesOf, useBillWording } from '@/hooks/use-bill-wording';
 import { shadow, space } from '@/theme/tokens';
 import { clocksOf, useCalendarT } from '../booking-label';
 import { BookingTags } from '../booking-tags';
@@ -30,7 +29,7 @@ const DELAY_MS = 250;
 /** All the facts of the booking under the mouse. */
 export function HoverCard({ booking, barber, point, ...view }: Props) {
   const t = useCalendarT();
-  const format = useFormat(useSalon());
+  const bill = useBillWording(useSalon());
   const [isDue, setIsDue] = useState(false);
   const [height, setHeight] = useState(0);
   useEffect(() => {
@@ -68,10 +67,7 @@ export function HoverCard({ booking, barber, point, ...view }: Props) {
       {record.membershipId && (
         <IconLine icon="award" text={t('onMembership')} />
       )}
-      <IconLine
-        icon="credit-card"
-        text={t('glance:toPay', { price: format.price(record.toPayMinor) })}
-      />
+      <IconLine icon="credit-card" text={bill.total(record)} />
       <IconLine icon="message-square" text={record.note ?? undefined} />
     </Stack>
   );

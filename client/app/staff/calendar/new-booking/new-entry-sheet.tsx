@@ -109,7 +109,8 @@ export function NewEntrySheet(props: Props) {
     salonsApi.useListStaffQuery({ salonId }),
   ].find(({ data }) => !data);
   const { barbers } = useTeam();
-  const barber = barbers.find(({ id }) => id === myStaffId) ?? barbers[0];
+  const staffId = props.draft.staffId ?? myStaffId;
+  const barber = barbers.find(({ id }) => id === staffId) ?? barbers[0];
   const start = Math.max(
     floorToStep(now),
     instantAt(props.draft.date, NOON, timeZone),

@@ -8,6 +8,7 @@ import { Tag } from '@/components/tag';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useSalon } from '@/hooks/use-account';
+import { serviceNamesOf } from '@/hooks/use-bill-wording';
 import { useFormat } from '@/hooks/use-format';
 import { space } from '@/theme/tokens';
 import { useTrackRecord } from '../use-track-record';
@@ -43,12 +44,13 @@ export function QueueRow({ booking, tag, buttons, children, onOpen }: Props) {
         )}
       </Row>
       <Text>
-        {format.moment(booking.startAt)} · {booking.serviceName} ·{' '}
+        {format.moment(booking.startAt)} · {serviceNamesOf(booking)} ·{' '}
         {booking.staffName}
       </Text>
       <Text variant="caption">
-        {booking.membershipName ?? t('payInSalon')} ·{' '}
-        {trackRecord(booking.clientVisits, booking.clientNoShows)}
+        {booking.membershipName ?? t('payInSalon')}
+        {booking.clientProfileId &&
+          ` · ${trackRecord(booking.clientVisits, booking.clientNoShows)}`}
       </Text>
     </>
   );

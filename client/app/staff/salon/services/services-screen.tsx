@@ -15,6 +15,7 @@ import { useCan } from '@/hooks/use-can';
 import { useFormat } from '@/hooks/use-format';
 import { useTone } from '@/theme/accent';
 import { useCatalogue } from '../use-catalogue';
+import { useStrandedNotice } from '../use-stranded-notice';
 import { ServiceSheet } from './service-sheet';
 
 interface RowProps {
@@ -55,6 +56,7 @@ export function ServicesScreen() {
   const { t } = useTranslation('salon');
   const canEdit = useCan('manageSalon');
   const query = useCatalogue();
+  const strandedNotice = useStrandedNotice();
   const [editing, setEditing] = useState<{ service?: Service }>();
   const add = { label: t('services.add'), onPress: () => setEditing({}) };
 
@@ -62,6 +64,7 @@ export function ServicesScreen() {
     <Screen
       title={t('pages.Services')}
       pushed
+      footer={strandedNotice}
       actions={
         canEdit &&
         query.currentData && <RoundButton icon="plus" kind="filled" {...add} />
