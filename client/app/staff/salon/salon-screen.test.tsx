@@ -1,27 +1,26 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 import { api, everyDay, openSalon, press, renderApp } from '@/test';
-
-// Android's picker is a system dialog, which has no view to find.
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-}));
 
 test('midnight in the time picker closes the day at 24:00', async () => {
   const { owner, salon } = await openSalon(api);
   await renderApp({ account: owner, path: '/salon' });
   await press(/Opening hours/);
-  if (Platform.OS === 'android') await press('Monday until, 18:00');
-  const picker = await waitFor(() => {
-    const found = screen
-      .UNSAFE_getAllByType(DateTimePicker)
-      .find(({ props }) => props.accessibilityLabel === 'Monday until');
-    expect(found).toBeDefined();
-    return found;
-  });
-  await fireEventAsync(picker, 'valueChange', {}, new Date(2001, 0, 15, 0, 0));
+  const midnight = new Date(2001, 0, 15);
+  if (Platform.OS === 'android') {
+    await press('Monday until, 18:00');
+    const [dialog] = DateTimePickerAndroid.open.mock.lastCall;
+    await act(async () => dialog.onValueChange({}, midnight));
+  } else {
+    const picker = await screen.findByLabelText('Monday until');
+    await fireEventAsync(picker, 'valueChange', {}, midnight);
+  }
   await press('Copy to all open days');
   await press('Save');
   await screen.findByText('Mon–Sun 09:00–24:00');
