@@ -18,6 +18,8 @@ test('the welcome screen switches language, and offers no sample where there is 
 test('one tap opens the sample salon in each role, in the language chosen', async ({
   page,
 }) => {
+  // It starts a server of its own.
+  test.slow();
   const server = await startServerProcess({
     web: process.env.WEB_DIR,
     sample: 'small',

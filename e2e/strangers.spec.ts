@@ -41,6 +41,8 @@ test('a stranger cannot lock the owner out, on a known device or a new one', asy
   page,
   browser,
 }) => {
+  // It starts a server of its own.
+  test.slow();
   const { api, url, kill } = await startServerProcess({
     rateLimits: true,
     web: process.env.WEB_DIR,
