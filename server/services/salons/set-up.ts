@@ -106,11 +106,11 @@ export function updateSalon(
         .where(eq(salons.id, before.id))
         .returning(),
     );
-    // So that this transaction takes the first step, which is all that a small salon needs.
-    change.salon = salon;
     if (input.openingHours) {
       await carryOwnerHours(change, owner.staffId, input.openingHours);
     }
+    // So that this transaction starts the conversions, which finishes a small salon's.
+    change.salon = salon;
     return toJoinedSalon(salon, owner);
   });
 }
