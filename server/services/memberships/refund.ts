@@ -19,26 +19,27 @@ import { requireTerms } from '../writes/terms';
 import { findVisibleSale, proposedRefund } from './read';
 import { selectSales, type RecordedSale } from './sale';
 
-async function endMembership(
+/** The bookings go last, since their notices say that the membership was refunded. */
+async function endSale(
   change: SalonChange,
-  { id, clientProfileId }: RecordedSale['membership'],
+  { membership: { id, clientProfileId }, payment }: RecordedSale,
+  amountMinor: number,
   actorStaffId: string,
-) {
+): Promise<RecordedSale> {
+  const { tx, now } = change;
+  const isThis = eq(memberships.id, id);
+  await tx.update(memberships).set({ status: 'refunded' }).where(isThis);
+  await markRefunded(change, payment, amountMinor);
+  await queueMembershipNotices(tx, 'membership_refunded', [id], now);
   // A booking that has started keeps its visit until staff settle it.
   await cancelBookings(
     change,
     sql`${appointments.clientProfileId} = ${clientProfileId}
       and ${appointments.membershipId} = ${id}
-      and ${appointments.startAt} > ${toIso(change.now)}`,
+      and ${appointments.startAt} > ${toIso(now)}`,
     { cancelledBy: 'salon', actorStaffId, notify: true },
   );
-  return found(
-    await change.tx
-      .update(memberships)
-      .set({ status: 'refunded' })
-      .where(eq(memberships.id, id))
-      .returning(),
-  );
+  return found(await selectSales(tx).where(isThis));
 }
 
 /** A repeat changes nothing, whatever amount it names. */
@@ -64,17 +65,7 @@ export async function refundMembership(
     if (amount > payment.amountMinor)
       throw invalidField('amountMinor', 'refund_too_large');
     if (payment.method === 'card' && amount > 0) requireProcessor(context);
-    const ended = {
-      membership: await endMembership(change, membership, owner.staffId),
-      payment: await markRefunded(change, payment, amount),
-    };
-    await queueMembershipNotices(
-      change.tx,
-      'membership_refunded',
-      [membershipId],
-      change.now,
-    );
-    return ended;
+    return endSale(change, sale, amount, owner.staffId);
   });
   await settleRefund(context, refunded.payment);
   return toPaidMembership(refunded, context.clock.now());
