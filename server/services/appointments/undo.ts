@@ -52,9 +52,14 @@ async function planUndo(
   change: SalonChange,
   actor: Actor,
   booking: AppointmentRow,
-  { action, before, salonRevision }: EventRow,
+  { action, before, version, salonRevision }: EventRow,
 ): Promise<Patch> {
-  if (!before || (await isErased(change, booking)))
+  // A new zone or currency changes a booking without adding to its history.
+  if (
+    !before ||
+    version !== booking.version ||
+    (await isErased(change, booking))
+  )
     throw new Refusal('invalid_transition');
   const restored = { ...booking, ...before };
   const { staffId } = restored;

@@ -92,6 +92,7 @@ export async function repriceBookings(
     .set({
       priceMinor: scaled(priceMinor, factor),
       toPayMinor: scaled(toPayMinor, factor),
+      version: sql`${appointments.version} + 1`,
       extras: sql`to_jsonb(array(
         select extra || jsonb_build_object('priceMinor', ${scaled(sql`(extra ->> 'priceMinor')::int`, factor)})
         from jsonb_array_elements(${extras}) extra))`,

@@ -216,3 +216,18 @@ describe('a new currency', () => {
 it('takes UK for the United Kingdom', async () => {
   expect((await succeeds(edit({ country: 'uk' }))).country).toBe('GB');
 });
+
+it.each([{ currency: 'JPY' }, { timeZone: 'Europe/London' }])(
+  'lets no undo bring back what a booking was before %o',
+  async (conversion) => {
+    const booking = await walkIn('2027-02-09T10:00:00Z');
+    const change = (body) =>
+      shop.owner.api.patch(`/appointments/${booking.id}`, body);
+    await succeeds(change({ action: 'cancel', reason: 'Ill' }));
+    await succeeds(edit(conversion));
+    const converted = await stored(booking);
+    expect(converted.undoableUntil).toBeNull();
+    expect((await change({ action: 'undo' })).status).toBe(422);
+    expect(await stored(booking)).toEqual(converted);
+  },
+);
