@@ -4,22 +4,19 @@ import {
   type JoinedSalon,
   type Page,
 } from '@barbershop/core';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, inArray, isNull } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
-import { found } from '../../errors';
 import { salons } from '../../models';
+import { findSalon } from '../../models/queries/read-salon';
 import { actorIn, salonIdsOf, type Caller, type Actor } from '../access';
+import { callerOf } from '../auth/authenticate';
 import { acceptInvitations } from '../auth/invitations';
 import { pageOf } from '../paging';
 import { containsText, pastCursor, wordsOf } from '../search';
 import { toJoinedSalon } from './salon-record';
 
 export async function getSalon(db: Db, actor: Actor): Promise<JoinedSalon> {
-  const rows = await db
-    .select()
-    .from(salons)
-    .where(eq(salons.id, actor.salonId));
-  return toJoinedSalon(found(rows), actor);
+  return toJoinedSalon(await findSalon(db, actor.salonId), actor);
 }
 
 /** The app asks for this as it opens, which is when a signed-in barber joins a new team. */
@@ -27,10 +24,9 @@ export async function listOwnSalons(
   context: Context,
   caller: Caller,
 ): Promise<Page<JoinedSalon>> {
-  const joined = (await acceptInvitations(context, caller))
-    .filter(({ active }) => active)
-    .map(({ id, salonId, role }) => ({ staffId: id, salonId, role }));
-  const member = { ...caller, actors: [...caller.actors, ...joined] };
+  const joined = await acceptInvitations(context, caller);
+  const member =
+    joined.length > 0 ? await callerOf(context.db, caller.sessionId) : caller;
   const rows = await context.db
     .select()
     .from(salons)

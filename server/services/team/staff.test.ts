@@ -108,6 +108,15 @@ describe('an invitation', () => {
     );
   });
 
+  it('gives an existing barber the front desk in the first answer', async () => {
+    const { a } = await openSalon(standIn.api);
+    const { id } = await succeeds(add({ email: a.email, frontDesk: true }));
+    const { items } = await succeeds(a.account.api.get('/salons'));
+    expect(items.find(({ myStaffId }) => myStaffId === id).myRole).toBe(
+      'front_desk',
+    );
+  });
+
   it('is erased with the account of a barber who never saw it', async () => {
     const { a } = await openSalon(standIn.api);
     await succeeds(add({ email: a.email }));
