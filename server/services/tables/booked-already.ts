@@ -1,8 +1,8 @@
 import { toIso } from '@barbershop/core';
-import { and, eq, gte, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Db } from '../../context';
 import { appointmentEvents, appointments, clientProfiles } from '../../models';
-import { anyOf } from '../../models/queries/appointments';
+import { ITS_CLIENT, anyOf } from '../../models/queries/appointments';
 import type { ImportRun } from './import-run';
 import type { TableBooking } from './read-bookings';
 
@@ -27,24 +27,26 @@ export async function findBookedAlready(
   const { id, salonId, clientProfileId, startAt, staffId, serviceId, status } =
     appointments;
   const { nameKey } = clientProfiles;
-  const itsClient = eq(clientProfiles.id, clientProfileId);
   const starts = new Set(wanted.map(({ start }) => toIso(start)));
   const atTheseTimes = await db
     .select({ startAt, staffId, serviceId, status, nameKey })
     .from(appointments)
-    .leftJoin(clientProfiles, itsClient)
+    .leftJoin(clientProfiles, ITS_CLIENT)
     .where(and(eq(salonId, salon.id), inArray(startAt, [...starts])));
   const clientIds = wanted.flatMap(({ client }) =>
     client ? clients.namesakesOf(client).map((known) => known.id) : [],
   );
+  const unnamed = wanted.some(({ client }) => !client)
+    ? and(eq(salonId, salon.id), isNull(clientProfileId))
+    : undefined;
   const formerPlaces = await db
     .select({ before: appointmentEvents.before, nameKey })
     .from(appointments)
-    .innerJoin(clientProfiles, itsClient)
+    .leftJoin(clientProfiles, ITS_CLIENT)
     .innerJoin(appointmentEvents, eq(appointmentEvents.appointmentId, id))
     .where(
       and(
-        anyOf(clientProfileId, [...new Set(clientIds)]),
+        or(anyOf(clientProfileId, [...new Set(clientIds)]), unnamed),
         gte(startAt, toIso(context.clock.now())),
         isNotNull(appointmentEvents.before),
       ),

@@ -214,27 +214,35 @@ describe('the preview asks', () => {
 });
 
 describe('an import of bookings', () => {
-  it('adds nothing the second time, nor brings back what was moved or cancelled', async () => {
-    const rows = [10, 11, 12].map((hour) => `9.02.2027;${hour}:00;Jan;Cut;A`);
-    await run(rows);
-    expect(await run(rows)).toMatchObject({
-      added: 0,
-      existing: 3,
-      problems: [],
-    });
-    const [first, second] = await februaryOf(shop);
-    const act = ({ id }, body) =>
-      succeeds(shop.owner.api.patch(`/appointments/${id}`, body));
-    await act(first, { action: 'reschedule', startAt: '2027-02-10T10:00:00Z' });
-    await act(second, { action: 'cancel', reason: 'Ill' });
-    expect(await run(rows)).toMatchObject({
-      added: 0,
-      problems: [
-        problem(2, /moved or cancelled/),
-        problem(3, /moved or cancelled/),
-      ],
-    });
-  });
+  it.each(['Jan', 'Walk-in'])(
+    'adds nothing the second time, nor brings back what was moved or cancelled, for %s',
+    async (name) => {
+      const rows = [10, 11, 12].map(
+        (hour) => `9.02.2027;${hour}:00;${name};Cut;A`,
+      );
+      await run(rows);
+      expect(await run(rows)).toMatchObject({
+        added: 0,
+        existing: 3,
+        problems: [],
+      });
+      const [first, second] = await februaryOf(shop);
+      const act = ({ id }, body) =>
+        succeeds(shop.owner.api.patch(`/appointments/${id}`, body));
+      await act(first, {
+        action: 'reschedule',
+        startAt: '2027-02-10T10:00:00Z',
+      });
+      await act(second, { action: 'cancel', reason: 'Ill' });
+      expect(await run(rows)).toMatchObject({
+        added: 0,
+        problems: [
+          problem(2, /moved or cancelled/),
+          problem(3, /moved or cancelled/),
+        ],
+      });
+    },
+  );
 
   it('sends no message, but its bookings get their reminders', async () => {
     const { api } = standIn;
