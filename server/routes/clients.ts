@@ -8,12 +8,11 @@ import {
   dismissDuplicate,
   listDuplicates,
 } from '../services/clients/duplicates';
-import { mergeClients } from '../services/clients/merge';
 import { createClient } from '../services/clients/save-client';
 import { searchClients } from '../services/clients/search-clients';
 import { eraseClient } from '../services/privacy/erase-client';
 import { exportClient } from '../services/privacy/export';
-import { updateClient } from '../services/salons/update-client';
+import { mergeClients, updateClient } from '../services/salons/update-client';
 
 export const clientRoutes: Route[] = [
   route(endpoints.listClients, ({ context, actor, query }) =>
@@ -31,8 +30,8 @@ export const clientRoutes: Route[] = [
   route(endpoints.updateClient, ({ context, actor, params, body }) =>
     updateClient(context, actor, params.itemId, body),
   ),
-  route(endpoints.mergeClients, ({ context, params, body, locale }) =>
-    mergeClients(context, params, body, locale),
+  route(endpoints.mergeClients, ({ context, actor, params, body, locale }) =>
+    mergeClients(context, actor, { itemId: params.itemId, ...body }, locale),
   ),
   route(endpoints.listDuplicates, ({ context, actor, query }) =>
     listDuplicates(context.db, actor.salonId, query),

@@ -1,5 +1,5 @@
 import type { BookingInput } from '@barbershop/core';
-import { found, invalidField } from '../../errors';
+import { Refusal, found, invalidField } from '../../errors';
 import { unerasedClient } from '../../models/queries/clients';
 import { insertClient } from '../clients/create-client';
 import type { SalonChange } from '../salon-change';
@@ -18,7 +18,9 @@ export async function clientOf(
     throw invalidField('clientProfileId', 'client_needed');
   if (newClient) return insertClient(change, newClient, 'newClient.');
   if (!clientProfileId) return null;
-  return found(
+  const client = found(
     await unerasedClient(change.tx, change.salon.id, clientProfileId),
   );
+  if (client.blocked) throw new Refusal('client_blocked');
+  return client;
 }

@@ -47,7 +47,6 @@ export async function book(
   const byClient = isClient(actor);
   const start = Date.parse(input.startAt);
   const client = await clientOf(change, asAllowed(actor, input));
-  if (client?.blocked) throw new Refusal('client_blocked');
   const clientProfileId = client?.id ?? null;
   const { main: service, extras } = await findServices(change, input);
   const membership = await findMembership(change, input.membershipId);

@@ -114,6 +114,46 @@ describe('blocking a client', () => {
     );
   });
 
+  it('follows an address that is noted only later', async () => {
+    const pest = { clientProfile: await addClient(shop) };
+    await succeeds(setBlocked(pest, true));
+    await succeeds(
+      shop.owner.api.patch(cardOf(pest), { email: 'pest@example.com' }),
+    );
+    expect(await outcome(request(await join('pest@example.com')))).toBe(
+      '422 client_blocked',
+    );
+  });
+
+  it('has its whole effect when it comes with a merge', async () => {
+    const [one, two] = [
+      await join('one@example.com'),
+      await join('one+2@example.com'),
+    ];
+    const booking = await succeeds(request(one));
+    const secret = await unpaidPurchase(shop, one);
+    const clientProfile = await addClient(shop);
+    await succeeds(setBlocked({ clientProfile }, true));
+    await succeeds(
+      shop.owner.api.post(`${cardOf(one)}/merge`, { fromId: clientProfile.id }),
+    );
+    expect((await shop.detail(booking)).status).toBe('cancelled');
+    expect(await outcome(request(two))).toBe('422 client_blocked');
+    await expectUnpayable(standIn, secret);
+  });
+
+  it('keeps them from being given a booking with no name', async () => {
+    const walkIn = await shop.book(at('10:00'), {
+      noName: true,
+      clientProfileId: undefined,
+    });
+    await succeeds(setBlocked(shop.client, true));
+    const clientProfileId = shop.client.clientProfile.id;
+    expect(await outcome(shop.patch(walkIn, 'edit', { clientProfileId }))).toBe(
+      '422 client_blocked',
+    );
+  });
+
   it('is for the owner alone, while any barber can switch the mail', async () => {
     const { account } = shop.a;
     expect(await outcome(setBlocked(shop.client, true, account))).toBe(

@@ -115,3 +115,15 @@ it('drops a text from the list when its own record is erased', async () => {
   await succeeds(shop.owner.api.delete(path(`clients/${other.id}`)));
   expect(await listed()).toEqual([]);
 });
+
+it('keeps notes on the list when their record is merged into another', async () => {
+  const other = await addClient(shop, { notes: 'Brother of Marek' });
+  const kept = await addClient(shop);
+  await addAndErase({ name: 'Marek' });
+  await succeeds(
+    shop.owner.api.post(path(`clients/${kept.id}/merge`), { fromId: other.id }),
+  );
+  expect(await listed()).toMatchObject([
+    { recordId: kept.id, text: 'Brother of Marek' },
+  ]);
+});
