@@ -111,10 +111,8 @@ async function apply(
   switch (request.action) {
     case 'reschedule':
       return save(await planMove(change, actor, booking, request));
-    case 'edit': {
-      const patch = await planEdit(change, actor, booking, request);
-      return save(patch, isAnnotation(request));
-    }
+    case 'edit':
+      return save(await planEdit(change, actor, booking, request));
     case 'arrive':
       return save({ arrivedAt: toIso(change.now) }, true);
     case 'not-arrived':

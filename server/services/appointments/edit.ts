@@ -4,6 +4,7 @@ import {
   needInPlace,
   reviseBooking,
   staffWindow,
+  toIso,
   type ChangeOf,
 } from '@barbershop/core';
 import { Refusal } from '../../errors';
@@ -26,7 +27,13 @@ export async function planEdit(
   request: Edit,
 ): Promise<Patch> {
   const clientProfileId = await planClient(change, booking, request);
-  const annotation = { clientProfileId, note: request.note };
+  const annotation = {
+    clientProfileId,
+    note: request.note,
+    ...(clientProfileId !== booking.clientProfileId && {
+      announcedAt: toIso(change.now),
+    }),
+  };
   if (isAnnotation(request)) return annotation;
   const named = { ...booking, clientProfileId };
   return {

@@ -1,3 +1,5 @@
+import { isOpen, records } from '@barbershop/core';
+import { isEqual } from 'es-toolkit/predicate';
 import type { BookingTopic } from '../../models';
 import {
   queueBookingNotices,
@@ -13,15 +15,30 @@ const CLIENT_TOPICS: Partial<Record<Deed['action'], BookingTopic>> = {
   cancel: 'cancelled',
   complete: 'completed',
   'no-show': 'no_show',
-  edit: 'edited',
   undo: 'restored',
   'return-visit': 'visit_returned',
 };
 
-function newsOf({ before, after }: Step, deed: Deed): BookingNews[] {
+const SEEN_BY_CLIENT = records.appointment
+  .omit({ version: true, updatedAt: true })
+  .keyof().options;
+
+/** A booking that has just been given its client is new to them. */
+function topicOfEdit({ before, after }: Step): BookingTopic | undefined {
+  if (!isOpen(after)) return undefined;
+  if (!before?.clientProfileId) return 'booked';
+  const looksTheSame = SEEN_BY_CLIENT.every((name) =>
+    isEqual(before[name], after[name]),
+  );
+  return looksTheSame ? undefined : 'edited';
+}
+
+function newsOf(step: Step, deed: Deed): BookingNews[] {
+  const { before, after } = step;
   const { id } = after;
   if (deed.by !== 'client') {
-    const topic = CLIENT_TOPICS[deed.action];
+    const topic =
+      deed.action === 'edit' ? topicOfEdit(step) : CLIENT_TOPICS[deed.action];
     const hasLeftMembership = !!before?.membershipId && !after.membershipId;
     const previousStartAt = before?.startAt;
     return topic ? [{ id, topic, previousStartAt, hasLeftMembership }] : [];

@@ -62,8 +62,8 @@ export async function updateBookings(
       ...patch,
       version: sql`${appointments.version} + 1`,
       updatedAt: now,
-      announcedAt:
-        !deed.silent && ANNOUNCING.includes(deed.action) ? now : undefined,
+      ...(!deed.silent &&
+        ANNOUNCING.includes(deed.action) && { announcedAt: now }),
     })
     .where(anyOf(appointments.id, [...before.keys()]))
     .returning();

@@ -92,6 +92,33 @@ describe('a message', () => {
   );
 });
 
+describe('an edit', () => {
+  it('is told only if the client can see what it changed', async () => {
+    const booking = await shop.book(at('10:00'));
+    await shop.block(at('10:00'), at('11:00'));
+    await shop.act(booking, 'edit', { overtime: true });
+    await shop.act(booking, 'edit', { note: 'Short', serviceId: shop.cut.id });
+    expect(await shop.pushes()).toHaveLength(1);
+    await shop.act(booking, 'edit', { toPayMinor: 5000 });
+    expect((await shop.pushes())[1].title).toBe('Appointment updated');
+  });
+
+  it('tells the client who is given a coming booking, in place of a reminder', async () => {
+    const booking = await shop.book(at('15:00'), {
+      noName: true,
+      clientProfileId: undefined,
+    });
+    await standIn.api.setClock(at('09:00'));
+    await shop.act(booking, 'edit', {
+      clientProfileId: shop.client.clientProfile.id,
+    });
+    await standIn.api.runJobs();
+    expect(await pushesTo(shop.client)).toMatchObject([
+      { title: 'Appointment booked' },
+    ]);
+  });
+});
+
 describe('a reminder', () => {
   it('stands in for a confirmation inside the window when updates are off', async () => {
     await shop.client.api.patch('/me', {
