@@ -43,6 +43,9 @@ export async function findClient(db: Db, { salonId, itemId }: ClientRef) {
   );
 }
 
+export const isProfileOf = (userId: string, salonId: string) =>
+  and(eq(clientProfiles.userId, userId), eq(clientProfiles.salonId, salonId));
+
 /** In the order in which their salons must be locked. */
 export const profilesOfUser = (db: Db, userId: string) =>
   db

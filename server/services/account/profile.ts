@@ -1,9 +1,10 @@
 import type { ProfileInput, User } from '@barbershop/core';
-import { and, eq, inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
 import { found } from '../../errors';
 import { DEFAULT_COUNTRY, clientProfiles, salons, users } from '../../models';
 import {
+  isProfileOf,
   nameColumns,
   profilesOfUser,
   storedPhone,
@@ -65,14 +66,9 @@ async function copyToClientProfiles(
     ...(phone !== before.phone && { phone }),
   };
   if (Object.keys(changes).length === 0) return;
-  for (const profile of await profilesOfUser(context.db, id)) {
-    await changeSalon(context, profile.salonId, ({ tx }) =>
-      tx
-        .update(clientProfiles)
-        .set(changes)
-        .where(
-          and(eq(clientProfiles.id, profile.id), eq(clientProfiles.userId, id)),
-        ),
+  for (const { salonId } of await profilesOfUser(context.db, id)) {
+    await changeSalon(context, salonId, ({ tx }) =>
+      tx.update(clientProfiles).set(changes).where(isProfileOf(id, salonId)),
     );
   }
 }

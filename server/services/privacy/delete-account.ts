@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { Refusal } from '../../errors';
 import {
+  clientProfiles,
   inboxMarks,
   mailedCodes,
   memberships,
@@ -10,7 +11,7 @@ import {
   users,
 } from '../../models';
 import { mailboxOf } from '../../models/mailbox';
-import { profilesOfUser } from '../../models/queries/clients';
+import { isProfileOf, profilesOfUser } from '../../models/queries/clients';
 import { isRunning, ownedBy } from '../../models/queries/memberships';
 import { staffRecordsOfUser, type StaffRow } from '../../models/queries/staff';
 import type { UserRow } from '../../models/queries/users';
@@ -42,11 +43,18 @@ export async function deleteAccount(
 /** Gives the ids of the client profiles that the account had. */
 async function leaveEverything(context: Context, userId: string) {
   const user = await lockUser(context.db, userId);
-  const profiles = await profilesOfUser(context.db, userId);
-  for (const client of profiles) {
-    await changeSalon(context, client.salonId, (change) =>
-      leaveAsClient(change, client, user),
-    );
+  const profileIds: string[] = [];
+  for (const { salonId } of await profilesOfUser(context.db, userId)) {
+    await changeSalon(context, salonId, async (change) => {
+      // Read under the lock, since a merge can move the account to another record.
+      const [client] = await change.tx
+        .select()
+        .from(clientProfiles)
+        .where(isProfileOf(userId, salonId));
+      if (!client) return;
+      await leaveAsClient(change, client, user);
+      profileIds.push(client.id);
+    });
   }
   for (const member of await staffRecordsOfUser(context.db, userId)) {
     await changeSalon(context, member.salonId, (change) =>
@@ -56,7 +64,7 @@ async function leaveEverything(context: Context, userId: string) {
     );
   }
   await forgetUser(context, user);
-  return profiles.map(({ id }) => id);
+  return profileIds;
 }
 
 /** Their bookings stay on the calendar, flagged for the owner to move. */

@@ -1,10 +1,17 @@
 import { sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { deliveries, notifications } from '../../models';
-import { book, joinAsClient, openSalon, succeeds } from '../../test/fixtures';
+import {
+  addClient,
+  book,
+  joinAsClient,
+  openSalon,
+  succeeds,
+} from '../../test/fixtures';
 import { describeWithPostgres } from '../../test/processes';
 import { useStandIn } from '../../test/stand-in';
 import { settle } from '../../jobs/outbox/deliveries';
+import { mergeRecords } from '../clients/merge';
 import { changeSalon } from '../salon-change';
 
 describeWithPostgres('an account that is being deleted', () => {
@@ -20,6 +27,28 @@ describeWithPostgres('an account that is being deleted', () => {
       },
       { timeout: 20_000 },
     );
+
+  it('is erased from the record that a merge moves it to meanwhile', async () => {
+    const { api, context } = standIn;
+    const shop = await openSalon(api);
+    const client = await joinAsClient(api, shop.salon);
+    const { salonId, id: itemId } = await addClient(shop);
+    const fromId = client.clientProfile.id;
+
+    const [deleting] = await changeSalon(context, salonId, async (change) => {
+      const deleting = client.api.delete('/me');
+      await untilWaiting(1);
+      await mergeRecords(change, { salonId, itemId }, { fromId }, 'en');
+      return [deleting];
+    });
+
+    await succeeds(deleting);
+    expect(
+      await succeeds(
+        shop.owner.api.get(`/salons/${salonId}/clients/${itemId}`),
+      ),
+    ).toMatchObject({ userId: null, email: null, notes: '' });
+  });
 
   it('does not deadlock with the marking of its notifications as sent', async () => {
     const { api, context } = standIn;
@@ -42,17 +71,15 @@ describeWithPostgres('an account that is being deleted', () => {
     await api.runJobs();
     const rows = await context.db.select().from(notifications);
     const sent = rows.map(({ id }) => id);
-    await context.db
-      .insert(deliveries)
-      .values(
-        sent.map((id) => ({
-          id,
-          notificationId: id,
-          channel: 'push',
-          recipientId: client.user.id,
-          retryAt: '2027-02-02T00:00:00Z',
-        })),
-      );
+    await context.db.insert(deliveries).values(
+      sent.map((id) => ({
+        id,
+        notificationId: id,
+        channel: 'push',
+        recipientId: client.user.id,
+        retryAt: '2027-02-02T00:00:00Z',
+      })),
+    );
 
     const racing = await changeSalon(context, last.salon.id, async () => {
       const deleting = client.api.delete('/me');
