@@ -101,8 +101,8 @@ function readStart(
 }
 
 const withLength = (start: number, minutes = 0, value: string) =>
-  minutes % 5 === 0 &&
-  minutes >= LIMITS.slotStepMin &&
+  minutes % LIMITS.lengthStepMin === 0 &&
+  minutes >= LIMITS.shortestBookingMin &&
   minutes <= LIMITS.longestBookingMin
     ? { start, durationMin: minutes }
     : ({ code: 'length_unread', value } as const);
@@ -159,7 +159,7 @@ export function readBookingLine(
     service: cell('service'),
     extras: isNothing(cell('extras')) ? '' : cell('extras'),
     toPayMinor,
-    note: readNotes(cell('notes'), LIMITS.reasonLength, line),
+    note: readNotes(cell('notes'), LIMITS.shortNoteLength, line),
     pending: status === 'pending',
     overtime: readSwitch(cell('overtime'), line) ?? false,
     prepaid: table.has('membership')

@@ -65,7 +65,7 @@ export const mailedCodes = pgTable(
   'mailed_codes',
   {
     email: text().notNull(),
-    /** Those have a code of their own, which a stranger can neither replace nor use up. */
+    /** Devices that have signed in before have a code of their own, which a stranger can neither replace nor use up. */
     forKnownDevice: boolean().notNull().default(false),
     codeHash: text().notNull(),
     guesses: integer().notNull().default(0),

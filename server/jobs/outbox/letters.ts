@@ -94,7 +94,7 @@ export function readerOf(letter: Letter): Reader | null {
   return isWanted && letter.mayBeRead ? { ...account, hasAccount: true } : null;
 }
 
-/** These look forward to a visit, and say nothing of use about one entered after the fact. */
+/** These are not sent for a booking that was entered after the fact. */
 const INVITING: NotificationTopic[] = ['booked', 'confirmed', 'moved'];
 const AFTERWARDS: NotificationTopic[] = [
   'completed',
@@ -102,7 +102,7 @@ const AFTERWARDS: NotificationTopic[] = [
   'visit_returned',
 ];
 
-function isVisitOver({ topic, facts, sendAt }: NotificationRow, now: number) {
+function isBookingOver({ topic, facts, sendAt }: NotificationRow, now: number) {
   if ('plan' in facts || AFTERWARDS.includes(topic)) return false;
   const wasAhead = sendAt < facts.endAt;
   return (
@@ -130,6 +130,6 @@ export function isStale(letter: Letter, now: number): boolean {
     case 'membership_exhausted':
       return status !== 'exhausted';
     default:
-      return isVisitOver(notification, now);
+      return isBookingOver(notification, now);
   }
 }

@@ -30,7 +30,7 @@ const HOURS_TABLES = ['salons', 'staff_members', 'dated_hours'];
 type Salon = Pick<SalonRow, 'id' | 'timeZone' | 'openingHours' | 'revision'>;
 type Days = Map<string, BarberDay[]>;
 
-/** By salon, the one that was asked for last at the end. */
+/** By salon id, least recently used first. */
 const kept = new Map<string, { revision: number; days: Days }>();
 
 const changesQuery = prepared((db) =>

@@ -12,11 +12,6 @@ import { ofSalon } from '../../models/queries/of-salon';
 import { changeSalon, type SalonChange } from '../salon-change';
 import { requireOwnIds, requireRoom } from '../salons/guards';
 
-function toService(row: typeof services.$inferSelect): Service {
-  const { position, ...service } = row;
-  return service;
-}
-
 /** Clients get inactive ones too: a membership may still cover them. */
 export async function listServices(
   db: Db,
@@ -27,7 +22,7 @@ export async function listServices(
     .from(services)
     .where(eq(services.salonId, salonId))
     .orderBy(services.position);
-  return { items: rows.map(toService) };
+  return { items: rows };
 }
 
 export function createService(
@@ -47,7 +42,7 @@ export function createService(
       ? await isAmong(change, staffIds)
       : eq(staffMembers.active, true);
     await assignService(change, service.id, performs);
-    return toService(service);
+    return service;
   });
 }
 
@@ -68,7 +63,7 @@ export function updateService(
     if (staffIds) {
       await assignService(change, itemId, await isAmong(change, staffIds));
     }
-    return toService(service);
+    return service;
   });
 }
 

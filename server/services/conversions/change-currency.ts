@@ -27,7 +27,10 @@ async function requireNoSales({ tx, salon }: SalonChange) {
   if (sales > 0) throw new Refusal('currency_locked');
 }
 
-async function requireRoom({ tx, salon }: SalonChange, factor: number) {
+async function requirePricesInRange(
+  { tx, salon }: SalonChange,
+  factor: number,
+) {
   const { priceMinor, toPayMinor } = appointments;
   for (const [table, amount] of [
     [services, services.priceMinor],
@@ -64,7 +67,7 @@ export async function changeCurrency(
   }
   await requireNoSales(change);
   if (factor === 1) return [];
-  if (factor > 1) await requireRoom(change, factor);
+  if (factor > 1) await requirePricesInRange(change, factor);
   for (const table of [services, plans]) {
     await tx
       .update(table)

@@ -1,30 +1,28 @@
-import { LIMITS, type Api, type BodyOf, type Plan } from '@barbershop/core';
+import { LIMITS, type Api, type BodyOf } from '@barbershop/core';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { found, Refusal } from '../../errors';
 import { memberships, plans, salons, services } from '../../models';
 import { findPlan } from '../../models/queries/plans';
-import type { Actor } from '../access';
+import { isClient, type Actor } from '../access';
 import { discardUnpaid } from '../memberships/unpaid';
 import { changeSalon } from '../salon-change';
 import { requireOwnIds, requireRoom } from '../salons/guards';
 
-function toPlan(row: typeof plans.$inferSelect): Plan {
-  const { position, ...record } = row;
-  return record;
-}
-
-export async function listPlans({ db }: Context, { salonId, role }: Actor) {
+export async function listPlans({ db }: Context, actor: Actor) {
   const isOnSale = and(eq(plans.active, true), isNull(salons.closedAt));
   const rows = await db
     .select({ plan: plans })
     .from(plans)
     .innerJoin(salons, eq(salons.id, plans.salonId))
     .where(
-      and(eq(plans.salonId, salonId), role === 'client' ? isOnSale : undefined),
+      and(
+        eq(plans.salonId, actor.salonId),
+        isClient(actor) ? isOnSale : undefined,
+      ),
     )
     .orderBy(plans.position);
-  return { items: rows.map(({ plan }) => toPlan(plan)) };
+  return { items: rows.map(({ plan }) => plan) };
 }
 
 export const createPlan = (
@@ -39,7 +37,7 @@ export const createPlan = (
       .insert(plans)
       .values({ ...input, salonId })
       .returning();
-    return toPlan(found(rows));
+    return found(rows);
   });
 
 export const updatePlan = (
@@ -58,7 +56,7 @@ export const updatePlan = (
       .set({ name, ...input })
       .where(eq(plans.id, planId))
       .returning();
-    return toPlan(found(rows));
+    return found(rows);
   });
 
 /** A declined or abandoned purchase is not a sale, and goes with the plan. */

@@ -23,7 +23,7 @@ interface FreeText {
 const bookingText = (key: 'note' | 'cancelReason'): FreeText => ({
   table: appointments,
   text: appointments[key],
-  maxLength: LIMITS.reasonLength,
+  maxLength: key === 'note' ? LIMITS.shortNoteLength : LIMITS.reasonLength,
   reworded: (text) => ({ [key]: text || null, version: sql`version + 1` }),
   salonId: appointments.salonId,
   name: sql`(select name from client_profiles where id = client_profile_id)`,
@@ -45,7 +45,7 @@ export const FREE_TEXTS: Record<Mention['kind'], FreeText> = {
   block_note: {
     table: blocks,
     text: blocks.note,
-    maxLength: LIMITS.reasonLength,
+    maxLength: LIMITS.shortNoteLength,
     reworded: (note) => ({ note: note || null }),
     salonId: blocks.salonId,
     name: sql`(select name from staff_members where id = staff_id)`,

@@ -1,4 +1,4 @@
-import { dateAt, visitsLeft, type EditedRecord } from '@barbershop/core';
+import { lastDayOf, visitsLeft, type EditedRecord } from '@barbershop/core';
 import { eq } from 'drizzle-orm';
 import { pick } from 'es-toolkit/object';
 import type { Db } from '../../context';
@@ -57,7 +57,7 @@ const READERS: Record<EditedRecord, Reader> = {
     return rows.map(({ row, zone }) => ({
       version: row.version,
       visitsLeft: visitsLeft(row),
-      lastDay: row.expiresAt && dateAt(Date.parse(row.expiresAt) - 1, zone),
+      lastDay: row.expiresAt && lastDayOf(row.expiresAt, zone),
     }));
   },
 };

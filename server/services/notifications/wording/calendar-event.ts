@@ -7,7 +7,7 @@ import ical, {
 import type { Mail } from '../../../adapters/mail';
 import type { NotificationRow } from '../../../models';
 import { isForStaff } from '../topics';
-import { WORDS, describeVisit } from '.';
+import { WORDS, describeBooking } from '.';
 
 const EVENT_STATUSES: Partial<Record<AppointmentStatus, ICalEventStatus>> = {
   pending: ICalEventStatus.TENTATIVE,
@@ -42,7 +42,7 @@ export function calendarEvent(
     start: new Date(startAt),
     end: new Date(facts.endAt),
     status,
-    summary: WORDS[locale].atSalon(describeVisit(facts, locale), facts.salon),
+    summary: WORDS[locale].atSalon(describeBooking(facts, locale), facts.salon),
     location,
     description,
     organizer: { name: facts.salon, email: from },

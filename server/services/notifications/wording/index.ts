@@ -19,7 +19,7 @@ const momentOf = ({ startAt, facts }: NotificationRow, locale: Locale) =>
   startAt ? formatMoment(Date.parse(startAt), facts.timeZone, locale) : '';
 
 /** "Cut + Beard trim with Adam". */
-export function describeVisit(facts: BookingFacts, locale: Locale) {
+export function describeBooking(facts: BookingFacts, locale: Locale) {
   const services = facts.services.join(' + ');
   if (!facts.barber) return services;
   return WORDS[locale].withBarber(services, facts.barber);
@@ -31,10 +31,10 @@ function aboutBooking(
   locale: Locale,
 ) {
   const words = WORDS[locale];
-  const visit = describeVisit(facts, locale);
+  const booking = describeBooking(facts, locale);
   const what = isForStaff(row.topic)
-    ? `${facts.client ?? words.deletedClient}: ${visit}`
-    : words.atSalon(visit, facts.salon);
+    ? `${facts.client ?? words.deletedClient}: ${booking}`
+    : words.atSalon(booking, facts.salon);
   return [
     `${what}, ${momentOf(row, locale)}.`,
     facts.toPayMinor !== undefined &&
