@@ -17,6 +17,8 @@ const en = {
   switch_unread: '“{value}” is neither yes nor no, so it is left out',
   client_differs:
     'This client is there already, and their record stays without “{value}”',
+  switch_differs:
+    'This client is there already, so “{value}” stays as it is. Change it on their card',
   client_unclear: 'Several clients are called “{value}”. Choose which one',
   status_unread: 'The status “{value}” is not known. Use Confirmed or Pending',
   date_missing: 'The date is missing',
@@ -62,6 +64,8 @@ const pl: typeof en = {
   notes_cut: 'Notatka jest za długa: zostaje pierwsze {value} znaków',
   switch_unread: '„{value}” to ani tak, ani nie, więc to pomijamy',
   client_differs: 'Ten klient już jest, a jego karta zostaje bez „{value}”',
+  switch_differs:
+    'Ten klient już jest, więc „{value}” zostaje bez zmian. Zmień to na jego karcie',
   client_unclear: 'Kilku klientów to „{value}”. Wybierz właściwego',
   status_unread: 'Nieznany status „{value}”. Wpisz Potwierdzona lub Oczekuje',
   date_missing: 'Brakuje daty',

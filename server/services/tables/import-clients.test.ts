@@ -216,3 +216,22 @@ describe('an import', () => {
     });
   });
 });
+
+it('lists a block or a stop on mail that a known client does not take', async () => {
+  await importTable(shop, 'clients', ['Name', 'Jan', 'Ola']);
+  const table = [
+    'Name;Blocked;Send e-mail',
+    'Jan;Yes;Yes',
+    'Ola;No;No',
+    'Ewa;Yes;No',
+  ];
+  for (const added of [1, 0]) {
+    expect(await importTable(shop, 'clients', table)).toMatchObject({
+      added,
+      problems: [
+        { line: 2, message: expect.stringContaining('“Blocked” stays') },
+        { line: 3, message: expect.stringContaining('“Send e-mail” stays') },
+      ],
+    });
+  }
+});

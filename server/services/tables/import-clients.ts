@@ -1,9 +1,28 @@
-import { readClientLine, type ClientLine } from '@barbershop/core/tables';
+import {
+  headingOf,
+  readClientLine,
+  type ClientLine,
+} from '@barbershop/core/tables';
 import { chunk, partition } from 'es-toolkit/array';
 import { inSteps, settleDetails, type ImportRun } from './import-run';
-import { hasContact } from './known-clients';
+import { hasContact, type KnownClient } from './known-clients';
 
 const ROWS_PER_STEP = 50;
+
+/** An import overwrites nothing, so the owner must hear of a block or a stop on mail that it leaves out. */
+function listKeptSwitches(
+  { locale }: ImportRun,
+  line: ClientLine,
+  client: KnownClient,
+) {
+  const list = (column: 'blocked' | 'mail') =>
+    line.losses.push({
+      code: 'switch_differs',
+      value: headingOf(column, locale),
+    });
+  if (line.blocked && !client.blocked) list('blocked');
+  if (!line.mail && client.mail) list('mail');
+}
 
 export async function importClients(run: ImportRun): Promise<void> {
   const { table, tally, clients, salon } = run;
@@ -32,6 +51,7 @@ export async function importClients(run: ImportRun): Promise<void> {
     if (!known)
       return tally.added(line, () => [line.name, line.phone, line.email]);
     settleDetails(run, line, known, line);
+    listKeptSwitches(run, line, known);
     tally.existing(line);
   }
 

@@ -17,6 +17,8 @@ export interface KnownClient extends Person {
   id: string;
   userId: string | null;
   notes: string;
+  blocked: boolean;
+  mail: boolean;
   /** Null for one that this import adds. */
   createdAt: string | null;
 }
@@ -61,7 +63,7 @@ export class KnownClients {
   private readonly unclaimed = new ClientIndex();
   private readonly claimedIds = new Set<string>();
   private readonly loadedNames = new Set<string>();
-  private readonly unsaved = new Map<KnownClient, NewClient>();
+  private readonly unsaved = new Set<KnownClient>();
   private readonly filled = new Set<KnownClient>();
 
   /** For when someone else has changed the salon. */
@@ -76,13 +78,11 @@ export class KnownClients {
       .map(({ nameKey }) => nameKey)
       .filter((key) => !this.loadedNames.has(key));
     if (names.length === 0) return;
-    const { id, userId, name, nameKey, phone, email, notes, createdAt } =
-      clientProfiles;
     const rows = await db
-      .select({ id, userId, name, nameKey, phone, email, notes, createdAt })
+      .select()
       .from(clientProfiles)
       .where(and(namedInSalon(salonId, ...names), NOT_ERASED))
-      .orderBy(createdAt, id);
+      .orderBy(clientProfiles.createdAt, clientProfiles.id);
     for (const key of names) this.loadedNames.add(key);
     for (const row of rows) this.file(row);
   }
@@ -122,8 +122,10 @@ export class KnownClients {
     const client = {
       ...{ id: randomUUID(), userId: null, createdAt: null },
       ...{ name, nameKey, phone, email, notes },
+      blocked: person.blocked ?? false,
+      mail: person.mail ?? true,
     };
-    this.unsaved.set(client, person);
+    this.unsaved.add(client);
     this.file(client);
     return client;
   }
@@ -138,10 +140,10 @@ export class KnownClients {
   async save(change: SalonChange): Promise<void> {
     const { tx, salon, now } = change;
     const rows = [...this.unsaved].map(
-      ([{ id, name, phone, email, notes }, { blocked, mail }]) => ({
+      ({ id, name, phone, email, notes, blocked, mail }) => ({
         ...{ id, phone, email, notes, ...nameColumns(name) },
-        blocked: blocked ?? false,
-        mail: mail ?? true,
+        blocked,
+        mail,
         salonId: salon.id,
         createdAt: toIso(now),
       }),
