@@ -224,7 +224,6 @@ test("the salon's hours for one date are set and taken back from the hours scree
   await button(page, 'Date, Today').click();
   await radio(page, 'Sunday 14 February 2027').click();
   await toggle(page, 'Open').click();
-  await expectAccessible(page);
   await button(sheet(page, title), 'Save').click();
   await page.getByRole('button', { name: /^Sun 14 Feb\s*Closed/ }).click();
   expect(await slotsOn(shop, SUNDAY)).toEqual([]);
@@ -251,6 +250,7 @@ test("another device's hours for the date are shown before they are replaced", a
   await button(page, 'Save').click();
   await expect(sheet(page)).toContainText('Just changed to: 09:00–11:00');
   await expect(shiftEnds(page).first()).toHaveValue('12:00');
+  await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(toast(page)).toContainText('Saved');
   expect((await storedDay(shop, SUNDAY)).datedHours).toMatchObject([

@@ -24,7 +24,7 @@ test('the list loads more on scrolling, and finds names without accents and phon
     await addClient(shop, { name: `Client ${number}` });
   await addClient(shop, { name: 'Łukasz Żółć', phone: '500 123 456' });
   await openAs(shop.a.account, '/clients');
-  await button(page, 'Client 10').hover();
+  await button(page, /^Client 10 /).hover();
   await expectAccessible(page);
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
@@ -196,7 +196,7 @@ test('the list rests behind another tab, and is current on return', async ({
   await expect(button(page, /^Walter Walkin,/)).toBeVisible();
   expect(requested.join()).not.toContain('/clients');
   await openTab(page, 'Clients');
-  await expect(button(page, 'Walter Walkin')).toBeVisible();
+  await expect(button(page, /^Walter Walkin /)).toBeVisible();
 });
 
 test('a list that could not load does so once the server is back', async ({
@@ -214,5 +214,5 @@ test('a list that could not load does so once the server is back', async ({
     page.getByRole('heading', { name: 'Not loaded yet' }),
   ).toBeVisible();
   await api.fault('off');
-  await expect(button(page, 'Walter Walkin')).toBeVisible();
+  await expect(button(page, /^Walter Walkin /)).toBeVisible();
 });

@@ -16,11 +16,12 @@ export function useReadProposals() {
     { refetchOnMountOrArgChange: true },
   );
   const latest = query.currentData?.items ?? [];
+  const fetchedAt = query.fulfilledTimeStamp ?? 0;
   // What was cached before the sheet opened is about to be replaced.
-  const [cachedAt] = useState(query.fulfilledTimeStamp);
+  const [cachedAt] = useState(fetchedAt);
   const [read, setRead] = useState<StrandedAppointment[]>();
   const [renewedIds, setRenewedIds] = useState<string[]>([]);
-  if (!read && query.fulfilledTimeStamp !== cachedAt) setRead(latest);
+  if (!read && fetchedAt > cachedAt) setRead(latest);
 
   const newer = latest.filter(
     (one) => read && !read.some((seen) => isSame(seen, one)),
