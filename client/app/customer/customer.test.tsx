@@ -7,6 +7,7 @@ import {
   press,
   renderApp,
   stored,
+  succeeds,
   untilStored,
 } from '@/test';
 import { TODAY, at, openDesk } from '@/test/bookings';
@@ -60,4 +61,21 @@ test('cancelling is free after the salon has moved a booking to inside the cutof
   await press('Yes, cancel');
   await screen.findByText('Appointment cancelled');
   expect((await desk.visits(cover)).visitsLeft).toBe(5);
+});
+
+test('a membership that was entered with a last day is valid to the end of that day', async () => {
+  const desk = await openDesk(api);
+  const { id } = await succeeds(
+    desk.owner.api.post(
+      `${desk.path}/clients/${desk.client.clientProfile.id}/memberships`,
+      {
+        planId: (await addPlan(desk)).id,
+        visitsLeft: 2,
+        lastDay: '2027-03-04',
+        amountMinor: 0,
+      },
+    ),
+  );
+  await renderApp({ account: desk.client, path: `/memberships?open=${id}` });
+  expect(await screen.findByText(/to 4 Mar, 24:00$/)).toBeOnTheScreen();
 });

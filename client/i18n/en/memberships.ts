@@ -94,7 +94,8 @@ export const memberships = {
       desk: 'This was paid at the desk, so hand the money back yourself.',
     },
     ends: 'The membership ends now. This cannot be undone.',
-    cancels: 'Its future bookings are cancelled.',
+    cancels:
+      'Its future bookings are cancelled. If no message can reach the client, they go on the calendar’s list to call.',
     done: 'Refunded {{amount}}',
   },
 } as const;

@@ -100,7 +100,8 @@ export const memberships: Polish<typeof english> = {
       desk: 'Karnet opłacono w salonie, więc oddaj pieniądze na miejscu.',
     },
     ends: 'Karnet straci ważność od razu. Tego nie da się cofnąć.',
-    cancels: 'Przyszłe wizyty z tego karnetu zostaną odwołane.',
+    cancels:
+      'Przyszłe wizyty z tego karnetu zostaną odwołane. Klient, do którego nie dotrze wiadomość, trafi na listę telefonów w kalendarzu.',
     done: 'Zwrócono {{amount}}',
   },
 };

@@ -66,7 +66,7 @@ function Details({ membership }: { membership: PaidMembership }) {
             icon="calendar"
             text={t('memberships.valid', {
               from: format.shortDate(startsAt),
-              to: `${format.shortDate(expiresAt)}, ${format.time(expiresAt)}`,
+              to: `${format.lastDay(expiresAt)}, ${format.time(expiresAt).replace('00:00', '24:00')}`,
             })}
           />
         </>

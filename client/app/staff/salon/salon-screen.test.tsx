@@ -41,3 +41,12 @@ test('the invite code goes to the share sheet', async () => {
     }),
   );
 });
+
+test('hours for single dates say so when they cannot be loaded', async () => {
+  const { owner } = await openSalon(api);
+  await renderApp({ account: owner, path: '/salon' });
+  await screen.findByText('Opening hours');
+  await api.fault('unreachable');
+  await press(/Opening hours/);
+  expect(await screen.findByText('Not loaded yet')).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
+import { NoData } from '@/components/query-state';
 import { useSalon } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { datedHoursApi } from '@/store/api/dated-hours';
@@ -16,7 +17,7 @@ export function DatedHoursList({ barber }: { barber: HoursOwner }) {
   const { t } = useTranslation('salon');
   const salon = useSalon();
   const format = useFormat(salon);
-  const { currentData } = datedHoursApi.useListDatedHoursQuery({
+  const query = datedHoursApi.useListDatedHoursQuery({
     salonId: salon.id,
   });
   const [openDate, setOpenDate] = useState<string>();
@@ -29,7 +30,8 @@ export function DatedHoursList({ barber }: { barber: HoursOwner }) {
         compact
         onPress={() => setOpenDate(format.today)}
       />
-      {currentData?.items
+      {query.isError && !query.currentData && <NoData query={query} />}
+      {query.currentData?.items
         .filter(({ staffId }) => staffId === (barber?.id ?? null))
         .map(({ date, ranges }) => (
           <ListRow
