@@ -18,3 +18,6 @@ export const inputKinds = {
     autoComplete: 'off',
   },
 } as const satisfies Record<string, TextInputProps>;
+
+/** For a field that takes a name or a phone. */
+export const looksLikePhone = (text: string) => /^[\d\s()+-]+$/.test(text);

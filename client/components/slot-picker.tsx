@@ -19,8 +19,6 @@ interface Props {
   serviceId: string;
   /** Left out for any barber. */
   staffId?: string;
-  /** Asks where this booking can move. */
-  appointmentId?: string;
   /** It opens on the first day from here that has a free time. */
   fromDate?: string;
   selectedStart: string | undefined;

@@ -6,6 +6,7 @@ import { useCan } from '@/hooks/use-can';
 import { useWide } from '@/hooks/use-wide';
 import { useAppSelector } from '@/store';
 import { styles } from './calendar-screen-styles';
+import { KeptWeek } from './data/live-salon';
 import { useCalendarWeek, useWorkload } from './data/use-calendar';
 import { EmptyCalendar } from './empty-calendar';
 import { GUTTER } from './grid/geometry';
@@ -24,12 +25,6 @@ import { useShownColumns } from './use-shown-columns';
 import { TeamWeek } from './week/team-week';
 
 const WIDE_HEADER = 720;
-
-/** Fetches a neighbouring week before it is asked for. It draws nothing. */
-function FetchAhead({ date }: { date: string }) {
-  useCalendarWeek(date);
-  return null;
-}
 
 export function CalendarScreen() {
   const route = useCalendarRoute();
@@ -151,7 +146,7 @@ export function CalendarScreen() {
       )}
       {hasStarted &&
         [-reach, reach].map((days, side) => (
-          <FetchAhead key={side} date={shiftDate(date, days)} />
+          <KeptWeek key={side} date={shiftDate(date, days)} />
         ))}
     </View>
   );

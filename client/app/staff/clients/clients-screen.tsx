@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { inputKinds } from '@/components/input-kinds';
+import { inputKinds, looksLikePhone } from '@/components/input-kinds';
 import { PagedList } from '@/components/paged-list';
 import { RoundButton } from '@/components/round-button';
 import { Screen } from '@/components/screen';
@@ -23,7 +23,7 @@ import { AllDuplicates } from './duplicates';
 /** What was searched for and not found starts the new client's form. */
 function detailsIn(search: string) {
   if (search.includes('@')) return { email: search };
-  return /^[\d\s+()-]+$/.test(search) ? { phone: search } : { name: search };
+  return looksLikePhone(search) ? { phone: search } : { name: search };
 }
 
 export function ClientsScreen() {

@@ -22,6 +22,7 @@ import { useWrite } from '@/hooks/use-write';
 import { useLocale } from '@/i18n';
 import { shownPhone } from '@/i18n/shown-phone';
 import { clientsApi } from '@/store/api/clients';
+import { useClientCard } from '../calendar/choices/use-client-card';
 
 const activeMemberships = (...clients: ClientCard[]) =>
   clients
@@ -74,8 +75,8 @@ export function MergeSheet({ clientIds, onMerged, ...sheet }: Props) {
   const hintOf = useClientHint();
   const write = useWrite({ inline: true });
   const [keptId, setKeptId] = useState(clientIds[0]);
-  const first = useFreshCard(salonId, clientIds[0]);
-  const second = useFreshCard(salonId, clientIds[1]);
+  const first = useClientCard(clientIds[0]);
+  const second = useClientCard(clientIds[1]);
 
   if (!first.currentData || !second.currentData) {
     return (
@@ -136,9 +137,3 @@ export function MergeSheet({ clientIds, onMerged, ...sheet }: Props) {
     </Sheet>
   );
 }
-
-const useFreshCard = (salonId: string, itemId: string) =>
-  clientsApi.useGetClientQuery(
-    { salonId, itemId },
-    { refetchOnMountOrArgChange: true },
-  );

@@ -47,17 +47,11 @@ export function useImport() {
   function commit({ choices, report }: Preview) {
     const columns = report.columns.map(({ meaning }) => meaning);
     const request = { salonId, body: { kind, text, ...choices, columns } };
-    return write.run(
-      async ({ send, hasLeft }) => ({
-        outcome: await send(tablesApi.endpoints.importTable, request),
-        isUnseen: hasLeft(),
-      }),
-      {
-        id: 'import',
-        done: ({ isUnseen }) => (isUnseen ? t('result.finished') : undefined),
-        onDone: ({ outcome }) => setResult(outcome),
-      },
-    );
+    return write.send(tablesApi.endpoints.importTable, request, {
+      id: 'import',
+      doneAfterLeaving: () => t('result.finished'),
+      onDone: setResult,
+    });
   }
 
   return {

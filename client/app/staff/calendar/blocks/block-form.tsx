@@ -13,7 +13,7 @@ import { TimeField } from '@/components/time-field';
 import { Toggle } from '@/components/toggle';
 import { WriteNotice } from '@/components/write-notice';
 import { useCan } from '@/hooks/use-can';
-import { BarberChips } from '../barber-chips';
+import { useTeam } from '../data/use-team';
 import { DateField } from '../date-field';
 import { BLOCK_KINDS, type BlockDraft } from './use-block-draft';
 
@@ -24,6 +24,7 @@ export function BlockFields({
 }) {
   const { t } = useTranslation('calendar');
   const canBlockSalon = useCan('workEveryColumn');
+  const { barbers } = useTeam();
   const kinds = BLOCK_KINDS.filter((one) => one !== 'holiday' || canBlockSalon);
 
   /** The end follows the start, so that the block keeps its length. */
@@ -58,14 +59,20 @@ export function BlockFields({
           ))}
         </ChipGroup>
       )}
-      <BarberChips
-        selectedId={values.staffId}
-        onSelect={(staffId) => change({ staffId })}
-        nobody={{
-          label: t('block.wholeSalon'),
-          onSelect: () => change({ staffId: null }),
-        }}
-      />
+      {canBlockSalon && (
+        <ChipGroup label={t('barber')}>
+          {[{ id: null, name: t('block.wholeSalon') }, ...barbers].map(
+            ({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                selected={id === values.staffId}
+                onPress={() => change({ staffId: id })}
+              />
+            ),
+          )}
+        </ChipGroup>
+      )}
       <Toggle
         label={t('block.allDay')}
         value={values.allDay}

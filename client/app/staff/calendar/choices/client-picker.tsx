@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/chip';
 import { FieldError } from '@/components/field-frame';
+import { looksLikePhone } from '@/components/input-kinds';
 import { Row, Stack } from '@/components/layout';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
@@ -43,8 +44,6 @@ interface Props {
   errors: Record<string, string> | undefined;
   onChange: (choice: ClientChoice) => void;
 }
-
-const looksLikePhone = (text: string) => /^[\d\s()+-]{3,}$/.test(text);
 
 function MatchChips({
   matches,

@@ -17,9 +17,9 @@ export function useMatches(text: string) {
   // "kow" means Kowalski before it means Jankowski.
   const startsWord = (name: string) =>
     Number(` ${name.toLowerCase()}`.includes(` ${q.toLowerCase()}`));
-  const found = itemsOf(skip ? undefined : query.data)
-    .filter(({ erasedAt }) => !erasedAt)
-    .sort((a, b) => startsWord(b.name) - startsWord(a.name));
+  const found = itemsOf(skip ? undefined : query.data).sort(
+    (a, b) => startsWord(b.name) - startsWord(a.name),
+  );
   return {
     matches: found.slice(0, MATCHES_SHOWN),
     hasMore: found.length > MATCHES_SHOWN,

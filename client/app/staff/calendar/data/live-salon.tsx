@@ -11,7 +11,8 @@ import { useCalendarWeek } from './use-calendar';
 import { useQueueList } from './use-queue-list';
 import { useServices, useTeam } from './use-team';
 
-function KeptWeek({ date }: { date: string }) {
+/** Has a week at hand before it is asked for. It draws nothing. */
+export function KeptWeek({ date }: { date: string }) {
   useCalendarWeek(date);
   return null;
 }
@@ -39,7 +40,7 @@ export function LiveSalon() {
     },
   );
 
-  // What is read before following begins has to be read again. Offline, the kept copies must be held on to.
+  // What is read before following begins has to be read again. Offline, copies that are not in use would be dropped.
   const online = useOnline();
   const [keeps, setKeeps] = useState(false);
   if (!keeps && (isFollowing || !online)) setKeeps(true);

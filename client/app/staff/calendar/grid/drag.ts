@@ -37,7 +37,7 @@ export type Grip =
   { kind: 'free' } | { kind: 'block'; block: Block } | BookingGrip;
 
 const EDGE_HEIGHT = 7;
-const LENGTH_STEP_MIN = 5;
+const LENGTH_STEP_MIN = LIMITS.lengthStepMin;
 
 export function itemsAt(point: Point, columns: Column[], geometry: Geometry) {
   const columnIndex = columnIndexAt(point.x, geometry);
@@ -126,7 +126,7 @@ export function targetAt(
   if (grip.kind === 'edge') {
     const end = clamp(
       home.end + Math.round(travel / LENGTH_STEP_MIN) * LENGTH_STEP_MIN,
-      home.start + STEP_MIN,
+      home.start + LIMITS.shortestBookingMin,
       home.start + LIMITS.longestBookingMin,
     );
     return { ...home, end };

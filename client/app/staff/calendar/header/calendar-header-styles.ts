@@ -90,16 +90,4 @@ export const styles = StyleSheet.create({
     color: colors.title,
     textAlign: 'center',
   },
-
-  queue: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: size.touch,
-    paddingHorizontal: 10,
-    borderRadius: radius.md,
-    borderWidth: 1,
-  },
-  firstQueue: { flexGrow: 1 },
-  queueText: { flexGrow: 1, flexShrink: 1 },
 });

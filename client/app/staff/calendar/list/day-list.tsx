@@ -182,7 +182,6 @@ const styles = StyleSheet.create({
   },
   section: { paddingTop: space.sm },
   fill: { flex: 1 },
-  names: { flexGrow: 1, flexBasis: 160 },
   gap: {
     borderStyle: 'dashed',
     borderColor: colors.faint,

@@ -118,7 +118,6 @@ export function useBookingDraft(
       toggle: anew(services.toggle),
       pick: anew(services.pick),
     },
-    chosen,
     hintOf,
     need,
     shorten,

@@ -19,7 +19,7 @@ interface Question {
 }
 
 /** Says by how much a booking is outside the hours or over a block, and asks for a yes. */
-export function OvertimeSheet({
+function OvertimeSheet({
   staffId,
   range,
   onAccept,
