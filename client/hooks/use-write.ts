@@ -68,7 +68,7 @@ export function useWrite<Edited extends Versioned>({
   const toast = useToast();
   const [editing] = useState(() => new Editing(settings));
   const [error, setError] = useState<ApiError>();
-  // Twice, because a second tap can come before the next render.
+  // In a ref as well as in state, because a second tap can come before the next render.
   const running = useRef(new Map<string, Progress>());
   const [progress, setProgress] = useState(() => new Map<string, Progress>());
   const left = useRef(false);

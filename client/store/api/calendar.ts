@@ -12,7 +12,7 @@ const followed = <Query>(id: string, query: Query): Query => ({
   providesTags: [{ type: 'Bookings', id }],
 });
 
-/** For the hook of a followed query: only what the device had kept is old enough to be read again. */
+/** Live changes keep these queries current, so only a copy restored from the device is read again. */
 export const FOLLOWED = {
   refetchOnMountOrArgChange: (365 * DAY) / 1000,
   refetchOnReconnect: false,

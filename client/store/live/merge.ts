@@ -10,19 +10,19 @@ import type {
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { shallowEqual } from 'react-redux';
 
-interface Placed {
+interface Ordered {
   id: string;
   startAt: string;
 }
 
 /** The server's order: by start, then by id. */
-const orderOf = ({ startAt, id }: Placed) => startAt + id;
+const orderOf = ({ startAt, id }: Ordered) => startAt + id;
 
 const unlessSame = <Value>(before: Value, after: Value) =>
   shallowEqual(before, after) ? before : after;
 
-/** `items` without those `touched`, and with the `incoming` ones in their places. */
-function mergeList<Item extends Placed>(
+/** `items` without those `touched`, and with the `incoming` ones put in order. */
+function mergeList<Item extends Ordered>(
   items: Item[],
   touched: Set<string>,
   incoming: Item[],
@@ -56,7 +56,7 @@ export function mergeCalendar(
 ): Calendar {
   if (calendar.revision > changes.revision) return calendar;
   const touched = touchedIds(changes);
-  const isWithin = ({ startAt, endAt }: Placed & { endAt: string }) =>
+  const isWithin = ({ startAt, endAt }: Ordered & { endAt: string }) =>
     startAt < until && endAt > from;
   return unlessSame(calendar, {
     ...calendar,
@@ -107,7 +107,7 @@ export function mergeQueue<Data extends { pages: QueuePage[] }>(
     const last = items.at(-1);
     return next ? (until ?? (last ? orderOf(last) : '')) : ENDLESS;
   });
-  const pageOf = (row: Placed) => ends.findIndex((end) => orderOf(row) <= end);
+  const pageOf = (row: Ordered) => ends.findIndex((end) => orderOf(row) <= end);
   const pages = data.pages.map((page, index) => {
     const own = rows.filter((row) => pageOf(row) === index);
     const items = mergeList(page.items, touched, own).map((row) => {

@@ -32,7 +32,7 @@ interface OpenRequest {
 
 const DOUBT_LASTS_MS = 5 * 60_000;
 
-/** By the request's text, as is the next. */
+/** The requests that await an answer. Both maps are keyed by a request's text. */
 const open = new Map<string, OpenRequest>();
 /** The keys of requests that the user may send again, not knowing that they took effect. */
 const doubted = new Map<string, { key: string; until: number }>();

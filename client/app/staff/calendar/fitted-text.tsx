@@ -19,7 +19,7 @@ export function FittedText({ wordings, room, look, fontSize = 11 }: Props) {
   return (
     <PlainText
       look={look}
-      place={{ fontSize: Math.max(SMALLEST_FONT, fitting) }}
+      inline={{ fontSize: Math.max(SMALLEST_FONT, fitting) }}
       fitted={fitting >= SMALLEST_FONT}
     >
       {text}

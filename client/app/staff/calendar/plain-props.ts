@@ -8,7 +8,7 @@ export interface PlainProps {
   /** One entry of a style sheet. */
   look: ViewStyle & TextStyle;
   /** What differs from one element to the next. These mean the same in CSS. */
-  place?: {
+  inline?: {
     top?: number;
     left?: number;
     width?: number;

@@ -9,18 +9,18 @@ import {
   type PlainTextProps,
 } from './plain-props';
 
-export function PlainView({ look, place, ...props }: PlainProps) {
-  return <View {...props} style={[look, place]} />;
+export function PlainView({ look, inline, ...props }: PlainProps) {
+  return <View {...props} style={[look, inline]} />;
 }
 
 /** One line, cut at its end. */
-export function PlainText({ look, place, fitted, ...props }: PlainTextProps) {
+export function PlainText({ look, inline, fitted, ...props }: PlainTextProps) {
   return (
     <Text
       {...props}
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[look, place]}
+      style={[look, inline]}
     />
   );
 }
@@ -32,7 +32,7 @@ export function PlainSpan({ look, children }: PlainProps) {
 
 export function PlainButton({
   look,
-  place,
+  inline,
   label,
   onPress,
   ...props
@@ -48,7 +48,7 @@ export function PlainButton({
         touchedAt.current = nativeEvent.locationY;
       }}
       onPress={() => onPress(touchedAt.current)}
-      style={[look, place]}
+      style={[look, inline]}
     />
   );
 }

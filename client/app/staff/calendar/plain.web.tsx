@@ -52,18 +52,18 @@ const textClasses = classesOver({
 });
 const fittedClasses = classesOver({ ...BOX, whiteSpace: 'pre' });
 
-export function PlainView({ look, place, testID, children }: PlainProps) {
+export function PlainView({ look, inline, testID, children }: PlainProps) {
   return (
-    <div className={viewClasses(look)} style={place} data-testid={testID}>
+    <div className={viewClasses(look)} style={inline} data-testid={testID}>
       {children}
     </div>
   );
 }
 
-export function PlainText({ look, place, fitted, children }: PlainTextProps) {
+export function PlainText({ look, inline, fitted, children }: PlainTextProps) {
   const classes = fitted ? fittedClasses : textClasses;
   return (
-    <div className={classes(look)} style={place}>
+    <div className={classes(look)} style={inline}>
       {children}
     </div>
   );
@@ -79,7 +79,7 @@ export function PlainButton(props: PlainButtonProps) {
       type="button"
       aria-label={props.label}
       className={`plain ${buttonClasses(props.look)}`}
-      style={props.place}
+      style={props.inline}
       onClick={({ detail, clientY, currentTarget }) =>
         props.onPress(
           detail > 0 ? clientY - currentTarget.getBoundingClientRect().top : 0,

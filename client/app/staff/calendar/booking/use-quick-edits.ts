@@ -42,7 +42,7 @@ export function useQuickEdits(
   const { currency } = useSalon();
   const room = useRoom(booking);
   const { ownIds, services } = useServicesFor(booking);
-  // Twice, because the steps being saved must see the taps that come after them.
+  // In a ref as well as in state, so that a save under way sees later taps.
   const wanted = useRef(0);
   const [steppedMin, setSteppedMin] = useState<number>();
   const durationMin = steppedMin ?? booking.durationMin;

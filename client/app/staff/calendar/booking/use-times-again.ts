@@ -23,7 +23,7 @@ export function useTimesAgain(
 ) {
   const salon = useSalon();
   const format = useFormat(salon);
-  // From an old booking, the weeks count from its weekday's last coming.
+  // From an old booking, the weeks count from the latest date with its weekday.
   const weeksAgo = Math.max(
     0,
     Math.floor(daysBetween(format.dateOf(startAt), format.today) / 7),

@@ -8,7 +8,7 @@ interface Subject {
   start: number;
   /** What the user expects to pay with: null is the salon. Left out, it is what expires first. */
   expectedId?: string | null;
-  /** The membership whose visit this booking already holds. */
+  /** The membership whose visit this booking has already reserved. */
   membershipId?: string | null;
 }
 

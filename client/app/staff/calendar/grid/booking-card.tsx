@@ -67,7 +67,7 @@ function renderLine(
     <PlainText
       key={row}
       look={name ? looks.name : looks.detail}
-      place={{ fontSize }}
+      inline={{ fontSize }}
       fitted={!line.mayOverflow}
     >
       {name ?? detail}
@@ -98,7 +98,7 @@ function CardFace(props: Props) {
     box.height < (lines.length * LINE_HEIGHT + 6) * textScale;
   const frame = {
     look: isLow ? looks.lowCard : looks.card,
-    place: { ...box, borderLeftColor: service.color },
+    inline: { ...box, borderLeftColor: service.color },
   };
 
   const face = (

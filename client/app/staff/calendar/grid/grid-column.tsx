@@ -28,7 +28,7 @@ import { startUnder } from './drag';
 import { bandOf, minuteAtY, type Geometry } from './geometry';
 import { styles } from './grid-column-styles';
 import { pack, shadeBoxes } from './timeline-parts';
-import { useSlots } from './use-slots';
+import { useReusedKeys } from './use-reused-keys';
 
 interface Props extends Openers {
   column: Column;
@@ -56,7 +56,11 @@ function ColumnContents(props: Props) {
   const { column, only, geometry, lookOf, textScale, t } = props;
   const { columnWidth } = geometry;
   const barber = column.barber.name;
-  const [cardSlot, blockSlot, gapSlot] = [useSlots(), useSlots(), useSlots()];
+  const [cardKey, blockKey, gapKey] = [
+    useReusedKeys(),
+    useReusedKeys(),
+    useReusedKeys(),
+  ];
   if (props.waits) return null;
   const isDue = (range: Range) => !only || overlaps(range, only);
 
@@ -75,10 +79,10 @@ function ColumnContents(props: Props) {
       isShort ? 0 : startUnder(minuteAtY(band.top + y, geometry), column);
     return (
       <PlainButton
-        key={gapSlot(column.date, String(gap.end))}
+        key={gapKey(column.date, String(gap.end))}
         label={t('list.bookGap', { when: clocksOf(gap), barber })}
         look={isShort ? styles.gap : styles.longGap}
-        place={band}
+        inline={band}
         onPress={(y) =>
           props.onCreateAt(column, Math.max(gap.firstStart, startAt(y)))
         }
@@ -98,10 +102,10 @@ function ColumnContents(props: Props) {
     if (band.height <= 0) return null;
     return (
       <PlainButton
-        key={blockSlot(column.date, block.record.id)}
+        key={blockKey(column.date, block.record.id)}
         label={blockLabel(t, block, barber)}
         look={styles.block}
-        place={{ top: band.top, height: band.height - 1 }}
+        inline={{ top: band.top, height: band.height - 1 }}
         onPress={() => props.onOpenBlock(block.record)}
       >
         <Hatch />
@@ -113,7 +117,7 @@ function ColumnContents(props: Props) {
   const cards = pack(column.bookings.filter(isDue), geometry).map(
     ({ item, box }) => (
       <BookingCard
-        key={cardSlot(column.date, item.record.id)}
+        key={cardKey(column.date, item.record.id)}
         booking={item}
         box={box}
         lookOf={lookOf}
@@ -129,7 +133,7 @@ function ColumnContents(props: Props) {
     <PlainView
       testID={`column ${column.date} ${barber}`}
       look={styles.column}
-      place={{ left: props.index * columnWidth, width: columnWidth }}
+      inline={{ left: props.index * columnWidth, width: columnWidth }}
     >
       {shadeBoxes(subtractRanges(WHOLE_DAY, column.working), geometry).map(
         (box, index) => (
@@ -137,7 +141,7 @@ function ColumnContents(props: Props) {
             key={index}
             testID="off hours"
             look={styles.offHours}
-            place={box}
+            inline={box}
           />
         ),
       )}

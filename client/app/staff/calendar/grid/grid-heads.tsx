@@ -24,7 +24,7 @@ function HeadCell(props: { head: Head; width: number; room: number }) {
   const { head, width, room } = props;
   const frame = {
     look: head.highlighted ? styles.highlightedHead : styles.head,
-    place: { width },
+    inline: { width },
   };
   const words = (
     <>
@@ -74,7 +74,7 @@ function Pager({ side, heads, onPress }: PagerProps) {
     >
       <View style={styles.pagerFace}>
         <Icon name={`chevron-${side}`} size={14} color={tones.staff.strong} />
-        <PlainText look={styles.pagerCount} place={{ color: colors.body }}>
+        <PlainText look={styles.pagerCount} inline={{ color: colors.body }}>
           +{heads.length}
         </PlainText>
         {requests > 0 && (

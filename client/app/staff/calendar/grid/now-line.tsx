@@ -27,14 +27,14 @@ export function NowLabel({ minute, top }: Now) {
 /** Drawn under the bookings, so that it never strikes through a name. */
 export function NowLine({ top, lefts, width }: Now & { width: number }) {
   return lefts.map((left) => (
-    <PlainView key={left} look={styles.line} place={{ top, left, width }} />
+    <PlainView key={left} look={styles.line} inline={{ top, left, width }} />
   ));
 }
 
 /** Drawn over the bookings at each column's edge, so that a full day still shows the time. */
 export function NowDots({ top, lefts }: Now) {
   return lefts.map((left) => (
-    <PlainView key={left} look={styles.dot} place={{ top, left }} />
+    <PlainView key={left} look={styles.dot} inline={{ top, left }} />
   ));
 }
 

@@ -18,7 +18,7 @@ import { NowDots, NowLabel, NowLine } from './now-line';
 import { RequestPointer } from './request-pointer';
 import { HourRuling } from './timeline-parts';
 import { useColumnScroll } from './use-column-scroll';
-import { useOpeningPlace } from './use-opening-place';
+import { useOpeningScroll } from './use-opening-scroll';
 import { usePinch } from './use-pinch';
 import { useTimeScroll } from './use-time-scroll';
 import type { Zoom } from './use-zoom';
@@ -80,7 +80,7 @@ export function TimeGrid(props: TimeGridProps) {
   const now = { minute, lefts, top: yOf(minute, geometry) };
   const showsNow =
     lefts.length > 0 && now.top >= 0 && now.top <= geometry.height;
-  const top = useOpeningPlace({
+  const top = useOpeningScroll({
     ...frame,
     page,
     spotlight: props.spotlight,

@@ -12,7 +12,7 @@ export function useTimeScroll(geometry: Geometry, viewportHeight: number) {
   const view = useRef<ScrollView>(null);
   const offset = useRef(0);
   /** Where the app itself last put the grid. */
-  const placed = useRef(0);
+  const openedAt = useRef(0);
   /** The point of the viewport that stays put. */
   const pivot = useRef(0);
   const [scrollY] = useState(() => new Animated.Value(0));
@@ -35,7 +35,7 @@ export function useTimeScroll(geometry: Geometry, viewportHeight: number) {
       yOf(minuteAtY(y + at, before), geometry) - at;
     drawn.current = geometry;
     pivot.current = 0;
-    placed.current = within(carried(placed.current));
+    openedAt.current = within(carried(openedAt.current));
     if (before !== geometry) scrollTo(carried(offset.current));
   });
   useLayoutEffect(() => keepTimeInView(), [geometry]);
@@ -46,13 +46,13 @@ export function useTimeScroll(geometry: Geometry, viewportHeight: number) {
       scrollTo,
       within,
       offset: () => offset.current,
-      place(y: number) {
-        placed.current = within(y);
-        if (placed.current !== offset.current) scrollTo(y);
+      openAt(y: number) {
+        openedAt.current = within(y);
+        if (openedAt.current !== offset.current) scrollTo(y);
       },
       /** By more than a slip of the finger. */
       isMovedByUser: () =>
-        Math.abs(offset.current - within(placed.current)) >
+        Math.abs(offset.current - within(openedAt.current)) >
         geometry.hourHeight / 4,
       pivotAt(y: number) {
         pivot.current = y;

@@ -49,7 +49,7 @@ export const LoadCell = memo(function LoadCell(props: Props) {
     <PlainView
       key={backgroundColor + start}
       look={styles.stretch}
-      place={{
+      inline={{
         left: xOf(start),
         width: xOf(end) - xOf(start),
         backgroundColor,
@@ -77,7 +77,7 @@ export const LoadCell = memo(function LoadCell(props: Props) {
     ]
       .filter(Boolean)
       .join(', '),
-    place: { left, width },
+    inline: { left, width },
     onPress: () => props.onPress(column),
   };
 
@@ -120,7 +120,7 @@ export const LoadCell = memo(function LoadCell(props: Props) {
               key={hour}
               fitted
               look={styles.hourMark}
-              place={{ left: xOf(hour * 60) }}
+              inline={{ left: xOf(hour * 60) }}
             >
               {hour}
             </PlainText>

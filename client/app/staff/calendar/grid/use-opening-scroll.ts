@@ -48,7 +48,7 @@ const firstMinuteOf = (columns: Column[]) =>
  * Today opens at now, and another day at its start, unless the user has
  * scrolled to compare days. Gives the top of the view for a day that is opening.
  */
-export function useOpeningPlace(settings: Settings): number {
+export function useOpeningScroll(settings: Settings): number {
   const { columns, page, spotlight, minuteNow, geometry, downwards } = settings;
   const target = spotlightIn(columns, spotlight);
   const [opening, setOpening] = useState<Opening>();
@@ -69,7 +69,7 @@ export function useOpeningPlace(settings: Settings): number {
 
   const scroll = useEffectEvent(({ top, index }: Opening) => {
     if (index !== undefined) settings.sideways.reveal(index);
-    if (top !== undefined) downwards.place(top);
+    if (top !== undefined) downwards.openAt(top);
   });
   useLayoutEffect(() => opening && scroll(opening), [opening]);
 
