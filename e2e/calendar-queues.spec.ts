@@ -169,12 +169,13 @@ test('when a barber calls in sick, their bookings are settled in one step', asyn
   await button(page, 'Cancel booking').click();
   const moveChangedTo = async (clock) => {
     await button(page, 'Change: Changed').click();
+    await button(page, 'Barber, Anyone').click();
     await sheet(page).getByRole('radio', { name: 'B', exact: true }).click();
     await page
       .getByRole('group', { name: 'Free times · Today' })
       .getByRole('radio', { name: clock })
       .click();
-    await button(page, `Move to Today ${clock}`).click();
+    await button(page, `Move to Today ${clock} with B`).click();
   };
   await moveChangedTo('11:00');
   await expect(button(page, 'Apply 4 changes')).toBeDisabled();
@@ -233,10 +234,11 @@ test('a barber who is away is offered only their own column', async ({
   await button(page, '1 booking to move').click();
   await expect(queueRows(page)).toContainText(['Today 14:00 with A']);
   await button(page, 'Change: Loyal').click();
-  await expect(page.getByRole('group', { name: /Free times/ })).toBeVisible();
   await expect(
-    sheet(page).getByRole('radio', { name: 'B', exact: true }),
-  ).toHaveCount(0);
+    page.getByRole('group', { name: 'Soonest times' }),
+  ).toContainText('A ·');
+  await expect(sheet(page).getByRole('radio', { name: 'B ·' })).toHaveCount(0);
+  await expect(button(page, /^Barber, /)).toHaveCount(0);
 });
 
 test('closing the day settles the visits that have ended, and can be undone', async ({
