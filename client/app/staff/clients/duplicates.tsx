@@ -112,6 +112,7 @@ export function AllDuplicates() {
               onReview={() => setReviewed(pair)}
             />
           ))}
+          <MoreButton query={query} />
           {pairs.length === 0 && (
             <EmptyState
               icon="check-circle"
