@@ -7,7 +7,7 @@ import {
 } from '@barbershop/core';
 import { and, count, desc, eq, max, ne } from 'drizzle-orm';
 import type { Context, Db } from '../../context';
-import { appointments, memberships } from '../../models';
+import { appointments } from '../../models';
 import {
   BY_START,
   namedAppointments,
