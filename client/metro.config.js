@@ -5,12 +5,16 @@ const { getSentryExpoConfig } = require('@sentry/react-native/metro');
  * package, that the web app leaves out because it never calls them.
  */
 const LEFT_OUT_ON_WEB = {
-  zod: /\/(locales\/index|compile|serialize|deserialize|from-json-schema|json-schema-generator)\.js$/,
-  // All but `Gesture`, `GestureDetector` and the root view.
+  zod: /\/(locales\/index|compile|serialize|deserialize|(from|to)-json-schema|json-schema-(generator|processors))\.js$/,
+  // All but `Gesture` with its pan and pinch, `GestureDetector` and the root view.
   'react-native-gesture-handler':
-    /\/web_hammer\/|^\.\/components\/(?!GestureHandlerRootView)/,
-  // Requests go by XMLHttpRequest.
-  axios: /^\.\/fetch\.js$/,
+    /\/web_hammer\/|^\.\/components\/(?!GestureHandlerRootView)|^\.\/handlers\/((Tap|LongPress|Rotation|Fling|NativeView|Manual|Hover)GestureHandler|createNativeWrapper)$|^\.\/(fling|forceTouch|longPress|rotation|tap|native|manual)Gesture$/,
+  'react-native-web': /\/Animated(SectionList|Mock)$/,
+  // Requests go by XMLHttpRequest, as JSON and with no progress events.
+  axios: /\/(fetch|CancelToken|formDataToJSON|progressEventReducer)\.js$/,
+  // Screens draw their own headers.
+  '@react-navigation/elements':
+    /\/Header(SearchBar|BackButton|Background|Button|Title)?\.js$/,
   'react-i18next': /^\.\/(Icu)?Trans(WithoutContext)?\.js$/,
 };
 

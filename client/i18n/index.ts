@@ -4,12 +4,14 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import * as en from './en';
+import type * as customer from './en/customer';
+import type * as office from './en/office';
 import * as pl from './pl';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof en;
+    resources: typeof en & typeof customer & typeof office;
   }
 }
 
@@ -28,6 +30,13 @@ void i18n.use(initReactI18next).init({
   // React escapes text, and a name must never be read as a placeholder.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
+
+/** For the wording that is downloaded with its screens. */
+export function addWording(byLocale: Record<Locale, object>) {
+  for (const locale of LOCALES)
+    for (const [namespace, texts] of Object.entries(byLocale[locale]))
+      i18n.addResourceBundle(locale, namespace, texts);
+}
 
 export const currentLocale = () => asLocale(i18n.language);
 

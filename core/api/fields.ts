@@ -68,7 +68,8 @@ export const shortNote = clearable(
 );
 export const shortLabel = clearable(line().max(SHORT_LABEL_LENGTH));
 export const streetAddress = clearable(line().max(200));
-export const searchText = line().max(EMAIL_LENGTH);
+export const SEARCH_LENGTH = EMAIL_LENGTH;
+export const searchText = line().max(SEARCH_LENGTH);
 export const opaqueText = (max: number) => text().min(1).max(max);
 
 /** Wider than zod's own, which refuses `a&b@` and domains with accents. Without `%` and `!`, which ask for a relay. */

@@ -1,3 +1,4 @@
+import '@/i18n/customer-wording';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use } from 'react';
 import { SalonContext } from '@/hooks/use-account';

@@ -1,4 +1,6 @@
 /** The staff's screens that the calendar can start without. They are one download. */
+import '@/i18n/office-wording';
+
 export { SetupNavigator } from '../setup/setup-navigator';
 export { ClientCardScreen } from './clients/client-card-screen';
 export { ClientsScreen } from './clients/clients-screen';

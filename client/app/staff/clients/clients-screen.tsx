@@ -95,7 +95,7 @@ export function ClientsScreen() {
         hideLabel
         placeholder={t('list.searchHint')}
         icon="search"
-        maxLength={field.searchText.maxLength ?? undefined}
+        maxLength={field.SEARCH_LENGTH}
         value={typed}
         onChangeText={setTyped}
         trailing={

@@ -49,7 +49,7 @@ export function FindDuplicateSheet({ client, otherId, ...sheet }: Props) {
         label={t('otherRecord', { name: client.name })}
         placeholder={t('clients:list.searchHint')}
         icon="search"
-        maxLength={field.searchText.maxLength ?? undefined}
+        maxLength={field.SEARCH_LENGTH}
         value={typed}
         onChangeText={setTyped}
       />
