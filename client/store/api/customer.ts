@@ -9,7 +9,12 @@ import { api, from } from './base';
 export const customerApi = api.injectEndpoints({
   endpoints: (build) => ({
     searchSalons: from(build, endpoints.listSalons).pages<Page<PublicSalon>>(),
-    joinSalon: from(build, endpoints.joinSalon).write('Salon'),
+    // A regular takes over the record that the salon already has.
+    joinSalon: from(build, endpoints.joinSalon).write(
+      'Salon',
+      'Bookings',
+      'Memberships',
+    ),
     listMyAppointments: from(build, endpoints.listMyAppointments).pages(
       'Bookings',
     ),
