@@ -2,6 +2,7 @@ import type { Endpoint, RequestOf, ResponseOf } from '@barbershop/core';
 import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
+import type { ApiError } from '@/services/http';
 import { onWake } from '@/services/wake-events';
 import { baseQuery } from '@/store/api/base';
 import { useOnline } from './use-online';
@@ -30,6 +31,7 @@ export function useLongPoll<E extends Endpoint>(
     previous: ResponseOf<E> | undefined,
     request: RequestOf<E>,
   ) => void,
+  onFailure?: (error: ApiError) => void,
 ) {
   const store = useStore();
   const online = useOnline();
@@ -48,14 +50,18 @@ export function useLongPoll<E extends Endpoint>(
     },
   );
 
+  const fail = useEffectEvent((error: ApiError) => onFailure?.(error));
+
   useEffect(() => {
     if (!online || !inForeground) return;
     async function poll(signal: AbortSignal) {
       while (!signal.aborted) {
         const request = nextRequest();
         const result = await ask(request, signal);
-        if ('error' in result) await pause();
-        else if (!signal.aborted)
+        if ('error' in result) {
+          fail(result.error);
+          await pause();
+        } else if (!signal.aborted)
           receive(result.data as ResponseOf<E>, request);
       }
     }

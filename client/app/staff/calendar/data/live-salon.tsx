@@ -6,6 +6,7 @@ import { useLongPoll } from '@/hooks/use-long-poll';
 import { useToday } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { useAppSelector, type RootState } from '@/store';
+import { api } from '@/store/api/base';
 import { nextPoll, pollAnswered } from '@/store/live/position';
 import { useCalendarWeek } from './use-calendar';
 import { useQueueList } from './use-queue-list';
@@ -37,6 +38,10 @@ export function LiveSalon() {
     () => nextPoll(salon.id, getState().position),
     (changes, _previous, request) => {
       if ('mark' in changes) dispatch(pollAnswered(request, changes));
+    },
+    ({ code }) => {
+      // A barber who was deactivated no longer finds the salon.
+      if (code === 'not_found') dispatch(api.util.invalidateTags(['Salon']));
     },
   );
 
