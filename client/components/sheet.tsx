@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -42,6 +42,9 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+/** Tells the sheet around this one that it is covered. */
+const CoverContext = createContext((_isCovered: boolean) => {});
+
 /** Open for as long as it is mounted. On iOS, a second sheet must be rendered inside the first. */
 export function Sheet({
   title,
@@ -66,6 +69,13 @@ export function Sheet({
   const [panelWidth, setPanelWidth] = useState(0);
   useClearOfToasts('panelWidth', docked ? panelWidth : 0);
   useAnnouncement(asking && dirty && t('discard.question'));
+
+  const [isCovered, setCovered] = useState(false);
+  const coverOuter = use(CoverContext);
+  useEffect(() => {
+    coverOuter(true);
+    return () => coverOuter(false);
+  }, [coverOuter]);
 
   // iOS refuses to present a modal while the one that it replaces is leaving.
   const [presented, setPresented] = useState(Platform.OS !== 'ios');
@@ -166,6 +176,7 @@ export function Sheet({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={requestClose}
     >
       <ToastOutlet position="top">
@@ -185,7 +196,7 @@ export function Sheet({
               { paddingBottom: (wide ? 0 : insets.bottom) + space.sm },
             ]}
           >
-            {content}
+            <CoverContext value={setCovered}>{content}</CoverContext>
           </View>
           {wide && <ToastRoom />}
           <Pressable
