@@ -197,7 +197,15 @@ test('a service is checked, kept through a lost connection, and saved', async ({
   await input(page, 'Duration').fill('15');
   await input(page, 'Price').fill('45,50');
   await page.getByRole('checkbox', { name: 'B', exact: true }).click();
-  await api.fault('unreachable');
+  // Once the save has left: an app that knows it is offline sends nothing.
+  await page.route(
+    '**/services',
+    async (route) => {
+      await api.fault('unreachable');
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await input(page, 'Price').press('Enter');
   await expect(sheet(page).getByText("You're offline").first()).toBeVisible();
   await expect(button(page, 'Save')).toBeDisabled();
