@@ -243,13 +243,32 @@ test('offers no cancellation once the visit has started', async ({
   page,
   openAs,
 }) => {
-  await book(client, shop, TUESDAY_AT_TEN);
+  await act(shop.owner, await book(client, shop, TUESDAY_AT_TEN), 'confirm');
   await api.setClock('2027-02-09T09:10:00.000Z');
   await openAs(client, '/appointments');
   await button(page, /^Cut/).click();
   await expect(sheet(page)).toContainText('Today, 10:00–10:30');
   await expect(button(page, 'Cancel appointment')).toHaveCount(0);
   await expectAccessible(page);
+});
+
+test('withdraws an unanswered request after its start, and keeps the visit', async ({
+  api,
+  shop,
+  page,
+  openAs,
+}) => {
+  const { id: membershipId } = await grant();
+  await book(client, shop, TUESDAY_AT_TEN, { membershipId });
+  await api.setClock('2027-02-09T09:10:00.000Z');
+  await openAs(client, '/appointments');
+  await askToCancel(page);
+  await expect(sheet(page)).toContainText('The visit goes back');
+  await button(page, 'Yes, cancel').click();
+  await expect(sheet(page)).toHaveCount(0);
+  expect(await appointmentsOf(client)).toMatchObject([
+    { visitState: 'released' },
+  ]);
 });
 
 test('counts 5, 4 and 4 visits alike on Salon home, the client card and the appointment', async ({
