@@ -1,4 +1,5 @@
 export { clients } from './clients';
 export { mentions } from './mentions';
 export { merging } from './merging';
+export { salon } from './salon';
 export { tables } from './tables';

@@ -10,5 +10,5 @@ export { glance } from './glance';
 export { invite } from './invite';
 export { memberships } from './memberships';
 export { notifications } from './notifications';
-export { salon } from './salon';
+export { salon } from './salon-hours';
 export { writes } from './writes';
