@@ -176,7 +176,8 @@ export function Sheet({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      aria-hidden={isCovered}
+      // On a phone the covering sheet is inside this one.
+      aria-hidden={isCovered && Platform.OS === 'web'}
       onRequestClose={requestClose}
     >
       <ToastOutlet position="top">
