@@ -273,6 +273,7 @@ describe('an idempotency key', () => {
 
     for (const action of ['confirm', 'confirm'])
       await desk.act(booking, action);
+    expect(await desk.pushes()).toHaveLength(1);
     await standIn.api.setClock(at('10:30'));
     for (const action of ['complete', 'complete'])
       await desk.act(booking, action);
