@@ -58,6 +58,9 @@ export interface WriteSettings<
 
 type Progress = 'sending' | 'unknown';
 
+const hasUnknown = (writes: Map<string, Progress>) =>
+  [...writes.values()].includes('unknown');
+
 /** The one way in which a screen changes anything. */
 export function useWrite<Edited extends Versioned>({
   inline,
@@ -74,8 +77,14 @@ export function useWrite<Edited extends Versioned>({
   const left = useRef(false);
   useEffect(() => {
     left.current = false;
-    return () => void (left.current = true);
-  }, []);
+    const writes = running.current;
+    return () => {
+      left.current = true;
+      // The notice goes with its sheet, which the write's own effect can close.
+      if (inline && tokenOf(getState()) && hasUnknown(writes))
+        toast({ text: i18n.t('writes:unknown') });
+    };
+  }, [getState, inline, toast]);
 
   function mark(id: string, now?: Progress) {
     if (now) running.current.set(id, now);
@@ -99,6 +108,7 @@ export function useWrite<Edited extends Versioned>({
 
     function succeed(result: Result) {
       const wasInDoubt = running.current.get(id) === 'unknown' && needsToast();
+      mark(id);
       const message =
         sequel.done?.(result) ??
         (hasLeft() ? sequel.doneAfterLeaving?.(result) : undefined) ??
@@ -109,6 +119,7 @@ export function useWrite<Edited extends Versioned>({
     }
 
     function fail(failure: unknown) {
+      mark(id);
       // The sign-in screen says why, and the next user must not read this one's news.
       if (token && token !== tokenOf(getState())) return;
       const refusal = asApiError(failure);
@@ -132,9 +143,7 @@ export function useWrite<Edited extends Versioned>({
     setError(undefined);
     mark(id, 'sending');
     const sender = { dispatch, getState, subscribe, hasLeft, onUnanswered };
-    await task(stepsFor(sender, editing))
-      .then(succeed, fail)
-      .finally(() => mark(id));
+    await task(stepsFor(sender, editing)).then(succeed, fail);
   }
 
   return {
@@ -148,7 +157,7 @@ export function useWrite<Edited extends Versioned>({
     busy: progress.size > 0,
     isBusy: (id: string) => progress.has(id),
     /** An answer was lost. The write stays busy until it has found out what happened. */
-    unknown: [...progress.values()].includes('unknown'),
+    unknown: hasUnknown(progress),
     error,
     /** For a deletion: the record's version or, once the user has been told of a change, the newer one. */
     versionSeen: (record: Versioned) =>

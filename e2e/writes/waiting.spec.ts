@@ -60,6 +60,7 @@ test.describe('a form', () => {
     await saveClient(page, { Name: 'Jan' });
     await expect(seen(page, 'No answer yet')).toBeVisible();
     await close(page);
+    await expect(toasted(page, 'No answer yet')).toBeVisible();
     await saveClient(page, { Name: 'Jan Nowak' });
     await expect(seen(page, 'Wait for its result')).toBeVisible();
     release();
