@@ -68,7 +68,7 @@ it("sends the server's time and forbids caching, on a refusal too", async () => 
 it('refuses an idempotency key that is too long', async () => {
   const { api } = await signUp(standIn.api, 'client');
   const headers = { 'idempotency-key': 'k'.repeat(256) };
-  const { body } = await api.post('/memberships', {}, { headers });
+  const { body } = await api.patch('/me', {}, { headers });
   expect(body.error.fields).toHaveProperty('Idempotency-Key');
 });
 
