@@ -5,6 +5,7 @@ export default defineConfig({
     include: ['{core,server,scripts}/**/*.test.ts'],
     // A worker's files share its modules and its embedded database.
     isolate: false,
+    setupFiles: ['core/test/seed.ts'],
     restoreMocks: true,
     unstubEnvs: true,
     // These only catch a hang; no test measures time.

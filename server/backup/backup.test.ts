@@ -127,7 +127,9 @@ it('loads nothing from a backup that is damaged or too new', async () => {
   const file = await backUp();
   const whole = readFileSync(file);
   const text = String(gunzipSync(whole));
-  await db.execute(sql`truncate users, salons, mailed_codes cascade`);
+  await db.execute(
+    sql`truncate users, salons, salon_changes, mailed_codes, attempts cascade`,
+  );
 
   for (const [content, message] of [
     [whole.subarray(0, -8), 'not a whole'],

@@ -11,8 +11,10 @@ const BREACHES = {
   miscounted: `select m.id from memberships m left join appointments a on a.membership_id = m.id
     group by m.id
     having m.visits_reserved <> count(*) filter (where a.${OPEN})
-      or m.visits_used <> count(*) filter (where a.visit_state = 'used')
+      or m.visits_used < count(*) filter (where a.visit_state = 'used')
       or (m.status = 'exhausted') <> (m.visits_used = m.visits_total and m.status <> 'refunded')`,
+  usedWithoutBooking: `select id from memberships m
+    where visits_used > (select count(*) from appointments where membership_id = m.id and visit_state = 'used')`,
   wrongVisitState: `select id from appointments
     where (membership_id is null) <> (visit_state is null)
       or (visit_state = 'reserved') <> (${OPEN})

@@ -124,11 +124,11 @@ describe('changing a salon', () => {
   });
 
   it.each([
-    [{ openingHours: everyDay('12:00') }],
-    [{ timeZone: 'America/New_York' }],
+    [{ openingHours: everyDay('12:00') }, true],
+    [{ timeZone: 'America/New_York' }, false],
   ])(
-    'flags a booking that new hours or a new zone undercut, and keeps it',
-    async (input) => {
+    'keeps a booking, flagged for new hours but not for a new zone',
+    async (input, needsAttention) => {
       const { id } = await book(shop.owner, shop, '2027-02-09T09:00:00Z', {
         newClient: { name: 'Jan' },
       });
@@ -137,7 +137,7 @@ describe('changing a salon', () => {
         (await shop.owner.api.get(`/appointments/${id}`)).body,
       ).toMatchObject({
         status: 'confirmed',
-        needsAttention: true,
+        needsAttention,
       });
     },
   );

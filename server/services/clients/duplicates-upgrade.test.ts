@@ -2,19 +2,22 @@ import { readFileSync } from 'node:fs';
 import { nameKey } from '@barbershop/core/name-key';
 import { sql } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
-import { openDatabase } from '../adapters/database';
-import { createLog } from '../adapters/log';
-import { listDuplicates } from '../services/clients/duplicates';
-import { POSTGRES_URL } from '../test/postgres';
-import { scratchDatabaseUrl } from '../test/scratch';
-import { clientProfiles } from '.';
-import { migrate } from './migrate';
+import { openDatabase } from '../../adapters/database';
+import { createLog } from '../../adapters/log';
+import { listDuplicates } from './duplicates';
+import { POSTGRES_URL } from '../../test/postgres';
+import { scratchDatabaseUrl } from '../../test/scratch';
+import { clientProfiles } from '../../models';
+import { migrate } from '../../models/migrate';
 
 it('keys the names of older records, and finds the regulars who became two', async () => {
   const location = POSTGRES_URL && (await scratchDatabaseUrl());
   const { db, close } = await openDatabase(location, createLog('error'));
   onTestFinished(close);
-  const journal = new URL('./migrations/meta/_journal.json', import.meta.url);
+  const journal = new URL(
+    '../../models/migrations/meta/_journal.json',
+    import.meta.url,
+  );
   const firstRelease = JSON.parse(readFileSync(journal, 'utf8')).entries[4];
   await migrate(db, firstRelease.when);
   await db.execute(sql`
