@@ -17,7 +17,7 @@ const sentryPlugin: [string, object] = [
 const config: ExpoConfig = {
   name: 'Barbershop',
   slug: 'barbershop-booking',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'barbershop',
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
