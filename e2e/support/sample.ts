@@ -1,8 +1,7 @@
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import { chromium } from '@playwright/test';
-import { openDatabase } from '../../server/adapters/database';
 import { createLog } from '../../server/adapters/log';
-import { startStandIn } from '../../server/modes/stand-in';
 import { createApi } from '../../server/test/api';
 import { chromiumPath, seedSession } from './browser';
 
@@ -10,15 +9,21 @@ import { chromiumPath, seedSession } from './browser';
 export const SAMPLE_DAY = '2027-02-09';
 const NOW = Date.parse(`${SAMPLE_DAY}T11:20:00+01:00`);
 
-const WEB =
-  process.env.WEB_DIR ??
-  fileURLToPath(new URL('../../client/dist', import.meta.url));
+const THIS_CHECKOUT = fileURLToPath(new URL('../..', import.meta.url));
 
 /** Runs `work` with the sample salon's owner, and a function that opens the app as them. */
-export async function withSampleCalendar(sample, work) {
+export async function withSampleCalendar(
+  sample,
+  work,
+  checkout = THIS_CHECKOUT,
+) {
+  const load = (path) => import(pathToFileURL(join(checkout, path)).href);
+  const { openDatabase } = await load('server/adapters/database/index.ts');
+  const { startStandIn } = await load('server/modes/stand-in.ts');
   const log = createLog('error');
   const database = await openDatabase(undefined, log);
-  const options = { port: 0, log, sample, web: WEB, now: NOW };
+  const web = join(checkout, 'client/dist');
+  const options = { port: 0, log, sample, web, now: NOW };
   const server = await startStandIn(database, options);
   const browser = await chromium.launch({ executablePath: chromiumPath() });
   try {
