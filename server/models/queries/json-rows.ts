@@ -3,108 +3,120 @@
  * and several lists fit in one query.
  */
 import { Column, and, is, sql, type SQL } from 'drizzle-orm';
-import { partition } from 'es-toolkit/array';
+import { mapValues } from 'es-toolkit/object';
 import type { z } from 'zod';
 
-/** A field that is not a column must give JSON text. */
-type Fields = Record<string, Column | SQL>;
-type Entry = [label: string, field: Column | SQL];
+type Field = Column | SQL;
+
+/** Text that is the same in every row, or a value. */
+type Piece = string | Field;
 
 /** Faster than `to_char`. The microsecond, which is cut off again, keeps trailing zeros. */
-function isoParts(field: Column): SQL {
+function isoPieces(field: Column): Piece[] {
   const utc = sql`(${field} at time zone interval '0')`;
-  return sql`${utc}::date, 'T', (${utc}::time + interval '1 microsecond')::varchar(12), 'Z'`;
+  const time = sql`(${utc}::time + interval '1 microsecond')::varchar(12)`;
+  return [sql`${utc}::date`, 'T', time, 'Z'];
 }
 
-export const asIso = (field: Column) =>
-  sql`case when ${field} is not null then concat(${isoParts(field)}) end`;
+/**
+ * Joins the text itself, because `json_agg` looks up the type of every value anew.
+ * Each argument has its cost, so fixed texts that meet become one.
+ */
+function concat(pieces: Piece[]): SQL {
+  const values: Field[] = [];
+  let text = '';
+  for (const [index, piece] of pieces.entries()) {
+    if (typeof piece !== 'string') values.push(piece);
+    else if (typeof pieces[index + 1] === 'string') text += piece;
+    else {
+      values.push(sql.raw(`'${text}${piece}'`));
+      text = '';
+    }
+  }
+  return sql`concat(${sql.join(values, sql`, `)})`;
+}
+
+export const asIso = (column: Column) => concat(isoPieces(column));
 
 /** Milliseconds since the epoch. */
 export const millisOf = (column: Column) =>
   sql`(date_part('epoch', ${column}) * 1000)::bigint`;
 
-/** A field's JSON. `quote` goes around it, for text that never needs escaping. */
-function jsonOf(field: Column | SQL): { value: Column | SQL; quote?: '"' } {
-  if (!is(field, Column)) return { value: field };
-  const type = field.getSQLType();
-  if (type.startsWith('timestamp')) {
-    if (field.notNull) return { value: isoParts(field), quote: '"' };
-    return { value: sql`coalesce('"' || ${asIso(field)} || '"', 'null')` };
-  }
-  if (!field.notNull)
-    return { value: sql`coalesce(to_json(${field})::text, 'null')` };
-  if (type === 'uuid' || field.enumValues) return { value: field, quote: '"' };
-  if (type === 'jsonb' || field.dataType === 'number') return { value: field };
-  return { value: sql`to_json(${field})` };
+function filledJson(column: Column): Piece[] {
+  const type = column.getSQLType();
+  if (type.startsWith('timestamp')) return ['"', ...isoPieces(column), '"'];
+  // These never need escaping.
+  if (type === 'uuid' || column.enumValues) return ['"', column, '"'];
+  if (type === 'jsonb' || column.dataType === 'number') return [column];
+  return [sql`to_json(${column})`];
 }
 
-/** Joins the text itself, because `json_agg` looks up the type of every value anew. */
-function joined(open: string, entries: Entry[], close: string): SQL {
-  const literal = (text: string) => sql.raw(`'${text}'`);
-  let pending = open;
-  const parts = entries.flatMap(([label, field]) => {
-    const { value, quote = '' } = jsonOf(field);
-    const before = pending + label + quote;
-    pending = `${quote},`;
-    return [literal(before), value];
-  });
-  const end = literal(pending.slice(0, -1) + close);
-  return sql`concat(${sql.join([...parts, end], sql`, `)})`;
+/** A field that is not a column must give JSON text. */
+function jsonOf(field: Piece): Piece[] {
+  if (!is(field, Column)) return [field];
+  if (field.notNull) return filledJson(field);
+  return [
+    sql`case when ${field} is null then 'null' else ${concat(filledJson(field))} end`,
+  ];
 }
 
-export const jsonObject = (fields: Fields) =>
-  joined(
-    '{',
-    Object.entries(fields).map(([name, field]) => [`"${name}":`, field]),
+export const jsonObject = (fields: Record<string, Piece>) =>
+  concat([
+    ...Object.entries(fields).flatMap(([name, field], index) => [
+      `${index === 0 ? '{' : ','}"${name}":`,
+      ...jsonOf(field),
+    ]),
     '}',
-  );
+  ]);
 
-/** By a schema's type: how to tell that a field is empty, and its JSON then. */
-const EMPTY: Record<string, (field: Column) => [SQL, unknown]> = {
-  nullable: (field) => [sql`${field} is null`, null],
-  boolean: (field) => [sql`not ${field}`, false],
-  array: (field) => [
-    field.dataType === 'array' ? sql`${field} = '{}'` : sql`${field} = '[]'`,
-    [],
-  ],
-};
+type Shape = Record<string, z.ZodType>;
+type FieldsOf<Of extends Shape> = Record<keyof NoInfer<Of>, Field>;
+
+const jsonFields = <Of extends Shape>(shape: Of, fields: FieldsOf<Of>) =>
+  mapValues(shape, ({ type }, name): Field => {
+    const field: Field = fields[name];
+    if (type === 'boolean') return sql`(${field})::text`;
+    return is(field, Column) ? field : sql`coalesce(to_json(${field}), 'null')`;
+  });
 
 /** Exactly the keys of `schema`, from the fields that a select would take. */
-export function jsonRecord<Shape extends Record<string, z.ZodType>>(
-  { shape }: z.ZodObject<Shape>,
-  fields: Record<keyof NoInfer<Shape>, Column | SQL>,
-): SQL {
-  const all = Object.entries(shape).map(([name, { type }]) => {
-    const field = fields[name as keyof Shape];
-    const isColumn = is(field, Column);
-    const json = isColumn
-      ? field
-      : sql`coalesce(to_json(${field})::text, 'null')`;
-    return {
-      name,
-      value: type === 'boolean' ? sql`(${field})::text` : json,
-      empty: isColumn ? EMPTY[type]?.(field) : undefined,
-    };
-  });
-  const entriesOf = (some: typeof all) =>
-    some.map(({ name, value }): Entry => [`"${name}":`, value]);
-  const whole = joined('{', entriesOf(all), '}');
-  const [optional, required] = partition(all, ({ empty }) => Boolean(empty));
-  if (optional.length === 0) return whole;
+export const jsonRecord = <Of extends Shape>(
+  { shape }: z.ZodObject<Of>,
+  fields: FieldsOf<Of>,
+) => jsonObject(jsonFields(shape, fields));
 
-  // Most bookings have all of these empty, and every value written has its cost.
-  const allEmpty = and(...optional.map(({ empty }) => empty?.[0]));
-  const emptyJson = optional.map(
-    ({ name, empty }) => `,"${name}":${JSON.stringify(empty?.[1])}`,
-  );
-  const short = joined('{', entriesOf(required), `${emptyJson.join('')}}`);
-  return sql`case when ${allEmpty} then ${short} else ${whole} end`;
+/** By a schema's type: how to tell that a field is empty, and its JSON then. */
+const EMPTY: Record<string, (field: Column) => { when: SQL; json: string }> = {
+  nullable: (field) => ({ when: sql`${field} is null`, json: 'null' }),
+  boolean: (field) => ({ when: sql`not ${field}`, json: 'false' }),
+  array: (field) => ({ when: sql`${field} = '[]'`, json: '[]' }),
+};
+
+/** The same, but faster for a row whose optional columns are all empty, apart from the `usuallySet`. */
+export function sparseJsonRecord<Of extends Shape>(
+  { shape }: z.ZodObject<Of>,
+  usuallySet: (keyof NoInfer<Of>)[],
+  fields: FieldsOf<Of>,
+): SQL {
+  const whole = jsonFields(shape, fields);
+  const sparse: Record<string, Piece> = { ...whole };
+  const conditions = Object.entries(shape).map(([name, { type }]) => {
+    const field = fields[name as keyof Of];
+    if (!is(field, Column) || usuallySet.includes(name)) return undefined;
+    const empty = EMPTY[type]?.(field);
+    if (empty) sparse[name] = empty.json;
+    return empty?.when;
+  });
+  return sql`case when ${and(...conditions)} then ${jsonObject(sparse)} else ${jsonObject(whole)} end`;
 }
 
-/** A subquery for an array of `item`. `source` is what follows `from`. */
-export const jsonList = (item: SQL, source: SQL) =>
-  sql<string>`(select '[' || coalesce(string_agg(json, ','), '') || ']'
+/** A subquery for each `item`, with commas between. `source` is what follows `from`. */
+export const jsonItems = (item: SQL, source: SQL) =>
+  sql`(select coalesce(string_agg(json, ','), '')
     from (select (${item})::text as json from ${source}) listed)`;
+
+export const jsonList = (item: SQL, source: SQL) =>
+  sql<string>`concat('[', ${jsonItems(item, source)}, ']')`;
 
 /** For text that is sent on as it is: decoding it would cost as much as making it. */
 export const asBytes = (text: SQL) => sql<Buffer>`textsend(${text})`;

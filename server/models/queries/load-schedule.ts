@@ -55,7 +55,7 @@ const busyFields = (
   staffId: table.staffId,
   start: millisOf(table.startAt),
   end: millisOf(table.endAt),
-  kind: sql.raw(`'"${kind}"'`),
+  kind: JSON.stringify(kind),
 });
 
 const BLOCKED = jsonObject({

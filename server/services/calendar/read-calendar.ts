@@ -21,7 +21,13 @@ import {
 } from '../../models';
 import { ITS_CLIENT, calendarColumns } from '../../models/queries/appointments';
 import { BLOCKS_IN_RANGE } from '../../models/queries/blocks';
-import { asBytes, jsonList, jsonRecord } from '../../models/queries/json-rows';
+import {
+  asBytes,
+  jsonItems,
+  jsonList,
+  jsonRecord,
+  sparseJsonRecord,
+} from '../../models/queries/json-rows';
 import {
   HOURS_IN_RANGE,
   TEAM,
@@ -38,8 +44,8 @@ const team = jsonList(jsonRecord(views.publicStaffMember, staffMembers), TEAM);
 const serviceNames = sql`(select jsonb_object_agg(${services.id}, ${services.name})
   from ${services} where ${services.salonId} = ${sql.placeholder('salonId')})`;
 
-const booked = jsonList(
-  jsonRecord(views.calendarAppointment, {
+const booked = jsonItems(
+  sparseJsonRecord(views.calendarAppointment, ['clientProfileId'], {
     ...calendarColumns,
     serviceName: sql`${serviceNames} ->> ${appointments.serviceId}::text`,
   }),
@@ -66,11 +72,11 @@ const calendarQuery = prepared((db) =>
   db
     .select({
       revision: salons.revision,
-      json: asBytes(
-        sql`'{"revision":' || ${salons.revision} || ',"staff":' || ${team}
-          || ',"datedHours":' || ${dated}
-          || ',"blocks":' || ${blocked} || ',"appointments":' || ${booked} || '}'`,
+      head: asBytes(
+        sql`concat('{"revision":', ${salons.revision}, ',"staff":', ${team},
+          ',"datedHours":', ${dated}, ',"blocks":', ${blocked}, ',"appointments":[')`,
       ),
+      bookings: asBytes(booked),
     })
     .from(salons)
     .where(eq(salons.id, sql.placeholder('salonId')))
@@ -79,7 +85,7 @@ const calendarQuery = prepared((db) =>
 
 const laterQuery = prepared((db) =>
   db
-    .select({ revision: salons.revision, json: asBytes(booked) })
+    .select({ revision: salons.revision, bookings: asBytes(booked) })
     .from(salons)
     .where(eq(salons.id, sql.placeholder('salonId')))
     .prepare('calendar_later'),
@@ -101,26 +107,17 @@ async function readInParts(
     startsBefore: toIso(Math.min(from + part, end)),
   });
   const first = found(await calendarQuery(db).execute(partFrom(start)));
-  const later: Buffer[] = [];
+  const parts = [first.bookings];
   for (let from = start + part; from < end; from += part) {
-    const { revision, json } = found(
-      await laterQuery(db).execute(partFrom(from)),
-    );
-    if (revision !== first.revision) return undefined;
-    later.push(json);
+    const later = found(await laterQuery(db).execute(partFrom(from)));
+    if (later.revision !== first.revision) return undefined;
+    parts.push(later.bookings);
   }
-  return later.length > 0 ? extendLastList(first.json, later) : first.json;
-}
-
-/** `object` is JSON whose last value is a list. */
-function extendLastList(object: Buffer, lists: Buffer[]): Buffer {
-  const pieces = [object.subarray(0, -2)];
-  let isEmpty = object.at(-3) === '['.charCodeAt(0);
-  for (const list of lists.filter(({ length }) => length > 2)) {
-    pieces.push(Buffer.from(isEmpty ? '' : ','), list.subarray(1, -1));
-    isEmpty = false;
-  }
-  return Buffer.concat([...pieces, Buffer.from(']}')]);
+  const items = parts
+    .filter(({ length }) => length > 0)
+    .flatMap((bookings) => [Buffer.from(','), bookings])
+    .slice(1);
+  return Buffer.concat([first.head, ...items, Buffer.from(']}')]);
 }
 
 export async function readCalendar(
