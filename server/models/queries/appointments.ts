@@ -34,8 +34,18 @@ export type Instant = string | Placeholder;
 /** No booking is longer, which lets an index on the start find what ends after a time. */
 const LOOK_BACK = sql.raw(`interval '${LIMITS.longestBookingMin} minutes'`);
 
+/**
+ * `is true` hides the end from the choice of an index. With it in sight, the planner
+ * can rate the index of open bookings dearer than reading a salon's whole history.
+ */
+const hasEnded = (instant: Instant) =>
+  sql`(${appointments.endAt} <= ${instant}) is true`;
+
 export const endsAfter = (instant: Instant) =>
-  sql`${appointments.endAt} > ${instant} and ${appointments.startAt} > ${instant}::timestamptz - ${LOOK_BACK}`;
+  sql`not ${hasEnded(instant)} and ${appointments.startAt} > ${instant}::timestamptz - ${LOOK_BACK}`;
+
+export const endsBy = (instant: Instant) =>
+  sql`${hasEnded(instant)} and ${appointments.startAt} < ${instant}`;
 
 export const overlapping = (start: Instant, end: Instant) =>
   sql`${endsAfter(start)} and ${appointments.startAt} < ${end}`;
@@ -55,7 +65,7 @@ export const calendarColumns = {
   clientName: sql<string>`coalesce(${clientProfiles.name}, ${sql.raw(`'${NO_NAME}'`)})`,
   clientReachable: GETS_MESSAGES,
   serviceName: services.name,
-  needsAttention: NEEDS_ATTENTION,
+  needsAttention: appointments.stranded,
 };
 
 export const BY_START = [appointments.startAt, appointments.id] as const;

@@ -5,18 +5,18 @@ import { appointments } from '..';
 import {
   NEEDS_ATTENTION,
   endsAfter,
+  endsBy,
   hasStatus,
   type Instant,
 } from './appointments';
 import { inColumn } from './json-rows';
 
-const { salonId, staffId, startAt, endAt, previousStartAt } = appointments;
+const { salonId, staffId, startAt, previousStartAt } = appointments;
 
 export const IN_QUEUE: Record<Queue, (now: Instant) => SQL> = {
   requests: () => hasStatus('pending'),
   stranded: () => NEEDS_ATTENTION,
-  unsettled: (now) =>
-    sql`${hasStatus('confirmed')} and ${startAt} < ${now} and ${endAt} <= ${now}`,
+  unsettled: (now) => sql`${hasStatus('confirmed')} and ${endsBy(now)}`,
   toCall: (now) =>
     sql`${previousStartAt} is not null and greatest(${previousStartAt}, ${startAt}) > ${now}`,
 };
