@@ -63,9 +63,11 @@ export const namedInSalon = (salonId: string, ...keys: string[]) =>
 
 export const NOT_ERASED = isNull(clientProfiles.erasedAt);
 
+const { id, blocked, userId, email } = clientProfiles;
+
 const unerasedClientQuery = prepared((db) =>
   db
-    .select({ id: clientProfiles.id, blocked: clientProfiles.blocked })
+    .select({ id, blocked, userId, email })
     .from(clientProfiles)
     .where(
       and(

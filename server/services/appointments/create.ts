@@ -88,6 +88,8 @@ export async function book(
   await followUp(change, [{ before: undefined, after: booking }], {
     ...authorOf(actor),
     action: 'create',
+    // Spares the query that words a notice.
+    silent: !client?.userId && !client?.email,
   });
   return booking;
 }
