@@ -99,7 +99,7 @@ export function createRouter(
     const handle = () => route.handle(call as never);
     const result = await withOwnChanges({ context, caller, response }, handle);
     const allowed = onlyAllowed(endpoint, caller, result);
-    answer(response, context.clock, successStatus(endpoint), allowed);
+    answer(response, context.clock, successStatus(endpoint), allowed, endpoint);
   }
 
   const router = Router();

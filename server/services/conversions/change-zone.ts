@@ -2,42 +2,67 @@ import {
   DAY,
   dateAt,
   instantAt,
+  overlaps,
+  rangeOf,
   sameWallTimeIn,
   toIso,
 } from '@barbershop/core';
-import { and, eq, gte, sql } from 'drizzle-orm';
-import { invalidField } from '../../errors';
-import { appointments } from '../../models';
+import { and, between, eq, sql } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit/array';
+import { found, invalidField } from '../../errors';
+import { appointments, salons } from '../../models';
 import type { Conversion, Rezoning } from '../../models/conversions';
+import { IS_OPEN } from '../../models/queries/appointments';
+import { jsonList, millisOf } from '../../models/queries/json-rows';
 import type { SalonChange } from '../salon-change';
 
-type Span = [start: number, end: number, isOpen: boolean];
+type ShiftOf = (start: number) => number;
 
-/** One list for each barber. */
-async function spansFrom({ tx, salon }: SalonChange, from: number) {
-  const { salonId, staffId, startAt } = appointments;
-  const columns = await tx
-    .select({
-      spans: sql<
-        Span[]
-      >`json_agg(json_build_array(date_part('epoch', start_at) * 1000,
-        date_part('epoch', end_at) * 1000, status in ('pending', 'confirmed')))`,
-    })
-    .from(appointments)
-    .where(and(eq(salonId, salon.id), gte(startAt, toIso(from))))
-    .groupBy(staffId);
-  return columns.map(({ spans }) => spans);
+/** More than two zones can differ by, with the longest booking on top. */
+const REACH = 2 * DAY;
+
+const { salonId, staffId, startAt, endAt } = appointments;
+
+/** In time order, and each once. */
+async function startsFrom({ tx, salon }: SalonChange, from: number) {
+  const { starts } = found(
+    await tx
+      .select({
+        starts: jsonList(
+          millisOf(startAt),
+          sql`${appointments} where ${salonId} = ${salon.id} and ${startAt} >= ${toIso(from)}
+            group by ${startAt} order by ${startAt}`,
+        ),
+      })
+      .from(salons)
+      .where(eq(salons.id, salon.id)),
+  );
+  return JSON.parse(starts) as number[];
 }
 
-function wouldOverlap(spans: Span[], shiftOf: (start: number) => number) {
-  const moved = spans
-    .filter(([, , isOpen]) => isOpen)
-    .map(([start, end]) => ({
-      start: start + shiftOf(start),
-      end: end + shiftOf(start),
-    }))
-    .sort((a, b) => a.start - b.start);
-  return moved.some(({ end }, index) => end > (moved[index + 1]?.start ?? end));
+async function wouldOverlapNear(
+  { tx, salon }: SalonChange,
+  instant: number,
+  shiftOf: ShiftOf,
+) {
+  const isNear = between(
+    startAt,
+    toIso(instant - REACH),
+    toIso(instant + REACH),
+  );
+  const bookings = await tx
+    .select({ staffId, startAt, endAt })
+    .from(appointments)
+    .where(and(eq(salonId, salon.id), IS_OPEN, isNear));
+  const moved = bookings.map((booking) => {
+    const { start, end } = rangeOf(booking);
+    const shift = shiftOf(start);
+    return { ...booking, start: start + shift, end: end + shift };
+  });
+  return sortBy(moved, ['staffId', 'start']).some((booking, index, all) => {
+    const next = all[index + 1];
+    return next?.staffId === booking.staffId && overlaps(booking, next);
+  });
 }
 
 function directionOf(shifts: number[]): Rezoning['direction'] {
@@ -61,13 +86,18 @@ export async function changeZone(
   const shiftOf = (start: number) =>
     start < from ? 0 : sameWallTimeIn(zone, start, oldZone) - start;
 
-  const columns = await spansFrom(change, from - 2 * DAY);
-  if (columns.some((spans) => wouldOverlap(spans, shiftOf)))
-    throw invalidField('timeZone', 'time_zone_overlap');
-
-  const direction = directionOf(
-    columns.flat().map(([start]) => shiftOf(start)),
+  const starts = await startsFrom(change, from - REACH);
+  const shifts = starts.map(shiftOf);
+  // Two bookings come closer only where a later start is shifted less.
+  const drops = starts.filter(
+    (start, index) => shiftOf(start) < (shifts[index - 1] ?? -Infinity),
   );
+  for (const start of drops) {
+    if (await wouldOverlapNear(change, start, shiftOf))
+      throw invalidField('timeZone', 'time_zone_overlap');
+  }
+
+  const direction = directionOf(shifts);
   return (['blockTimes', 'bookingTimes', 'expiries'] as const).map((of) => ({
     of,
     oldZone,

@@ -29,9 +29,9 @@ import { changeSalon, type SalonChange } from '../salon-change';
 import { anonymiseClients, anonymiseStaff } from './anonymise';
 import { isAhead } from './erase-client';
 
-const ROWS_PER_STEP = 200;
+const ROWS_PER_STEP = 100;
 /** Each brings their whole history. */
-const CLIENTS_PER_STEP = 20;
+const CLIENTS_PER_STEP = 10;
 
 type SalonTable =
   | typeof appointments

@@ -7,7 +7,8 @@ import { chunk, partition } from 'es-toolkit/array';
 import { inSteps, settleDetails, type ImportRun } from './import-run';
 import { hasContact, type KnownClient } from './known-clients';
 
-const ROWS_PER_STEP = 50;
+/** The search indexes can take a millisecond for each. */
+const ROWS_PER_STEP = 20;
 
 /** An import overwrites nothing, so the owner must hear of a block or a stop on mail that it leaves out. */
 function listKeptSwitches(
