@@ -48,5 +48,9 @@ const config = getSentryExpoConfig(__dirname, {
 });
 config.resolver.resolveRequest = resolveRequest;
 config.resolver.assetExts.push('woff2');
+// A module then runs when it is first used, so that the calendar does not wait for the sheets.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;
