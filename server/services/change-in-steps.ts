@@ -2,6 +2,9 @@ import { chunk } from 'es-toolkit/array';
 import type { Context } from '../context';
 import { changeSalon, type SalonChange } from './salon-change';
 
+/** For a change of status, with its history and notices. */
+export const BOOKINGS_PER_STEP = 25;
+
 interface Steps {
   salonId: string;
   records: { id: string }[];

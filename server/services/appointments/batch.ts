@@ -6,11 +6,13 @@ import {
   type StatusAction,
 } from '@barbershop/core';
 import { and, eq } from 'drizzle-orm';
+import { chunk } from 'es-toolkit/array';
 import type { Context } from '../../context';
 import { appointments } from '../../models';
 import { anyOf, type AppointmentRow } from '../../models/queries/appointments';
 import type { StaffActor } from '../access';
-import { NoChange, changeSalon } from '../salon-change';
+import { BOOKINGS_PER_STEP } from '../change-in-steps';
+import { NoChange, changeSalon, type SalonChange } from '../salon-change';
 import { checkVersion } from '../writes/versions';
 import { checkReach } from './access';
 import { isRepeat } from './act';
@@ -22,49 +24,73 @@ interface Outcome {
   skipped: Skipped;
 }
 
+type Request = Batch & { action: StatusAction; reason?: string };
+
 /** Takes one action on every booking that allows it. A repeat counts as done. */
-export function actOnBatch(
+export async function actOnBatch(
   context: Context,
   actor: StaffActor,
   action: StatusAction,
-  { ids, versions, reason }: Batch & { reason?: string },
+  batch: Omit<Request, 'action'>,
 ): Promise<Outcome> {
-  return changeSalon(context, actor.salonId, async (change) => {
-    const bookings = await change.tx
-      .select()
-      .from(appointments)
-      .where(
-        and(
-          eq(appointments.salonId, actor.salonId),
-          anyOf(appointments.id, ids),
-        ),
-      );
-    const due: AppointmentRow[] = [];
-    async function admit(booking: AppointmentRow | undefined) {
-      if (!booking) return 'not_found';
-      const outOfReach = checkReach(actor, booking);
-      if (outOfReach || (await isRepeat(change, actor, booking, { action })))
-        return outOfReach;
-      const refusal =
-        checkVersion(booking, versions?.[booking.id]) ??
-        checkAction(booking, action, actor.role, change.now) ??
-        checkBulkAction(
-          { ...booking, needsAttention: booking.stranded },
+  const steps = chunk(batch.ids, BOOKINGS_PER_STEP);
+  const outcomes: Outcome[] = [];
+  for (const ids of steps) {
+    outcomes.push(
+      await changeSalon(context, actor.salonId, async (change) => {
+        const { outcome, hasChanged } = await actOnSome(change, actor, {
+          ...batch,
           action,
-          change.now,
-        );
-      if (!refusal) due.push(booking);
-      return refusal;
-    }
+          ids,
+        });
+        // Of several steps the first must commit, as it keeps the request's key.
+        return hasChanged || steps.length > 1 ? outcome : new NoChange(outcome);
+      }),
+    );
+  }
+  return {
+    done: outcomes.flatMap(({ done }) => done),
+    skipped: outcomes.flatMap(({ skipped }) => skipped),
+  };
+}
 
-    const result: Outcome = { done: [], skipped: [] };
-    for (const id of ids) {
-      const code = await admit(bookings.find((booking) => booking.id === id));
-      if (code) result.skipped.push({ id, code });
-      else result.done.push(id);
-    }
-    if (due.length === 0) return new NoChange(result);
+async function actOnSome(
+  change: SalonChange,
+  actor: StaffActor,
+  { action, ids, versions, reason }: Request,
+) {
+  const bookings = await change.tx
+    .select()
+    .from(appointments)
+    .where(
+      and(eq(appointments.salonId, actor.salonId), anyOf(appointments.id, ids)),
+    );
+  const due: AppointmentRow[] = [];
+  async function admit(booking: AppointmentRow | undefined) {
+    if (!booking) return 'not_found';
+    const outOfReach = checkReach(actor, booking);
+    if (outOfReach || (await isRepeat(change, actor, booking, { action })))
+      return outOfReach;
+    const refusal =
+      checkVersion(booking, versions?.[booking.id]) ??
+      checkAction(booking, action, actor.role, change.now) ??
+      checkBulkAction(
+        { ...booking, needsAttention: booking.stranded },
+        action,
+        change.now,
+      );
+    if (!refusal) due.push(booking);
+    return refusal;
+  }
+
+  const outcome: Outcome = { done: [], skipped: [] };
+  for (const id of ids) {
+    const code = await admit(bookings.find((booking) => booking.id === id));
+    if (code) outcome.skipped.push({ id, code });
+    else outcome.done.push(id);
+  }
+  const hasChanged = due.length > 0;
+  if (hasChanged)
     await changeStatus(change, due, { ...authorOf(actor), action, reason });
-    return result;
-  });
+  return { outcome, hasChanged };
 }

@@ -5,9 +5,6 @@ import { IS_OPEN } from '../../models/queries/appointments';
 import type { SalonChange } from '../salon-change';
 import { changeStatus } from './change-status';
 
-/** For `changeInSteps`. */
-export const CANCELLED_PER_STEP = 25;
-
 interface Cancellation {
   cancelledBy: 'client' | 'salon';
   actorStaffId: string | null;

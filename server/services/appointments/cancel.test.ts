@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   TODAY,
@@ -170,6 +171,27 @@ test('many are cancelled with one reason, but for those that have changed', asyn
   expect(await succeeds(send({ ...batch, ...ILL }))).toMatchObject(expected);
   expect(await desk.detail(first)).toMatchObject({
     cancelReason: 'Ill',
+    visitState: 'released',
+    version: 2,
+  });
+});
+
+test('a batch that takes several steps gets its whole answer again when repeated', async () => {
+  const unknown = Array.from({ length: 60 }, () => randomUUID());
+  const booking = await desk.book(at('10:00'), covered);
+  const send = () =>
+    desk.owner.api.post(
+      `${desk.path}/stranded/cancel`,
+      { ids: [...unknown, booking.id], ...ILL },
+      { 'idempotency-key': 'many' },
+    );
+  const expected = {
+    cancelled: [booking.id],
+    skipped: unknown.map((id) => ({ id, code: 'not_found' })),
+  };
+  expect(await succeeds(send())).toEqual(expected);
+  expect(await succeeds(send())).toEqual(expected);
+  expect(await desk.detail(booking)).toMatchObject({
     visitState: 'released',
     version: 2,
   });

@@ -4,8 +4,8 @@ import { groupBy } from 'es-toolkit/array';
 import type { Context } from '../../context';
 import { appointments } from '../../models';
 import { anyOf, hasStatus } from '../../models/queries/appointments';
-import { changeInSteps } from '../change-in-steps';
-import { CANCELLED_PER_STEP, cancelBookings } from './cancel-bookings';
+import { BOOKINGS_PER_STEP, changeInSteps } from '../change-in-steps';
+import { cancelBookings } from './cancel-bookings';
 
 /** A request that nobody answered must not keep its visit reserved for ever. */
 export async function cancelOverdueRequests(context: Context): Promise<void> {
@@ -22,7 +22,7 @@ export async function cancelOverdueRequests(context: Context): Promise<void> {
   for (const [salonId, records] of Object.entries(bySalon)) {
     await changeInSteps(
       context,
-      { salonId, records, perStep: CANCELLED_PER_STEP },
+      { salonId, records, perStep: BOOKINGS_PER_STEP },
       (change, ids) =>
         cancelBookings(change, and(hasLapsed, anyOf(appointments.id, ids)), {
           cancelledBy: 'salon',

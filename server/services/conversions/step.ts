@@ -3,7 +3,7 @@ import { appointments } from '../../models';
 import type { Converted } from '../../models/conversions';
 
 /** Few enough not to keep other salons waiting for the embedded database. */
-export const ROWS_PER_STEP = 50;
+export const ROWS_PER_STEP = 25;
 
 /** Where the next step starts, or undefined after the last. */
 export const lastOfStep = ({ [ROWS_PER_STEP - 1]: last }: Converted[]) =>

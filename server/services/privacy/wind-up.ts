@@ -14,11 +14,8 @@ import {
 } from '../../models';
 import { IS_OPEN, anyOf } from '../../models/queries/appointments';
 import { NOT_ERASED } from '../../models/queries/clients';
-import {
-  CANCELLED_PER_STEP,
-  cancelBookings,
-} from '../appointments/cancel-bookings';
-import { changeInSteps } from '../change-in-steps';
+import { cancelBookings } from '../appointments/cancel-bookings';
+import { BOOKINGS_PER_STEP, changeInSteps } from '../change-in-steps';
 import {
   IS_PAST_USE,
   addressFarewells,
@@ -105,7 +102,7 @@ async function windUp(
   await sweep(
     appointments,
     and(IS_OPEN, isAhead(context.clock.now())),
-    CANCELLED_PER_STEP,
+    BOOKINGS_PER_STEP,
     cancel,
   );
   await sweep(notifications, undefined, ROWS_PER_STEP, async ({ tx }, some) => {
