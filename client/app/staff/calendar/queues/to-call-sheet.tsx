@@ -51,9 +51,11 @@ export function ToCallSheet({ onOpen, onClose }: QueueSheetProps) {
         {...{ booking, onOpen }}
         tag={news === 'cancelled' && <StatusTag status="cancelled" />}
       >
-        <Text variant="label">
-          {t(`queues.toCall.news.${news}`, factsAs(format.moment))}
-        </Text>
+        {(news !== 'cancelled' || booking.previousStartAt !== startAt) && (
+          <Text variant="label">
+            {t(`queues.toCall.news.${news}`, factsAs(format.moment))}
+          </Text>
+        )}
         <Row gap="xs">
           <Stack grow>
             <Text selectable>
