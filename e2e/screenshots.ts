@@ -41,7 +41,7 @@ await withSampleCalendar('small', async (open) => {
   await button(sheet(phone), 'Close').click();
 
   await phone
-    .getByRole('button', { name: /Confirmed, Arrived/ })
+    .getByRole('button', { name: /with Celina.*Arrived/ })
     .first()
     .click();
   await save(phone, 'booking', 'History');
