@@ -15,6 +15,10 @@ import { Sheet } from './sheet';
 import { ToastProvider, useToast } from './toast';
 import { Touchable } from './touchable';
 
+// On a slow machine, a toast could otherwise time out in the middle of a test.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 const undo = jest.fn();
 
 function Save() {
