@@ -7,8 +7,12 @@ import { DESK, PHONE } from './browser';
 import { test as base } from './test';
 
 // The app's package is not an ES module.
+const load = createRequire(import.meta.url);
+
 const catalogue = (language) => ({
-  ...createRequire(import.meta.url)(`../../client/i18n/${language}`),
+  ...load(`../../client/i18n/${language}`),
+  ...load(`../../client/i18n/${language}/customer`),
+  ...load(`../../client/i18n/${language}/office`),
 });
 
 const i18n = createInstance();
