@@ -58,6 +58,7 @@ export function StrandedSheet({ onOpen, onChanged, onClose }: Props) {
   const plan = planFor(query.currentData ?? [], overrides);
   const changes = plan.flatMap(({ change }) => change ?? []);
   const { error } = write;
+  const isOutdated = proposals.hasNewer && !write.busy;
 
   function override(id: string, change: StrandedChange | null) {
     setOverrides({ ...overrides, [id]: change });
@@ -117,23 +118,27 @@ export function StrandedSheet({ onOpen, onChanged, onClose }: Props) {
       busy={write.busy}
       onClose={onClose}
       footer={
-        proposals.hasNewer && !write.busy ? (
+        // The write's own effect can empty or outdate the list before its answer comes.
+        (plan.length > 0 || isOutdated || write.busy || error) && (
           <>
-            <Notice tone="warning" message={t('queues.stranded.outdated')} />
-            <Button
-              label={t('queues.stranded.showNewer')}
-              kind="tinted"
-              onPress={showNewer}
+            <Notice
+              message={error && t('queues.stranded.notApplied')}
+              detail={error?.message}
             />
-          </>
-        ) : (
-          plan.length > 0 && (
-            <>
-              <Notice
-                message={error && t('queues.stranded.notApplied')}
-                detail={error?.message}
-              />
-              {write.unknown && <WriteNotice write={write} />}
+            {write.unknown && <WriteNotice write={write} />}
+            {isOutdated ? (
+              <>
+                <Notice
+                  tone="warning"
+                  message={t('queues.stranded.outdated')}
+                />
+                <Button
+                  label={t('queues.stranded.showNewer')}
+                  kind="tinted"
+                  onPress={showNewer}
+                />
+              </>
+            ) : (
               <Button
                 label={t('queues.stranded.apply', { count: changes.length })}
                 needsConnection
@@ -143,8 +148,8 @@ export function StrandedSheet({ onOpen, onChanged, onClose }: Props) {
                 }
                 onPress={apply}
               />
-            </>
-          )
+            )}
+          </>
         )
       }
     >
