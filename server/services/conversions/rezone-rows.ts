@@ -1,11 +1,12 @@
 /** The steps of a change of time zone. Each gives the row after which the next one starts. */
 import { sameWallTimeIn, toIso } from '@barbershop/core';
-import { and, eq, gt, gte, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, isNotNull, sql } from 'drizzle-orm';
 import type { Db } from '../../context';
 import {
   appointmentEvents,
   appointments,
   blocks,
+  flagChecks,
   memberships,
 } from '../../models';
 import type { Converted, Rezoning } from '../../models/conversions';
@@ -131,6 +132,12 @@ export async function rezoneBlocks(
     .set(MOVED_TIMES)
     .from(movedRows(rows))
     .where(sql`${id} = moved.id`);
+  // The new zone has queued a check of every booking ahead, which covers those that each block adds.
+  await tx
+    .delete(flagChecks)
+    .where(
+      and(eq(flagChecks.salonId, salon.id), isNotNull(flagChecks.startAt)),
+    );
   return lastOfStep(ahead);
 }
 
