@@ -9,18 +9,19 @@ import { test as base } from './test';
 // The app's package is not an ES module.
 const load = createRequire(import.meta.url);
 
-const catalogue = (language) => ({
-  ...load(`../../client/i18n/${language}`),
-  ...load(`../../client/i18n/${language}/customer`),
-  ...load(`../../client/i18n/${language}/office`),
-});
-
 const i18n = createInstance();
 await i18n.init({
-  resources: { en: catalogue('en'), pl: catalogue('pl') },
+  resources: {},
   showSupportNotice: false,
   interpolation: { escapeValue: false },
 });
+for (const language of ['en', 'pl']) {
+  for (const part of ['index', 'customer', 'office']) {
+    const wording = load(`../../client/i18n/${language}/${part}`);
+    for (const [namespace, texts] of Object.entries(wording))
+      i18n.addResourceBundle(language, namespace, texts);
+  }
+}
 
 export const test = base.extend({
   language: ['en', { option: true }],
